@@ -1,0 +1,1 @@
+"""The Soglia API server."""

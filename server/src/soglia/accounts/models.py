@@ -1,0 +1,45 @@
+"""Users and their signed-in devices."""
+
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID, uuid4
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from soglia.core.clock import get_current_time
+from soglia.core.database import Base
+
+
+class Role(StrEnum):
+    USER = auto()
+    MODERATOR = auto()
+
+
+class User(Base):
+    """`email` (lower case) and `phone` (E.164) are stored only once verified."""
+
+    __tablename__ = "users"
+    __table_args__ = (CheckConstraint("num_nonnulls(email, phone) > 0", name="has_identifier"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str | None] = mapped_column(unique=True)
+    phone: Mapped[str | None] = mapped_column(unique=True)
+    role: Mapped[Role] = mapped_column(default=Role.USER)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @property
+    def is_moderator(self) -> bool:
+        return self.role is Role.MODERATOR
+
+
+class Device(Base):
+    """One session. Its id is the subject of its tokens, so deleting the row revokes them."""
+
+    __tablename__ = "devices"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    name: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    last_seen_at: Mapped[datetime] = mapped_column(default=get_current_time)

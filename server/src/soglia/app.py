@@ -1,0 +1,64 @@
+"""The application factory. Each entry point passes its own settings and services."""
+
+from dataclasses import dataclass
+from typing import Literal
+
+from flask import Flask
+from flask_compress import Compress
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from soglia.accounts import routes as account_routes
+from soglia.accounts.authentication import jwt_manager
+from soglia.core import health
+from soglia.core.database import db, parse_database_url
+from soglia.core.errors import register_error_handlers
+from soglia.core.headers import add_common_headers
+from soglia.core.jobs import JobQueue, configure_jobs
+from soglia.core.mail import Mailer
+from soglia.core.paths import MIGRATIONS_DIRECTORY
+from soglia.core.realtime import configure_realtime
+from soglia.core.settings import Settings
+
+DEFAULT_MAX_BODY_BYTES = 1024 * 1024
+
+BLUEPRINTS = (
+    account_routes.blueprint,
+    health.blueprint,
+)
+
+
+@dataclass(frozen=True)
+class Services:
+    """Everything that differs between production, development and tests."""
+
+    mailer: Mailer
+    job_queue: JobQueue
+    socket_async_mode: Literal["gevent", "threading"]
+
+
+def create_app(settings: Settings, services: Services) -> Flask:
+    app = Flask("soglia", static_folder=None)
+    app.extensions.update(settings=settings, services=services)
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
+        MAX_CONTENT_LENGTH=DEFAULT_MAX_BODY_BYTES,
+    )
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Compress(app)
+    jwt_manager.init_app(app)
+    configure_jobs(app, settings.redis_url)
+    configure_realtime(app, services.socket_async_mode, settings.redis_url)
+
+    register_error_handlers(app)
+    app.after_request(add_common_headers)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+
+    proxy_count = settings.trusted_proxy_count
+    # Flask documents this assignment as the way to apply middleware.
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app

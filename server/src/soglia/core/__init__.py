@@ -1,0 +1,1 @@
+"""Infrastructure shared by every domain: HTTP, database, jobs, mail, storage, sockets."""

@@ -1,0 +1,76 @@
+"""The SQLAlchemy base class, the session and the transaction boundary."""
+
+import enum
+import logging
+from collections.abc import Callable
+from datetime import datetime
+from decimal import Decimal
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, Enum, MetaData, Numeric, Text, make_url
+from sqlalchemy.orm import DeclarativeBase, registry
+
+logger = logging.getLogger(__name__)
+
+_CALLBACKS_KEY = "after_commit_callbacks"
+
+
+class Base(DeclarativeBase):
+    """Maps `Decimal` to euros with cents, and an enumeration to its string value."""
+
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            Decimal: Numeric(12, 2),
+            enum.StrEnum: Enum(
+                enum.StrEnum,
+                native_enum=False,
+                length=40,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+db = SQLAlchemy(
+    metadata=Base.metadata,
+    engine_options={"pool_pre_ping": True, "hide_parameters": True},
+    session_options={"expire_on_commit": False},
+)
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Select the psycopg driver for a plain `postgresql://` URL."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer `callback` until the transaction commits; a rollback discards it."""
+    db.session.info.setdefault(_CALLBACKS_KEY, []).append(callback)
+
+
+def commit_transaction() -> None:
+    """Commit, then run the deferred callbacks. Endpoints, tasks and commands end with this."""
+    callbacks = db.session.info.pop(_CALLBACKS_KEY, [])
+    db.session.commit()
+    for callback in callbacks:
+        try:
+            callback()
+        except Exception:
+            # The write is durable, so a broker failure must not report it as failed.
+            logger.exception("After-commit callback failed")
+
+
+def roll_back_transaction() -> None:
+    db.session.info.pop(_CALLBACKS_KEY, None)
+    db.session.rollback()

@@ -1,0 +1,96 @@
+"""The decorator that gives a Flask view its access rule, validation and transaction."""
+
+from collections.abc import Callable
+from enum import StrEnum, auto
+from functools import wraps
+from http import HTTPStatus
+from types import NoneType
+from typing import get_type_hints
+
+import spectree
+from flask import Response, request
+from flask_jwt_extended import get_current_user, verify_jwt_in_request
+from pydantic import BaseModel, ValidationError
+
+from soglia.core.database import commit_transaction
+from soglia.core.errors import ApiError, InvalidFieldsError
+from soglia.core.openapi import SECURITY_SCHEME_NAME, api_specification
+from soglia.core.schemas import ErrorResponse
+
+View = Callable[..., BaseModel | Response | None]
+
+
+class Access(StrEnum):
+    """Who may call an endpoint. `openapi.json` lists it as the security scope."""
+
+    PUBLIC = auto()
+    REFRESH_TOKEN = auto()
+    USER = auto()
+    MODERATOR = auto()
+
+
+def endpoint(
+    access: Access, status: HTTPStatus = HTTPStatus.OK
+) -> Callable[[View], Callable[..., Response]]:
+    """Declare an API operation.
+
+    The view's `query`, `json`, `form` and `headers` annotations are its request schemas. It
+    returns a `ResponseSchema` (sent with `status`), `None` (204) or a Flask `Response` (a file).
+    Its name is the `operationId`, and its domain package is the tag. The transaction commits when
+    the view returns and rolls back when it raises.
+    """
+
+    def decorate_view(view: View) -> Callable[..., Response]:
+        annotations = get_type_hints(view)
+
+        @api_specification.validate(
+            resp=_describe_response(annotations["return"], status),
+            tags=[view.__module__.split(".")[1]],
+            security={} if access is Access.PUBLIC else {SECURITY_SCHEME_NAME: [access.value]},
+            operation_id=view.__name__,
+            before=_raise_validation_error,
+        )
+        @wraps(view)
+        def call_view(**arguments: object) -> tuple[BaseModel | Response | str, int]:
+            result = view(**arguments)
+            commit_transaction()
+            return ("", HTTPStatus.NO_CONTENT) if result is None else (result, status)
+
+        @wraps(call_view)
+        def handle_request(**path_parameters: object) -> Response:
+            _check_access(access)
+            if "json" in annotations:
+                # Raises 415 or 400; spectree would treat either body as an empty object.
+                request.get_json()
+            response: Response = call_view(**path_parameters)
+            return response
+
+        return handle_request
+
+    return decorate_view
+
+
+def _describe_response(return_type: type, status: HTTPStatus) -> spectree.Response:
+    if return_type is NoneType:
+        return spectree.Response("HTTP_204", HTTP_422=ErrorResponse)
+    if return_type is Response:
+        return spectree.Response(f"HTTP_{status.value}", HTTP_422=ErrorResponse)
+    return spectree.Response(**{f"HTTP_{status.value}": return_type}, HTTP_422=ErrorResponse)
+
+
+def _check_access(access: Access) -> None:
+    if access is Access.PUBLIC:
+        return
+    verify_jwt_in_request(refresh=access is Access.REFRESH_TOKEN)
+    if access is Access.MODERATOR and not get_current_user().is_moderator:
+        raise ApiError(HTTPStatus.FORBIDDEN, "forbidden", "The moderator role is required")
+
+
+def _raise_validation_error(
+    _request: object, _response: object, error: Exception | None, *_context: object
+) -> None:
+    """Replace spectree's error body, which echoes the client's input."""
+    if isinstance(error, ValidationError):
+        raise InvalidFieldsError(
+            {".".join(map(str, item["loc"])) or "body": item["type"] for item in error.errors()}
+        )

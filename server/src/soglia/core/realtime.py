@@ -1,0 +1,39 @@
+"""Socket.IO notifications. HTTP persists; an event only tells the app to refetch."""
+
+from collections.abc import Mapping
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from flask import Flask
+from flask_socketio import SocketIO
+
+from soglia.core.database import run_after_commit
+
+socketio = SocketIO()
+
+
+def configure_realtime(app: Flask, async_mode: str, redis_url: str | None) -> None:
+    options: dict[str, Any] = {
+        "async_mode": async_mode,
+        "message_queue": redis_url,
+        # Without long polling, several server processes need no sticky routing.
+        "transports": ["websocket"],
+        # Sockets authenticate with a token, never a cookie, so the origin grants nothing.
+        "cors_allowed_origins": "*",
+    }
+    socketio.init_app(app, **options)
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def emit_user_event(user_id: UUID, event_name: str, payload: Mapping[str, object]) -> None:
+    """Emit to every socket of `user_id` after the current transaction commits."""
+    run_after_commit(partial(socketio.emit, event_name, payload, to=get_user_room(user_id)))
+
+
+def invalidate_user_cache(user_id: UUID, *tags: str) -> None:
+    """Make the apps of `user_id` refetch the operations with these OpenAPI `tags`."""
+    emit_user_event(user_id, "invalidate", {"tags": tags})

@@ -1,0 +1,27 @@
+"""In-memory services for tests."""
+
+
+class OutboxMailer:
+    def __init__(self):
+        self.outbox = []
+
+    def send_email(self, email):
+        self.outbox.append(email)
+
+
+class InlineJobQueue:
+    """Runs a job at once. Delayed jobs, and all jobs while `is_paused`, wait in `pending_jobs`."""
+
+    def __init__(self):
+        self.is_paused = False
+        self.pending_jobs = []
+
+    def submit_job(self, job, delay_seconds):
+        if delay_seconds or self.is_paused:
+            self.pending_jobs.append(job)
+        else:
+            job.apply(throw=True)
+
+    def run_pending_jobs(self):
+        while self.pending_jobs:
+            self.pending_jobs.pop(0).apply(throw=True)
