@@ -1,0 +1,6 @@
+import '@/platform/polyfills';
+
+import { createDeviceServices } from '@/platform/deviceServices';
+import { registerApp } from '@/registerApp';
+
+registerApp(createDeviceServices());

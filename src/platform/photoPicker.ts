@@ -1,0 +1,50 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+
+import type { FileContent } from './uploadEncoder';
+
+export type PhotoSource = 'camera' | 'gallery';
+
+export type PhotoResult =
+  { status: 'picked'; photo: FileContent } | { status: 'cancelled' | 'denied' };
+
+export interface PhotoPicker {
+  /** Returns an upright JPEG, whatever the source format, and leaves no copy on disk. */
+  pickPhoto(source: PhotoSource): Promise<PhotoResult>;
+}
+
+const MAX_WIDTH_PIXELS = 1600;
+const JPEG_QUALITY = 0.7;
+
+async function convertToJpeg(asset: ImagePickerAsset): Promise<FileContent> {
+  const context = ImageManipulator.manipulate(asset.uri);
+  if (asset.width > MAX_WIDTH_PIXELS) context.resize({ width: MAX_WIDTH_PIXELS });
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const jpegFile = new File(uri);
+  const base64 = await jpegFile.base64();
+  jpegFile.delete();
+  return { base64, mimeType: 'image/jpeg' };
+}
+
+export const devicePhotoPicker: PhotoPicker = {
+  async pickPhoto(source) {
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+      return { status: 'denied' };
+    }
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+    if (!asset) return { status: 'cancelled' };
+    try {
+      return { status: 'picked', photo: await convertToJpeg(asset) };
+    } finally {
+      new File(asset.uri).delete();
+    }
+  },
+};
