@@ -8,8 +8,11 @@ from flask_compress import Compress
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from soglia.accounts import routes as account_routes
+from soglia.accounts import routes as accounts_routes
 from soglia.accounts.authentication import jwt_manager
+from soglia.addresses import routes as addresses_routes
+from soglia.cities import routes as cities_routes
+from soglia.city_import import commands as city_import_commands
 from soglia.core import health
 from soglia.core.database import db, parse_database_url
 from soglia.core.errors import register_error_handlers
@@ -19,12 +22,17 @@ from soglia.core.mail import Mailer
 from soglia.core.paths import MIGRATIONS_DIRECTORY
 from soglia.core.realtime import configure_realtime
 from soglia.core.settings import Settings
+from soglia.homes import routes as homes_routes
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 
 BLUEPRINTS = (
-    account_routes.blueprint,
+    accounts_routes.blueprint,
+    addresses_routes.blueprint,
+    cities_routes.blueprint,
+    city_import_commands.blueprint,
     health.blueprint,
+    homes_routes.blueprint,
 )
 
 

@@ -1,0 +1,1 @@
+"""Streets, entrances and address search."""

@@ -1,0 +1,1 @@
+"""Cities, their OMI zones and quotations."""

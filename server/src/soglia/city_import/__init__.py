@@ -1,0 +1,1 @@
+"""Loads a city directory into the database."""

@@ -1,0 +1,1 @@
+"""An owner's homes and their valuations."""
