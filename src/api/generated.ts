@@ -1,5 +1,5 @@
-import { baseApi as api } from './baseApi';
-export const addTagTypes = ['core', 'accounts'] as const;
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = ["core", "accounts"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -8,11 +8,11 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['core'],
+        providesTags: ["core"],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['accounts'],
+        providesTags: ["accounts"],
       }),
     }),
     overrideExisting: false,
@@ -23,7 +23,7 @@ export type GetHealthApiArg = void;
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
 export type HealthResponse = {
-  status: 'ok';
+  status: "ok";
 };
 export type ErrorResponse = {
   code: string;
@@ -32,7 +32,7 @@ export type ErrorResponse = {
   };
   message: string;
 };
-export type Role = 'user' | 'moderator';
+export type Role = "user" | "moderator";
 export type UserResponse = {
   email: string | null;
   id: string;
