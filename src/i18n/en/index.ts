@@ -1,3 +1,4 @@
+import addresses from './addresses.json';
 import auth from './auth.json';
 import charts from './charts.json';
 import common from './common.json';
@@ -11,6 +12,7 @@ import profile from './profile.json';
 import value from './value.json';
 
 export const english = {
+  addresses,
   auth,
   charts,
   common,
