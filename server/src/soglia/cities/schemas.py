@@ -1,0 +1,76 @@
+"""Request and response schemas of cities and zones."""
+
+from datetime import datetime
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from soglia.cities.semesters import Semester
+from soglia.core.schemas import Euros, RequestSchema, ResponseSchema, UserText
+
+Position = Annotated[list[float], Field(min_length=2, max_length=2)]
+"""Longitude, then latitude."""
+
+
+class MultiPolygon(ResponseSchema):
+    """A GeoJSON geometry."""
+
+    type: Literal["MultiPolygon"]
+    coordinates: list[list[list[Position]]]
+
+
+class CityResponse(ResponseSchema):
+    id: str
+    name: str
+    local_name: str
+    semester: Semester
+    has_approximate_outlines: bool
+
+
+class CityList(ResponseSchema):
+    items: list[CityResponse]
+
+
+class ZoneSummary(ResponseSchema):
+    """A zone's figures, without its outline."""
+
+    id: str
+    city_id: str
+    city_name: str = Field(serialization_alias="city")
+    code: str
+    name: str
+    description: str | None
+    center_lat: float
+    center_lng: float
+    semester: Semester
+    min_eur_m2: Euros | None
+    max_eur_m2: Euros | None
+    median_eur_m2: Euros | None
+    monthly_rent_eur_m2: Euros | None
+    growth_12m_pct: float | None = Field(serialization_alias="growth12mPct")
+    updated_at: datetime
+
+
+class ZoneResponse(ZoneSummary):
+    polygon: MultiPolygon | None
+
+
+class ZoneListQuery(RequestSchema):
+    city: UserText = Field(max_length=100)
+    include_polygons: bool = True
+
+
+class ZoneList(ResponseSchema):
+    city: CityResponse
+    items: list[ZoneResponse]
+
+
+class QuotationResponse(ResponseSchema):
+    semester: Semester
+    median_eur_m2: Euros
+
+
+class ZoneDetail(ZoneResponse):
+    """`history` is oldest first. `polygon` is null for a zone that OMI no longer publishes."""
+
+    history: list[QuotationResponse]

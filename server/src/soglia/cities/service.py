@@ -1,0 +1,36 @@
+"""Queries over cities, zones and quotations."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import func, select
+
+from soglia.cities.models import City, Quotation, Zone
+from soglia.core.database import db
+from soglia.core.errors import NotFoundError
+
+
+def list_cities() -> Sequence[City]:
+    return db.session.scalars(select(City).order_by(City.name)).all()
+
+
+def get_city(name_or_id: str) -> City:
+    """Accept the English name, the local name or the cadastral code, in any case."""
+    identifiers = [func.lower(column) for column in (City.id, City.name, City.local_name)]
+    city = db.session.scalar(select(City).where(func.lower(name_or_id).in_(identifiers)))
+    if city is None:
+        raise NotFoundError("City", name_or_id)
+    return city
+
+
+def get_zone(zone_id: str) -> Zone:
+    zone = db.session.get(Zone, zone_id)
+    if zone is None:
+        raise NotFoundError("Zone", zone_id)
+    return zone
+
+
+def list_quotations(zone_id: str) -> Sequence[Quotation]:
+    """Return the zone's price history, oldest first."""
+    return db.session.scalars(
+        select(Quotation).where(Quotation.zone_id == zone_id).order_by(Quotation.semester)
+    ).all()
