@@ -1,0 +1,3 @@
+export { createFormatter, type Formatter, useFormatter } from './formatter';
+export { MISSING_VALUE } from './missingValue';
+export { MAX_FRACTION_DIGITS, type NumberKind, parseNumber } from './parseNumber';
