@@ -11,6 +11,9 @@ const esModulePackages = [
   'react-redux',
   '@shopify',
   '@formatjs',
+  'd3-',
+  'delaunator',
+  'robust-predicates',
 ];
 
 module.exports = {
