@@ -11,6 +11,7 @@ import spectree
 from flask import Response, request
 from flask_jwt_extended import get_current_user, verify_jwt_in_request
 from pydantic import BaseModel, ValidationError
+from werkzeug.exceptions import UnsupportedMediaType
 
 from soglia.core.database import commit_transaction
 from soglia.core.errors import ApiError, InvalidFieldsError
@@ -30,14 +31,14 @@ class Access(StrEnum):
 
 
 def endpoint(
-    access: Access, status: HTTPStatus = HTTPStatus.OK
+    access: Access, status: HTTPStatus = HTTPStatus.OK, *, max_body_bytes: int | None = None
 ) -> Callable[[View], Callable[..., Response]]:
     """Declare an API operation.
 
     The view's `query`, `json`, `form` and `headers` annotations are its request schemas. It
     returns a `ResponseSchema` (sent with `status`), `None` (204) or a Flask `Response` (a file).
     Its name is the `operationId`, and its domain package is the tag. The transaction commits when
-    the view returns and rolls back when it raises.
+    the view returns and rolls back when it raises. `max_body_bytes` replaces the default limit.
     """
 
     def decorate_view(view: View) -> Callable[..., Response]:
@@ -59,6 +60,9 @@ def endpoint(
         @wraps(call_view)
         def handle_request(**path_parameters: object) -> Response:
             _check_access(access)
+            request.max_content_length = max_body_bytes
+            if "form" in annotations and request.mimetype != "multipart/form-data":
+                raise UnsupportedMediaType("Content-Type must be multipart/form-data")
             if "json" in annotations:
                 # Raises 415 or 400; spectree would treat either body as an empty object.
                 request.get_json()

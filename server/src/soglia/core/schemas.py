@@ -7,11 +7,13 @@ from pydantic import (
     BaseModel,
     ConfigDict,
     Field,
+    InstanceOf,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+from werkzeug.datastructures import FileStorage
 
 Euros = Annotated[
     Decimal,
@@ -23,6 +25,11 @@ Euros = Annotated[
 
 UserText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 """Text from a client. PostgreSQL cannot store NUL; each field adds its own `max_length`."""
+
+UploadedFile = Annotated[
+    InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})
+]
+"""A file part of a multipart `form`."""
 
 
 class RequestSchema(BaseModel):
