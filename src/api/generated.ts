@@ -1,5 +1,5 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["core", "accounts"] as const;
+export const addTagTypes = ["core", "homes", "accounts"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -9,6 +9,56 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["core"],
+      }),
+      listHomes: build.query<ListHomesApiResponse, ListHomesApiArg>({
+        query: (queryArg) => ({
+          url: `/homes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["homes"],
+      }),
+      createHome: build.mutation<CreateHomeApiResponse, CreateHomeApiArg>({
+        query: (queryArg) => ({
+          url: `/homes`,
+          method: "POST",
+          body: queryArg.createHomeRequest,
+        }),
+        invalidatesTags: ["homes"],
+      }),
+      deleteHome: build.mutation<DeleteHomeApiResponse, DeleteHomeApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["homes"],
+      }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: (queryArg) => ({ url: `/homes/${queryArg.homeId}` }),
+        providesTags: ["homes"],
+      }),
+      updateHome: build.mutation<UpdateHomeApiResponse, UpdateHomeApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}`,
+          method: "PATCH",
+          body: queryArg.updateHomeRequest,
+        }),
+        invalidatesTags: ["homes"],
+      }),
+      listValuations: build.query<
+        ListValuationsApiResponse,
+        ListValuationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/valuations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["homes"],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
@@ -20,6 +70,34 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse;
 export type GetHealthApiArg = void;
+export type ListHomesApiResponse = /** status 200 OK */ HomePage;
+export type ListHomesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateHomeApiResponse = /** status 201 Created */ HomeResponse;
+export type CreateHomeApiArg = {
+  createHomeRequest: CreateHomeRequest;
+};
+export type DeleteHomeApiResponse = unknown;
+export type DeleteHomeApiArg = {
+  homeId: string;
+};
+export type GetHomeApiResponse = /** status 200 OK */ HomeResponse;
+export type GetHomeApiArg = {
+  homeId: string;
+};
+export type UpdateHomeApiResponse = /** status 200 OK */ HomeResponse;
+export type UpdateHomeApiArg = {
+  homeId: string;
+  updateHomeRequest: UpdateHomeRequest;
+};
+export type ListValuationsApiResponse = /** status 200 OK */ ValuationPage;
+export type ListValuationsApiArg = {
+  homeId: string;
+  cursor?: string | null;
+  limit?: number;
+};
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
 export type HealthResponse = {
@@ -32,6 +110,147 @@ export type ErrorResponse = {
   };
   message: string;
 };
+export type Condition = "to_renovate" | "good" | "renovated" | "new";
+export type EnergyClass =
+  "A4" | "A3" | "A2" | "A1" | "A" | "B" | "C" | "D" | "E" | "F" | "G";
+export type NoValuationReason = "outside_coverage" | "zone_without_quotation";
+export type PropertyType = "apartment" | "penthouse" | "house";
+export type FactorName =
+  | "size"
+  | "property_type"
+  | "floor"
+  | "lift"
+  | "condition"
+  | "year"
+  | "energy"
+  | "bathrooms"
+  | "balcony"
+  | "terrace"
+  | "garden"
+  | "cellar"
+  | "parking";
+export type ValuationFactor = {
+  deltaPct: number;
+  name: FactorName;
+};
+export type ValuationSource = "quick" | "ai";
+export type ValuationResponse = {
+  baseValue: number;
+  date: string;
+  factors: ValuationFactor[];
+  high: number;
+  homeId: string;
+  id: string;
+  isOutdated: boolean;
+  low: number;
+  modelVersion: string;
+  semester: string;
+  source: ValuationSource;
+  value: number;
+  zoneEurM2: number;
+};
+export type ValueHistoryPoint = {
+  date: string;
+  isReconstructed: boolean;
+  value: number;
+};
+export type ZoneSummary = {
+  centerLat: number;
+  centerLng: number;
+  city: string;
+  cityId: string;
+  code: string;
+  description: string | null;
+  growth12mPct: number | null;
+  id: string;
+  maxEurM2: number | null;
+  medianEurM2: number | null;
+  minEurM2: number | null;
+  monthlyRentEurM2: number | null;
+  name: string;
+  semester: string;
+  updatedAt: string;
+};
+export type HomeResponse = {
+  address: string;
+  areaM2: number;
+  balcony: boolean | null;
+  bathrooms: number | null;
+  cellar: boolean | null;
+  condition: Condition | null;
+  coverPhotoUrl: string | null;
+  coverThumbnailUrl: string | null;
+  createdAt: string;
+  energyClass: EnergyClass | null;
+  energyPerformanceIndex: number | null;
+  floor: number | null;
+  garden: boolean | null;
+  id: string;
+  lat: number | null;
+  lift: boolean | null;
+  lng: number | null;
+  noValuationReason: NoValuationReason | null;
+  ownerId: string;
+  parking: boolean | null;
+  propertyType: PropertyType | null;
+  rooms: number | null;
+  terrace: boolean | null;
+  valuation: ValuationResponse | null;
+  valueHistory: ValueHistoryPoint[];
+  valueYearAgo: number | null;
+  year: number | null;
+  zone: ZoneSummary | null;
+  zoneId: string | null;
+};
+export type HomePage = {
+  items: HomeResponse[];
+  nextCursor: string | null;
+};
+export type CreateHomeRequest = {
+  address: string;
+  areaM2: number;
+  balcony?: boolean | null;
+  bathrooms?: number | null;
+  cellar?: boolean | null;
+  condition?: Condition | null;
+  energyClass?: EnergyClass | null;
+  energyPerformanceIndex?: number | null;
+  floor?: number | null;
+  garden?: boolean | null;
+  id: string;
+  lat?: number | null;
+  lift?: boolean | null;
+  lng?: number | null;
+  parking?: boolean | null;
+  propertyType?: PropertyType | null;
+  rooms?: number | null;
+  terrace?: boolean | null;
+  year?: number | null;
+};
+export type UpdateHomeRequest = {
+  address?: string;
+  areaM2?: number;
+  balcony?: boolean | null;
+  bathrooms?: number | null;
+  cellar?: boolean | null;
+  condition?: Condition | null;
+  energyClass?: EnergyClass | null;
+  energyPerformanceIndex?: number | null;
+  floor?: number | null;
+  garden?: boolean | null;
+  lat?: number | null;
+  lift?: boolean | null;
+  lng?: number | null;
+  parking?: boolean | null;
+  propertyType?: PropertyType | null;
+  rooms?: number | null;
+  terrace?: boolean | null;
+  year?: number | null;
+};
+export type ValuationPage = {
+  items: ValuationResponse[];
+  nextCursor: string | null;
+};
 export type Role = "user" | "moderator";
 export type UserResponse = {
   email: string | null;
@@ -42,6 +261,15 @@ export type UserResponse = {
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useListHomesQuery,
+  useLazyListHomesQuery,
+  useCreateHomeMutation,
+  useDeleteHomeMutation,
+  useGetHomeQuery,
+  useLazyGetHomeQuery,
+  useUpdateHomeMutation,
+  useListValuationsQuery,
+  useLazyListValuationsQuery,
   useGetAccountQuery,
   useLazyGetAccountQuery,
 } = injectedRtkApi;

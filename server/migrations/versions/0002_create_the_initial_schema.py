@@ -2,12 +2,25 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
 
 
 def upgrade() -> None:
+    op.create_table(
+        "cities",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("local_name", sa.Text(), nullable=False),
+        sa.Column("semester", sa.Text(), nullable=False),
+        sa.Column("has_approximate_outlines", sa.Boolean(), nullable=False),
+        sa.Column("source_digest", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cities")),
+        info={"is_city_data": True},
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -25,6 +38,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_table(
+        "client_id_claims",
+        sa.Column("table_name", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_client_id_claims_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("table_name", "record_id", name=op.f("pk_client_id_claims")),
+    )
+    op.create_index(
+        op.f("ix_client_id_claims_user_id"), "client_id_claims", ["user_id"], unique=False
+    )
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -37,9 +63,161 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "zones",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Text(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("outline_wkb", sa.LargeBinary(), nullable=False),
+        sa.Column("center_lat", sa.Double(), nullable=False),
+        sa.Column("center_lng", sa.Double(), nullable=False),
+        sa.Column("semester", sa.Text(), nullable=False),
+        sa.Column("min_eur_m2", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("max_eur_m2", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("median_eur_m2", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("monthly_rent_eur_m2", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("growth_12m_pct", sa.Double(), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_zones_city_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_zones")),
+        info={"is_city_data": True},
+    )
+    op.create_index(op.f("ix_zones_city_id"), "zones", ["city_id"], unique=False)
+    op.create_table(
+        "homes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("zone_id", sa.Text(), nullable=True),
+        sa.Column("area_m2", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column(
+            "property_type",
+            sa.Enum(
+                "apartment", "penthouse", "house", name="propertytype", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("rooms", sa.Integer(), nullable=True),
+        sa.Column("bathrooms", sa.Integer(), nullable=True),
+        sa.Column("floor", sa.Integer(), nullable=True),
+        sa.Column("lift", sa.Boolean(), nullable=True),
+        sa.Column("year", sa.Integer(), nullable=True),
+        sa.Column(
+            "condition",
+            sa.Enum(
+                "to_renovate",
+                "good",
+                "renovated",
+                "new",
+                name="condition",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "energy_class",
+            sa.Enum(
+                "A4",
+                "A3",
+                "A2",
+                "A1",
+                "A",
+                "B",
+                "C",
+                "D",
+                "E",
+                "F",
+                "G",
+                name="energyclass",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("energy_performance_index", sa.Double(), nullable=True),
+        sa.Column("balcony", sa.Boolean(), nullable=True),
+        sa.Column("terrace", sa.Boolean(), nullable=True),
+        sa.Column("garden", sa.Boolean(), nullable=True),
+        sa.Column("cellar", sa.Boolean(), nullable=True),
+        sa.Column("parking", sa.Boolean(), nullable=True),
+        sa.Column("cover_photo_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_homes_coordinate_pair")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_homes_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["zone_id"], ["zones.id"], name=op.f("fk_homes_zone_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_homes")),
+    )
+    op.create_index(
+        op.f("ix_homes_owner_id_created_at_id"),
+        "homes",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_homes_zone_id"), "homes", ["zone_id"], unique=False)
+    op.create_table(
+        "quotations",
+        sa.Column("zone_id", sa.Text(), nullable=False),
+        sa.Column("semester", sa.Text(), nullable=False),
+        sa.Column("median_eur_m2", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["zone_id"], ["zones.id"], name=op.f("fk_quotations_zone_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("zone_id", "semester", name=op.f("pk_quotations")),
+        info={"is_city_data": True},
+    )
+    op.create_table(
+        "valuations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("value", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("low", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("high", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("factors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("quick", "ai", name="valuationsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("area_m2", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column("zone_eur_m2", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("semester", sa.Text(), nullable=False),
+        sa.Column("model_version", sa.Text(), nullable=False),
+        sa.Column("is_outdated", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_valuations_home_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_valuations")),
+    )
+    op.create_index(
+        op.f("ix_valuations_home_id_sequence_number"),
+        "valuations",
+        ["home_id", "sequence_number"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_valuations_home_id_sequence_number"), table_name="valuations")
+    op.drop_table("valuations")
+    op.drop_table("quotations")
+    op.drop_index(op.f("ix_homes_zone_id"), table_name="homes")
+    op.drop_index(op.f("ix_homes_owner_id_created_at_id"), table_name="homes")
+    op.drop_table("homes")
+    op.drop_index(op.f("ix_zones_city_id"), table_name="zones")
+    op.drop_table("zones")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
+    op.drop_index(op.f("ix_client_id_claims_user_id"), table_name="client_id_claims")
+    op.drop_table("client_id_claims")
     op.drop_table("users")
+    op.drop_table("cities")

@@ -1,5 +1,67 @@
-"""An owner's homes and their valuations."""
+"""HTTP routes of an owner's homes, their covers and their valuations."""
+
+from http import HTTPStatus
+from uuid import UUID
 
 from flask import Blueprint
 
+from soglia.accounts.authentication import get_authenticated_user
+from soglia.core.endpoint import Access, endpoint
+from soglia.core.pagination import PageQuery
+from soglia.homes import service, valuations
+from soglia.homes.responses import build_home_response, build_home_responses
+from soglia.homes.schemas import (
+    CreateHomeRequest,
+    HomePage,
+    HomeResponse,
+    UpdateHomeRequest,
+    ValuationPage,
+)
+
 blueprint = Blueprint("homes", __name__)
+
+
+@blueprint.get("/homes")
+@endpoint(Access.USER)
+def list_homes(query: PageQuery) -> HomePage:
+    """List the user's homes, oldest first."""
+    page = service.list_homes(get_authenticated_user().id, query)
+    return HomePage(items=build_home_responses(page.items), next_cursor=page.next_cursor)
+
+
+@blueprint.post("/homes")
+@endpoint(Access.USER, HTTPStatus.CREATED)
+def create_home(json: CreateHomeRequest) -> HomeResponse:
+    """Add a home and estimate its value. Repeating an id returns the stored home."""
+    return build_home_response(service.create_home(get_authenticated_user().id, json))
+
+
+@blueprint.get("/homes/<uuid:home_id>")
+@endpoint(Access.USER)
+def get_home(home_id: UUID) -> HomeResponse:
+    """Return one of the user's homes."""
+    return build_home_response(service.get_owned_home(get_authenticated_user().id, home_id))
+
+
+@blueprint.patch("/homes/<uuid:home_id>")
+@endpoint(Access.USER)
+def update_home(home_id: UUID, json: UpdateHomeRequest) -> HomeResponse:
+    """Change the given fields. A change of location or features re-estimates the home."""
+    home = service.lock_owned_home(get_authenticated_user().id, home_id)
+    service.update_home(home, json)
+    return build_home_response(home)
+
+
+@blueprint.delete("/homes/<uuid:home_id>")
+@endpoint(Access.USER)
+def delete_home(home_id: UUID) -> None:
+    """Delete a home with its child records and files."""
+    service.delete_home(service.lock_owned_home(get_authenticated_user().id, home_id))
+
+
+@blueprint.get("/homes/<uuid:home_id>/valuations")
+@endpoint(Access.USER)
+def list_valuations(home_id: UUID, query: PageQuery) -> ValuationPage:
+    """List a home's valuations, newest first, outdated ones included."""
+    home = service.get_owned_home(get_authenticated_user().id, home_id)
+    return ValuationPage.model_validate(valuations.list_valuations(home, query))

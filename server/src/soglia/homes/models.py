@@ -1,0 +1,95 @@
+"""Homes and their recorded valuations."""
+
+import datetime
+from dataclasses import fields
+from decimal import Decimal
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Numeric
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from soglia.accounts.models import User
+from soglia.cities.models import Zone
+from soglia.cities.semesters import Semester
+from soglia.core.clock import get_current_date, get_current_time
+from soglia.core.database import Base
+from soglia.valuation.estimate import Factor, ValuationSource, round_to_euro
+from soglia.valuation.features import Condition, EnergyClass, HomeFeatures, PropertyType
+
+
+class Home(Base):
+    """A null feature is unknown. `energy_performance_index` is EPgl,nren in kWh/m² a year."""
+
+    __tablename__ = "homes"
+    __table_args__ = (
+        CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="coordinate_pair"),
+        Index(None, "owner_id", "created_at", "id"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    address: Mapped[str]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    zone_id: Mapped[str | None] = mapped_column(ForeignKey(Zone.id), index=True)
+    area_m2: Mapped[Decimal] = mapped_column(Numeric(6, 2))
+    property_type: Mapped[PropertyType | None]
+    rooms: Mapped[int | None]
+    bathrooms: Mapped[int | None]
+    floor: Mapped[int | None]
+    lift: Mapped[bool | None]
+    year: Mapped[int | None]
+    condition: Mapped[Condition | None]
+    energy_class: Mapped[EnergyClass | None]
+    energy_performance_index: Mapped[float | None]
+    balcony: Mapped[bool | None]
+    terrace: Mapped[bool | None]
+    garden: Mapped[bool | None]
+    cellar: Mapped[bool | None]
+    parking: Mapped[bool | None]
+    cover_photo_id: Mapped[UUID | None]
+    created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_time)
+
+    zone: Mapped[Zone | None] = relationship()
+    current_valuations: Mapped[list["Valuation"]] = relationship(
+        primaryjoin=lambda: (Valuation.home_id == Home.id) & ~Valuation.is_outdated,
+        order_by=lambda: Valuation.sequence_number,
+        viewonly=True,
+    )
+
+    @property
+    def valuation(self) -> "Valuation | None":
+        return self.current_valuations[-1] if self.current_valuations else None
+
+    @property
+    def features(self) -> HomeFeatures:
+        return HomeFeatures(
+            **{field.name: getattr(self, field.name) for field in fields(HomeFeatures)}
+        )
+
+
+class Valuation(Base):
+    """A valuation becomes outdated when its home's location or features change."""
+
+    __tablename__ = "valuations"
+    __table_args__ = (Index(None, "home_id", "sequence_number"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    home_id: Mapped[UUID] = mapped_column(ForeignKey(Home.id, ondelete="CASCADE"))
+    value: Mapped[Decimal]
+    low: Mapped[Decimal]
+    high: Mapped[Decimal]
+    factors: Mapped[list[Factor]] = mapped_column(JSONB)
+    source: Mapped[ValuationSource]
+    date: Mapped[datetime.date] = mapped_column(default=get_current_date)
+    area_m2: Mapped[Decimal] = mapped_column(Numeric(6, 2))
+    zone_eur_m2: Mapped[Decimal]
+    semester: Mapped[Semester]
+    model_version: Mapped[str]
+    is_outdated: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def base_value(self) -> Decimal:
+        return round_to_euro(self.area_m2 * self.zone_eur_m2)

@@ -1,0 +1,58 @@
+"""A home's value over time. Only zone prices move the series; edits rescale all of it."""
+
+from collections.abc import Mapping, Sequence
+from decimal import Decimal
+from itertools import takewhile
+
+from soglia.cities.semesters import Semester, get_semester_end, subtract_one_year
+from soglia.homes.models import Valuation
+from soglia.homes.schemas import ValueHistoryPoint
+from soglia.valuation.estimate import round_to_euro
+
+HISTORY_YEARS = 10
+
+ZonePrices = Mapping[Semester, Decimal]
+
+
+def build_value_history(
+    valuations: Sequence[Valuation], zone_prices: ZonePrices
+) -> list[ValueHistoryPoint]:
+    """Return ten years of points, oldest first, from a home's current `valuations`.
+
+    The recorded points are the latest valuations that share their factors. The semesters before
+    them are reconstructed by scaling the first of those to `zone_prices`.
+    """
+    if not valuations:
+        return []
+    latest = valuations[-1]
+    recorded = list(takewhile(lambda item: item.factors == latest.factors, reversed(valuations)))
+    recorded.reverse()
+    first = recorded[0]
+
+    points = [
+        ValueHistoryPoint(
+            date=get_semester_end(semester), value=_scale_value(first, price), is_reconstructed=True
+        )
+        for semester, price in sorted(zone_prices.items())
+        # OMI publishes months late, so a newer semester can end before `first.date`.
+        if semester <= first.semester and get_semester_end(semester) < first.date
+    ]
+    last_value_by_date = {valuation.date: valuation.value for valuation in recorded}
+    points += [
+        ValueHistoryPoint(date=date, value=value, is_reconstructed=False)
+        for date, value in last_value_by_date.items()
+    ]
+
+    end_date = get_semester_end(latest.semester)
+    start_date = end_date.replace(year=end_date.year - HISTORY_YEARS)
+    return [point for point in points if point.date >= start_date]
+
+
+def compute_value_year_ago(valuation: Valuation, zone_prices: ZonePrices) -> Decimal | None:
+    """Return `None` if the zone has no quotation for the same semester a year earlier."""
+    price = zone_prices.get(subtract_one_year(valuation.semester))
+    return None if price is None else _scale_value(valuation, price)
+
+
+def _scale_value(valuation: Valuation, zone_eur_m2: Decimal) -> Decimal:
+    return round_to_euro(valuation.value * zone_eur_m2 / valuation.zone_eur_m2)

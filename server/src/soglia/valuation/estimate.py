@@ -1,0 +1,56 @@
+"""The result of a valuation model, and the arithmetic that every model shares."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from decimal import ROUND_HALF_UP, Decimal
+from enum import StrEnum, auto
+from math import prod
+from typing import TypedDict
+
+
+
+class FactorName(StrEnum):
+    SIZE = auto()
+    PROPERTY_TYPE = auto()
+    FLOOR = auto()
+    LIFT = auto()
+    CONDITION = auto()
+    YEAR = auto()
+    ENERGY = auto()
+    BATHROOMS = auto()
+    BALCONY = auto()
+    TERRACE = auto()
+    GARDEN = auto()
+    CELLAR = auto()
+    PARKING = auto()
+
+
+class ValuationSource(StrEnum):
+    QUICK = auto()
+    AI = auto()
+
+
+class Factor(TypedDict):
+    """A multiplier of `1 + delta_pct / 100`, in the shape that is stored as JSON."""
+
+    name: FactorName
+    delta_pct: float
+
+
+@dataclass(frozen=True)
+class Estimate:
+    value: Decimal
+    low: Decimal
+    high: Decimal
+    factors: list[Factor]
+    source: ValuationSource
+    model_version: str
+
+
+def round_to_euro(amount: Decimal) -> Decimal:
+    return amount.quantize(Decimal(1), ROUND_HALF_UP)
+
+
+def apply_deltas(amount: Decimal, deltas_pct: Iterable[float]) -> Decimal:
+    """Multiply `amount` by each `1 + delta / 100`, rounding only the result."""
+    return round_to_euro(amount * prod(1 + Decimal(str(delta)) / 100 for delta in deltas_pct))
