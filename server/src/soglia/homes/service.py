@@ -17,7 +17,9 @@ from soglia.homes.valuations import mark_valuations_outdated, record_quick_estim
 
 
 def list_homes(owner_id: UUID, query: PageQuery) -> Page[Home]:
-    statement = _select_homes(owner_id).options(joinedload(Home.zone), selectinload(Home.current_valuations))
+    statement = _select_homes(owner_id).options(
+        joinedload(Home.zone), selectinload(Home.current_valuations)
+    )
     return fetch_page(statement, query, [Home.created_at, Home.id])
 
 

@@ -8,7 +8,6 @@ from math import prod
 from typing import TypedDict
 
 
-
 class FactorName(StrEnum):
     SIZE = auto()
     PROPERTY_TYPE = auto()
