@@ -1,0 +1,54 @@
+"""The spellings of a number in a street name: `20`, `XX`, `venti`, `ventesimo`."""
+
+_UNITS = ("uno", "due", "tre", "quattro", "cinque", "sei", "sette", "otto", "nove")
+_TEENS = (
+    *("dieci", "undici", "dodici", "tredici", "quattordici"),
+    *("quindici", "sedici", "diciassette", "diciotto", "diciannove"),
+)
+_TENS = ("venti", "trenta", "quaranta", "cinquanta", "sessanta", "settanta", "ottanta", "novanta")
+_IRREGULAR_ORDINAL_STEMS = (
+    *("prim", "second", "terz", "quart", "quint"),
+    *("sest", "settim", "ottav", "non", "decim"),
+)
+_ROMAN_UNITS = ("", "I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX")
+
+# Covers the days of a month and every monarch. From 40, Roman numerals are also words (`li`, `di`).
+_ORDINAL_RANGE = range(1, 40)
+
+
+def format_roman_numeral(value: int) -> str:
+    """`value` is from 1 to 39."""
+    return "X" * (value // 10) + _ROMAN_UNITS[value % 10]
+
+
+def _spell_cardinal(value: int) -> str:
+    if value < 20:
+        return (*_UNITS, *_TEENS)[value - 1]
+    tens = _TENS[value // 10 - 2]
+    unit = _UNITS[value % 10 - 1] if value % 10 else ""
+    return (tens[:-1] if unit in ("uno", "otto") else tens) + unit
+
+
+def _spell_ordinal_stem(value: int) -> str:
+    if value <= 10:
+        return _IRREGULAR_ORDINAL_STEMS[value - 1]
+    cardinal = _spell_cardinal(value)
+    return (cardinal if cardinal.endswith(("tre", "sei")) else cardinal[:-1]) + "esim"
+
+
+MASCULINE_ORDINAL_VALUES = {f"{_spell_ordinal_stem(value)}o": value for value in _ORDINAL_RANGE}
+ROMAN_NUMERAL_VALUES = {format_roman_numeral(value).lower(): value for value in _ORDINAL_RANGE}
+_NUMERAL_VALUES = {
+    **{_spell_cardinal(value): value for value in range(1, 100)},
+    **{f"{_spell_cardinal(value)}cento": value * 100 for value in range(2, 10)},
+    **{f"{_spell_ordinal_stem(value)}a": value for value in _ORDINAL_RANGE},
+    **MASCULINE_ORDINAL_VALUES,
+    **ROMAN_NUMERAL_VALUES,
+    "cento": 100,
+    "mille": 1000,
+}
+
+
+def parse_numeral(word: str) -> int | None:
+    """Return the number that the normalized `word` spells, or None."""
+    return int(word) if word.isdigit() else _NUMERAL_VALUES.get(word)

@@ -1,0 +1,46 @@
+"""Requests and responses of address search."""
+
+from enum import StrEnum, auto
+
+from pydantic import Field
+
+from soglia.core.schemas import Euros, RequestSchema, ResponseSchema, UserText
+
+
+class AddressPrecision(StrEnum):
+    """What the coordinates locate: the entrance, the closest known number, or only the street."""
+
+    EXACT = auto()
+    NEAREST_NUMBER = auto()
+    STREET = auto()
+
+
+class AddressSearchQuery(RequestSchema):
+    query: UserText = Field(max_length=200)
+
+
+class NearestAddressQuery(RequestSchema):
+    lat: float = Field(ge=-90, le=90)
+    lng: float = Field(ge=-180, le=180)
+
+
+class AddressResponse(ResponseSchema):
+    address: str
+    lat: float
+    lng: float
+    precision: AddressPrecision
+    city: str
+    zone_id: str | None
+    zone_name: str | None
+    median_eur_m2: Euros | None
+
+
+class AddressSearchResponse(ResponseSchema):
+    """`unknownLocality` is set when `items` is empty because the query names an uncovered place."""
+
+    items: list[AddressResponse]
+    unknown_locality: str | None
+
+
+class NearestAddressResponse(ResponseSchema):
+    item: AddressResponse | None
