@@ -1,11 +1,36 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["core", "homes", "accounts"] as const;
+export const addTagTypes = ["addresses", "core", "homes", "accounts"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      searchAddresses: build.query<
+        SearchAddressesApiResponse,
+        SearchAddressesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses`,
+          params: {
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["addresses"],
+      }),
+      findNearestAddress: build.query<
+        FindNearestAddressApiResponse,
+        FindNearestAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses/nearest`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ["addresses"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["core"],
@@ -68,6 +93,17 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type SearchAddressesApiResponse =
+  /** status 200 OK */ AddressSearchResponse;
+export type SearchAddressesApiArg = {
+  query: string;
+};
+export type FindNearestAddressApiResponse =
+  /** status 200 OK */ NearestAddressResponse;
+export type FindNearestAddressApiArg = {
+  lat: number;
+  lng: number;
+};
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse;
 export type GetHealthApiArg = void;
 export type ListHomesApiResponse = /** status 200 OK */ HomePage;
@@ -100,8 +136,20 @@ export type ListValuationsApiArg = {
 };
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
-export type HealthResponse = {
-  status: "ok";
+export type AddressPrecision = "exact" | "nearest_number" | "street";
+export type AddressResponse = {
+  address: string;
+  city: string;
+  lat: number;
+  lng: number;
+  medianEurM2: number | null;
+  precision: AddressPrecision;
+  zoneId: string | null;
+  zoneName: string | null;
+};
+export type AddressSearchResponse = {
+  items: AddressResponse[];
+  unknownLocality: string | null;
 };
 export type ErrorResponse = {
   code: string;
@@ -109,6 +157,12 @@ export type ErrorResponse = {
     [key: string]: string;
   };
   message: string;
+};
+export type NearestAddressResponse = {
+  item: AddressResponse | null;
+};
+export type HealthResponse = {
+  status: "ok";
 };
 export type Condition = "to_renovate" | "good" | "renovated" | "new";
 export type EnergyClass =
@@ -259,6 +313,10 @@ export type UserResponse = {
   role: Role;
 };
 export const {
+  useSearchAddressesQuery,
+  useLazySearchAddressesQuery,
+  useFindNearestAddressQuery,
+  useLazyFindNearestAddressQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListHomesQuery,

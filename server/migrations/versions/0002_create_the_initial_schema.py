@@ -64,6 +64,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
+        "streets",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("city_id", sa.Text(), nullable=False),
+        sa.Column("official_name", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("entrance_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_streets_city_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_streets")),
+        info={"is_city_data": True},
+    )
+    op.create_index(op.f("ix_streets_city_id"), "streets", ["city_id"], unique=False)
+    op.create_table(
         "zones",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("city_id", sa.Text(), nullable=False),
@@ -86,6 +100,18 @@ def upgrade() -> None:
         info={"is_city_data": True},
     )
     op.create_index(op.f("ix_zones_city_id"), "zones", ["city_id"], unique=False)
+    op.create_table(
+        "entrances",
+        sa.Column("street_id", sa.Integer(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("suffix", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["street_id"], ["streets.id"], name=op.f("fk_entrances_street_id")),
+        sa.PrimaryKeyConstraint("street_id", "number", "suffix", name=op.f("pk_entrances")),
+        info={"is_city_data": True},
+    )
+    op.create_index(op.f("ix_entrances_lat_lng"), "entrances", ["lat", "lng"], unique=False)
     op.create_table(
         "homes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -213,8 +239,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_homes_zone_id"), table_name="homes")
     op.drop_index(op.f("ix_homes_owner_id_created_at_id"), table_name="homes")
     op.drop_table("homes")
+    op.drop_index(op.f("ix_entrances_lat_lng"), table_name="entrances")
+    op.drop_table("entrances")
     op.drop_index(op.f("ix_zones_city_id"), table_name="zones")
     op.drop_table("zones")
+    op.drop_index(op.f("ix_streets_city_id"), table_name="streets")
+    op.drop_table("streets")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(op.f("ix_client_id_claims_user_id"), table_name="client_id_claims")

@@ -6,7 +6,7 @@ from functools import cache
 from typing import NamedTuple
 from uuid import uuid4
 
-from sqlalchemy import delete, insert, select, text, update
+from sqlalchemy import delete, insert, text, update
 
 from soglia.addresses.display_names import clean_display_name, derive_display_name
 from soglia.addresses.house_numbers import HouseNumber, parse_house_number

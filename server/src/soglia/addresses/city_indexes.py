@@ -1,0 +1,49 @@
+"""The search index of each city, built once per process and import."""
+
+from dataclasses import dataclass
+from functools import lru_cache
+from uuid import UUID
+
+from sqlalchemy import select
+
+from soglia.addresses.localities import CityLocalities
+from soglia.addresses.models import Street
+from soglia.addresses.street_index import IndexedStreet, StreetIndex, split_street_name
+from soglia.cities.models import City, Zone
+from soglia.core.database import db
+
+
+@dataclass(frozen=True)
+class CityIndex:
+    city_name: str
+    localities: CityLocalities
+    streets: StreetIndex
+
+
+def get_city_indexes() -> dict[str, CityIndex]:
+    """Return the indexes by city id. Costs one query, which detects an import by any process."""
+    return _build_city_indexes(frozenset(db.session.scalars(select(City.revision))))
+
+
+@lru_cache(maxsize=1)
+def _build_city_indexes(_city_revisions: frozenset[UUID]) -> dict[str, CityIndex]:
+    return {city.id: _build_city_index(city) for city in db.session.scalars(select(City)).all()}
+
+
+def _build_city_index(city: City) -> CityIndex:
+    zone_names = db.session.scalars(select(Zone.name).where(Zone.city_id == city.id)).all()
+    street_rows = db.session.execute(select(Street.__table__).where(Street.city_id == city.id))
+    streets = (
+        IndexedStreet(
+            row.id,
+            city.id,
+            row.display_name,
+            row.lat,
+            row.lng,
+            row.entrance_count,
+            *split_street_name(row.official_name),
+        )
+        for row in street_rows
+    )
+    localities = CityLocalities((city.name, city.local_name), zone_names)
+    return CityIndex(city.name, localities, StreetIndex(streets))

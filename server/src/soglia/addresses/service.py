@@ -1,0 +1,135 @@
+"""Address search and reverse geocoding."""
+
+from collections.abc import Collection, Sequence
+from typing import NamedTuple
+
+from sqlalchemy import select
+
+from soglia.addresses.city_indexes import CityIndex, get_city_indexes
+from soglia.addresses.entrances import (
+    EntranceLocation,
+    find_nearest_entrance,
+    locate_house_numbers,
+)
+from soglia.addresses.localities import format_locality
+from soglia.addresses.query_parsing import ParsedQuery, parse_query
+from soglia.addresses.schemas import AddressPrecision, AddressResponse, AddressSearchResponse
+from soglia.addresses.street_index import StreetMatch
+from soglia.cities.models import Zone
+from soglia.cities.zone_lookup import get_zone_index
+from soglia.core.database import db
+
+_MAX_RESULT_COUNT = 6
+_MAX_CANDIDATE_COUNT = 12
+
+# On the scale of `StreetMatch.cost`.
+_MAX_COST_ABOVE_BEST = 1.5
+_INEXACT_NUMBER_COST = 0.3
+
+
+class _LocatedAddress(NamedTuple):
+    address: str
+    lat: float
+    lng: float
+    precision: AddressPrecision
+    city: str
+
+
+def search_addresses(query: str) -> AddressSearchResponse:
+    """Return the best matches first."""
+    city_indexes = get_city_indexes()
+    city_words = {word for index in city_indexes.values() for word in index.localities.city_words}
+    parsed_queries = parse_query(query, city_words)
+    matches = _find_best_streets(parsed_queries, city_indexes.values())
+    if not matches:
+        unknown_locality = _find_unknown_locality(parsed_queries, city_indexes.values())
+        return AddressSearchResponse(items=[], unknown_locality=unknown_locality)
+
+    entrances = locate_house_numbers(
+        {match.street.id: match.query.house_number for match in matches if match.query.house_number}
+    )
+    costs: dict[_LocatedAddress, float] = {}
+    for match in matches:
+        city_name = city_indexes[match.street.city_id].city_name
+        address = _locate_match(match, entrances.get(match.street.id), city_name)
+        is_inexact = match.query.house_number and address.precision is not AddressPrecision.EXACT
+        costs[address] = match.cost + (_INEXACT_NUMBER_COST if is_inexact else 0)
+    best_addresses = sorted(costs, key=lambda address: costs[address])[:_MAX_RESULT_COUNT]
+    return AddressSearchResponse(items=_add_zones(best_addresses), unknown_locality=None)
+
+
+def find_nearest_address(lat: float, lng: float) -> AddressResponse | None:
+    entrance = find_nearest_entrance(lat, lng)
+    if entrance is None:
+        return None
+    address = _LocatedAddress(
+        f"{entrance.street_name} {entrance.location.house_number}",
+        entrance.location.lat,
+        entrance.location.lng,
+        AddressPrecision.EXACT,
+        entrance.city_name,
+    )
+    return _add_zones([address])[0]
+
+
+def _find_best_streets(
+    parsed_queries: Sequence[ParsedQuery], city_indexes: Collection[CityIndex]
+) -> list[StreetMatch]:
+    matches = [
+        match
+        for query in parsed_queries
+        for index in city_indexes
+        if index.localities.matches_locality(query.locality_words)
+        for match in index.streets.match_streets(query)
+    ]
+    matches.sort(key=lambda match: (match.cost, match.street.display_name))
+    best_matches: dict[int, StreetMatch] = {}
+    for match in matches[:_MAX_CANDIDATE_COUNT]:
+        if match.cost <= matches[0].cost + _MAX_COST_ABOVE_BEST:
+            best_matches.setdefault(match.street.id, match)
+    return list(best_matches.values())
+
+
+def _find_unknown_locality(
+    parsed_queries: Sequence[ParsedQuery], city_indexes: Collection[CityIndex]
+) -> str | None:
+    """Return the place that the query names, unless it is in a city that has streets."""
+    localities = [query.locality_words for query in parsed_queries if query.locality_words]
+    if not localities:
+        return None
+    locality_words = min(localities, key=len)
+    is_covered = any(
+        not index.streets.is_empty and index.localities.matches_locality(locality_words)
+        for index in city_indexes
+    )
+    return None if is_covered else format_locality(locality_words)
+
+
+def _locate_match(
+    match: StreetMatch, entrance: EntranceLocation | None, city_name: str
+) -> _LocatedAddress:
+    street, house_number = match.street, match.query.house_number
+    address = f"{street.display_name} {house_number}" if house_number else street.display_name
+    if entrance is None:
+        return _LocatedAddress(address, street.lat, street.lng, AddressPrecision.STREET, city_name)
+    is_exact = entrance.house_number == house_number
+    precision = AddressPrecision.EXACT if is_exact else AddressPrecision.NEAREST_NUMBER
+    return _LocatedAddress(address, entrance.lat, entrance.lng, precision, city_name)
+
+
+def _add_zones(addresses: Sequence[_LocatedAddress]) -> list[AddressResponse]:
+    zone_index = get_zone_index()
+    zone_ids = [zone_index.find_zone_id(address.lat, address.lng) for address in addresses]
+    zone_rows = db.session.execute(
+        select(Zone.id, Zone.name, Zone.median_eur_m2).where(Zone.id.in_(zone_ids))
+    )
+    zones = {row.id: row for row in zone_rows}
+    return [
+        AddressResponse(
+            **address._asdict(),
+            zone_id=zone_id,
+            zone_name=zones[zone_id].name if zone_id else None,
+            median_eur_m2=zones[zone_id].median_eur_m2 if zone_id else None,
+        )
+        for address, zone_id in zip(addresses, zone_ids, strict=True)
+    ]
