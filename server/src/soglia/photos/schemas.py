@@ -7,7 +7,7 @@ from soglia.photos.models import PhotoSize
 
 
 class PhotoUploadForm(RequestSchema):
-    photo: UploadedFile
+    file: UploadedFile
 
 
 class PhotoQuery(RequestSchema):
