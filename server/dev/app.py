@@ -4,8 +4,9 @@ from flask import Flask
 from flask_cors import CORS
 
 import soglia.app
+from dev import sign_in_codes
 from dev.databases import get_database_url
-from dev.stand_ins import LoggingMailer, ThreadJobQueue
+from dev.stand_ins import LoggingCodeSender, LoggingMailer, ThreadJobQueue
 from soglia.core.headers import REQUEST_ID_HEADER
 from soglia.core.paths import SERVER_DIRECTORY
 from soglia.core.settings import Settings
@@ -18,13 +19,18 @@ def create_app(database_suffix: str = "") -> Flask:
         secret_key="development-only-secret-key-0123456789",
         storage_directory=SERVER_DIRECTORY / ".storage" / f"dev{database_suffix}",
         redis_url=None,
+        # Every end-to-end flow signs in from the same address.
+        hourly_codes_per_client_address=10_000,
     )
+    sent_codes = sign_in_codes.SentCodeStore()
     services = soglia.app.Services(
-        mailer=LoggingMailer(),
+        mailer=LoggingMailer(sent_codes),
+        code_sender=LoggingCodeSender(sent_codes),
         job_queue=ThreadJobQueue(),
         socket_async_mode="threading",
     )
     app = soglia.app.create_app(settings, services)
+    app.register_blueprint(sign_in_codes.create_blueprint(sent_codes))
     # Only the browser preview is subject to CORS.
     CORS(app, expose_headers=[REQUEST_ID_HEADER, "Retry-After"], max_age=3600)
     return app

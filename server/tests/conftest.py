@@ -13,12 +13,13 @@ from soglia.accounts.models import Device, User
 from soglia.app import Services, create_app
 from soglia.core.database import Base, db
 from soglia.core.settings import Settings
-from tests.support.fakes import InlineJobQueue, OutboxMailer
+from tests.support.fakes import InlineJobQueue, OutboxCodeSender, OutboxMailer
 
 
 def create_fake_services():
     return Services(
         mailer=OutboxMailer(),
+        code_sender=OutboxCodeSender(),
         job_queue=InlineJobQueue(),
         socket_async_mode="threading",
     )

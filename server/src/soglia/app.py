@@ -8,8 +8,10 @@ from flask_compress import Compress
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from soglia.accounts import commands as accounts_commands
 from soglia.accounts import routes as accounts_routes
 from soglia.accounts.authentication import jwt_manager
+from soglia.accounts.code_delivery import CodeSender
 from soglia.addresses import routes as addresses_routes
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
@@ -27,6 +29,7 @@ from soglia.homes import routes as homes_routes
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 
 BLUEPRINTS = (
+    accounts_commands.blueprint,
     accounts_routes.blueprint,
     addresses_routes.blueprint,
     cities_routes.blueprint,
@@ -41,6 +44,7 @@ class Services:
     """Everything that differs between production, development and tests."""
 
     mailer: Mailer
+    code_sender: CodeSender | None
     job_queue: JobQueue
     socket_async_mode: Literal["gevent", "threading"]
 

@@ -4,6 +4,7 @@ from flask import Flask
 from flask_mail import Mail
 from pydantic import Field, ValidationError
 
+from soglia.accounts.code_delivery import SmsGatewayCodeSender
 from soglia.app import Services, create_app
 from soglia.core.jobs import CeleryJobQueue
 from soglia.core.mail import SmtpMailer
@@ -19,6 +20,7 @@ class ProductionSettings(Settings):
     mail_use_ssl: bool = False
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)
+    sms_gateway_address: str | None = Field(default=None, pattern=r"^\S*\{number\}\S*@\S+$")
 
 
 def load_production_settings() -> ProductionSettings:
@@ -33,8 +35,11 @@ def load_production_settings() -> ProductionSettings:
 
 def create_production_app() -> Flask:
     settings = load_production_settings()
+    mailer = SmtpMailer()
+    gateway_address = settings.sms_gateway_address
     services = Services(
-        mailer=SmtpMailer(),
+        mailer=mailer,
+        code_sender=SmsGatewayCodeSender(mailer, gateway_address) if gateway_address else None,
         job_queue=CeleryJobQueue(),
         socket_async_mode="gevent",
     )

@@ -9,6 +9,14 @@ class OutboxMailer:
         self.outbox.append(email)
 
 
+class OutboxCodeSender:
+    def __init__(self):
+        self.last_code_by_phone = {}
+
+    def send_code(self, phone, code, language):
+        self.last_code_by_phone[phone] = code
+
+
 class InlineJobQueue:
     """Runs a job at once. Delayed jobs, and all jobs while `is_paused`, wait in `pending_jobs`."""
 

@@ -5,7 +5,7 @@ from typing import Any, cast
 from uuid import UUID
 
 from flask import Response
-from flask_jwt_extended import JWTManager, get_current_user
+from flask_jwt_extended import JWTManager, get_current_user, get_jwt_identity
 from sqlalchemy import select
 
 from soglia.accounts.models import Device, User
@@ -17,6 +17,10 @@ jwt_manager = JWTManager()
 
 def get_authenticated_user() -> User:
     return cast(User, get_current_user())
+
+
+def get_authenticated_device_id() -> UUID:
+    return UUID(get_jwt_identity())
 
 
 def find_user_by_device(device_id: UUID) -> User | None:

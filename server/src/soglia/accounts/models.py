@@ -1,10 +1,10 @@
-"""Users and their signed-in devices."""
+"""Users, their signed-in devices and sign-in codes."""
 
 from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from soglia.core.clock import get_current_time
@@ -43,3 +43,23 @@ class Device(Base):
     name: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     last_seen_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class SignInCode(Base):
+    """One request for a code. The row outlives its code, because the rate limits count it.
+
+    `identifier` is a normalized email or phone number. `code_hash` is null until a worker
+    generates the code.
+    """
+
+    __tablename__ = "sign_in_codes"
+    __table_args__ = (Index(None, "client_address", "created_at"),)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    identifier: Mapped[str] = mapped_column(index=True)
+    client_address: Mapped[str]
+    code_hash: Mapped[str | None]
+    is_used: Mapped[bool] = mapped_column(default=False)
+    failure_count: Mapped[int] = mapped_column(default=0)
+    last_failed_at: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import cast
 
 from flask import current_app
-from pydantic import Field, NonNegativeInt, SecretStr
+from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -18,6 +18,7 @@ class Settings(BaseSettings):
     storage_directory: Path
     redis_url: str | None = None
     trusted_proxy_count: NonNegativeInt = 0
+    hourly_codes_per_client_address: PositiveInt = 30
 
 
 def get_settings() -> Settings:

@@ -1,0 +1,80 @@
+"""Sliding-window limits on sign-in.
+
+Each check takes an advisory lock that lasts until the transaction ends, so that concurrent
+requests are counted one after another. A client address is always locked before an identifier.
+"""
+
+from datetime import datetime, timedelta
+from http import HTTPStatus
+from ipaddress import IPv6Address, IPv6Network
+from math import ceil
+
+from sqlalchemy import ColumnElement, func, select
+
+from soglia.accounts.models import SignInCode
+from soglia.core.clock import get_current_time
+from soglia.core.database import db
+from soglia.core.errors import ApiError
+from soglia.core.settings import get_settings
+
+CODE_REQUEST_WINDOW = timedelta(hours=1)
+FAILURE_WINDOW = timedelta(days=1)
+MAX_CODES_PER_IDENTIFIER = 5
+MAX_FAILURES_PER_IDENTIFIER = 10
+
+
+class RateLimitError(ApiError):
+    """A 429 whose `Retry-After` counts down to `retry_time`."""
+
+    def __init__(self, code: str, message: str, retry_time: datetime) -> None:
+        delay_seconds = max(1, ceil((retry_time - get_current_time()).total_seconds()))
+        super().__init__(
+            HTTPStatus.TOO_MANY_REQUESTS, code, message, retry_after_seconds=delay_seconds
+        )
+
+
+def normalize_client_address(remote_address: str) -> str:
+    """Reduce an IPv6 address to its /64 network, all of which belongs to one subscriber."""
+    try:
+        address = IPv6Address(remote_address)
+    except ValueError:
+        return remote_address
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+
+
+def check_code_request_limits(identifier: str, client_address: str) -> None:
+    _acquire_lock(client_address)
+    _acquire_lock(identifier)
+    address_limit = get_settings().hourly_codes_per_client_address
+    _check_code_count(SignInCode.client_address == client_address, address_limit)
+    _check_code_count(SignInCode.identifier == identifier, MAX_CODES_PER_IDENTIFIER)
+
+
+def check_failure_limit(identifier: str) -> None:
+    _acquire_lock(identifier)
+    failure_count, oldest_failure_time = db.session.execute(
+        select(func.sum(SignInCode.failure_count), func.min(SignInCode.last_failed_at)).where(
+            SignInCode.identifier == identifier,
+            SignInCode.last_failed_at > get_current_time() - FAILURE_WINDOW,
+        )
+    ).one()
+    if oldest_failure_time and failure_count >= MAX_FAILURES_PER_IDENTIFIER:
+        message = f"Reached the limit of {MAX_FAILURES_PER_IDENTIFIER} wrong codes per day"
+        raise RateLimitError("sign_in_locked", message, oldest_failure_time + FAILURE_WINDOW)
+
+
+def _check_code_count(condition: ColumnElement[bool], limit: int) -> None:
+    code_count, oldest_request_time = db.session.execute(
+        select(func.count(), func.min(SignInCode.created_at)).where(
+            condition, SignInCode.created_at > get_current_time() - CODE_REQUEST_WINDOW
+        )
+    ).one()
+    if code_count >= limit:
+        message = f"Reached the limit of {limit} codes per hour"
+        raise RateLimitError("too_many_codes", message, oldest_request_time + CODE_REQUEST_WINDOW)
+
+
+def _acquire_lock(key: str) -> None:
+    db.session.execute(
+        select(func.pg_advisory_xact_lock(func.hashtextextended(f"sign_in:{key}", 0)))
+    )

@@ -1,0 +1,45 @@
+"""Sign-in by code, which also registers a new user."""
+
+from http import HTTPStatus
+
+from sqlalchemy import select
+
+from soglia.accounts import codes
+from soglia.accounts.code_delivery import Language, get_code_sender
+from soglia.accounts.identifiers import is_email
+from soglia.accounts.models import User
+from soglia.accounts.tasks import send_sign_in_code
+from soglia.core.database import db
+from soglia.core.errors import ApiError
+from soglia.core.jobs import enqueue_job
+
+
+def is_phone_sign_in_enabled() -> bool:
+    return get_code_sender() is not None
+
+
+def request_code(identifier: str, remote_address: str, language: Language) -> None:
+    """Queue a code. No user is read, so neither the response nor its timing reveals an account."""
+    if not is_email(identifier) and not is_phone_sign_in_enabled():
+        message = "Phone sign-in is not configured on this server"
+        raise ApiError(HTTPStatus.BAD_REQUEST, "phone_sign_in_unavailable", message)
+    sign_in_code = codes.create_code_request(identifier, remote_address)
+    enqueue_job(send_sign_in_code.s(identifier, sign_in_code.id, language))
+
+
+def authenticate_user(identifier: str, code: str) -> User:
+    """Consume `code` and return the user of `identifier`, who is created at the first sign-in."""
+    codes.consume_code(identifier, code)
+    return find_user(identifier) or create_user(identifier)
+
+
+def find_user(identifier: str) -> User | None:
+    column = User.email if is_email(identifier) else User.phone
+    return db.session.scalar(select(User).where(column == identifier))
+
+
+def create_user(identifier: str) -> User:
+    user = User(email=identifier) if is_email(identifier) else User(phone=identifier)
+    db.session.add(user)
+    db.session.flush()
+    return user
