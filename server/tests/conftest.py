@@ -42,13 +42,14 @@ def migrated_app(tmp_path_factory):
 
 @pytest.fixture
 def app(migrated_app, tmp_path):
-    """The app with new fakes and empty storage; its tables are emptied after the test."""
+    """The app with new fakes and empty storage; only city data outlives the test."""
     migrated_app.extensions["services"] = create_fake_services()
     migrated_app.extensions["settings"].storage_directory = tmp_path / "storage"
     yield migrated_app
     with migrated_app.app_context():
         for table in reversed(Base.metadata.sorted_tables):
-            db.session.execute(table.delete())
+            if not table.info.get("is_city_data"):
+                db.session.execute(table.delete())
         db.session.commit()
 
 

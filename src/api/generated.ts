@@ -1,5 +1,5 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["addresses", "core", "homes", "accounts"] as const;
+export const addTagTypes = ["addresses", "accounts", "core", "homes"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -30,6 +30,46 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["addresses"],
+      }),
+      requestSignInCode: build.mutation<
+        RequestSignInCodeApiResponse,
+        RequestSignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/code`,
+          method: "POST",
+          body: queryArg.signInCodeRequest,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      getSignInMethods: build.query<
+        GetSignInMethodsApiResponse,
+        GetSignInMethodsApiArg
+      >({
+        query: () => ({ url: `/auth/methods` }),
+        providesTags: ["accounts"],
+      }),
+      refreshSession: build.mutation<
+        RefreshSessionApiResponse,
+        RefreshSessionApiArg
+      >({
+        query: () => ({ url: `/auth/refresh`, method: "POST" }),
+        invalidatesTags: ["accounts"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["accounts"],
+      }),
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.verifyCodeRequest,
+        }),
+        invalidatesTags: ["accounts"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -104,6 +144,22 @@ export type FindNearestAddressApiArg = {
   lat: number;
   lng: number;
 };
+export type RequestSignInCodeApiResponse =
+  /** status 200 OK */ SignInCodeResponse;
+export type RequestSignInCodeApiArg = {
+  signInCodeRequest: SignInCodeRequest;
+};
+export type GetSignInMethodsApiResponse =
+  /** status 200 OK */ SignInMethodsResponse;
+export type GetSignInMethodsApiArg = void;
+export type RefreshSessionApiResponse = /** status 200 OK */ TokensResponse;
+export type RefreshSessionApiArg = void;
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type VerifySignInCodeApiResponse = /** status 200 OK */ SessionResponse;
+export type VerifySignInCodeApiArg = {
+  verifyCodeRequest: VerifyCodeRequest;
+};
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse;
 export type GetHealthApiArg = void;
 export type ListHomesApiResponse = /** status 200 OK */ HomePage;
@@ -160,6 +216,41 @@ export type ErrorResponse = {
 };
 export type NearestAddressResponse = {
   item: AddressResponse | null;
+};
+export type SignInCodeResponse = {
+  expiresInSeconds: number;
+  identifier: string;
+};
+export type SignInCodeRequest = {
+  email?: string | null;
+  language?: "en" | "it";
+  phone?: string | null;
+};
+export type SignInMethodsResponse = {
+  email: boolean;
+  phone: boolean;
+};
+export type TokensResponse = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type Role = "user" | "moderator";
+export type UserResponse = {
+  email: string | null;
+  id: string;
+  phone: string | null;
+  role: Role;
+};
+export type SessionResponse = {
+  accessToken: string;
+  refreshToken: string;
+  user: UserResponse;
+};
+export type VerifyCodeRequest = {
+  code: string;
+  deviceName?: string | null;
+  email?: string | null;
+  phone?: string | null;
 };
 export type HealthResponse = {
   status: "ok";
@@ -305,18 +396,17 @@ export type ValuationPage = {
   items: ValuationResponse[];
   nextCursor: string | null;
 };
-export type Role = "user" | "moderator";
-export type UserResponse = {
-  email: string | null;
-  id: string;
-  phone: string | null;
-  role: Role;
-};
 export const {
   useSearchAddressesQuery,
   useLazySearchAddressesQuery,
   useFindNearestAddressQuery,
   useLazyFindNearestAddressQuery,
+  useRequestSignInCodeMutation,
+  useGetSignInMethodsQuery,
+  useLazyGetSignInMethodsQuery,
+  useRefreshSessionMutation,
+  useSignOutMutation,
+  useVerifySignInCodeMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListHomesQuery,

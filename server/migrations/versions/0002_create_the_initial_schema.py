@@ -22,6 +22,27 @@ def upgrade() -> None:
         info={"is_city_data": True},
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("client_address", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_client_address_created_at"),
+        "sign_in_codes",
+        ["client_address", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_identifier"), "sign_in_codes", ["identifier"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -250,4 +271,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_client_id_claims_user_id"), table_name="client_id_claims")
     op.drop_table("client_id_claims")
     op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_identifier"), table_name="sign_in_codes")
+    op.drop_index(op.f("ix_sign_in_codes_client_address_created_at"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
     op.drop_table("cities")
