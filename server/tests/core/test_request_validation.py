@@ -1,0 +1,39 @@
+import pytest
+
+
+def test_form_encoded_body_is_415(anonymous_client):
+    response = anonymous_client.post("/auth/code", data={"email": "giulia@example.com"})
+
+    assert (response.status_code, response.json["code"]) == (415, "unsupported_media_type")
+
+
+def test_malformed_json_is_400(anonymous_client):
+    response = anonymous_client.post("/auth/code", data="{", content_type="application/json")
+
+    assert (response.status_code, response.json["code"]) == (400, "bad_request")
+
+
+@pytest.mark.parametrize("body", ["null", "[]", "[1]", '"text"', "7"])
+def test_body_that_is_not_an_object_is_422(anonymous_client, body):
+    response = anonymous_client.post("/auth/code", data=body, content_type="application/json")
+
+    assert (response.status_code, response.json["code"]) == (422, "validation_failed")
+
+
+def test_oversized_body_is_413(anonymous_client):
+    assert anonymous_client.post("/auth/code", json={"email": "a" * 2**20}).status_code == 413
+
+
+def test_validation_error_names_fields_in_camel_case(anonymous_client):
+    body = {"email": "giulia@example.com", "code": "123456", "deviceName": "a" * 101}
+
+    assert anonymous_client.post("/auth/verify", json=body).json["fields"] == {
+        "deviceName": "string_too_long"
+    }
+
+
+def test_validation_error_echoes_no_input(anonymous_client):
+    response = anonymous_client.post("/auth/verify", json={"email": "private", "code": "private"})
+
+    assert response.status_code == 422
+    assert "private" not in response.text
