@@ -112,6 +112,36 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["homes"],
       }),
+      removeHomeCover: build.mutation<
+        RemoveHomeCoverApiResponse,
+        RemoveHomeCoverApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/cover`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["homes"],
+      }),
+      replaceHomeCover: build.mutation<
+        ReplaceHomeCoverApiResponse,
+        ReplaceHomeCoverApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/cover`,
+          method: "PUT",
+          body: queryArg.photoUploadForm,
+        }),
+        invalidatesTags: ["homes"],
+      }),
+      getHomePhoto: build.query<GetHomePhotoApiResponse, GetHomePhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/photos/${queryArg.photoId}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ["homes"],
+      }),
       listValuations: build.query<
         ListValuationsApiResponse,
         ListValuationsApiArg
@@ -183,6 +213,21 @@ export type UpdateHomeApiResponse = /** status 200 OK */ HomeResponse;
 export type UpdateHomeApiArg = {
   homeId: string;
   updateHomeRequest: UpdateHomeRequest;
+};
+export type RemoveHomeCoverApiResponse = /** status 200 OK */ HomeResponse;
+export type RemoveHomeCoverApiArg = {
+  homeId: string;
+};
+export type ReplaceHomeCoverApiResponse = /** status 200 OK */ HomeResponse;
+export type ReplaceHomeCoverApiArg = {
+  homeId: string;
+  photoUploadForm: PhotoUploadForm;
+};
+export type GetHomePhotoApiResponse = unknown;
+export type GetHomePhotoApiArg = {
+  homeId: string;
+  photoId: string;
+  size?: PhotoSize;
 };
 export type ListValuationsApiResponse = /** status 200 OK */ ValuationPage;
 export type ListValuationsApiArg = {
@@ -392,6 +437,10 @@ export type UpdateHomeRequest = {
   terrace?: boolean | null;
   year?: number | null;
 };
+export type PhotoUploadForm = {
+  file: Blob;
+};
+export type PhotoSize = "display" | "thumbnail";
 export type ValuationPage = {
   items: ValuationResponse[];
   nextCursor: string | null;
@@ -416,6 +465,10 @@ export const {
   useGetHomeQuery,
   useLazyGetHomeQuery,
   useUpdateHomeMutation,
+  useRemoveHomeCoverMutation,
+  useReplaceHomeCoverMutation,
+  useGetHomePhotoQuery,
+  useLazyGetHomePhotoQuery,
   useListValuationsQuery,
   useLazyListValuationsQuery,
   useGetAccountQuery,

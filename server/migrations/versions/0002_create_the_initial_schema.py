@@ -22,6 +22,14 @@ def upgrade() -> None:
         info={"is_city_data": True},
     )
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("identifier", sa.Text(), nullable=False),
@@ -197,10 +205,14 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_homes_coordinate_pair")),
         sa.ForeignKeyConstraint(
+            ["cover_photo_id"], ["photos.id"], name=op.f("fk_homes_cover_photo_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_homes_owner_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(["zone_id"], ["zones.id"], name=op.f("fk_homes_zone_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_homes")),
+        sa.UniqueConstraint("cover_photo_id", name=op.f("uq_homes_cover_photo_id")),
     )
     op.create_index(
         op.f("ix_homes_owner_id_created_at_id"),
@@ -274,4 +286,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_codes_identifier"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_client_address_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
+    op.drop_table("photos")
     op.drop_table("cities")

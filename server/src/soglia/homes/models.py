@@ -14,6 +14,7 @@ from soglia.cities.models import Zone
 from soglia.cities.semesters import Semester
 from soglia.core.clock import get_current_date, get_current_time
 from soglia.core.database import Base
+from soglia.photos.models import Photo
 from soglia.valuation.estimate import Factor, ValuationSource, round_to_euro
 from soglia.valuation.features import Condition, EnergyClass, HomeFeatures, PropertyType
 
@@ -48,7 +49,7 @@ class Home(Base):
     garden: Mapped[bool | None]
     cellar: Mapped[bool | None]
     parking: Mapped[bool | None]
-    cover_photo_id: Mapped[UUID | None]
+    cover_photo_id: Mapped[UUID | None] = mapped_column(ForeignKey(Photo.id), unique=True)
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_time)
 
     zone: Mapped[Zone | None] = relationship()

@@ -13,6 +13,7 @@ from soglia.core.database import db
 from soglia.homes.models import Home
 from soglia.homes.schemas import HomeResponse, NoValuationReason, StoredHomeFields
 from soglia.homes.value_history import ZonePrices, build_value_history, compute_value_year_ago
+from soglia.photos.models import PhotoSize
 
 
 def build_home_response(home: Home) -> HomeResponse:
@@ -36,8 +37,8 @@ def _serialize_home(home: Home, zone_prices: ZonePrices) -> HomeResponse:
         no_valuation_reason=_get_no_valuation_reason(home),
         value_year_ago=compute_value_year_ago(valuation, zone_prices) if valuation else None,
         value_history=build_value_history(home.current_valuations, zone_prices),
-        cover_photo_url=_build_cover_url(home, "homes.get_home_cover"),
-        cover_thumbnail_url=_build_cover_url(home, "homes.get_home_cover_thumbnail"),
+        cover_photo_url=_build_cover_url(home, PhotoSize.DISPLAY),
+        cover_thumbnail_url=_build_cover_url(home, PhotoSize.THUMBNAIL),
     )
 
 
@@ -49,7 +50,7 @@ def _get_no_valuation_reason(home: Home) -> NoValuationReason | None:
     return NoValuationReason.ZONE_WITHOUT_QUOTATION
 
 
-def _build_cover_url(home: Home, endpoint_name: str) -> str | None:
+def _build_cover_url(home: Home, size: PhotoSize) -> str | None:
     if home.cover_photo_id is None:
         return None
-    return url_for(endpoint_name, home_id=home.id, photo_id=home.cover_photo_id)
+    return url_for("homes.get_home_photo", home_id=home.id, photo_id=home.cover_photo_id, size=size)

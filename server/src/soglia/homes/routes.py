@@ -3,10 +3,11 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from flask import Blueprint
+from flask import Blueprint, Response
 
 from soglia.accounts.authentication import get_authenticated_user
 from soglia.core.endpoint import Access, endpoint
+from soglia.core.errors import NotFoundError
 from soglia.core.pagination import PageQuery
 from soglia.homes import service, valuations
 from soglia.homes.responses import build_home_response, build_home_responses
@@ -17,6 +18,8 @@ from soglia.homes.schemas import (
     UpdateHomeRequest,
     ValuationPage,
 )
+from soglia.photos.schemas import PhotoQuery, PhotoUploadForm
+from soglia.photos.service import MAX_PHOTO_REQUEST_BYTES, send_photo
 
 blueprint = Blueprint("homes", __name__)
 
@@ -65,3 +68,31 @@ def list_valuations(home_id: UUID, query: PageQuery) -> ValuationPage:
     """List a home's valuations, newest first, outdated ones included."""
     home = service.get_owned_home(get_authenticated_user().id, home_id)
     return ValuationPage.model_validate(valuations.list_valuations(home, query))
+
+
+@blueprint.put("/homes/<uuid:home_id>/cover")
+@endpoint(Access.USER, max_body_bytes=MAX_PHOTO_REQUEST_BYTES)
+def replace_home_cover(home_id: UUID, form: PhotoUploadForm) -> HomeResponse:
+    """Store a cover photo and delete the previous one."""
+    home = service.lock_owned_home(get_authenticated_user().id, home_id)
+    service.replace_cover(home, form.file.stream)
+    return build_home_response(home)
+
+
+@blueprint.delete("/homes/<uuid:home_id>/cover")
+@endpoint(Access.USER)
+def remove_home_cover(home_id: UUID) -> HomeResponse:
+    """Delete the cover photo, if there is one."""
+    home = service.lock_owned_home(get_authenticated_user().id, home_id)
+    service.remove_cover(home)
+    return build_home_response(home)
+
+
+@blueprint.get("/homes/<uuid:home_id>/photos/<uuid:photo_id>")
+@endpoint(Access.USER)
+def get_home_photo(home_id: UUID, photo_id: UUID, query: PhotoQuery) -> Response:
+    """Send the cover photo to the home's owner."""
+    home = service.get_owned_home(get_authenticated_user().id, home_id)
+    if photo_id != home.cover_photo_id:
+        raise NotFoundError("Photo", photo_id)
+    return send_photo(photo_id, query.size)

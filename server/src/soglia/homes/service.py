@@ -1,5 +1,6 @@
 """Reading and writing an owner's homes."""
 
+from typing import IO
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -14,6 +15,7 @@ from soglia.core.pagination import Page, PageQuery, fetch_page
 from soglia.homes.models import Home
 from soglia.homes.schemas import CreateHomeRequest, UpdateHomeRequest
 from soglia.homes.valuations import mark_valuations_outdated, record_quick_estimate
+from soglia.photos.service import delete_photo, store_photo
 
 
 def list_homes(owner_id: UUID, query: PageQuery) -> Page[Home]:
@@ -69,7 +71,21 @@ def update_home(home: Home, request: UpdateHomeRequest) -> None:
 
 def delete_home(home: Home) -> None:
     """Foreign keys cascade to the home's child rows."""
+    remove_cover(home)
     db.session.delete(home)
+
+
+def replace_cover(home: Home, content: IO[bytes]) -> None:
+    photo = store_photo(content)
+    remove_cover(home)
+    home.cover_photo_id = photo.id
+
+
+def remove_cover(home: Home) -> None:
+    photo_id = home.cover_photo_id
+    if photo_id is not None:
+        home.cover_photo_id = None
+        delete_photo(photo_id)
 
 
 def _select_homes(owner_id: UUID) -> Select[Home]:
