@@ -1,0 +1,75 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/theme';
+
+/** Distance kept below the caret: the rest of the field and its error line. */
+const CARET_CLEARANCE = 56;
+
+interface PageScrollViewProps extends PropsWithChildren {
+  footerHeight: number;
+  edgeToEdge: boolean;
+  onRefresh?: () => unknown;
+}
+
+export function PageScrollView({
+  footerHeight,
+  edgeToEdge,
+  onRefresh,
+  children,
+}: PageScrollViewProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    try {
+      await onRefresh?.();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    <View className="flex-1">
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + CARET_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={{ flexGrow: 1 }}
+        scrollEventThrottle={16}
+        onScroll={
+          edgeToEdge ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 8) : undefined
+        }
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={handleRefresh}
+              tintColor={edgeToEdge ? colors.white : colors.muted}
+              colors={[colors.accentGraphic]}
+              progressBackgroundColor={colors.card}
+              progressViewOffset={edgeToEdge ? insets.top : 0}
+              style={{ zIndex: 1 }}
+            />
+          )
+        }
+      >
+        {/* Extends the hero into the iOS overscroll area. */}
+        {edgeToEdge && <View className="absolute inset-x-0 -top-[600px] h-[600px] bg-brand-navy" />}
+        {children}
+      </KeyboardAwareScrollView>
+      {/* Keeps the light status bar legible once the hero has scrolled away. */}
+      {isScrolled && (
+        <View
+          className="absolute inset-x-0 top-0 z-10 bg-brand-navy"
+          style={{ height: insets.top }}
+        />
+      )}
+    </View>
+  );
+}
