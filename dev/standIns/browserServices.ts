@@ -1,3 +1,4 @@
+import { getAdapter } from 'axios';
 import noop from 'lodash/noop';
 
 import type { Services } from '@/platform';
@@ -15,6 +16,7 @@ export function createBrowserServices(): Services {
     deviceName: 'Browser preview',
     connectivity: browserConnectivity,
     haptics: { playImpact: noop, playSuccess: noop },
+    httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
     photoPicker: browserPhotoPicker,
     secureStore: browserSecureStore,

@@ -1,3 +1,4 @@
+import { getAdapter } from 'axios';
 import { modelName } from 'expo-device';
 
 import { createDeviceConnectivity } from './connectivity';
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     deviceName: modelName,
     connectivity: createDeviceConnectivity(apiUrl),
     haptics: deviceHaptics,
+    httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
     photoPicker: devicePhotoPicker,
     secureStore: deviceSecureStore,

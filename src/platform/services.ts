@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import { createContext, use } from 'react';
 
 import type { Connectivity } from './connectivity';
@@ -14,6 +15,7 @@ export interface Services {
   deviceName: string | null;
   connectivity: Connectivity;
   haptics: Haptics;
+  httpAdapter: AxiosAdapter;
   locationProvider: LocationProvider;
   photoPicker: PhotoPicker;
   secureStore: SecureStore;

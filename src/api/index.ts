@@ -1,0 +1,20 @@
+export { ApiClient } from './ApiClient';
+export { sendApiRequest, type ApiServices } from './baseApi';
+export { createClientError, isTransientError, toApiError, type ApiError } from './errors';
+export * from './generated';
+export {
+  restoreQueries,
+  selectPersistedQueries,
+  type ApiState,
+  type PersistedQuery,
+} from './persistedQueries';
+export {
+  isSessionChange,
+  selectUserId,
+  sessionEnded,
+  sessionSlice,
+  sessionStarted,
+  type SessionState,
+} from './sessionSlice';
+export type { ApiRequest } from './transport';
+export { useErrorMessage } from './useErrorMessage';

@@ -1,0 +1,34 @@
+import { api } from './generated';
+
+/** The generated queries whose responses are stored on the phone, so that they open offline. */
+const PERSISTED_ENDPOINTS = {
+  getAccount: { keepUnusedDataFor: Infinity },
+} satisfies Parameters<typeof api.enhanceEndpoints>[0]['endpoints'];
+
+api.enhanceEndpoints({ endpoints: PERSISTED_ENDPOINTS });
+
+export type ApiState = ReturnType<typeof api.reducer>;
+
+/** A response in the stored format, which does not depend on RTK Query's state shape. */
+export interface PersistedQuery {
+  endpointName: string;
+  arg: unknown;
+  value: unknown;
+}
+
+type QueryEntries = Parameters<typeof api.util.upsertQueryEntries>[0];
+
+export function selectPersistedQueries({ queries }: ApiState): PersistedQuery[] {
+  return Object.values(queries).flatMap((query) =>
+    query?.endpointName && query.endpointName in PERSISTED_ENDPOINTS && query.data !== undefined
+      ? [{ endpointName: query.endpointName, arg: query.originalArgs, value: query.data }]
+      : [],
+  );
+}
+
+export function restoreQueries(
+  queries: PersistedQuery[],
+): ReturnType<typeof api.util.upsertQueryEntries> {
+  const knownQueries = queries.filter((query) => query.endpointName in PERSISTED_ENDPOINTS);
+  return api.util.upsertQueryEntries(knownQueries as QueryEntries);
+}

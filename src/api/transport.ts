@@ -1,0 +1,88 @@
+import axios, {
+  AxiosError,
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import { fromByteArray } from 'base64-js';
+
+import type { FileContent, Services } from '@/platform';
+
+import { createClientError, type ApiError } from './errors';
+
+export interface ApiRequest {
+  url: string;
+  method?: string;
+  params?: Record<string, unknown>;
+  headers?: Record<string, string | undefined>;
+  body?: unknown;
+  /** Sent as the multipart field `file`, with each property of `body` as a text field. */
+  file?: FileContent;
+  /** With `file`, the result's `data` is a `FileContent`. */
+  responseType?: 'json' | 'file';
+}
+
+export type ApiResult =
+  { data: unknown; error?: undefined } | { data?: undefined; error: ApiError };
+
+const REQUEST_ID_HEADER = 'soglia-request-id';
+const REQUEST_TIMEOUT_MS = 30_000;
+const FILE_TRANSFER_TIMEOUT_MS = 120_000;
+
+/** Sends one HTTP request. A refusal or a network failure is a result, not an exception. */
+export async function sendRequest(
+  services: Services,
+  request: ApiRequest,
+  bearerToken: string | null,
+): Promise<ApiResult> {
+  const isDownload = request.responseType === 'file';
+  const config: AxiosRequestConfig = {
+    adapter: services.httpAdapter,
+    baseURL: services.apiUrl,
+    // A URL from a record must not send the token to another host.
+    allowAbsoluteUrls: false,
+    url: request.url,
+    method: request.method,
+    params: request.params,
+    paramsSerializer: { indexes: null },
+    headers: { ...request.headers, Authorization: bearerToken && `Bearer ${bearerToken}` },
+    data: request.body,
+    responseType: isDownload ? 'arraybuffer' : undefined,
+    timeout: isDownload || request.file ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: null,
+  };
+  if (!request.file) return executeRequest(config);
+
+  const form = new FormData();
+  for (const [name, value] of Object.entries(request.body ?? {})) form.append(name, String(value));
+  const releaseFile = services.uploadEncoder.appendFile(form, 'file', request.file);
+  const headers = { ...config.headers, 'Content-Type': 'multipart/form-data' };
+  return executeRequest({ ...config, headers, data: form }).finally(releaseFile);
+}
+
+async function executeRequest(config: AxiosRequestConfig): Promise<ApiResult> {
+  try {
+    return parseResponse(await axios.request(config), config.responseType === 'arraybuffer');
+  } catch (error) {
+    if (!isAxiosError(error)) throw error;
+    const isTimeout = error.code === AxiosError.ETIMEDOUT;
+    return { error: createClientError(isTimeout ? 'timeout' : 'network_error') };
+  }
+}
+
+function parseResponse({ status, headers, data }: AxiosResponse, isBinary: boolean): ApiResult {
+  const requestId = headers[REQUEST_ID_HEADER];
+  // A proxy or a captive portal answered instead of our server.
+  if (!requestId) return { error: createClientError('network_error') };
+
+  if (status >= 400) {
+    const body = isBinary ? JSON.parse(new TextDecoder().decode(data)) : data;
+    const { code = 'unexpected_error', fields = {} } = body;
+    const retryAfterSeconds = Number(headers['retry-after']) || null;
+    return { error: { status, code, fields, requestId, retryAfterSeconds } };
+  }
+  if (!isBinary) return { data: status === 204 ? null : data };
+  const base64 = fromByteArray(new Uint8Array(data));
+  return { data: { base64, mimeType: String(headers['content-type']) } satisfies FileContent };
+}

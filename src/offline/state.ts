@@ -1,0 +1,44 @@
+import type {
+  StateFromReducersMapObject,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+
+import type { ApiServices, SessionState } from '@/api';
+import type { KeyValueStorage } from '@/platform';
+
+import { collectionsSlice } from './collectionsSlice';
+import { connectivitySlice } from './connectivitySlice';
+import { queueSlice } from './queueSlice';
+import type { QueueStorage } from './QueueStorage';
+
+export const offlineReducers = {
+  collections: collectionsSlice.reducer,
+  connectivity: connectivitySlice.reducer,
+  queue: queueSlice.reducer,
+};
+
+/** The part of the store's state that this layer reads. */
+export type OfflineState = StateFromReducersMapObject<typeof offlineReducers> & {
+  session: SessionState;
+};
+
+/** The extra argument of every thunk. */
+export interface ThunkServices extends ApiServices {
+  imageStorage: KeyValueStorage;
+  queueStorage: QueueStorage;
+}
+
+export type OfflineDispatch = ThunkDispatch<OfflineState, ThunkServices, UnknownAction>;
+
+export type OfflineThunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  OfflineState,
+  ThunkServices,
+  UnknownAction
+>;
+
+export const useOfflineDispatch = useDispatch.withTypes<OfflineDispatch>();
+export const useOfflineSelector = useSelector.withTypes<OfflineState>();

@@ -1,0 +1,30 @@
+import noop from 'lodash/noop';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Provider } from 'react-redux';
+
+import { useServices } from '@/platform';
+
+import { openStore, type OpenedStore } from './openStore';
+
+interface StoreProviderProps {
+  children: ReactNode;
+  /** Renders the screen that is shown when the phone's storage cannot be opened. */
+  renderError(retry: () => void): ReactNode;
+}
+
+/** Renders nothing until the stored state is restored, so `children` start with cached data. */
+export function StoreProvider({ children, renderError }: StoreProviderProps): ReactNode {
+  const services = useServices();
+  const [openedStore, setOpenedStore] = useState<OpenedStore | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (hasFailed) return undefined;
+    const opening = openStore(services);
+    opening.then(setOpenedStore, () => setHasFailed(true));
+    return () => void opening.then(({ close }) => close(), noop);
+  }, [services, hasFailed]);
+
+  if (openedStore) return <Provider store={openedStore.store}>{children}</Provider>;
+  return hasFailed ? renderError(() => setHasFailed(false)) : null;
+}

@@ -1,0 +1,47 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import type { SessionState } from '@/api';
+import type { ThunkServices } from '@/offline';
+
+import { preferencesChanged, type Preferences } from './preferencesSlice';
+import type { RootState } from './rootReducer';
+import { signOut, startSession, type VerifiedSession } from './sessionThunks';
+
+export const useAppDispatch =
+  useDispatch.withTypes<ThunkDispatch<RootState, ThunkServices, UnknownAction>>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** Both actions reject, and leave the session as it was, if the secure store fails. */
+interface SessionActions {
+  startSession(session: VerifiedSession): Promise<void>;
+  /** Also discards the queued edits, so the caller warns first if there are any. */
+  signOut(): Promise<void>;
+}
+
+export function useSession(): SessionState & SessionActions {
+  const dispatch = useAppDispatch();
+  const actions = useMemo<SessionActions>(
+    () => ({
+      startSession: (session) => dispatch(startSession(session)),
+      signOut: () => dispatch(signOut()),
+    }),
+    [dispatch],
+  );
+  return { ...useAppSelector((state) => state.session), ...actions };
+}
+
+interface PreferenceActions {
+  setLanguage(language: Preferences['language']): void;
+  setTheme(theme: Preferences['theme']): void;
+}
+
+export function usePreferences(): Preferences & PreferenceActions {
+  const dispatch = useAppDispatch();
+  return {
+    ...useAppSelector((state) => state.preferences),
+    setLanguage: (language) => dispatch(preferencesChanged({ language })),
+    setTheme: (theme) => dispatch(preferencesChanged({ theme })),
+  };
+}

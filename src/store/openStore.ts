@@ -1,0 +1,107 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type ListenerMiddlewareInstance,
+  type Store,
+} from '@reduxjs/toolkit';
+import { persistStore, type Persistor } from 'redux-persist';
+
+import { api, ApiClient, isSessionChange, sessionStarted } from '@/api';
+import { getDeviceLanguage, i18n } from '@/i18n';
+import {
+  addImageCleanupListener,
+  addReplayListener,
+  EMPTY_QUEUE,
+  queueChanged,
+  QueueStorage,
+  type ThunkServices,
+} from '@/offline';
+import type { Services } from '@/platform';
+
+import { subscribeToDeviceEvents } from './deviceEvents';
+import { preferencesChanged } from './preferencesSlice';
+import { createRootReducer, type RootState } from './rootReducer';
+
+export interface OpenedStore {
+  store: Store<RootState>;
+  /** Stops the store's listeners, timers and writes. */
+  close(): void;
+}
+
+/**
+ * Creates the store with the session, cache, queue and preferences that the phone holds. It sends
+ * no request to do so. If the secure store fails, it rejects and changes nothing.
+ */
+export async function openStore(services: Services): Promise<OpenedStore> {
+  const { storageProvider, connectivity } = services;
+  const apiClient = new ApiClient(services);
+  const userId = await apiClient.restoreSession();
+  const [cacheStorage, imageStorage, preferencesStorage, queueStorage] = await Promise.all([
+    storageProvider.openStorage('cache'),
+    storageProvider.openStorage('images'),
+    storageProvider.openStorage('preferences'),
+    storageProvider.openStorage('queue').then((storage) => new QueueStorage(storage)),
+  ]);
+  const queue = userId === null ? EMPTY_QUEUE : await queueStorage.readQueue(userId);
+
+  const extraArgument: ThunkServices = { ...services, apiClient, imageStorage, queueStorage };
+  const listenerMiddleware = createListenerMiddleware();
+  const store = configureStore({
+    reducer: createRootReducer({ cacheStorage, preferencesStorage, userId }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        // Both development checks traverse the whole cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listenerMiddleware.middleware)
+        .concat(api.middleware),
+    // The default waits for an animation frame, which never comes in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+
+  if (userId !== null) store.dispatch(sessionStarted(userId));
+  const persistor = await rehydrateStore(store);
+  await applyLanguage(store.getState());
+
+  addListeners(listenerMiddleware);
+  const unsubscribeFromDevice = subscribeToDeviceEvents(store, connectivity);
+  store.dispatch(queueChanged(queue));
+
+  return {
+    store,
+    close() {
+      unsubscribeFromDevice();
+      listenerMiddleware.clearListeners();
+      persistor.pause();
+      void persistor.flush();
+      store.dispatch(api.util.resetApiState());
+    },
+  };
+}
+
+function rehydrateStore(store: Store): Promise<Persistor> {
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => resolve(persistor));
+  });
+}
+
+async function applyLanguage({ preferences: { language } }: RootState): Promise<void> {
+  const resolvedLanguage = language === 'system' ? getDeviceLanguage() : language;
+  if (resolvedLanguage !== i18n.language) await i18n.changeLanguage(resolvedLanguage);
+}
+
+function addListeners(listenerMiddleware: ListenerMiddlewareInstance): void {
+  const startListening = listenerMiddleware.startListening.withTypes<RootState>();
+  startListening({
+    matcher: isSessionChange,
+    effect: (_action, { dispatch }) => void dispatch(api.util.resetApiState()),
+  });
+  startListening({
+    actionCreator: preferencesChanged,
+    effect: (_action, { getState }) => applyLanguage(getState()),
+  });
+  addImageCleanupListener(listenerMiddleware);
+  addReplayListener(listenerMiddleware);
+}

@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Language } from '@/i18n';
+import type { SchemePreference } from '@/theme';
+
+/** Settings of this phone, which outlast a sign-out. */
+export interface Preferences {
+  language: Language | 'system';
+  theme: SchemePreference;
+}
+
+const initialState: Preferences = { language: 'system', theme: 'system' };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;

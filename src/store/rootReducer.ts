@@ -1,0 +1,80 @@
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import omit from 'lodash/omit';
+import {
+  createMigrate,
+  createTransform,
+  persistReducer,
+  type MigrationManifest,
+  type PersistConfig,
+} from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+
+import {
+  api,
+  restoreQueries,
+  selectPersistedQueries,
+  sessionSlice,
+  type ApiState,
+  type PersistedQuery,
+} from '@/api';
+import { offlineReducers } from '@/offline';
+import type { KeyValueStorage } from '@/platform';
+
+import { preferencesSlice } from './preferencesSlice';
+
+/** The entry `n` converts stored state from version `n - 1` to `n`, starting at 1. */
+const CACHE_MIGRATIONS: MigrationManifest = {};
+const PREFERENCES_MIGRATIONS: MigrationManifest = {};
+
+const reducers = {
+  ...offlineReducers,
+  api: api.reducer,
+  preferences: preferencesSlice.reducer,
+  session: sessionSlice.reducer,
+};
+
+export type RootState = { [Key in keyof typeof reducers]: ReturnType<(typeof reducers)[Key]> };
+
+interface PersistenceOptions {
+  cacheStorage: KeyValueStorage;
+  preferencesStorage: KeyValueStorage;
+  /** The user of the stored session. A cache that another user wrote is not restored. */
+  userId: string | null;
+}
+
+const queriesTransform = createTransform(
+  (state: Partial<ApiState>) => selectPersistedQueries(state as ApiState),
+  (queries: PersistedQuery[]) => omit(api.reducer(undefined, restoreQueries(queries)), 'config'),
+  { whitelist: ['api'] },
+);
+
+function createPersistConfig<State>(
+  key: string,
+  storage: KeyValueStorage,
+  migrations: MigrationManifest,
+): PersistConfig<State> {
+  const version = Object.keys(migrations).length;
+  // The default timeout would replace the stored state with an empty one after a slow read.
+  return { key, storage, version, migrate: createMigrate(migrations), timeout: 0 };
+}
+
+export function createRootReducer(options: PersistenceOptions): Reducer<RootState> {
+  const { cacheStorage, preferencesStorage, userId } = options;
+  const preferences = persistReducer(
+    createPersistConfig('preferences', preferencesStorage, PREFERENCES_MIGRATIONS),
+    reducers.preferences,
+  ) as Reducer;
+
+  return persistReducer<RootState>(
+    {
+      ...createPersistConfig('cache', cacheStorage, CACHE_MIGRATIONS),
+      whitelist: ['api', 'collections', 'session'],
+      transforms: [queriesTransform],
+      stateReconciler: (stored: Partial<RootState>, original, reduced, config) =>
+        userId !== null && stored.session?.userId === userId
+          ? autoMergeLevel2(stored as RootState, original, reduced, config)
+          : reduced,
+    },
+    combineReducers({ ...reducers, preferences }),
+  ) as Reducer;
+}

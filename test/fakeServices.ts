@@ -1,0 +1,64 @@
+import memoize from 'lodash/memoize';
+
+import { SESSION_KEY } from '@/api/ApiClient';
+
+import { createFakeServer, failNetwork, TEST_USER } from './fakeServer';
+
+export const TEST_TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
+export const TEST_PHOTO = { base64: '/9j/4AAQ', mimeType: 'image/jpeg' };
+
+function createMemoryStorage(initialEntries = []) {
+  const entries = new Map(initialEntries);
+  return {
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+    getAllKeys: async () => [...entries.keys()],
+  };
+}
+
+function createFakeConnectivity(isOnline) {
+  const listeners = new Set();
+  return {
+    isOnline: () => isOnline,
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
+    addListener(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** The services of a phone in memory. To restart the app, pass them as `services` again. */
+export function createFakeServices({
+  server = createFakeServer(),
+  isSignedIn = true,
+  isOnline = true,
+  services = {},
+} = {}) {
+  const connectivity = createFakeConnectivity(isOnline);
+  const session = JSON.stringify({ userId: TEST_USER.id, tokens: TEST_TOKENS });
+  return {
+    apiUrl: 'https://api.soglia.test',
+    deviceName: 'Test phone',
+    connectivity,
+    haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
+    httpAdapter: (config) =>
+      connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),
+    locationProvider: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
+    photoPicker: { pickPhoto: jest.fn(async () => ({ status: 'picked', photo: TEST_PHOTO })) },
+    secureStore: createMemoryStorage(isSignedIn ? [[SESSION_KEY, session]] : []),
+    storageProvider: { openStorage: memoize(async () => createMemoryStorage()) },
+    uploadEncoder: {
+      appendFile(body, fieldName, file) {
+        body.append(fieldName, JSON.stringify(file));
+        return () => {};
+      },
+    },
+    ...services,
+  };
+}

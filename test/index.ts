@@ -1,0 +1,3 @@
+export * from './fakeServer';
+export * from './fakeServices';
+export * from './render';
