@@ -2,9 +2,11 @@
 
 from datetime import datetime
 from decimal import Decimal
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from soglia.cities.semesters import Semester
@@ -33,8 +35,9 @@ class City(Base):
 class Zone(Base):
     """An OMI zone (`H501-B31`) with the figures of `semester`, null where OMI gives none.
 
-    `outline_wkb` is a MultiPolygon in longitude and latitude. A zone that OMI no longer
-    publishes is retired: its row stays for the records that refer to it, and lookups skip it.
+    `outline_wkb` is the exact outline, for lookups; `simplified_outline` is GeoJSON, for maps.
+    A zone that OMI no longer publishes is retired: its row and last figures stay for the records
+    that refer to it, and lookups and lists skip it.
     """
 
     __tablename__ = "zones"
@@ -46,6 +49,7 @@ class Zone(Base):
     name: Mapped[str]
     description: Mapped[str | None]
     outline_wkb: Mapped[bytes] = mapped_column(deferred=True)
+    simplified_outline: Mapped[dict[str, Any]] = mapped_column(JSONB, deferred=True)
     center_lat: Mapped[float]
     center_lng: Mapped[float]
     semester: Mapped[Semester]
@@ -60,6 +64,10 @@ class Zone(Base):
     )
 
     city: Mapped[City] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def city_name(self) -> str:
+        return self.city.name
 
 
 class Quotation(Base):

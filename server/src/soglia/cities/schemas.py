@@ -52,6 +52,8 @@ class ZoneSummary(ResponseSchema):
 
 
 class ZoneResponse(ZoneSummary):
+    """`polygon` is null when the request sets `includePolygons=false`."""
+
     polygon: MultiPolygon | None
 
 
@@ -70,7 +72,9 @@ class QuotationResponse(ResponseSchema):
     median_eur_m2: Euros
 
 
-class ZoneDetail(ZoneResponse):
-    """`history` is oldest first. `polygon` is null for a zone that OMI no longer publishes."""
+class ZoneDetail(ZoneSummary):
+    """`history` is oldest first. A retired zone is one that OMI no longer publishes."""
 
+    polygon: MultiPolygon
+    is_retired: bool
     history: list[QuotationResponse]

@@ -3,8 +3,10 @@
 from collections.abc import Sequence
 
 from sqlalchemy import func, select
+from sqlalchemy.orm import undefer
 
 from soglia.cities.models import City, Quotation, Zone
+from soglia.cities.schemas import ZoneDetail, ZoneSummary
 from soglia.core.database import db
 from soglia.core.errors import NotFoundError
 
@@ -22,11 +24,18 @@ def get_city(name_or_id: str) -> City:
     return city
 
 
-def get_zone(zone_id: str) -> Zone:
-    zone = db.session.get(Zone, zone_id)
+def get_zone_detail(zone_id: str) -> ZoneDetail:
+    options = [undefer(Zone.simplified_outline)]
+    # PostgreSQL rejects a parameter that contains NUL.
+    zone = None if "\0" in zone_id else db.session.get(Zone, zone_id, options=options)
     if zone is None:
         raise NotFoundError("Zone", zone_id)
-    return zone
+    return ZoneDetail(
+        **dict(ZoneSummary.model_validate(zone)),
+        polygon=zone.simplified_outline,
+        is_retired=zone.is_retired,
+        history=list_quotations(zone_id),
+    )
 
 
 def list_quotations(zone_id: str) -> Sequence[Quotation]:

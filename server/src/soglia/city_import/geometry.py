@@ -1,0 +1,44 @@
+"""Derives a zone's centre and its outline for maps."""
+
+from collections.abc import Sequence
+from typing import Any
+
+import shapely
+from shapely.geometry.base import BaseGeometry
+
+# The extent of Italy.
+LATITUDE_LIMITS = (35, 48)
+LONGITUDE_LIMITS = (6, 19)
+
+# In Italy, 0.0001 degrees is 8 m of longitude or 11 m of latitude.
+MAX_SLIVER_WIDTH_DEGREES = 0.0003
+SIMPLIFICATION_TOLERANCE_DEGREES = 0.0002
+COORDINATE_DECIMAL_PLACES = 5
+
+
+def find_center(outline: BaseGeometry) -> shapely.Point:
+    """Return the centroid or, if that is outside `outline`, the point farthest from its edges."""
+    if outline.contains(outline.centroid):
+        return outline.centroid
+    return shapely.Point(shapely.maximum_inscribed_circle(outline).coords[0])
+
+
+def simplify_outlines(outlines: Sequence[BaseGeometry]) -> list[dict[str, Any]]:
+    """Return GeoJSON MultiPolygons in which neighbours share edges, with no sliver or overlap."""
+    coverage = shapely.coverage_clean(
+        outlines, gap_width=MAX_SLIVER_WIDTH_DEGREES, merge_strategy="min_index"
+    )
+    simplified_outlines = shapely.coverage_simplify(coverage, SIMPLIFICATION_TOLERANCE_DEGREES)
+    return [_convert_to_geojson(outline) for outline in simplified_outlines]
+
+
+def _convert_to_geojson(outline: BaseGeometry) -> dict[str, Any]:
+    rounded_outline = shapely.set_precision(outline, 10**-COORDINATE_DECIMAL_PLACES)
+    coordinates = [
+        [
+            shapely.get_coordinates(ring).round(COORDINATE_DECIMAL_PLACES).tolist()
+            for ring in shapely.get_rings(polygon)
+        ]
+        for polygon in shapely.get_parts(shapely.orient_polygons(rounded_outline))
+    ]
+    return {"type": "MultiPolygon", "coordinates": coordinates}
