@@ -15,6 +15,8 @@ from soglia.core.database import Base, db
 from soglia.core.settings import Settings
 from tests.support.fakes import InlineJobQueue, OutboxCodeSender, OutboxMailer
 
+pytest_plugins = ["tests.support.cities"]
+
 
 def create_fake_services():
     return Services(

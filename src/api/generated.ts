@@ -1,5 +1,11 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["addresses", "accounts", "core", "homes"] as const;
+export const addTagTypes = [
+  "addresses",
+  "accounts",
+  "cities",
+  "core",
+  "homes",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -70,6 +76,10 @@ const injectedRtkApi = api
           body: queryArg.verifyCodeRequest,
         }),
         invalidatesTags: ["accounts"],
+      }),
+      listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
+        query: () => ({ url: `/cities` }),
+        providesTags: ["cities"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -159,6 +169,20 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
       }),
+      listZones: build.query<ListZonesApiResponse, ListZonesApiArg>({
+        query: (queryArg) => ({
+          url: `/zones`,
+          params: {
+            city: queryArg.city,
+            includePolygons: queryArg.includePolygons,
+          },
+        }),
+        providesTags: ["cities"],
+      }),
+      getZone: build.query<GetZoneApiResponse, GetZoneApiArg>({
+        query: (queryArg) => ({ url: `/zones/${queryArg.zoneId}` }),
+        providesTags: ["cities"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -190,6 +214,8 @@ export type VerifySignInCodeApiResponse = /** status 200 OK */ SessionResponse;
 export type VerifySignInCodeApiArg = {
   verifyCodeRequest: VerifyCodeRequest;
 };
+export type ListCitiesApiResponse = /** status 200 OK */ CityList;
+export type ListCitiesApiArg = void;
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse;
 export type GetHealthApiArg = void;
 export type ListHomesApiResponse = /** status 200 OK */ HomePage;
@@ -237,6 +263,15 @@ export type ListValuationsApiArg = {
 };
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
+export type ListZonesApiResponse = /** status 200 OK */ ZoneList;
+export type ListZonesApiArg = {
+  city: string;
+  includePolygons?: boolean;
+};
+export type GetZoneApiResponse = /** status 200 OK */ ZoneDetail;
+export type GetZoneApiArg = {
+  zoneId: string;
+};
 export type AddressPrecision = "exact" | "nearest_number" | "street";
 export type AddressResponse = {
   address: string;
@@ -296,6 +331,16 @@ export type VerifyCodeRequest = {
   deviceName?: string | null;
   email?: string | null;
   phone?: string | null;
+};
+export type CityResponse = {
+  hasApproximateOutlines: boolean;
+  id: string;
+  localName: string;
+  name: string;
+  semester: string;
+};
+export type CityList = {
+  items: CityResponse[];
 };
 export type HealthResponse = {
   status: "ok";
@@ -445,6 +490,56 @@ export type ValuationPage = {
   items: ValuationResponse[];
   nextCursor: string | null;
 };
+export type MultiPolygon = {
+  coordinates: number[][][][];
+  type: "MultiPolygon";
+};
+export type ZoneResponse = {
+  centerLat: number;
+  centerLng: number;
+  city: string;
+  cityId: string;
+  code: string;
+  description: string | null;
+  growth12mPct: number | null;
+  id: string;
+  maxEurM2: number | null;
+  medianEurM2: number | null;
+  minEurM2: number | null;
+  monthlyRentEurM2: number | null;
+  name: string;
+  polygon: MultiPolygon | null;
+  semester: string;
+  updatedAt: string;
+};
+export type ZoneList = {
+  city: CityResponse;
+  items: ZoneResponse[];
+};
+export type QuotationResponse = {
+  medianEurM2: number;
+  semester: string;
+};
+export type ZoneDetail = {
+  centerLat: number;
+  centerLng: number;
+  city: string;
+  cityId: string;
+  code: string;
+  description: string | null;
+  growth12mPct: number | null;
+  history: QuotationResponse[];
+  id: string;
+  isRetired: boolean;
+  maxEurM2: number | null;
+  medianEurM2: number | null;
+  minEurM2: number | null;
+  monthlyRentEurM2: number | null;
+  name: string;
+  polygon: MultiPolygon;
+  semester: string;
+  updatedAt: string;
+};
 export const {
   useSearchAddressesQuery,
   useLazySearchAddressesQuery,
@@ -456,6 +551,8 @@ export const {
   useRefreshSessionMutation,
   useSignOutMutation,
   useVerifySignInCodeMutation,
+  useListCitiesQuery,
+  useLazyListCitiesQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListHomesQuery,
@@ -473,4 +570,8 @@ export const {
   useLazyListValuationsQuery,
   useGetAccountQuery,
   useLazyGetAccountQuery,
+  useListZonesQuery,
+  useLazyListZonesQuery,
+  useGetZoneQuery,
+  useLazyGetZoneQuery,
 } = injectedRtkApi;

@@ -114,6 +114,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=True),
         sa.Column("outline_wkb", sa.LargeBinary(), nullable=False),
+        sa.Column("simplified_outline", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("center_lat", sa.Double(), nullable=False),
         sa.Column("center_lng", sa.Double(), nullable=False),
         sa.Column("semester", sa.Text(), nullable=False),

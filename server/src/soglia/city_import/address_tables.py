@@ -1,8 +1,10 @@
 """Reads an `addresses/` directory: plain address tables or ANNCSU's export, and street names."""
 
+import re
 from collections.abc import Iterator, Sequence
 from pathlib import Path
 
+from soglia.addresses.house_numbers import parse_house_number
 from soglia.addresses.loading import AddressRow
 from soglia.city_import.files import find_files
 from soglia.city_import.geometry import LATITUDE_LIMITS, LONGITUDE_LIMITS
@@ -10,6 +12,8 @@ from soglia.city_import.records import AddressSource, ProgressReporter
 from soglia.core.tables import InputFileError, TableRow, has_column, read_table
 
 PROGRESS_INTERVAL_ROWS = 100_000
+MISSING_HOUSE_NUMBERS = ("", "SNC", "S.N.C.")
+ZERO_DECIMALS = re.compile(r"[.,]0+$")
 PLAIN_COLUMNS = ("street", "house_number", "lat", "lng")
 ANNCSU_COLUMNS = (
     "CODICE_COMUNE",
@@ -68,7 +72,7 @@ def _read_addresses(
 def read_plain_addresses(path: Path) -> Iterator[AddressRow]:
     for row in read_table(path, PLAIN_COLUMNS):
         position = _parse_position(row, "lat", "lng")
-        yield AddressRow(row.get_text("street"), row.get_text("house_number"), *position)
+        yield AddressRow(row.get_text("street"), _get_house_number(row, "house_number"), *position)
 
 
 def _read_anncsu_export(
@@ -79,13 +83,21 @@ def _read_anncsu_export(
         if row.get_text("CODICE_COMUNE").upper() != cadastral_code:
             continue
         if row.get_optional_text("CIVICO") and row.get_optional_text("COORD_X_COMUNE"):
-            house_number = row.get_text("CIVICO") + _format_suffix(row)
+            house_number = _get_house_number(row, "CIVICO") + _format_suffix(row)
             position = _parse_position(row, "COORD_Y_COMUNE", "COORD_X_COMUNE")
             yield AddressRow(row.get_text("ODONIMO"), house_number, *position)
         else:
             skipped_count += 1
     if skipped_count:
         report_progress(f"Skipped {skipped_count:,} entrances with no number or no coordinates")
+
+
+def _get_house_number(row: TableRow, column: str) -> str:
+    """Read `83.0`, as a numeric column is exported, as `83`."""
+    text = ZERO_DECIMALS.sub("", row.get_optional_text(column))
+    if parse_house_number(text) is None and text.upper() not in MISSING_HOUSE_NUMBERS:
+        raise row.build_error(f"{column} {text!r} is not a house number such as 4, 4A or SNC")
+    return text
 
 
 def _format_suffix(row: TableRow) -> str:

@@ -31,7 +31,11 @@ class Access(StrEnum):
 
 
 def endpoint(
-    access: Access, status: HTTPStatus = HTTPStatus.OK, *, max_body_bytes: int | None = None
+    access: Access,
+    status: HTTPStatus = HTTPStatus.OK,
+    *,
+    max_body_bytes: int | None = None,
+    prepared_schema: type[BaseModel] | None = None,
 ) -> Callable[[View], Callable[..., Response]]:
     """Declare an API operation.
 
@@ -39,13 +43,14 @@ def endpoint(
     returns a `ResponseSchema` (sent with `status`), `None` (204) or a Flask `Response` (a file).
     Its name is the `operationId`, and its domain package is the tag. The transaction commits when
     the view returns and rolls back when it raises. `max_body_bytes` replaces the default limit.
+    `prepared_schema` documents a `Response` built from `PreparedJson`.
     """
 
     def decorate_view(view: View) -> Callable[..., Response]:
         annotations = get_type_hints(view)
 
         @api_specification.validate(
-            resp=_describe_response(annotations["return"], status),
+            resp=_describe_response(annotations["return"], status, prepared_schema),
             tags=[view.__module__.split(".")[1]],
             security={} if access is Access.PUBLIC else {SECURITY_SCHEME_NAME: [access.value]},
             operation_id=view.__name__,
@@ -74,7 +79,18 @@ def endpoint(
     return decorate_view
 
 
-def _describe_response(return_type: type, status: HTTPStatus) -> spectree.Response:
+class _PreparedResponse(spectree.Response):
+    """Documents its schemas without validating the body, which was validated when prepared."""
+
+    def find_model(self, code: int) -> None:
+        return None
+
+
+def _describe_response(
+    return_type: type, status: HTTPStatus, prepared_schema: type[BaseModel] | None
+) -> spectree.Response:
+    if prepared_schema is not None:
+        return _PreparedResponse(HTTP_200=prepared_schema, HTTP_422=ErrorResponse)
     if return_type is NoneType:
         return spectree.Response("HTTP_204", HTTP_422=ErrorResponse)
     if return_type is Response:

@@ -1,0 +1,5 @@
+"""A small Rome for development and tests: real figures inside approximate outlines.
+
+Sources of the figures: "Agenzia Entrate - OMI" for zones and prices; ANNCSU (Agenzia delle
+Entrate, Istat) for addresses.
+"""
