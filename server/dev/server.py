@@ -1,0 +1,35 @@
+"""Development entry point: prepares the database, then serves the API with its stand-ins."""
+
+import logging
+
+import click
+from flask_migrate import upgrade
+from werkzeug.serving import is_running_from_reloader
+
+from dev.app import create_app
+from dev.cities import load_development_cities
+from dev.databases import get_database_url, prepare_database
+from soglia.core.realtime import socketio
+
+
+@click.command()
+@click.option("--host", default="127.0.0.1")
+@click.option("--port", type=int, required=True)
+@click.option("--end-to-end", is_flag=True, help="Serve a new database for the end-to-end flows.")
+def run_server(host: str, port: int, end_to_end: bool) -> None:
+    logging.basicConfig(level=logging.WARNING, format="%(message)s")
+    logging.getLogger("dev").setLevel(logging.WARNING if end_to_end else logging.INFO)
+    logging.getLogger("werkzeug").setLevel(logging.ERROR)
+
+    database_suffix = "_e2e" if end_to_end else ""
+    app = create_app(database_suffix)
+    if not is_running_from_reloader():
+        prepare_database(get_database_url(database_suffix), reset=end_to_end)
+        with app.app_context():
+            upgrade()
+            load_development_cities()
+    socketio.run(app, host, port, use_reloader=not end_to_end, allow_unsafe_werkzeug=True)
+
+
+if __name__ == "__main__":
+    run_server()
