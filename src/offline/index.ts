@@ -1,3 +1,4 @@
+export { editAcknowledged } from './collectionsSlice';
 export { connectivityChanged } from './connectivitySlice';
 export {
   defineCollection,
@@ -12,3 +13,4 @@ export { queueChanged } from './queueSlice';
 export { QueueStorage } from './QueueStorage';
 export { addReplayListener } from './replay';
 export { offlineReducers, type OfflineThunk, type ThunkServices } from './state';
+export { SyncNotice } from './SyncNotice';

@@ -4,6 +4,7 @@ import { api, isSessionChange, selectUserId, toApiError, type ApiError } from '@
 
 import { connectivityChanged } from './connectivitySlice';
 import { queueChanged } from './queueSlice';
+import { attemptEnded } from './replaySlice';
 import { sendEdit } from './sendEdit';
 import type { OfflineDispatch, OfflineState } from './state';
 
@@ -30,8 +31,9 @@ export function addReplayListener(listenerMiddleware: ListenerMiddlewareInstance
         if (!edit || session.userId === null || !connectivity.isOnline) break;
 
         const error = await listener.dispatch(sendEdit(session.userId, edit)).catch(toApiError);
-        const isSameUser = selectUserId(listener.getState()) === session.userId;
-        if (error && isSameUser) await waitBeforeRetry(listener, error, failureCount++);
+        if (selectUserId(listener.getState()) !== session.userId) continue;
+        listener.dispatch(attemptEnded({ hasFailed: error !== null }));
+        if (error) await waitBeforeRetry(listener, error, failureCount++);
         else failureCount = 0;
       }
       isReplaying = false;

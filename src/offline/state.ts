@@ -13,11 +13,13 @@ import { collectionsSlice } from './collectionsSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { queueSlice } from './queueSlice';
 import type { QueueStorage } from './QueueStorage';
+import { replaySlice } from './replaySlice';
 
 export const offlineReducers = {
   collections: collectionsSlice.reducer,
   connectivity: connectivitySlice.reducer,
   queue: queueSlice.reducer,
+  replay: replaySlice.reducer,
 };
 
 /** The part of the store's state that this layer reads. */

@@ -1,6 +1,7 @@
 import {
   configureStore,
   createListenerMiddleware,
+  isAnyOf,
   type ListenerMiddlewareInstance,
   type Store,
 } from '@reduxjs/toolkit';
@@ -11,6 +12,7 @@ import { getDeviceLanguage, i18n } from '@/i18n';
 import {
   addImageCleanupListener,
   addReplayListener,
+  editAcknowledged,
   EMPTY_QUEUE,
   queueChanged,
   QueueStorage,
@@ -65,7 +67,7 @@ export async function openStore(services: Services): Promise<OpenedStore> {
   const persistor = await rehydrateStore(store);
   await applyLanguage(store.getState());
 
-  addListeners(listenerMiddleware);
+  addListeners(listenerMiddleware, persistor);
   const unsubscribeFromDevice = subscribeToDeviceEvents(store, connectivity);
   store.dispatch(queueChanged(queue));
 
@@ -92,7 +94,7 @@ async function applyLanguage({ preferences: { language } }: RootState): Promise<
   if (resolvedLanguage !== i18n.language) await i18n.changeLanguage(resolvedLanguage);
 }
 
-function addListeners(listenerMiddleware: ListenerMiddlewareInstance): void {
+function addListeners(listenerMiddleware: ListenerMiddlewareInstance, persistor: Persistor): void {
   const startListening = listenerMiddleware.startListening.withTypes<RootState>();
   startListening({
     matcher: isSessionChange,
@@ -101,6 +103,11 @@ function addListeners(listenerMiddleware: ListenerMiddlewareInstance): void {
   startListening({
     actionCreator: preferencesChanged,
     effect: (_action, { getState }) => applyLanguage(getState()),
+  });
+  // redux-persist writes on a timer. These writes cannot wait, because the app may be killed first.
+  startListening({
+    matcher: isAnyOf(editAcknowledged, isSessionChange),
+    effect: () => persistor.flush(),
   });
   addImageCleanupListener(listenerMiddleware);
   addReplayListener(listenerMiddleware);
