@@ -28,8 +28,8 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, { dispat
 
 export const baseApi = createApi({
   baseQuery,
-  // The edit queue invalidates a `collection` by its path and a `record` by its id.
-  tagTypes: ['collection', 'record'],
+  // The edit queue invalidates a `collection` by its path.
+  tagTypes: ['collection'],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

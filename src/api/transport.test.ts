@@ -78,6 +78,12 @@ test('a download returns the bytes and their type', async () => {
   expect(data).toEqual(TEST_PHOTO);
 });
 
+test("a download asks the system's HTTP cache not to store it", async () => {
+  const { request } = await sendToHandler(respondWithFile(TEST_PHOTO), { responseType: 'file' });
+
+  expect(request.config.headers.get('Cache-Control')).toBe('no-store');
+});
+
 test('a refused download has the code of the server', async () => {
   const { error } = await sendToHandler(refuse(404, 'not_found'), { responseType: 'file' });
 

@@ -45,7 +45,12 @@ export async function sendRequest(
     method: request.method,
     params: request.params,
     paramsSerializer: { indexes: null },
-    headers: { ...request.headers, Authorization: bearerToken && `Bearer ${bearerToken}` },
+    headers: {
+      ...request.headers,
+      Authorization: bearerToken && `Bearer ${bearerToken}`,
+      // The system's HTTP cache is unencrypted and outlasts a sign-out.
+      'Cache-Control': isDownload ? 'no-store' : undefined,
+    },
     data: request.body,
     responseType: isDownload ? 'arraybuffer' : undefined,
     timeout: isDownload || request.file ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,

@@ -21,9 +21,14 @@ export function getRejectedInput({ edit, dependents }: Rejection): object {
 
 /**
  * Appends `edit`. A create that corrects a rejected create replaces it and queues its dependents
- * again, except for the updates that `getRejectedInput` has already merged into the input.
+ * again, except for the updates that `getRejectedInput` has already merged into the input. A remove
+ * drops the rejections of its record.
  */
 export function appendEdit({ waiting, rejections }: Queue, edit: Edit): Queue {
+  if (edit.kind === 'remove') {
+    const remaining = rejections.filter((rejection) => !isWithinRecord(rejection.edit, edit));
+    return { waiting: [...waiting, edit], rejections: remaining };
+  }
   const [corrected, remaining] = partition(
     rejections,
     (rejection) => edit.kind === 'create' && rejection.edit.recordId === edit.recordId,

@@ -130,6 +130,14 @@ describe('a rejection', () => {
     expect(app.getSentEdits()).toContain('PUT /homes/home-1/cover');
   });
 
+  test('is dropped when the user deletes its record', async () => {
+    const app = await updateHomeWithResponse(INVALID_AREA);
+
+    await app.runAction(({ homes }) => homes.remove(HOME.id));
+
+    expect(app.current.rejectedEdits).toEqual([]);
+  });
+
   test('of a delete shows the record again', async () => {
     const app = await launchApp();
     app.server.on('DELETE /homes/:id', refuse(409, 'conflict'));

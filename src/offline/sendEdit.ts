@@ -47,7 +47,6 @@ function handleAcknowledgement(edit: Edit, record: StoredRecord | null): Offline
     // The cache takes the edit before the queue drops it, so that no render lacks it.
     dispatch(editAcknowledged({ edit, record }));
     await dispatch(updateQueue((queue) => removeEdit(queue, edit.id)));
-    dispatch(api.util.invalidateTags([{ type: 'record', id: edit.recordId }]));
     if (!record && edit.kind !== 'remove') dispatch(invalidateCollection(edit));
   };
 }
