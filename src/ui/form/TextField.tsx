@@ -1,0 +1,43 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { TextField as TextInputField } from '../TextField';
+import type { FieldProps } from './fieldProps';
+
+type InputProps = Omit<
+  ComponentProps<typeof TextInputField>,
+  'value' | 'defaultValue' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+>;
+
+export type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
+  InputProps & { formatOnBlur?: (text: string) => string };
+
+/** Binds the text field primitive to a form value of type string. */
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  formatOnBlur,
+  ...inputProps
+}: TextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+
+  function handleBlur(): void {
+    const formattedText = formatOnBlur?.(value) ?? value;
+    if (formattedText !== value) onChange(formattedText);
+    onBlur();
+  }
+
+  return (
+    <TextInputField
+      {...inputProps}
+      ref={ref}
+      value={value}
+      error={error?.message}
+      onChangeText={onChange}
+      onBlur={handleBlur}
+    />
+  );
+}
