@@ -1,0 +1,5 @@
+export { BrandMark } from './BrandMark';
+export { CoverPlaceholder } from './CoverPlaceholder';
+export { HousesIllustration } from './HousesIllustration';
+export { WelcomeBackdrop } from './WelcomeBackdrop';
+export { Wordmark } from './Wordmark';
