@@ -1,0 +1,54 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { LineChart } from './LineChart';
+
+const points = [
+  { time: 0, value: 100, label: 'January' },
+  { time: 1, value: 120, label: 'February' },
+  { time: 2, value: 150, label: 'March' },
+];
+
+async function renderChart() {
+  render(<LineChart label="Value" points={points} timeTicks={[]} formatValue={(value) => `€${value}`} formatAxisValue={String} />);
+  const chart = screen.getByRole('adjustable', { name: 'Value' });
+  await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } }));
+  return chart;
+}
+
+function tapChart(x) {
+  return act(async () => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x }]));
+}
+
+test('a tap shows the date and value of the nearest point', async () => {
+  await renderChart();
+
+  await tapChart(170);
+
+  expect(screen.getByText('February')).toBeOnTheScreen();
+  expect(screen.getByText('€120')).toBeOnTheScreen();
+});
+
+test('a second tap on a point hides its tooltip', async () => {
+  await renderChart();
+
+  await tapChart(170);
+  await tapChart(170);
+
+  expect(screen.queryByText('February')).not.toBeOnTheScreen();
+});
+
+test.each([
+  [[], 'March: €150'],
+  [['decrement'], 'February: €120'],
+  [['increment'], 'March: €150'],
+  [['decrement', 'decrement', 'decrement'], 'January: €100'],
+])('after the actions %j a screen reader gets "%s"', async (actionNames, expected) => {
+  const chart = await renderChart();
+
+  for (const actionName of actionNames) {
+    fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName } });
+  }
+
+  expect(chart).toHaveAccessibilityValue({ text: expected });
+});
