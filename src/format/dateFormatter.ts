@@ -15,6 +15,8 @@ export interface DateFormatter {
   formatDayAndMonth: (date: Optional<string>) => string;
   /** `2026-03` or `2026-03-01` is `March 2026`. */
   formatMonth: (month: Optional<string>) => string;
+  /** `Mar 2026` */
+  formatShortMonth: (month: Optional<string>) => string;
   /** `1 Mar 2026, 14:05` in the phone's time zone. */
   formatInstant: (instant: Optional<Instant>) => string;
   /** `3 hours ago` */
@@ -49,6 +51,7 @@ export function createDateFormatter(language: Language): DateFormatter {
     formatDate: createPatternFormatter('D MMM YYYY'),
     formatDayAndMonth: createPatternFormatter('D MMM'),
     formatMonth: createPatternFormatter('MMMM YYYY'),
+    formatShortMonth: createPatternFormatter('MMM YYYY'),
     formatInstant: createPatternFormatter('D MMM YYYY, HH:mm'),
     formatRelativeTime: allowMissing((instant: Instant) => parseMoment(instant).fromNow()),
     formatSemester: allowMissing(formatSemester),

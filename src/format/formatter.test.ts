@@ -30,6 +30,7 @@ test.each([
   ['formatInput', [null, 'amount'], '', ''],
   ['formatDate', ['2026-03-01'], '1 Mar 2026', '1 mar 2026'],
   ['formatDayAndMonth', ['2026-01-31'], '31 Jan', '31 gen'],
+  ['formatShortMonth', ['2026-01-01'], 'Jan 2026', 'gen 2026'],
   ['formatMonth', ['2026-03'], 'March 2026', 'marzo 2026'],
   [
     'formatInstant',

@@ -8,16 +8,19 @@ import { zoneShades } from '@/theme';
 import { ANIENE, CONSULAR_ROADS, INNER_RING_ROAD, PARKS, RING_ROAD, TIBER } from './romeSketch';
 
 type Point = [x: number, y: number];
-type LayerName = 'parks' | 'tiber' | 'aniene' | 'mainRoads' | 'ringRoad';
+type LayerName = 'tiber' | 'aniene' | 'mainRoads' | 'ringRoad';
 
 export const MAP_WIDTH = 390;
 export const MAP_HEIGHT = 620;
+/** The price shades, then the green of the parks. */
+export const BLOCK_COLORS = [...zoneShades, '#BFE2C4'];
 
-const [CENTRE_X, CENTRE_Y] = [190, 300];
+const [CENTRE_X, CENTRE_Y] = [195, 285];
 const BOUNDS: Delaunay.Bounds = [-10, -10, MAP_WIDTH + 10, MAP_HEIGHT + 10];
 const ZONE_COUNT = 130;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const BLOCK_OFFSETS = range(-4, 5);
+const PARK_RADIUS = 14;
 
 /** Returns a repeatable pseudo-random number in [0, 1) for `seed`. */
 function getNoise(seed: number): number {
@@ -47,7 +50,7 @@ function createZoneCentre(index: number): Point {
 function getShadeIndex([x, y]: Point, index: number): number {
   // Prices peak slightly north of the centre.
   const distance = Math.hypot(x - CENTRE_X, y - CENTRE_Y + 45);
-  const level = Math.round(4.9 - distance / 58 + getNoise(index + 0.25) * 1.7);
+  const level = Math.round(4.5 - distance / 58 + getNoise(index + 0.25) * 1.7);
   return clamp(level, 0, zoneShades.length - 1);
 }
 
@@ -68,7 +71,7 @@ function isOnCanvas([x, y]: Point): boolean {
   return x > BOUNDS[0] && y > BOUNDS[1] && x < BOUNDS[2] && y < BOUNDS[3];
 }
 
-/** Returns one path of city blocks for each entry of `zoneShades`. */
+/** Returns one path of city blocks for each entry of `BLOCK_COLORS`. */
 function buildBlockPaths(): string[] {
   const zoneCentres = range(ZONE_COUNT).map(createZoneCentre).filter(isOnCanvas);
   const triangulation = Delaunay.from(zoneCentres);
@@ -81,18 +84,21 @@ function buildBlockPaths(): string[] {
   const cells = Delaunay.from(blocks.map((block) => block.centre)).voronoi(BOUNDS);
   const buildCellPath = line().curve(curveLinearClosed).digits(1);
 
-  const paths = zoneShades.map(() => '');
-  blocks.forEach(({ shadeIndex }, index) => {
-    paths[shadeIndex] += buildCellPath(cells.cellPolygon(index)) ?? '';
+  const parkPoints = PARKS.flatMap(projectSketch);
+  const paths = BLOCK_COLORS.map(() => '');
+  blocks.forEach(({ centre, shadeIndex }, index) => {
+    const isPark = parkPoints.some(
+      (point) => Math.hypot(point[0] - centre[0], point[1] - centre[1]) < PARK_RADIUS,
+    );
+    paths[isPark ? zoneShades.length : shadeIndex] += buildCellPath(cells.cellPolygon(index)) ?? '';
   });
   return paths;
 }
 
 /** Builds the SVG paths of a decorative price map. Its zones, streets and shades are synthetic. */
-export function buildRomeMap(): Record<LayerName, string> & { blocksByShade: string[] } {
+export function buildRomeMap(): Record<LayerName, string> & { blocksByColor: string[] } {
   return {
-    blocksByShade: buildBlockPaths(),
-    parks: buildSketchPath(PARKS, curveLinearClosed),
+    blocksByColor: buildBlockPaths(),
     tiber: buildSketchPath([TIBER]),
     aniene: buildSketchPath([ANIENE]),
     mainRoads: buildSketchPath(CONSULAR_ROADS) + buildSketchPath([INNER_RING_ROAD], curveCatmullRomClosed),
