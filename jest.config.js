@@ -26,6 +26,7 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
   },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${esModulePackages.join('|')}))`],
   // The first route test of a run also compiles the app.
   testTimeout: 120_000,

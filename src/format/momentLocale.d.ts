@@ -1,0 +1,2 @@
+// moment ships no type declarations for its locale modules.
+declare module 'moment/locale/it';
