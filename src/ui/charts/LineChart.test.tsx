@@ -3,6 +3,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { LineChart } from './LineChart';
 
+jest.useFakeTimers();
+
 const points = [
   { time: 0, value: 100, label: 'January' },
   { time: 1, value: 120, label: 'February' },
@@ -12,7 +14,9 @@ const points = [
 async function renderChart() {
   render(<LineChart label="Value" points={points} timeTicks={[]} formatValue={(value) => `€${value}`} formatAxisValue={String} />);
   const chart = screen.getByRole('adjustable', { name: 'Value' });
-  await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } }));
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  // GestureDetector installs updated callbacks in setImmediate.
+  await act(() => jest.runOnlyPendingTimersAsync());
   return chart;
 }
 
