@@ -1,0 +1,76 @@
+import sortBy from 'lodash/sortBy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { HomeResponse, ValuationResponse } from '@/api';
+import { useFormatter } from '@/format';
+import { Card, Text } from '@/ui';
+
+import { FactorRow } from './FactorRow';
+import { describeFeature, describeReason } from './factorText';
+
+const STAGGER_MS = 70;
+/** Keeps the bars short when every factor is small. */
+const MIN_BAR_SCALE_PCT = 10;
+
+interface FactorsCardProps {
+  valuation: ValuationResponse;
+  /** The home as it was valued; null while local edits may contradict `valuation`. */
+  valuedHome: HomeResponse | null;
+}
+
+function AmountRow({ title, detail, amount }: Record<'title' | 'detail' | 'amount', string>): ReactElement {
+  return (
+    <View accessible className="flex-row items-center gap-3 border-t border-border py-3">
+      <View className="flex-1">
+        <Text variant="label" weight="semibold">
+          {title}
+        </Text>
+        <Text variant="footnote" color="muted">
+          {detail}
+        </Text>
+      </View>
+      <Text weight="semibold">{amount}</Text>
+    </View>
+  );
+}
+
+export function FactorsCard({ valuation, valuedHome }: FactorsCardProps): ReactElement {
+  const { t } = useTranslation(['value', 'homes']);
+  const { formatArea, formatEuros, formatEurosPerSquareMetre } = useFormatter();
+  const factors = sortBy(valuation.factors, (factor) => -Math.abs(factor.deltaPct));
+  const maxDeltaPct = Math.max(MIN_BAR_SCALE_PCT, Math.abs(factors[0]?.deltaPct ?? 0));
+  const areaM2 = valuation.baseValue / valuation.zoneEurM2;
+  const zone = valuedHome?.zone;
+
+  return (
+    <Card padded={false} className="px-4 pb-1 pt-4">
+      <Text role="heading" variant="heading" className="mb-3">
+        {t('factors.title')}
+      </Text>
+      <AmountRow
+        title={zone ? `${t('factors.base')} · ${zone.name}` : t('factors.base')}
+        detail={`${formatArea(areaM2)} × ${formatEurosPerSquareMetre(valuation.zoneEurM2)}`}
+        amount={formatEuros(valuation.baseValue)}
+      />
+      {factors.map((factor, index) => (
+        <FactorRow
+          key={factor.name}
+          title={(valuedHome && describeFeature(factor.name, valuedHome, t)) ?? t(`factorName.${factor.name}`)}
+          reason={describeReason(factor, t)}
+          deltaPct={factor.deltaPct}
+          maxDeltaPct={maxDeltaPct}
+          delayMs={index * STAGGER_MS}
+        />
+      ))}
+      {factors.length > 0 && (
+        <AmountRow
+          title={t('factors.total')}
+          detail={formatEurosPerSquareMetre(valuation.value / areaM2)}
+          amount={formatEuros(valuation.value)}
+        />
+      )}
+    </Card>
+  );
+}

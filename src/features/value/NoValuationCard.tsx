@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { HomeResponse } from '@/api';
+import { MISSING_VALUE } from '@/format';
+import { Card, EmptyView, Text } from '@/ui';
+
+const STATE_ICONS = {
+  unsynced: 'cloud-upload-outline',
+  unlocated: 'location-outline',
+  outside_coverage: 'map-outline',
+  zone_without_quotation: 'pricetags-outline',
+} as const;
+
+interface NoValuationCardProps {
+  home: HomeResponse;
+  onEditDetails: () => void;
+}
+
+function getState({ noValuationReason, lat }: HomeResponse): keyof typeof STATE_ICONS {
+  // The server gives either a valuation or a reason, so a home with neither has not reached it.
+  if (noValuationReason === null) return 'unsynced';
+  return lat === null ? 'unlocated' : noValuationReason;
+}
+
+export function NoValuationCard({ home, onEditDetails }: NoValuationCardProps): ReactElement {
+  const { t } = useTranslation('value');
+  const state = getState(home);
+
+  return (
+    <Card>
+      <Text variant="footnote" color="secondary">
+        {t('estimate.title')}
+      </Text>
+      <Text variant="display">{MISSING_VALUE}</Text>
+      <EmptyView
+        icon={STATE_ICONS[state]}
+        title={t(`unavailable.${state}.title`)}
+        message={t(`unavailable.${state}.message`)}
+        action={
+          state === 'unsynced'
+            ? undefined
+            : { label: t('unavailable.checkAddress'), variant: 'tinted', onPress: onEditDetails }
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { HomeResponse } from '@/api';
+import { useFormatter } from '@/format';
+import { Notice } from '@/ui';
+
+import { DetailsInvitation } from './DetailsInvitation';
+import { EstimateCard } from './EstimateCard';
+import { FactorsCard } from './FactorsCard';
+import { NoValuationCard } from './NoValuationCard';
+
+interface ValueSectionProps {
+  home: HomeResponse;
+  /** Whether `home` includes edits that the server has not yet valued. */
+  isSyncPending?: boolean;
+  onEditDetails: () => void;
+}
+
+export function ValueSection({ home, isSyncPending = false, onEditDetails }: ValueSectionProps): ReactElement {
+  const { t } = useTranslation('value');
+  const { formatSemester } = useFormatter();
+  const { valuation } = home;
+  const hasServerResult = valuation !== null || home.noValuationReason !== null;
+
+  return (
+    <View key={home.id} className="gap-3">
+      {isSyncPending && hasServerResult && (
+        <Notice tone="warning" icon="cloud-upload-outline" message={t('syncPending')} />
+      )}
+      {valuation ? (
+        <>
+          <EstimateCard valuation={valuation} history={home.valueHistory} />
+          <FactorsCard valuation={valuation} valuedHome={isSyncPending ? null : home} />
+          <DetailsInvitation home={home} onEditDetails={onEditDetails} />
+          <Notice message={t('source', { semester: formatSemester(valuation.semester) })} />
+        </>
+      ) : (
+        <NoValuationCard home={home} onEditDetails={onEditDetails} />
+      )}
+    </View>
+  );
+}

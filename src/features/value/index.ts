@@ -1,0 +1,1 @@
+export { ValueSection } from './ValueSection';
