@@ -14,7 +14,10 @@ interface DetailsInvitationProps {
   onEditDetails: () => void;
 }
 
-export function DetailsInvitation({ home, onEditDetails }: DetailsInvitationProps): ReactElement | null {
+export function DetailsInvitation({
+  home,
+  onEditDetails,
+}: DetailsInvitationProps): ReactElement | null {
   const { t } = useTranslation(['value', 'homes']);
   const labels = listMissingDetails(home).map((detail) => t(`homes:fact.${detail}`).toLowerCase());
   if (labels.length < MIN_MISSING_COUNT) return null;
@@ -28,7 +31,10 @@ export function DetailsInvitation({ home, onEditDetails }: DetailsInvitationProp
             {t('invitation.title')}
           </Text>
           <Text variant="footnote" color="secondary">
-            {t('invitation.message', { details: labels.slice(0, -1).join(', '), lastDetail: labels.at(-1) })}
+            {t('invitation.message', {
+              details: labels.slice(0, -1).join(', '),
+              lastDetail: labels.at(-1),
+            })}
           </Text>
         </View>
       </View>

@@ -27,7 +27,12 @@ export function EstimateCard({ valuation, history }: EstimateCardProps): ReactEl
           </Text>
           {valuation.source === 'quick' && <Badge icon="flash" label={t('estimate.quick')} />}
         </View>
-        <CountUp variant="display" initialValue={valuation.baseValue} value={valuation.value} format={formatEuros} />
+        <CountUp
+          variant="display"
+          initialValue={valuation.baseValue}
+          value={valuation.value}
+          format={formatEuros}
+        />
         <Text variant="footnote" color="secondary">
           <Trans
             t={t}

@@ -16,7 +16,13 @@ interface FactorRowProps {
   delayMs: number;
 }
 
-export function FactorRow({ title, reason, deltaPct, maxDeltaPct, delayMs }: FactorRowProps): ReactElement {
+export function FactorRow({
+  title,
+  reason,
+  deltaPct,
+  maxDeltaPct,
+  delayMs,
+}: FactorRowProps): ReactElement {
   const { formatPercent } = useFormatter();
   const progress = useEntranceProgress(delayMs);
   const entranceStyle = useAnimatedStyle(() => ({
@@ -27,7 +33,11 @@ export function FactorRow({ title, reason, deltaPct, maxDeltaPct, delayMs }: Fac
 
   return (
     <Animated.View style={entranceStyle}>
-      <View accessible aria-label={`${title}: ${percent}. ${reason}`} className="flex-row items-center gap-3 border-t border-border py-3">
+      <View
+        accessible
+        aria-label={`${title}: ${percent}. ${reason}`}
+        className="flex-row items-center gap-3 border-t border-border py-3"
+      >
         <View className="flex-1">
           <Text variant="label" weight="semibold">
             {title}

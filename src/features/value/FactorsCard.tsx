@@ -20,7 +20,11 @@ interface FactorsCardProps {
   valuedHome: HomeResponse | null;
 }
 
-function AmountRow({ title, detail, amount }: Record<'title' | 'detail' | 'amount', string>): ReactElement {
+function AmountRow({
+  title,
+  detail,
+  amount,
+}: Record<'title' | 'detail' | 'amount', string>): ReactElement {
   return (
     <View accessible className="flex-row items-center gap-3 border-t border-border py-3">
       <View className="flex-1">
@@ -57,7 +61,10 @@ export function FactorsCard({ valuation, valuedHome }: FactorsCardProps): ReactE
       {factors.map((factor, index) => (
         <FactorRow
           key={factor.name}
-          title={(valuedHome && describeFeature(factor.name, valuedHome, t)) ?? t(`factorName.${factor.name}`)}
+          title={
+            (valuedHome && describeFeature(factor.name, valuedHome, t)) ??
+            t(`factorName.${factor.name}`)
+          }
           reason={describeReason(factor, t)}
           deltaPct={factor.deltaPct}
           maxDeltaPct={maxDeltaPct}

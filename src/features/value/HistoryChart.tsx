@@ -50,7 +50,9 @@ export function HistoryChart({ history, semester }: HistoryChartProps): ReactEle
             : formatDate(date),
         }))}
         timeTicks={buildTimeTicks(firstPoint.date, lastPoint.date, formatter)}
-        solidStartTime={firstPoint.isReconstructed ? Date.parse(firstRecordedPoint.date) : undefined}
+        solidStartTime={
+          firstPoint.isReconstructed ? Date.parse(firstRecordedPoint.date) : undefined
+        }
         formatValue={formatEuros}
         formatAxisValue={(value) => formatEuros(value, { compact: true })}
       />
@@ -69,7 +71,8 @@ export function HistoryChart({ history, semester }: HistoryChartProps): ReactEle
       <View className="gap-1">
         <Text variant="label" color="secondary">
           <Text weight="semibold" color={getChangeColor(change)}>
-            {formatEuros(change, { signed: true })} ({formatPercent(change / firstPoint.value, { signed: true })})
+            {formatEuros(change, { signed: true })} (
+            {formatPercent(change / firstPoint.value, { signed: true })})
           </Text>{' '}
           {t('history.since', { month: formatMonth(firstPoint.date) })}
         </Text>

@@ -49,7 +49,10 @@ describe('history', () => {
   });
 
   test('a history of recorded values has no such label', () => {
-    const valueHistory = buildHome().valueHistory.map((point) => ({ ...point, isReconstructed: false }));
+    const valueHistory = buildHome().valueHistory.map((point) => ({
+      ...point,
+      isReconstructed: false,
+    }));
     renderSection(buildHome({ valueHistory }));
 
     expect(screen.queryByText(/reconstructed/)).not.toBeOnTheScreen();
@@ -118,7 +121,10 @@ describe('without a valuation', () => {
   test.each([
     [{ lat: 40.84 }, 'Valuation not yet available in this city'],
     [{ lat: null }, /couldn’t place this address/],
-    [{ lat: 41.9, noValuationReason: 'zone_without_quotation' }, 'No official prices for this zone'],
+    [
+      { lat: 41.9, noValuationReason: 'zone_without_quotation' },
+      'No official prices for this zone',
+    ],
     [{ noValuationReason: null }, 'Your estimate is on its way'],
   ])('%j shows a dash and "%s"', (overrides, expected) => {
     renderSection(buildUncoveredHome(overrides));

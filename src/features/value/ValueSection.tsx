@@ -18,7 +18,11 @@ interface ValueSectionProps {
   onEditDetails: () => void;
 }
 
-export function ValueSection({ home, isSyncPending = false, onEditDetails }: ValueSectionProps): ReactElement {
+export function ValueSection({
+  home,
+  isSyncPending = false,
+  onEditDetails,
+}: ValueSectionProps): ReactElement {
   const { t } = useTranslation('value');
   const { formatSemester } = useFormatter();
   const { valuation } = home;

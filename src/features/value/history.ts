@@ -15,7 +15,12 @@ export function selectPeriod(
 ): ValueHistoryPoint[] {
   const startYear = Number(semester.slice(0, 4)) - yearCount;
   const startDate = `${startYear}-${semester.endsWith('1') ? '06-30' : '12-31'}`;
-  return history.slice(Math.max(0, history.findLastIndex((point) => point.date <= startDate)));
+  return history.slice(
+    Math.max(
+      0,
+      history.findLastIndex((point) => point.date <= startDate),
+    ),
+  );
 }
 
 function getMonthIndex(date: string): number {
@@ -23,7 +28,11 @@ function getMonthIndex(date: string): number {
 }
 
 /** Returns a tick every 6, 12 or 24 months between two `YYYY-MM-DD` dates, by their distance. */
-export function buildTimeTicks(startDate: string, endDate: string, formatter: Formatter): TimeTick[] {
+export function buildTimeTicks(
+  startDate: string,
+  endDate: string,
+  formatter: Formatter,
+): TimeTick[] {
   const monthIndexes = range(getMonthIndex(startDate) + 1, getMonthIndex(endDate) + 1);
   const yearlyStep = monthIndexes.length < 72 ? 12 : 24;
   const step = monthIndexes.length < 24 ? 6 : yearlyStep;
@@ -33,6 +42,9 @@ export function buildTimeTicks(startDate: string, endDate: string, formatter: Fo
     .map((monthIndex) => {
       const year = String(Math.floor(monthIndex / 12));
       const date = `${year}-${monthIndex % 12 === 0 ? '01' : '07'}-01`;
-      return { time: Date.parse(date), label: step === 6 ? formatter.formatShortMonth(date) : year };
+      return {
+        time: Date.parse(date),
+        label: step === 6 ? formatter.formatShortMonth(date) : year,
+      };
     });
 }

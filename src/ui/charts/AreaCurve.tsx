@@ -18,14 +18,26 @@ interface AreaCurveProps {
 }
 
 /** A smooth line over a fading fill, revealed from left to right on mount. */
-export function AreaCurve({ positions, width, height, color, solidStartX = 0 }: AreaCurveProps): ReactElement {
+export function AreaCurve({
+  positions,
+  width,
+  height,
+  color,
+  solidStartX = 0,
+}: AreaCurveProps): ReactElement {
   const gradientId = useId();
   const clipId = useId();
   const progress = useEntranceProgress();
   const revealStyle = useAnimatedStyle(() => ({ width: width * progress.get() }));
   const { linePath, areaPath } = buildCurvePaths(positions, height);
   const lastPosition = positions.at(-1);
-  const lineProps = { d: linePath, fill: 'none', stroke: color, strokeWidth: 2.5, strokeLinecap: 'round' } as const;
+  const lineProps = {
+    d: linePath,
+    fill: 'none',
+    stroke: color,
+    strokeWidth: 2.5,
+    strokeLinecap: 'round',
+  } as const;
 
   return (
     <Animated.View style={[{ height, overflow: 'hidden', pointerEvents: 'none' }, revealStyle]}>
@@ -44,7 +56,13 @@ export function AreaCurve({ positions, width, height, color, solidStartX = 0 }: 
         <Path {...lineProps} clipPath={`url(#${clipId})`} />
         {lastPosition && (
           <>
-            <Circle cx={lastPosition[0]} cy={lastPosition[1]} r={MARKER_RADIUS} fill={color} opacity={0.22} />
+            <Circle
+              cx={lastPosition[0]}
+              cy={lastPosition[1]}
+              r={MARKER_RADIUS}
+              fill={color}
+              opacity={0.22}
+            />
             <Circle cx={lastPosition[0]} cy={lastPosition[1]} r={4.5} fill={color} />
           </>
         )}

@@ -15,7 +15,12 @@ interface ChartCursorProps {
 }
 
 /** Marks the selected point, with a tooltip above it where the finger does not cover it. */
-export function ChartCursor({ position: [x, y], plotWidth, title, detail }: ChartCursorProps): ReactElement {
+export function ChartCursor({
+  position: [x, y],
+  plotWidth,
+  title,
+  detail,
+}: ChartCursorProps): ReactElement {
   const [tooltipSize, setTooltipSize] = useState({ width: 0, height: 0 });
 
   return (

@@ -13,7 +13,12 @@ interface CountUpProps extends Omit<ComponentProps<typeof Text>, 'children'> {
 }
 
 /** A figure that counts to `value`. Screen readers get only the final value. */
-export function CountUp({ value, initialValue = value, format, ...textProps }: CountUpProps): ReactElement {
+export function CountUp({
+  value,
+  initialValue = value,
+  format,
+  ...textProps
+}: CountUpProps): ReactElement {
   const animatedValue = useSharedValue(initialValue);
   const [displayedValue, setDisplayedValue] = useState(initialValue);
 

@@ -29,10 +29,18 @@ export function DivergingBar({ value, maxMagnitude, delayMs }: DivergingBarProps
       : { left: HALF_WIDTH, backgroundColor: colors.successFill };
 
   return (
-    <View aria-hidden className="items-center rounded-full bg-inset" style={{ width: 2 * HALF_WIDTH, height: THICKNESS }}>
+    <View
+      aria-hidden
+      className="items-center rounded-full bg-inset"
+      style={{ width: 2 * HALF_WIDTH, height: THICKNESS }}
+    >
       <View className="h-full w-px bg-border-strong" />
       <Animated.View
-        style={[{ position: 'absolute', height: THICKNESS, borderRadius: THICKNESS / 2 }, sideStyle, growthStyle]}
+        style={[
+          { position: 'absolute', height: THICKNESS, borderRadius: THICKNESS / 2 },
+          sideStyle,
+          growthStyle,
+        ]}
       />
     </View>
   );

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { LineChart } from './LineChart';
@@ -12,7 +13,15 @@ const points = [
 ];
 
 async function renderChart() {
-  render(<LineChart label="Value" points={points} timeTicks={[]} formatValue={(value) => `€${value}`} formatAxisValue={String} />);
+  render(
+    <LineChart
+      label="Value"
+      points={points}
+      timeTicks={[]}
+      formatValue={(value) => `€${value}`}
+      formatAxisValue={String}
+    />,
+  );
   const chart = screen.getByRole('adjustable', { name: 'Value' });
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
   // GestureDetector installs updated callbacks in setImmediate.
@@ -21,7 +30,9 @@ async function renderChart() {
 }
 
 function tapChart(x) {
-  return act(async () => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x }]));
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x }]),
+  );
 }
 
 test('a tap shows the date and value of the nearest point', async () => {

@@ -34,7 +34,14 @@ interface LineChartProps {
   formatAxisValue: (value: number) => string;
 }
 
-export function LineChart({ label, points, timeTicks, solidStartTime, formatValue, formatAxisValue }: LineChartProps): ReactElement {
+export function LineChart({
+  label,
+  points,
+  timeTicks,
+  solidStartTime,
+  formatValue,
+  formatAxisValue,
+}: LineChartProps): ReactElement {
   const { t } = useTranslation('charts');
   const { colors } = useTheme();
   const [plotWidth, setPlotWidth] = useState(0);
@@ -80,7 +87,9 @@ export function LineChart({ label, points, timeTicks, solidStartTime, formatValu
             accessible
             accessibilityRole="adjustable"
             aria-label={label}
-            aria-valuetext={currentPoint && `${currentPoint.label}: ${formatValue(currentPoint.value)}`}
+            aria-valuetext={
+              currentPoint && `${currentPoint.label}: ${formatValue(currentPoint.value)}`
+            }
             accessibilityHint={t('hint')}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={handleAccessibilityAction}

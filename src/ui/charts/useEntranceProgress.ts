@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { Easing, type SharedValue, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import {
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 export const CHART_TIMING = { duration: 700, easing: Easing.out(Easing.cubic) };
 

@@ -21,7 +21,13 @@ function ExampleForm({ onSubmit, onSiblingRender }) {
       <NumberField control={control} name="price" label="Price" kind="amount" />
       <Profiler id="siblings" onRender={onSiblingRender}>
         <NumberField control={control} name="floor" label="Floor" kind="integer" allowNegative />
-        <ChoiceField control={control} name="condition" label="Condition" options={conditionOptions} clearable />
+        <ChoiceField
+          control={control}
+          name="condition"
+          label="Condition"
+          options={conditionOptions}
+          clearable
+        />
         <YesNoField control={control} name="hasLift" label="Lift" />
         <StepperField control={control} name="rooms" label="Rooms" min={1} max={2} />
       </Profiler>

@@ -54,5 +54,7 @@ test('blank optional text is null', () => {
 });
 
 test('text over maxLength fails with the limit', () => {
-  expect(getMessages(optionalText({ maxLength: 5 }), 'Pigneto')).toEqual(['Use at most 5 characters']);
+  expect(getMessages(optionalText({ maxLength: 5 }), 'Pigneto')).toEqual([
+    'Use at most 5 characters',
+  ]);
 });

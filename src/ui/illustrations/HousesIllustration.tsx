@@ -3,7 +3,14 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
-const SIDE_WINDOWS = [[38, 56], [61, 56], [38, 81], [61, 81], [187, 66], [210, 66]];
+const SIDE_WINDOWS = [
+  [38, 56],
+  [61, 56],
+  [38, 81],
+  [61, 81],
+  [187, 66],
+  [210, 66],
+];
 const CENTRE_WINDOW_OFFSETS = [99, 123, 147];
 
 export function HousesIllustration(): ReactElement {
@@ -20,14 +27,27 @@ export function HousesIllustration(): ReactElement {
       <Rect x={27} y={43} width={62} height={68} rx={4} fill={colors.accentTint} />
       <Rect x={172} y={54} width={63} height={57} rx={4} fill={colors.accentTint} />
       {SIDE_WINDOWS.map(([x, y], index) => (
-        <Rect key={index} x={x} y={y} width={14} height={16} rx={3} fill={isDark ? colors.brandBlue : colors.white} />
+        <Rect
+          key={index}
+          x={x}
+          y={y}
+          width={14}
+          height={16}
+          rx={3}
+          fill={isDark ? colors.brandBlue : colors.white}
+        />
       ))}
       <Path d="M82 110V32l48-29 48 29v78z" fill={colors.accentFill} />
       {CENTRE_WINDOW_OFFSETS.map((x) => (
         <Rect key={x} x={x} y={41} width={14} height={16} rx={3} fill={colors.white} />
       ))}
       <Path d="M115 110V83a15 15 0 0 1 30 0v27z" fill={colors.onBrandWarning} />
-      <Path d="M3 110.5h254" stroke={isDark ? colors.outline : colors.brandNavy} strokeWidth={3} strokeLinecap="round" />
+      <Path
+        d="M3 110.5h254"
+        stroke={isDark ? colors.outline : colors.brandNavy}
+        strokeWidth={3}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }

@@ -21,7 +21,14 @@ export const WelcomeBackdrop = memo(function WelcomeBackdrop(): ReactElement {
   const map = getRomeMap();
 
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${MAP_WIDTH} ${CANVAS_HEIGHT}`} preserveAspectRatio="xMidYMax slice" style={StyleSheet.absoluteFill}>
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${MAP_WIDTH} ${CANVAS_HEIGHT}`}
+      preserveAspectRatio="xMidYMax slice"
+      style={StyleSheet.absoluteFill}
+    >
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0.27} stopColor={colors.brandBlue} stopOpacity={0} />
@@ -34,7 +41,14 @@ export const WelcomeBackdrop = memo(function WelcomeBackdrop(): ReactElement {
       <Rect width={MAP_WIDTH} height={MAP_HEIGHT} fill={zoneShades[1]} />
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {BLOCK_COLORS.map((color, index) => (
-          <Path key={color} d={map.blocksByColor[index]} fill={color} stroke={colors.white} strokeOpacity={0.5} strokeWidth={0.6} />
+          <Path
+            key={color}
+            d={map.blocksByColor[index]}
+            fill={color}
+            stroke={colors.white}
+            strokeOpacity={0.5}
+            strokeWidth={0.6}
+          />
         ))}
         <Path d={map.aniene} stroke={RIVERBANK_COLOR} strokeWidth={5} />
         <Path d={map.tiber} stroke={RIVERBANK_COLOR} strokeWidth={10} />

@@ -11,11 +11,22 @@ export function Wordmark({ size = 24, color }: BrandProps): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <View accessible role="img" aria-label={BRAND_NAME} className="flex-row items-center" style={{ gap: size * 0.3 }}>
+    <View
+      accessible
+      role="img"
+      aria-label={BRAND_NAME}
+      className="flex-row items-center"
+      style={{ gap: size * 0.3 }}
+    >
       <BrandMark size={size} color={color} />
       <Text
         allowFontScaling={false}
-        style={{ color: color ?? colors.white, fontFamily: fontFamilies.bold, fontSize: size * 0.8, letterSpacing: size * -0.015 }}
+        style={{
+          color: color ?? colors.white,
+          fontFamily: fontFamilies.bold,
+          fontSize: size * 0.8,
+          letterSpacing: size * -0.015,
+        }}
       >
         {BRAND_NAME.toLowerCase()}
       </Text>

@@ -1,5 +1,11 @@
 import { Delaunay } from 'd3-delaunay';
-import { curveCatmullRom, curveCatmullRomClosed, type CurveFactory, curveLinearClosed, line } from 'd3-shape';
+import {
+  curveCatmullRom,
+  curveCatmullRomClosed,
+  type CurveFactory,
+  curveLinearClosed,
+  line,
+} from 'd3-shape';
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 
@@ -101,7 +107,8 @@ export function buildRomeMap(): Record<LayerName, string> & { blocksByColor: str
     blocksByColor: buildBlockPaths(),
     tiber: buildSketchPath([TIBER]),
     aniene: buildSketchPath([ANIENE]),
-    mainRoads: buildSketchPath(CONSULAR_ROADS) + buildSketchPath([INNER_RING_ROAD], curveCatmullRomClosed),
+    mainRoads:
+      buildSketchPath(CONSULAR_ROADS) + buildSketchPath([INNER_RING_ROAD], curveCatmullRomClosed),
     ringRoad: buildSketchPath([RING_ROAD], curveCatmullRomClosed),
   };
 }
