@@ -41,9 +41,11 @@ def _build_city_index(city: City) -> CityIndex:
             row.lat,
             row.lng,
             row.entrance_count,
-            *split_street_name(row.official_name),
+            street_type,
+            name_words,
         )
         for row in street_rows
+        for street_type, name_words in set(map(split_street_name, (row.official_name, row.display_name)))
     )
     localities = CityLocalities((city.name, city.local_name), zone_names)
     return CityIndex(city.name, localities, StreetIndex(streets))

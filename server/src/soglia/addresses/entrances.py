@@ -108,7 +108,7 @@ def find_nearest_entrance(lat: float, lng: float) -> NearestEntrance | None:
     squared_distance = lat_offset * lat_offset + lng_offset * lng_offset
     row = db.session.execute(
         select(City.name, Street.display_name, Entrance)
-        .join_from(Entrance, Street)
+        .join_from(Entrance, Street, Entrance.street_id == Street.id)
         .join(City)
         .where(
             Entrance.lat.between(lat - lat_radius, lat + lat_radius),

@@ -28,7 +28,8 @@ class Entrance(Base):
     __tablename__ = "entrances"
     __table_args__ = (Index(None, "lat", "lng"), CITY_DATA_TABLE_OPTIONS)
 
-    street_id: Mapped[int] = mapped_column(ForeignKey(Street.id), primary_key=True)
+    # No foreign key: its per-row check doubles the time of the bulk load, the only writer.
+    street_id: Mapped[int] = mapped_column(primary_key=True)
     number: Mapped[int] = mapped_column(primary_key=True)
     suffix: Mapped[str] = mapped_column(primary_key=True)
     lat: Mapped[float]

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from rapidfuzz.distance import OSA
 
 from soglia.addresses.house_numbers import LATIN_SUFFIX_PATTERN, HouseNumber, parse_house_number
+from soglia.addresses.numerals import MASCULINE_ORDINAL_VALUES
 from soglia.addresses.words import MAIN_STREET_TYPES, PARTICLES, normalize_text
 
 _MAX_STREET_WORD_COUNT = 10
@@ -28,8 +29,11 @@ _HOUSE_NUMBER_PATTERN = re.compile(
 )
 _NUMBER_LABEL_PATTERN = re.compile(r"(?<!\d )\b(?:(?:n|no|nr|num|numero|civ|civico) )+(?=\d|$)")
 _POSTCODE_PATTERN = re.compile(r"\b(?:cap )?0\d{4}\b")
+_FLOOR_NAMES = "|".join(("terra", "rialzato", "ultimo", *MASCULINE_ORDINAL_VALUES))
 _IGNORED_DETAILS_PATTERN = re.compile(
-    r"\b(?:(?:int|interno|sc|scala|piano|pal|palazzina|edificio|lotto)(?: \w+)?|snc|italia|italy)\b"
+    rf"\b(?:(?:{_FLOOR_NAMES}) )?(?:int|interno|sc|scala|piano|pal|palazzina|edificio|lotto)\b"
+    rf"(?: (?:\d+|[a-z]|{_FLOOR_NAMES})\b)?"
+    r"|\b(?:snc|italia|italy)\b"
 )
 
 
@@ -44,7 +48,7 @@ class ParsedQuery:
 
 
 def parse_query(query: str, city_words: Collection[str]) -> list[ParsedQuery]:
-    """Return each interpretation of `query`, those with the shortest street first.
+    """Return each interpretation of `query`.
 
     Only the street table tells whether the 7 of `via gregorio 7` is a house number, or whether a
     word in `city_words` ends the street's name.
@@ -54,9 +58,7 @@ def parse_query(query: str, city_words: Collection[str]) -> list[ParsedQuery]:
     for start, end in _list_street_spans(tokens, city_words):
         house_number, locality_words = _parse_remainder([*tokens[end:], ",", *tokens[:start]])
         for street_type, name_words in _split_street_type(tuple(tokens[start:end])):
-            if len("".join(name_words)) >= _MIN_NAME_LENGTH and not (
-                name_words[-1] in PARTICLES and end < len(tokens) and len(name_words) == 1
-            ):
+            if len("".join(name_words)) >= _MIN_NAME_LENGTH and not PARTICLES.issuperset(name_words):
                 parsed_queries.append(
                     ParsedQuery(street_type, name_words, house_number, locality_words)
                 )
@@ -68,6 +70,8 @@ def _list_street_spans(tokens: list[str], city_words: Collection[str]) -> Iterat
         for end in range(start + 1, min(start + _MAX_STREET_WORD_COUNT, len(tokens)) + 1):
             if end == len(tokens) or tokens[end] in (",", "snc"):
                 yield start, end
+                break
+            if tokens[end - 1].isdigit() and _IGNORED_DETAILS_PATTERN.fullmatch(tokens[end]):
                 break
             if tokens[end].isdigit() or tokens[end] in city_words:
                 yield start, end

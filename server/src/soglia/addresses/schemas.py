@@ -36,10 +36,15 @@ class AddressResponse(ResponseSchema):
 
 
 class AddressSearchResponse(ResponseSchema):
-    """`unknownLocality` is set when `items` is empty because the query names an uncovered place."""
+    """Two fields give the cause of an empty `items`.
+
+    `isQueryIncomplete`: the query has no street name yet (`via del`). `unknownLocality`: it names
+    a place that has no addresses.
+    """
 
     items: list[AddressResponse]
-    unknown_locality: str | None
+    is_query_incomplete: bool = False
+    unknown_locality: str | None = None
 
 
 class NearestAddressResponse(ResponseSchema):

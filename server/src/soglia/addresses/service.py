@@ -40,6 +40,8 @@ def search_addresses(query: str) -> AddressSearchResponse:
     city_indexes = get_city_indexes()
     city_words = {word for index in city_indexes.values() for word in index.localities.city_words}
     parsed_queries = parse_query(query, city_words)
+    if not parsed_queries:
+        return AddressSearchResponse(items=[], is_query_incomplete=True)
     matches = _find_best_streets(parsed_queries, city_indexes.values())
     if not matches:
         unknown_locality = _find_unknown_locality(parsed_queries, city_indexes.values())
@@ -55,7 +57,7 @@ def search_addresses(query: str) -> AddressSearchResponse:
         is_inexact = match.query.house_number and address.precision is not AddressPrecision.EXACT
         costs[address] = match.cost + (_INEXACT_NUMBER_COST if is_inexact else 0)
     best_addresses = sorted(costs, key=lambda address: costs[address])[:_MAX_RESULT_COUNT]
-    return AddressSearchResponse(items=_add_zones(best_addresses), unknown_locality=None)
+    return AddressSearchResponse(items=_add_zones(best_addresses))
 
 
 def find_nearest_address(lat: float, lng: float) -> AddressResponse | None:

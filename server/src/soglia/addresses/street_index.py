@@ -4,6 +4,7 @@ import math
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 from soglia.addresses.query_parsing import ParsedQuery
 from soglia.addresses.vocabulary import Vocabulary
@@ -22,6 +23,8 @@ _STREET_SIZE_WEIGHT = 0.03
 
 @dataclass(frozen=True, slots=True)
 class IndexedStreet:
+    """One spelling of a street's name."""
+
     id: int
     city_id: str
     display_name: str
@@ -41,21 +44,23 @@ class StreetMatch:
     cost: float
 
 
-def split_street_name(official_name: str) -> tuple[str | None, tuple[str, ...]]:
+def split_street_name(name: str) -> tuple[str | None, tuple[str, ...]]:
     """Return the `street_type` and `name_words` of an `IndexedStreet`."""
-    words = tuple(split_words(official_name))
+    words = tuple(split_words(name))
     has_type = len(words) > 1 and words[0] in MAIN_STREET_TYPES
     return (words[0], words[1:]) if has_type else (None, words)
 
 
 class StreetIndex:
     def __init__(self, streets: Iterable[IndexedStreet]) -> None:
-        self._streets = {street.id: street for street in streets}
-        self._street_ids_by_word: dict[str, list[int]] = defaultdict(list)
-        for street in self._streets.values():
+        self._streets = list(streets)
+        self._street_indexes_by_word: dict[str, list[int]] = defaultdict(list)
+        for street_index, street in enumerate(self._streets):
             for word in street.name_words:
-                self._street_ids_by_word[word].append(street.id)
-        self._vocabulary = Vocabulary(self._street_ids_by_word)
+                self._street_indexes_by_word[word].append(street_index)
+        self._vocabulary = Vocabulary(self._street_indexes_by_word)
+        # Consecutive keystrokes repeat every word but the last.
+        self._match_word = lru_cache(maxsize=1024)(self._vocabulary.match_word)
 
     @property
     def is_empty(self) -> bool:
@@ -63,22 +68,22 @@ class StreetIndex:
 
     def match_streets(self, query: ParsedQuery) -> Iterator[StreetMatch]:
         """Yield the streets that account for every word of `query` other than its particles."""
-        for typed_words, spacing_cost in self._vocabulary.list_spacings(query.name_words):
-            word_costs = {word: self._vocabulary.match_word(word) for word in typed_words}
-            for street_id in self._find_candidate_ids(word_costs):
-                street = self._streets[street_id]
+        for typed_words, variant_cost in self._vocabulary.list_variants(query.name_words):
+            word_costs = {word: self._match_word(word) for word in typed_words}
+            for street_index in self._find_candidate_indexes(word_costs):
+                street = self._streets[street_index]
                 name_cost = _compute_name_cost(typed_words, word_costs, street.name_words)
                 if name_cost is not None:
-                    cost = spacing_cost + name_cost + _compute_prior_cost(query, street)
+                    cost = variant_cost + name_cost + _compute_prior_cost(query, street)
                     yield StreetMatch(street, query, cost)
 
-    def _find_candidate_ids(self, word_costs: Mapping[str, Mapping[str, float]]) -> set[int]:
-        id_sets = [
-            {street_id for word in costs for street_id in self._street_ids_by_word[word]}
+    def _find_candidate_indexes(self, word_costs: Mapping[str, Mapping[str, float]]) -> set[int]:
+        index_sets = [
+            {street_index for word in costs for street_index in self._street_indexes_by_word[word]}
             for typed_word, costs in word_costs.items()
             if typed_word not in PARTICLES
         ]
-        return set.intersection(*id_sets) if id_sets else set()
+        return set.intersection(*index_sets) if index_sets else set()
 
 
 def _compute_name_cost(
