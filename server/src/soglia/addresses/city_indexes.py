@@ -16,6 +16,7 @@ from soglia.core.database import db
 @dataclass(frozen=True)
 class CityIndex:
     city_name: str
+    local_city_name: str
     localities: CityLocalities
     streets: StreetIndex
 
@@ -45,7 +46,9 @@ def _build_city_index(city: City) -> CityIndex:
             name_words,
         )
         for row in street_rows
-        for street_type, name_words in set(map(split_street_name, (row.official_name, row.display_name)))
+        for street_type, name_words in set(
+            map(split_street_name, (row.official_name, row.display_name))
+        )
     )
     localities = CityLocalities((city.name, city.local_name), zone_names)
-    return CityIndex(city.name, localities, StreetIndex(streets))
+    return CityIndex(city.name, city.local_name, localities, StreetIndex(streets))

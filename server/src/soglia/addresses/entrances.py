@@ -28,6 +28,7 @@ class EntranceLocation(NamedTuple):
 
 class NearestEntrance(NamedTuple):
     city_name: str
+    local_city_name: str
     street_name: str
     location: EntranceLocation
 
@@ -107,7 +108,7 @@ def find_nearest_entrance(lat: float, lng: float) -> NearestEntrance | None:
     lat_offset, lng_offset = Entrance.lat - lat, (Entrance.lng - lng) * longitude_scale
     squared_distance = lat_offset * lat_offset + lng_offset * lng_offset
     row = db.session.execute(
-        select(City.name, Street.display_name, Entrance)
+        select(City.name, City.local_name, Street.display_name, Entrance)
         .join_from(Entrance, Street, Entrance.street_id == Street.id)
         .join(City)
         .where(
@@ -120,7 +121,7 @@ def find_nearest_entrance(lat: float, lng: float) -> NearestEntrance | None:
     ).first()
     if row is None:
         return None
-    city_name, street_name, entrance = row
+    city_name, local_city_name, street_name, entrance = row
     house_number = HouseNumber(entrance.number, entrance.suffix)
     location = EntranceLocation(house_number, entrance.lat, entrance.lng)
-    return NearestEntrance(city_name, street_name, location)
+    return NearestEntrance(city_name, local_city_name, street_name, location)

@@ -58,7 +58,9 @@ def parse_query(query: str, city_words: Collection[str]) -> list[ParsedQuery]:
     for start, end in _list_street_spans(tokens, city_words):
         house_number, locality_words = _parse_remainder([*tokens[end:], ",", *tokens[:start]])
         for street_type, name_words in _split_street_type(tuple(tokens[start:end])):
-            if len("".join(name_words)) >= _MIN_NAME_LENGTH and not PARTICLES.issuperset(name_words):
+            if len("".join(name_words)) >= _MIN_NAME_LENGTH and not PARTICLES.issuperset(
+                name_words
+            ):
                 parsed_queries.append(
                     ParsedQuery(street_type, name_words, house_number, locality_words)
                 )

@@ -30,6 +30,7 @@ class AddressResponse(ResponseSchema):
     lng: float
     precision: AddressPrecision
     city: str
+    local_city_name: str
     zone_id: str | None
     zone_name: str | None
     median_eur_m2: Euros | None

@@ -33,6 +33,7 @@ class _LocatedAddress(NamedTuple):
     lng: float
     precision: AddressPrecision
     city: str
+    local_city_name: str
 
 
 def search_addresses(query: str) -> AddressSearchResponse:
@@ -52,8 +53,8 @@ def search_addresses(query: str) -> AddressSearchResponse:
     )
     costs: dict[_LocatedAddress, float] = {}
     for match in matches:
-        city_name = city_indexes[match.street.city_id].city_name
-        address = _locate_match(match, entrances.get(match.street.id), city_name)
+        city_index = city_indexes[match.street.city_id]
+        address = _locate_match(match, entrances.get(match.street.id), city_index)
         is_inexact = match.query.house_number and address.precision is not AddressPrecision.EXACT
         costs[address] = match.cost + (_INEXACT_NUMBER_COST if is_inexact else 0)
     best_addresses = sorted(costs, key=lambda address: costs[address])[:_MAX_RESULT_COUNT]
@@ -70,6 +71,7 @@ def find_nearest_address(lat: float, lng: float) -> AddressResponse | None:
         entrance.location.lng,
         AddressPrecision.EXACT,
         entrance.city_name,
+        entrance.local_city_name,
     )
     return _add_zones([address])[0]
 
@@ -108,15 +110,18 @@ def _find_unknown_locality(
 
 
 def _locate_match(
-    match: StreetMatch, entrance: EntranceLocation | None, city_name: str
+    match: StreetMatch, entrance: EntranceLocation | None, city_index: CityIndex
 ) -> _LocatedAddress:
     street, house_number = match.street, match.query.house_number
     address = f"{street.display_name} {house_number}" if house_number else street.display_name
+    city_names = (city_index.city_name, city_index.local_city_name)
     if entrance is None:
-        return _LocatedAddress(address, street.lat, street.lng, AddressPrecision.STREET, city_name)
+        return _LocatedAddress(
+            address, street.lat, street.lng, AddressPrecision.STREET, *city_names
+        )
     is_exact = entrance.house_number == house_number
     precision = AddressPrecision.EXACT if is_exact else AddressPrecision.NEAREST_NUMBER
-    return _LocatedAddress(address, entrance.lat, entrance.lng, precision, city_name)
+    return _LocatedAddress(address, entrance.lat, entrance.lng, precision, *city_names)
 
 
 def _add_zones(addresses: Sequence[_LocatedAddress]) -> list[AddressResponse]:
