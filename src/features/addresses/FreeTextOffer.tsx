@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice, Row, RowGroup } from '@/ui';
+
+import type { FailedAddressSearch } from './useAddressSearch';
+
+interface FreeTextOfferProps {
+  search: FailedAddressSearch;
+  text: string;
+  onAccept: () => void;
+}
+
+function SearchFailureNotice({ search }: { search: FailedAddressSearch }): ReactElement {
+  const { t } = useTranslation(['addresses', 'common']);
+  switch (search.status) {
+    case 'noMatch':
+      return <Notice tone="accent" icon="search" message={t('search.noMatch')} />;
+    case 'unknownLocality':
+      return (
+        <Notice tone="accent" message={t('search.unknownLocality', { locality: search.locality })} />
+      );
+    case 'offline':
+      return <Notice tone="warning" icon="cloud-offline-outline" message={t('search.offline')} />;
+    case 'error':
+      return (
+        <Notice
+          tone="danger"
+          message={t('search.error')}
+          action={{ label: t('common:retry'), onPress: search.retry }}
+        />
+      );
+  }
+}
+
+/** Says why there are no suggestions, and offers `text` as an address without coordinates. */
+export function FreeTextOffer({ search, text, onAccept }: FreeTextOfferProps): ReactElement {
+  const { t } = useTranslation('addresses');
+  return (
+    <View className="gap-3">
+      <SearchFailureNotice search={search} />
+      <RowGroup>
+        <Row
+          icon="create-outline"
+          tone="neutral"
+          label={t('freeText.action', { text })}
+          detail={t('freeText.consequence')}
+          onPress={onAccept}
+        />
+      </RowGroup>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useState } from 'react';
+
+import { useSearchAddressesQuery, type AddressResponse } from '@/api';
+import { useIsOnline } from '@/offline';
+
+const DEBOUNCE_MS = 200;
+const MIN_QUERY_LENGTH = 3;
+
+export type FailedAddressSearch =
+  | { status: 'noMatch' | 'offline' }
+  | { status: 'unknownLocality'; locality: string }
+  | { status: 'error'; retry: () => void };
+
+type AddressSearchResult =
+  | { status: 'idle' }
+  | { status: 'found'; suggestions: AddressResponse[] }
+  | FailedAddressSearch;
+
+function useDebouncedText(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [text]);
+  return debouncedText;
+}
+
+/** While `isLoading`, `result` is that of the previous query. */
+export function useAddressSearch(text: string): {
+  result: AddressSearchResult;
+  isLoading: boolean;
+} {
+  const query = text.trim();
+  const debouncedQuery = useDebouncedText(query);
+  const isOnline = useIsOnline();
+  const isTooShort = Math.min(query.length, debouncedQuery.length) < MIN_QUERY_LENGTH;
+  const { data, error, isFetching, refetch } = useSearchAddressesQuery(
+    isTooShort || !isOnline ? skipToken : { query: debouncedQuery },
+  );
+
+  function getResult(): AddressSearchResult {
+    if (isTooShort) return { status: 'idle' };
+    if (!isOnline) return { status: 'offline' };
+    if (error) return { status: 'error', retry: () => void refetch() };
+    if (!data || data.isQueryIncomplete) return { status: 'idle' };
+    if (data.items.length > 0) return { status: 'found', suggestions: data.items };
+    if (data.unknownLocality) return { status: 'unknownLocality', locality: data.unknownLocality };
+    return { status: 'noMatch' };
+  }
+
+  const isDebouncing = isOnline && query.length >= MIN_QUERY_LENGTH && query !== debouncedQuery;
+  return { result: getResult(), isLoading: isFetching || isDebouncing };
+}
