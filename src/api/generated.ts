@@ -278,12 +278,14 @@ export type AddressResponse = {
   city: string;
   lat: number;
   lng: number;
+  localCityName: string;
   medianEurM2: number | null;
   precision: AddressPrecision;
   zoneId: string | null;
   zoneName: string | null;
 };
 export type AddressSearchResponse = {
+  isQueryIncomplete: boolean;
   items: AddressResponse[];
   unknownLocality: string | null;
 };

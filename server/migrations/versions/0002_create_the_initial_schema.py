@@ -22,6 +22,17 @@ def upgrade() -> None:
         info={"is_city_data": True},
     )
     op.create_table(
+        "entrances",
+        sa.Column("street_id", sa.Integer(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("suffix", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("street_id", "number", "suffix", name=op.f("pk_entrances")),
+        info={"is_city_data": True},
+    )
+    op.create_index(op.f("ix_entrances_lat_lng"), "entrances", ["lat", "lng"], unique=False)
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("width", sa.Integer(), nullable=False),
@@ -130,18 +141,6 @@ def upgrade() -> None:
         info={"is_city_data": True},
     )
     op.create_index(op.f("ix_zones_city_id"), "zones", ["city_id"], unique=False)
-    op.create_table(
-        "entrances",
-        sa.Column("street_id", sa.Integer(), nullable=False),
-        sa.Column("number", sa.Integer(), nullable=False),
-        sa.Column("suffix", sa.Text(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lng", sa.Double(), nullable=False),
-        sa.ForeignKeyConstraint(["street_id"], ["streets.id"], name=op.f("fk_entrances_street_id")),
-        sa.PrimaryKeyConstraint("street_id", "number", "suffix", name=op.f("pk_entrances")),
-        info={"is_city_data": True},
-    )
-    op.create_index(op.f("ix_entrances_lat_lng"), "entrances", ["lat", "lng"], unique=False)
     op.create_table(
         "homes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -273,8 +272,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_homes_zone_id"), table_name="homes")
     op.drop_index(op.f("ix_homes_owner_id_created_at_id"), table_name="homes")
     op.drop_table("homes")
-    op.drop_index(op.f("ix_entrances_lat_lng"), table_name="entrances")
-    op.drop_table("entrances")
     op.drop_index(op.f("ix_zones_city_id"), table_name="zones")
     op.drop_table("zones")
     op.drop_index(op.f("ix_streets_city_id"), table_name="streets")
@@ -288,4 +285,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_codes_client_address_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_table("photos")
+    op.drop_index(op.f("ix_entrances_lat_lng"), table_name="entrances")
+    op.drop_table("entrances")
     op.drop_table("cities")

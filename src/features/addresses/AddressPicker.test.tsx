@@ -1,4 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  screen,
+  userEvent,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
@@ -85,7 +91,7 @@ describe('search', () => {
   test('does not report a query without a street name as unmatched', async () => {
     await renderPicker({ searchResponse: buildResponse({ isQueryIncomplete: true }) });
     await typeQuery('via');
-    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByLabelText('Loading'));
     expect(screen.queryByText(/as typed/)).toBeNull();
   });
 

@@ -19,7 +19,10 @@ function SearchFailureNotice({ search }: { search: FailedAddressSearch }): React
       return <Notice tone="accent" icon="search" message={t('search.noMatch')} />;
     case 'unknownLocality':
       return (
-        <Notice tone="accent" message={t('search.unknownLocality', { locality: search.locality })} />
+        <Notice
+          tone="accent"
+          message={t('search.unknownLocality', { locality: search.locality })}
+        />
       );
     case 'offline':
       return <Notice tone="warning" icon="cloud-offline-outline" message={t('search.offline')} />;

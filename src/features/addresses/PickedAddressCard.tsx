@@ -12,7 +12,10 @@ interface PickedAddressCardProps {
   onChangePress: () => void;
 }
 
-export function PickedAddressCard({ address, onChangePress }: PickedAddressCardProps): ReactElement {
+export function PickedAddressCard({
+  address,
+  onChangePress,
+}: PickedAddressCardProps): ReactElement {
   const { t } = useTranslation('addresses');
   const precision = address.lat === null ? 'none' : (address.precision ?? 'exact');
   return (

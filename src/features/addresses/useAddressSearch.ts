@@ -13,9 +13,7 @@ export type FailedAddressSearch =
   | { status: 'error'; retry: () => void };
 
 type AddressSearchResult =
-  | { status: 'idle' }
-  | { status: 'found'; suggestions: AddressResponse[] }
-  | FailedAddressSearch;
+  { status: 'idle' } | { status: 'found'; suggestions: AddressResponse[] } | FailedAddressSearch;
 
 function useDebouncedText(text: string): string {
   const [debouncedText, setDebouncedText] = useState(text);

@@ -7,6 +7,7 @@ from rapidfuzz.distance import OSA
 from soglia.addresses.words import PARTICLES, split_words
 
 _PROVINCE_CODE_LENGTH = 2
+_GENERIC_LOCALITY_WORDS = frozenset({"lido", "loc", "localita", "quartiere", "rione", "zona"})
 
 
 class CityLocalities:
@@ -18,10 +19,15 @@ class CityLocalities:
 
     def matches_locality(self, locality_words: Sequence[str]) -> bool:
         """Every word has to match, because `Frascati, Roma` is another town in Rome's province."""
-        return all(
-            word in PARTICLES or word in self._zone_words or self._matches_city_name(word)
-            for word in locality_words
-        )
+        return self._remove_city_words(locality_words) <= self._zone_words
+
+    def matches_zone(self, locality_words: Sequence[str], zone_name: str | None) -> bool:
+        """A zone's name applies only inside it, because `Bologna` is both a zone and a city."""
+        return self._remove_city_words(locality_words) <= set(split_words(zone_name or ""))
+
+    def _remove_city_words(self, locality_words: Sequence[str]) -> set[str]:
+        distinctive_words = set(locality_words) - PARTICLES - _GENERIC_LOCALITY_WORDS
+        return {word for word in distinctive_words if not self._matches_city_name(word)}
 
     def _matches_city_name(self, word: str) -> bool:
         """Accept the name half-typed, with one typo, or as a province code (`RM`)."""

@@ -1,6 +1,6 @@
 """Address search and reverse geocoding."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from typing import NamedTuple
 
 from sqlalchemy import select
@@ -48,17 +48,19 @@ def search_addresses(query: str) -> AddressSearchResponse:
         unknown_locality = _find_unknown_locality(parsed_queries, city_indexes.values())
         return AddressSearchResponse(items=[], unknown_locality=unknown_locality)
 
-    entrances = locate_house_numbers(
-        {match.street.id: match.query.house_number for match in matches if match.query.house_number}
+    ranked_matches = _locate_matches(matches, city_indexes)
+    addresses = _add_zones([address for _match, address in ranked_matches])
+    items = [
+        address
+        for (match, _location), address in zip(ranked_matches, addresses, strict=True)
+        if city_indexes[match.street.city_id].localities.matches_zone(
+            match.query.locality_words, address.zone_name
+        )
+    ]
+    return AddressSearchResponse(
+        items=items[:_MAX_RESULT_COUNT],
+        unknown_locality=None if items else format_locality(matches[0].query.locality_words),
     )
-    costs: dict[_LocatedAddress, float] = {}
-    for match in matches:
-        city_index = city_indexes[match.street.city_id]
-        address = _locate_match(match, entrances.get(match.street.id), city_index)
-        is_inexact = match.query.house_number and address.precision is not AddressPrecision.EXACT
-        costs[address] = match.cost + (_INEXACT_NUMBER_COST if is_inexact else 0)
-    best_addresses = sorted(costs, key=lambda address: costs[address])[:_MAX_RESULT_COUNT]
-    return AddressSearchResponse(items=_add_zones(best_addresses))
 
 
 def find_nearest_address(lat: float, lng: float) -> AddressResponse | None:
@@ -107,6 +109,22 @@ def _find_unknown_locality(
         for index in city_indexes
     )
     return None if is_covered else format_locality(locality_words)
+
+
+def _locate_matches(
+    matches: Sequence[StreetMatch], city_indexes: Mapping[str, CityIndex]
+) -> list[tuple[StreetMatch, _LocatedAddress]]:
+    """Rank the matches again, now preferring the streets that have the typed house number."""
+    entrances = locate_house_numbers(
+        {match.street.id: match.query.house_number for match in matches if match.query.house_number}
+    )
+    costs: dict[tuple[StreetMatch, _LocatedAddress], float] = {}
+    for match in matches:
+        city_index = city_indexes[match.street.city_id]
+        address = _locate_match(match, entrances.get(match.street.id), city_index)
+        is_inexact = match.query.house_number and address.precision is not AddressPrecision.EXACT
+        costs[match, address] = match.cost + (_INEXACT_NUMBER_COST if is_inexact else 0)
+    return sorted(costs, key=lambda located_match: costs[located_match])
 
 
 def _locate_match(
