@@ -9,6 +9,7 @@ import homes from './homes.json';
 import legal from './legal.json';
 import offline from './offline.json';
 import profile from './profile.json';
+import shell from './shell.json';
 import value from './value.json';
 
 export const english = {
@@ -23,5 +24,6 @@ export const english = {
   legal,
   offline,
   profile,
+  shell,
   value,
 };

@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { OfflineStripLayout } from '@/features/shell';
+
+export default function SignedInLayout(): ReactElement {
+  return (
+    <OfflineStripLayout>
+      <Stack screenOptions={{ headerShown: false }} />
+    </OfflineStripLayout>
+  );
+}

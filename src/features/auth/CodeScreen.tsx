@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar, Button, Notice, Page, Row, RowGroup, Text, useGoBack } from '@/ui';
+
+import { CodeField } from './CodeField';
+import { CODE_LENGTH } from './parseCode';
+import { formatIdentifier, type Recipient } from './recipient';
+import { StepHeading } from './StepHeading';
+import { useCodeForm } from './useCodeForm';
+import { useSignInErrorMessage } from './useSignInErrorMessage';
+
+export function CodeScreen({ method, identifier }: Recipient): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const getErrorMessage = useSignInErrorMessage();
+  const parentHref = `/sign-in?method=${method}` as const;
+  const goBack = useGoBack(parentHref);
+  const { code, status, error, resendDelaySeconds, changeText, submitCode, resendCode } =
+    useCodeForm({ method, identifier });
+
+  const needsNewCode = error?.code === 'code_expired' || error?.code === 'too_many_attempts';
+  const isFieldError = needsNewCode || error?.code === 'wrong_code';
+  const isComplete = code.length === CODE_LENGTH;
+  const errorMessage = error ? getErrorMessage(error) : undefined;
+
+  const footer = (
+    <ActionBar>
+      {needsNewCode ? (
+        <Button
+          label={t('code.resend')}
+          loading={status === 'resending'}
+          onPress={resendCode}
+          className="flex-1"
+        />
+      ) : (
+        <Button
+          label={error && isComplete ? t('common:retry') : t('code.submit')}
+          disabled={!isComplete || status === 'resending'}
+          loading={status === 'verifying'}
+          onPress={submitCode}
+          className="flex-1"
+        />
+      )}
+    </ActionBar>
+  );
+
+  return (
+    <Page parentHref={parentHref} footer={footer}>
+      <StepHeading title={t(`code.${method}.title`)}>
+        {t('code.sentTo')}{' '}
+        <Text weight="semibold" color="foreground">
+          {formatIdentifier(identifier)}
+        </Text>
+      </StepHeading>
+      {errorMessage && !isFieldError ? <Notice tone="danger" message={errorMessage} /> : null}
+      {status === 'resent' && <Notice tone="success" message={t('code.resent')} />}
+      <CodeField
+        label={t('code.label')}
+        hint={t('code.hint')}
+        error={isFieldError ? errorMessage : undefined}
+        code={code}
+        onChangeText={changeText}
+      />
+      <RowGroup title={t('code.helpTitle')} footnote={t(`code.${method}.help`)}>
+        {!needsNewCode && (
+          <Row
+            icon="refresh"
+            label={t('code.resend')}
+            value={
+              resendDelaySeconds > 0
+                ? t('code.resendDelay', { seconds: resendDelaySeconds })
+                : undefined
+            }
+            disabled={resendDelaySeconds > 0 || status === 'resending' || status === 'verifying'}
+            onPress={resendCode}
+          />
+        )}
+        <Row icon="create-outline" label={t(`code.${method}.change`)} onPress={goBack} />
+      </RowGroup>
+    </Page>
+  );
+}

@@ -1,0 +1,4 @@
+export { CodeScreen } from './CodeScreen';
+export { IdentifierScreen } from './IdentifierScreen';
+export { formatIdentifier } from './recipient';
+export { WelcomeScreen } from './WelcomeScreen';

@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { StoreProvider, usePreferences } from '@/store';
+import { ThemeProvider } from '@/theme';
+import { ToastProvider } from '@/ui';
+
+import { FailureScreen } from './FailureScreen';
+import { SplashGate } from './SplashGate';
+
+function PreferredThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { theme } = usePreferences();
+  return <ThemeProvider preference={theme}>{children}</ThemeProvider>;
+}
+
+export function AppProviders({ children }: PropsWithChildren): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StoreProvider renderError={(retry) => <FailureScreen cause="storage" onRetry={retry} />}>
+          <PreferredThemeProvider>
+            <SplashGate>
+              <ToastProvider>{children}</ToastProvider>
+            </SplashGate>
+          </PreferredThemeProvider>
+        </StoreProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
