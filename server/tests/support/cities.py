@@ -9,6 +9,7 @@ from soglia.addresses.loading import replace_city_addresses
 from soglia.cities.models import City, Zone
 from soglia.city_import.storing import store_city
 from soglia.core.database import commit_transaction, db
+from soglia.homes.models import Home
 
 
 @pytest.hookimpl(trylast=True)
@@ -50,6 +51,7 @@ def import_city(app):
         initial_ids = db.session.scalars(select(City.id)).all()
     yield lambda directory: run_import_command(app, directory)
     with app.app_context():
+        db.session.execute(delete(Home))
         for city_id in db.session.scalars(select(City.id).where(City.id.not_in(initial_ids))).all():
             replace_city_addresses(city_id, [])
             db.session.execute(delete(Zone).where(Zone.city_id == city_id))

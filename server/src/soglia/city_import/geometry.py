@@ -11,7 +11,8 @@ LATITUDE_LIMITS = (35, 48)
 LONGITUDE_LIMITS = (6, 19)
 
 # In Italy, 0.0001 degrees is 8 m of longitude or 11 m of latitude.
-MAX_SLIVER_WIDTH_DEGREES = 0.0003
+VERTEX_SNAP_DISTANCE_DEGREES = 0.00008
+MAX_SLIVER_WIDTH_DEGREES = 0.0009
 SIMPLIFICATION_TOLERANCE_DEGREES = 0.0002
 COORDINATE_DECIMAL_PLACES = 5
 
@@ -20,13 +21,16 @@ def find_center(outline: BaseGeometry) -> shapely.Point:
     """Return the centroid or, if that is outside `outline`, the point farthest from its edges."""
     if outline.contains(outline.centroid):
         return outline.centroid
-    return shapely.Point(shapely.maximum_inscribed_circle(outline).coords[0])
+    return shapely.Point(shapely.maximum_inscribed_circle([outline])[0].coords[0])
 
 
 def simplify_outlines(outlines: Sequence[BaseGeometry]) -> list[dict[str, Any]]:
     """Return GeoJSON MultiPolygons in which neighbours share edges, with no sliver or overlap."""
     coverage = shapely.coverage_clean(
-        outlines, gap_width=MAX_SLIVER_WIDTH_DEGREES, merge_strategy="min_index"
+        outlines,
+        gap_width=MAX_SLIVER_WIDTH_DEGREES,
+        snapping_distance=VERTEX_SNAP_DISTANCE_DEGREES,
+        merge_strategy="min_index",
     )
     simplified_outlines = shapely.coverage_simplify(coverage, SIMPLIFICATION_TOLERANCE_DEGREES)
     return [_convert_to_geojson(outline) for outline in simplified_outlines]
@@ -40,5 +44,6 @@ def _convert_to_geojson(outline: BaseGeometry) -> dict[str, Any]:
             for ring in shapely.get_rings(polygon)
         ]
         for polygon in shapely.get_parts(shapely.orient_polygons(rounded_outline))
+        if not polygon.is_empty
     ]
     return {"type": "MultiPolygon", "coordinates": coordinates}

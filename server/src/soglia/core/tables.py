@@ -3,6 +3,7 @@
 import csv
 import gzip
 import re
+import unicodedata
 import zlib
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
@@ -46,13 +47,14 @@ class TableRow:
     cells: list[str]
 
     def get_optional_text(self, column: str) -> str:
+        """Return the cell with single spaces, composed accents and straight apostrophes."""
         index = self.header.column_indexes[column]
         text = " ".join(self.cells[index].split()) if index < len(self.cells) else ""
         if "\N{REPLACEMENT CHARACTER}" in text:
             raise self.build_error(f"{column} {text!r} is not UTF-8; save the file as CSV UTF-8")
         if "\0" in text:
             raise self.build_error(f"{column} {text!r} contains a NUL character")
-        return text
+        return unicodedata.normalize("NFC", text).replace("’", "'").replace("‘", "'")
 
     def get_text(self, column: str) -> str:
         if text := self.get_optional_text(column):
