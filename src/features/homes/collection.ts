@@ -1,0 +1,34 @@
+import type { CreateHomeRequest, UpdateHomeRequest } from '@/api';
+import { defineCollection } from '@/offline';
+import type { FileContent } from '@/platform';
+
+import { applyHomeChanges, buildQueuedHome, type HomeRecord } from './home';
+
+const homeCollection = defineCollection<HomeRecord, CreateHomeRequest, UpdateHomeRequest>({
+  getPath: () => '/homes',
+  buildRecord: buildQueuedHome,
+  applyChanges: applyHomeChanges,
+  subresources: { cover: ['coverPhotoUrl', 'coverThumbnailUrl'] },
+});
+
+export const useHomes = homeCollection.useRecords;
+
+/** Each action resolves once its edit is queued on disk, and rejects only if storage fails. */
+interface HomeActions {
+  createHome: (input: CreateHomeRequest) => Promise<void>;
+  updateHome: (homeId: string, changes: UpdateHomeRequest) => Promise<void>;
+  deleteHome: (homeId: string) => Promise<void>;
+  setCover: (homeId: string, photo: FileContent) => Promise<void>;
+  removeCover: (homeId: string) => Promise<void>;
+}
+
+export function useHomeActions(): HomeActions {
+  const { create, update, remove, upload, clear } = homeCollection.useActions();
+  return {
+    createHome: create,
+    updateHome: update,
+    deleteHome: remove,
+    setCover: (homeId, photo) => upload(homeId, 'cover', photo),
+    removeCover: (homeId) => clear(homeId, 'cover'),
+  };
+}

@@ -1,0 +1,10 @@
+export { useHomeActions, useHomes } from './collection';
+export { CoverImage } from './CoverImage';
+export { CoverPicker } from './CoverPicker';
+export { CoverPrompt } from './CoverPrompt';
+export type { Home } from './home';
+export { HomeRoute } from './HomeRoute';
+export { HomesErrorView } from './HomesErrorView';
+export { getEditHomeHref, getHomeHref } from './hrefs';
+export { PhotoSourceSheet } from './PhotoSourceSheet';
+export { useHomeSummary } from './useHomeSummary';
