@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 
 import { buildHome, buildUncoveredHome, buildValuation } from '@test/homeFixtures';
 
@@ -6,9 +6,9 @@ import { ValueSection } from './ValueSection';
 
 jest.useFakeTimers();
 
-function renderSection(home, props = {}) {
+async function renderSection(home, props = {}) {
   const onEditDetails = jest.fn();
-  render(<ValueSection home={home} onEditDetails={onEditDetails} {...props} />);
+  await renderAsync(<ValueSection home={home} onEditDetails={onEditDetails} {...props} />);
   return { onEditDetails };
 }
 
@@ -17,24 +17,24 @@ function buildHomeWithFactor(features, name, deltaPct) {
 }
 
 describe('estimate', () => {
-  test('shows the value with its range', () => {
-    renderSection(buildHome());
+  test('shows the value with its range', async () => {
+    await renderSection(buildHome());
 
     expect(screen.getByLabelText('€296,000')).toBeOnTheScreen();
     expect(screen.getByText('Likely between €237,000 and €370,000')).toBeOnTheScreen();
   });
 
-  test('names the source and the semester', () => {
-    renderSection(buildHome());
+  test('names the source and the semester', async () => {
+    await renderSection(buildHome());
 
     expect(screen.getByText(/Agenzia Entrate - OMI, 1st half of 2026/)).toBeOnTheScreen();
   });
 });
 
 describe('history', () => {
-  test('choosing a period shows the change over it', () => {
+  test('choosing a period shows the change over it', async () => {
     const oldestPoint = { date: '2016-06-30', value: 250_000, isReconstructed: true };
-    renderSection(buildHome({ valueHistory: [oldestPoint, ...buildHome().valueHistory] }));
+    await renderSection(buildHome({ valueHistory: [oldestPoint, ...buildHome().valueHistory] }));
     expect(screen.getByText('+€46,000 (+18.4%) since June 2016')).toBeOnTheScreen();
 
     fireEvent.press(screen.getByRole('radio', { name: '1 year' }));
@@ -42,24 +42,24 @@ describe('history', () => {
     expect(screen.getByText('+€22,000 (+8.0%) since June 2025')).toBeOnTheScreen();
   });
 
-  test('reconstructed values are labelled', () => {
-    renderSection(buildHome());
+  test('reconstructed values are labelled', async () => {
+    await renderSection(buildHome());
 
     expect(screen.getByText(/reconstructed/)).toBeOnTheScreen();
   });
 
-  test('a history of recorded values has no such label', () => {
+  test('a history of recorded values has no such label', async () => {
     const valueHistory = buildHome().valueHistory.map((point) => ({
       ...point,
       isReconstructed: false,
     }));
-    renderSection(buildHome({ valueHistory }));
+    await renderSection(buildHome({ valueHistory }));
 
     expect(screen.queryByText(/reconstructed/)).not.toBeOnTheScreen();
   });
 
-  test('a single value gets an explanation instead of a chart', () => {
-    renderSection(buildHome({ valueHistory: buildHome().valueHistory.slice(-1) }));
+  test('a single value gets an explanation instead of a chart', async () => {
+    await renderSection(buildHome({ valueHistory: buildHome().valueHistory.slice(-1) }));
 
     expect(screen.queryByRole('adjustable')).not.toBeOnTheScreen();
     expect(screen.getByText(/no earlier prices/)).toBeOnTheScreen();
@@ -67,8 +67,8 @@ describe('history', () => {
 });
 
 describe('factors', () => {
-  test('the zone base shows its arithmetic', () => {
-    renderSection(buildHome());
+  test('the zone base shows its arithmetic', async () => {
+    await renderSection(buildHome());
 
     expect(screen.getByText('80 m² × €3,700/m²')).toBeOnTheScreen();
   });
@@ -81,14 +81,14 @@ describe('factors', () => {
     [{ energyClass: 'G' }, 'energy', -1.4, 'Energy class G: −1.4%. Higher bills than most homes'],
     [{ year: 2018 }, 'year', 13.9, 'Built in 2018: +13.9%. Recent buildings sell for more'],
     [{ year: 1950 }, 'year', -2, 'Built in 1950: −2.0%. Buyers pay less for this'],
-  ])('%j is explained', (features, name, deltaPct, expected) => {
-    renderSection(buildHomeWithFactor(features, name, deltaPct));
+  ])('%j is explained', async (features, name, deltaPct, expected) => {
+    await renderSection(buildHomeWithFactor(features, name, deltaPct));
 
     expect(screen.getByLabelText(expected)).toBeOnTheScreen();
   });
 
-  test('an unsynced edit is not paired with the previous factor', () => {
-    renderSection(buildHomeWithFactor({ floor: 0 }, 'floor', 5), { isSyncPending: true });
+  test('an unsynced edit is not paired with the previous factor', async () => {
+    await renderSection(buildHomeWithFactor({ floor: 0 }, 'floor', 5), { isSyncPending: true });
 
     expect(screen.getByLabelText(/^Floor: \+5.0%/)).toBeOnTheScreen();
     expect(screen.getByText(/changes have synced/)).toBeOnTheScreen();
@@ -96,22 +96,22 @@ describe('factors', () => {
 });
 
 describe('invitation to add details', () => {
-  test('opens the editor', () => {
-    const { onEditDetails } = renderSection(buildHome());
+  test('opens the editor', async () => {
+    const { onEditDetails } = await renderSection(buildHome());
 
     fireEvent.press(screen.getByRole('button', { name: 'Add details' }));
 
     expect(onEditDetails).toHaveBeenCalledTimes(1);
   });
 
-  test.each([{ floor: 0 }, { propertyType: 'house' }])('omits the floor for %j', (features) => {
-    renderSection(buildHome({ ...features, bathrooms: 1, year: 1960 }));
+  test.each([{ floor: 0 }, { propertyType: 'house' }])('omits the floor for %j', async (features) => {
+    await renderSection(buildHome({ ...features, bathrooms: 1, year: 1960 }));
 
     expect(screen.getByText(/Add the condition and energy class/)).toBeOnTheScreen();
   });
 
-  test('is absent when most details are known', () => {
-    renderSection(buildHome({ floor: 2, condition: 'good', bathrooms: 1, year: 1960 }));
+  test('is absent when most details are known', async () => {
+    await renderSection(buildHome({ floor: 2, condition: 'good', bathrooms: 1, year: 1960 }));
 
     expect(screen.queryByText('Add details')).not.toBeOnTheScreen();
   });
@@ -126,8 +126,8 @@ describe('without a valuation', () => {
       'No official prices for this zone',
     ],
     [{ noValuationReason: null }, 'Your estimate is on its way'],
-  ])('%j shows a dash and "%s"', (overrides, expected) => {
-    renderSection(buildUncoveredHome(overrides));
+  ])('%j shows a dash and "%s"', async (overrides, expected) => {
+    await renderSection(buildUncoveredHome(overrides));
 
     expect(screen.getByText('—')).toBeOnTheScreen();
     expect(screen.getByText(expected)).toBeOnTheScreen();

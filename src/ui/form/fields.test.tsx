@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from 'react-native';
@@ -36,14 +36,14 @@ function ExampleForm({ onSubmit, onSiblingRender }) {
   );
 }
 
-function renderForm() {
+async function renderForm() {
   const handlers = { onSubmit: jest.fn(), onSiblingRender: jest.fn() };
-  render(<ExampleForm {...handlers} />);
+  await renderAsync(<ExampleForm {...handlers} />);
   return handlers;
 }
 
 test('typed text is unchanged while the field has focus', async () => {
-  renderForm();
+  await renderForm();
 
   await userEvent.type(screen.getByLabelText('Price'), '250000,5', { skipBlur: true });
 
@@ -51,7 +51,7 @@ test('typed text is unchanged while the field has focus', async () => {
 });
 
 test('a valid number is reformatted on blur', async () => {
-  renderForm();
+  await renderForm();
 
   await userEvent.type(screen.getByLabelText('Price'), '250000,5');
 
@@ -59,7 +59,7 @@ test('a valid number is reformatted on blur', async () => {
 });
 
 test('invalid text is kept and shown with its error', async () => {
-  renderForm();
+  await renderForm();
 
   await userEvent.type(screen.getByLabelText('Price'), '1.23.4');
   await userEvent.press(screen.getByText('Save'));
@@ -69,7 +69,7 @@ test('invalid text is kept and shown with its error', async () => {
 });
 
 test('a keystroke re-renders no other field', async () => {
-  const { onSiblingRender } = renderForm();
+  const { onSiblingRender } = await renderForm();
   onSiblingRender.mockClear();
 
   await userEvent.type(screen.getByLabelText('Price'), '250', { skipBlur: true });
@@ -80,8 +80,8 @@ test('a keystroke re-renders no other field', async () => {
 test.each([
   ['Price', 'decimal-pad'],
   ['Floor', 'numbers-and-punctuation'],
-])('%s opens the %s keyboard on iOS', (label, expected) => {
-  renderForm();
+])('%s opens the %s keyboard on iOS', async (label, expected) => {
+  await renderForm();
 
   expect(screen.getByLabelText(label)).toHaveProp('keyboardType', expected);
 });
@@ -95,7 +95,7 @@ test.each([
   ['button', ['Increase Rooms', 'Increase Rooms', 'Increase Rooms'], { rooms: 2 }],
   ['button', ['Increase Rooms', 'Decrease Rooms'], { rooms: null }],
 ])('pressing each %s of %j submits %j', async (role, names, expected) => {
-  const { onSubmit } = renderForm();
+  const { onSubmit } = await renderForm();
 
   for (const name of names) await userEvent.press(screen.getByRole(role, { name }));
   await userEvent.press(screen.getByText('Save'));
