@@ -1,7 +1,15 @@
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 
-const DETAILS = { rooms: 3, floor: 4, lift: false, condition: 'renovated', energyClass: 'G', year: 1962, terrace: true };
+const DETAILS = {
+  rooms: 3,
+  floor: 4,
+  lift: false,
+  condition: 'renovated',
+  energyClass: 'G',
+  year: 1962,
+  terrace: true,
+};
 
 test('estimate, history and factors', async ({ page, account, translate, saveScreenshot }) => {
   const home = await createHome(account, DETAILS);

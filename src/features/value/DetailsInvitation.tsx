@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { HomeResponse } from '@/api';
 import { Button, Card, IconDisc, Text } from '@/ui';
 
+import type { LocalHome } from './localHome';
 import { listMissingDetails } from './missingDetails';
 
 const MIN_MISSING_COUNT = 2;
 
 interface DetailsInvitationProps {
-  home: HomeResponse;
+  home: LocalHome;
   onEditDetails: () => void;
 }
 

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { HomeResponse, ValuationResponse } from '@/api';
+import type { ValuationResponse } from '@/api';
 import { useFormatter } from '@/format';
 import { Card, Text } from '@/ui';
 
 import { FactorRow } from './FactorRow';
 import { describeFeature, describeReason } from './factorText';
+import type { LocalHome } from './localHome';
 
 const STAGGER_MS = 70;
 /** Keeps the bars short when every factor is small. */
@@ -17,7 +18,7 @@ const MIN_BAR_SCALE_PCT = 10;
 interface FactorsCardProps {
   valuation: ValuationResponse;
   /** The home as it was valued; null while local edits may contradict `valuation`. */
-  valuedHome: HomeResponse | null;
+  valuedHome: LocalHome | null;
 }
 
 function AmountRow({

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HomeResponse } from '@/api';
 import { MISSING_VALUE } from '@/format';
 import { Card, EmptyView, Text } from '@/ui';
+
+import type { LocalHome } from './localHome';
 
 const STATE_ICONS = {
   unsynced: 'cloud-upload-outline',
@@ -13,11 +14,11 @@ const STATE_ICONS = {
 } as const;
 
 interface NoValuationCardProps {
-  home: HomeResponse;
+  home: LocalHome;
   onEditDetails: () => void;
 }
 
-function getState({ noValuationReason, lat }: HomeResponse): keyof typeof STATE_ICONS {
+function getState({ noValuationReason, lat }: LocalHome): keyof typeof STATE_ICONS {
   // The server gives either a valuation or a reason, so a home with neither has not reached it.
   if (noValuationReason === null) return 'unsynced';
   return lat === null ? 'unlocated' : noValuationReason;

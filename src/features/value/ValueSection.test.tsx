@@ -104,11 +104,14 @@ describe('invitation to add details', () => {
     expect(onEditDetails).toHaveBeenCalledTimes(1);
   });
 
-  test.each([{ floor: 0 }, { propertyType: 'house' }])('omits the floor for %j', async (features) => {
-    await renderSection(buildHome({ ...features, bathrooms: 1, year: 1960 }));
+  test.each([{ floor: 0 }, { propertyType: 'house' }])(
+    'omits the floor for %j',
+    async (features) => {
+      await renderSection(buildHome({ ...features, bathrooms: 1, year: 1960 }));
 
-    expect(screen.getByText(/Add the condition and energy class/)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(/Add the condition and energy class/)).toBeOnTheScreen();
+    },
+  );
 
   test('is absent when most details are known', async () => {
     await renderSection(buildHome({ floor: 2, condition: 'good', bathrooms: 1, year: 1960 }));

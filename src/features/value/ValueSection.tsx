@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { HomeResponse } from '@/api';
 import { useFormatter } from '@/format';
 import { Notice } from '@/ui';
 
 import { DetailsInvitation } from './DetailsInvitation';
 import { EstimateCard } from './EstimateCard';
 import { FactorsCard } from './FactorsCard';
+import type { LocalHome } from './localHome';
 import { NoValuationCard } from './NoValuationCard';
 
 interface ValueSectionProps {
-  home: HomeResponse;
+  home: LocalHome;
   /** Whether `home` includes edits that the server has not yet valued. */
   isSyncPending?: boolean;
   onEditDetails: () => void;

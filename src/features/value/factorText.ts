@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { FactorName, HomeResponse, ValuationFactor } from '@/api';
+import type { FactorName, ValuationFactor } from '@/api';
+
+import type { LocalHome } from './localHome';
 
 type Translate = TFunction<['value', 'homes']>;
 
@@ -11,7 +13,7 @@ function describeFloor(floor: number, t: Translate): string {
 }
 
 /** Returns the value of the feature behind factor `name`, or null if the name alone says it. */
-export function describeFeature(name: FactorName, home: HomeResponse, t: Translate): string | null {
+export function describeFeature(name: FactorName, home: LocalHome, t: Translate): string | null {
   const { propertyType, floor, condition, year, energyClass, bathrooms } = home;
   switch (name) {
     case 'property_type':
