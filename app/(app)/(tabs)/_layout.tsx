@@ -1,0 +1,29 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dock, type DockItem } from '@/ui';
+
+export default function TabsLayout(): ReactElement {
+  const { t } = useTranslation(['homes', 'profile']);
+  const items: DockItem[] = [
+    { routeName: 'index', label: t('tab'), icon: 'home-outline', activeIcon: 'home' },
+    {
+      routeName: 'profile',
+      label: t('profile:title'),
+      icon: 'person-outline',
+      activeIcon: 'person',
+    },
+  ];
+
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <Dock {...props} items={items} />}
+    >
+      {items.map(({ routeName, label }) => (
+        <Tabs.Screen key={routeName} name={routeName} options={{ title: label }} />
+      ))}
+    </Tabs>
+  );
+}

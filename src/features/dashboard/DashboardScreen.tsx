@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { HomesErrorView, useHomes } from '@/features/homes';
+import { Card, Page } from '@/ui';
+
+import { DashboardNotices } from './DashboardNotices';
+import { DashboardSkeleton } from './DashboardSkeleton';
+import { EmptyDashboard } from './EmptyDashboard';
+import { HomeBrowser } from './HomeBrowser';
+import { PortfolioHero } from './PortfolioHero';
+
+export function DashboardScreen(): ReactElement {
+  const { records: homes, isFetching, error, refetch } = useHomes();
+  const isLoading = !homes && !error;
+
+  function renderContent(): ReactElement {
+    if (isLoading) return <DashboardSkeleton />;
+    if (homes) return homes.length > 0 ? <HomeBrowser homes={homes} /> : <EmptyDashboard />;
+    return (
+      <Card>
+        <HomesErrorView error={error} retrying={isFetching} onRetry={refetch} />
+      </Card>
+    );
+  }
+
+  return (
+    <Page edgeToEdge padded={false} onRefresh={refetch}>
+      <PortfolioHero homes={homes ?? []} isLoading={isLoading} />
+      <View className="gap-3 px-4 pt-4">
+        <DashboardNotices hasRefreshFailed={Boolean(homes && error)} onRetry={refetch} />
+        {renderContent()}
+      </View>
+    </Page>
+  );
+}

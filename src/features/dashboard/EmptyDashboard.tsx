@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, EmptyView, Row, RowGroup } from '@/ui';
+import { HousesIllustration } from '@/ui/illustrations';
+
+const BENEFITS = [
+  { id: 'prices', icon: 'ribbon-outline' },
+  { id: 'history', icon: 'trending-up' },
+  { id: 'privacy', icon: 'lock-closed-outline' },
+] as const;
+
+export function EmptyDashboard(): ReactElement {
+  const { t } = useTranslation('homes');
+  return (
+    <>
+      <Card>
+        <EmptyView
+          illustration={<HousesIllustration />}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), onPress: () => router.navigate('/homes/new') }}
+          className="-mb-1"
+        />
+      </Card>
+      <RowGroup>
+        {BENEFITS.map(({ id, icon }) => (
+          <Row
+            key={id}
+            icon={icon}
+            label={t(`empty.${id}.title`)}
+            detail={t(`empty.${id}.detail`)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getEditHomeHref, useHomeSummary, type Home } from '@/features/homes';
+import { IconButton, Page } from '@/ui';
+
+import { HomeSectionTabs } from './HomeSectionTabs';
+import { SECTIONS, type SectionId } from './sections';
+
+function openSection(sectionId: SectionId): void {
+  router.setParams({ section: sectionId });
+}
+
+interface HomeScreenProps {
+  home: Home;
+  onRefresh: () => unknown;
+}
+
+export function HomeScreen({ home, onRefresh }: HomeScreenProps): ReactElement {
+  const { t } = useTranslation('homes');
+  const summary = useHomeSummary(home);
+  const { section: requestedId } = useLocalSearchParams<{ section?: string }>();
+  const { id, Content, Footer } =
+    SECTIONS.find((section) => section.id === requestedId) ?? SECTIONS[0];
+
+  return (
+    <Page
+      // Remounting resets the scroll position for each section.
+      key={id}
+      title={home.address}
+      subtitle={summary}
+      parentHref="/"
+      trailing={
+        <IconButton
+          icon="create-outline"
+          variant="card"
+          label={t('edit')}
+          onPress={() => router.navigate(getEditHomeHref(home.id))}
+        />
+      }
+      pinned={<HomeSectionTabs value={id} onChange={openSection} />}
+      footer={Footer && <Footer home={home} onOpenSection={openSection} />}
+      onRefresh={onRefresh}
+    >
+      <Content home={home} onOpenSection={openSection} />
+    </Page>
+  );
+}

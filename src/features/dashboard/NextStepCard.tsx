@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getEditHomeHref } from '@/features/homes';
+import { Card, IconDisc, Text } from '@/ui';
+
+import { AddCoverSheet } from './AddCoverSheet';
+import { findNextStep } from './nextStep';
+import type { SectionProps } from './sections';
+
+export function NextStepCard({ home, onOpenSection }: SectionProps): ReactElement | null {
+  const { t } = useTranslation('homes');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const nextStep = findNextStep(home);
+  if (!nextStep) return null;
+  const { step, progress } = nextStep;
+
+  function openTarget(): void {
+    if (step.target === 'coverSheet') setIsSheetVisible(true);
+    else if (step.target === 'editForm') router.navigate(getEditHomeHref(home.id));
+    else onOpenSection(step.target);
+  }
+
+  return (
+    <>
+      <Card onPress={openTarget} className="flex-row items-center gap-3">
+        <IconDisc solid icon={step.icon} />
+        <View className="flex-1">
+          <Text variant="overline" color="accent">
+            {progress ? t('nextStep.progress', progress) : t('nextStep.complete')}
+          </Text>
+          <Text weight="semibold">{t(`nextStep.${step.id}.title`)}</Text>
+          <Text variant="footnote" color="muted">
+            {t(`nextStep.${step.id}.detail`)}
+          </Text>
+        </View>
+        <IconDisc solid icon="arrow-forward" size={26} />
+      </Card>
+      <AddCoverSheet
+        home={home}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+
+import { getEditHomeHref, type Home } from '@/features/homes';
+import { ValueSection } from '@/features/value';
+import type homesText from '@/i18n/en/homes.json';
+
+import { OverviewSection } from './OverviewSection';
+
+/** The `section` route parameter, and the key of the tab's label. */
+export type SectionId = keyof (typeof homesText)['section'];
+
+export interface SectionProps {
+  home: Home;
+  onOpenSection: (sectionId: SectionId) => void;
+}
+
+interface Section {
+  id: SectionId;
+  /** Cards for the page's scroll view. */
+  Content: ComponentType<SectionProps>;
+  /** An `ActionBar` that stays below the content. */
+  Footer?: ComponentType<SectionProps>;
+}
+
+function ValueContent({ home }: SectionProps): ReactElement {
+  return (
+    <ValueSection
+      home={home}
+      isSyncPending={home.isWaiting}
+      onEditDetails={() => router.navigate(getEditHomeHref(home.id))}
+    />
+  );
+}
+
+/** In tab order; the first is the default. */
+export const SECTIONS: readonly [Section, ...Section[]] = [
+  { id: 'home', Content: OverviewSection },
+  { id: 'value', Content: ValueContent },
+];
