@@ -17,7 +17,7 @@ interface AddressPickerProps {
 }
 
 /**
- * A search field with suggestions, or `value` as a card. It renders inline, so the enclosing
+ * A search field with suggestions, or `value` in a panel, for use inside a `Card`. The enclosing
  * scroll view needs `keyboardShouldPersistTaps="handled"`.
  */
 export function AddressPicker({

@@ -44,7 +44,7 @@ export function AddressSearch({
   }
 
   return (
-    <View className="gap-2 pb-5">
+    <View className="gap-2 pb-3">
       <FieldFrame label={t('label')} hint={t('hint')} error={error}>
         <SearchField
           aria-label={t('label')}

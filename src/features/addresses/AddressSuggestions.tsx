@@ -15,7 +15,7 @@ interface AddressSuggestionsProps {
 export function AddressSuggestions({ suggestions, onPick }: AddressSuggestionsProps): ReactElement {
   const { t } = useTranslation('addresses');
   return (
-    <RowGroup footnote={t('sources')}>
+    <RowGroup variant="plain" footnote={t('sources')}>
       {suggestions.map((suggestion) => (
         <Touchable
           key={`${suggestion.address} ${suggestion.lat} ${suggestion.lng}`}

@@ -41,9 +41,9 @@ function SearchFailureNotice({ search }: { search: FailedAddressSearch }): React
 export function FreeTextOffer({ search, text, onAccept }: FreeTextOfferProps): ReactElement {
   const { t } = useTranslation('addresses');
   return (
-    <View className="gap-3">
+    <View className="gap-1">
       <SearchFailureNotice search={search} />
-      <RowGroup>
+      <RowGroup variant="plain">
         <Row
           icon="create-outline"
           tone="neutral"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, IconDisc, Notice, Text } from '@/ui';
+import { Button, IconDisc, Notice, Text } from '@/ui';
 
 import type { PickedAddress } from './pickedAddress';
 import { ZoneLine } from './ZoneLine';
@@ -19,12 +19,12 @@ export function PickedAddressCard({
   const { t } = useTranslation('addresses');
   const precision = address.lat === null ? 'none' : (address.precision ?? 'exact');
   return (
-    <Card className="gap-2">
+    <View className="gap-2 rounded-control bg-inset p-3">
       <View className="flex-row items-center gap-3">
         {precision === 'none' ? (
-          <IconDisc icon="create-outline" tone="neutral" />
+          <IconDisc icon="create-outline" size={36} tone="neutral" />
         ) : (
-          <IconDisc icon="location" solid />
+          <IconDisc icon="location" size={36} solid />
         )}
         <View accessible className="flex-1">
           <Text weight="semibold">{address.address}</Text>
@@ -39,6 +39,6 @@ export function PickedAddressCard({
         />
       </View>
       {precision !== 'exact' && <Notice message={t(`precision.${precision}`)} />}
-    </Card>
+    </View>
   );
 }

@@ -1,0 +1,57 @@
+import { expect, test } from '../support/fixtures';
+
+test.beforeEach(async ({ page, account: _account }) => {
+  await page.goto('/homes/new');
+});
+
+test('suggestions', async ({ page, saveScreenshot }) => {
+  await page.getByRole('searchbox').fill('via del pigneto 84');
+  const suggestion = page.getByRole('button', { name: 'Via del Pigneto 84' });
+  await expect(suggestion).toBeVisible();
+  await saveScreenshot('address-suggestions');
+  await suggestion.click();
+  await saveScreenshot('address-nearest-number');
+});
+
+test('free text', async ({ page, translate, saveScreenshot }) => {
+  await page.getByRole('searchbox').fill('Via Inesistente 5');
+  await expect(page.getByText(translate('addresses:search.noMatch'))).toBeVisible();
+  await saveScreenshot('address-no-match');
+  await page.getByRole('searchbox').fill('Via Roma 10, Torino');
+  await expect(page.getByText('“Torino”')).toBeVisible();
+  await saveScreenshot('address-other-city');
+  await page.getByRole('button', { name: 'Via Roma 10, Torino' }).click();
+  await saveScreenshot('address-free-text');
+});
+
+test('no connection', async ({ page, context, translate, saveScreenshot }) => {
+  await page.route(/\/addresses\?/, (route) => route.abort());
+  await page.getByRole('searchbox').fill('Via del Pigneto 83');
+  await expect(page.getByText(translate('addresses:search.error'))).toBeVisible();
+  await saveScreenshot('address-error');
+  await context.setOffline(true);
+  await expect(page.getByText(translate('addresses:search.offline'))).toBeVisible();
+  await saveScreenshot('address-offline');
+});
+
+test('current location', async ({ page, context, translate, saveScreenshot }) => {
+  const button = page.getByRole('button', { name: translate('addresses:location.action') });
+  await context.grantPermissions([]);
+  await button.click();
+  await expect(page.getByText(translate('addresses:location.denied'))).toBeVisible();
+  await saveScreenshot('address-location-denied');
+
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 45.07, longitude: 7.69 });
+  await button.click();
+  await expect(page.getByText(translate('addresses:location.nothingNearby'))).toBeVisible();
+  await saveScreenshot('address-nothing-nearby');
+});
+
+test('nearest address', async ({ page, context, translate, saveScreenshot }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 41.88898, longitude: 12.52602 });
+  await page.getByRole('button', { name: translate('addresses:location.action') }).click();
+  await expect(page.getByText('Via del Pigneto 83')).toBeVisible();
+  await saveScreenshot('address-located');
+});
