@@ -27,6 +27,7 @@ QUERIES_BY_ADDRESS = {
     "Via di Monteverde 4": ["via monte verde 4"],
     "Via Vittorio Veneto": ["via veneto"],
     "Via Giuseppe Garibaldi 4": ["garibaldi 4", "via g. garibaldi 4", "via garibaldi giuseppe 4"],
+    "Via Luigi Rossi 4": ["via l. rossi 4"],
     "Via Turi 4": ["via utri 4", "via teri 4", "via tri 4", "via turri 4", "vai turi 4"],
     "Via Torino 4A": ["via torino 4/A", "via torino 4 a", "via torino 4a", "4/a via torino"],
     "Via Torino 7 bis": ["via torino 7bis", "via torino 7/BIS"],

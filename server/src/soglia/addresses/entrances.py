@@ -9,7 +9,6 @@ from sqlalchemy import select, text
 
 from soglia.addresses.house_numbers import HouseNumber
 from soglia.addresses.models import Entrance, Street
-from soglia.cities.models import City
 from soglia.cities.zone_lookup import METERS_PER_LATITUDE_DEGREE
 from soglia.core.database import db
 
@@ -27,8 +26,7 @@ class EntranceLocation(NamedTuple):
 
 
 class NearestEntrance(NamedTuple):
-    city_name: str
-    local_city_name: str
+    city_id: str
     street_name: str
     location: EntranceLocation
 
@@ -108,9 +106,8 @@ def find_nearest_entrance(lat: float, lng: float) -> NearestEntrance | None:
     lat_offset, lng_offset = Entrance.lat - lat, (Entrance.lng - lng) * longitude_scale
     squared_distance = lat_offset * lat_offset + lng_offset * lng_offset
     row = db.session.execute(
-        select(City.name, City.local_name, Street.display_name, Entrance)
+        select(Street.city_id, Street.display_name, Entrance)
         .join_from(Entrance, Street, Entrance.street_id == Street.id)
-        .join(City)
         .where(
             Entrance.lat.between(lat - lat_radius, lat + lat_radius),
             Entrance.lng.between(lng - lng_radius, lng + lng_radius),
@@ -121,7 +118,7 @@ def find_nearest_entrance(lat: float, lng: float) -> NearestEntrance | None:
     ).first()
     if row is None:
         return None
-    city_name, local_city_name, street_name, entrance = row
+    city_id, street_name, entrance = row
     house_number = HouseNumber(entrance.number, entrance.suffix)
     location = EntranceLocation(house_number, entrance.lat, entrance.lng)
-    return NearestEntrance(city_name, local_city_name, street_name, location)
+    return NearestEntrance(city_id, street_name, location)

@@ -1,9 +1,7 @@
 """Address search and reverse geocoding."""
 
 from collections.abc import Collection, Mapping, Sequence
-from typing import NamedTuple
-
-from sqlalchemy import select
+from operator import itemgetter
 
 from soglia.addresses.city_indexes import CityIndex, get_city_indexes
 from soglia.addresses.entrances import (
@@ -15,9 +13,6 @@ from soglia.addresses.localities import format_locality
 from soglia.addresses.query_parsing import ParsedQuery, parse_query
 from soglia.addresses.schemas import AddressPrecision, AddressResponse, AddressSearchResponse
 from soglia.addresses.street_index import StreetMatch
-from soglia.cities.models import Zone
-from soglia.cities.zone_lookup import get_zone_index
-from soglia.core.database import db
 
 _MAX_RESULT_COUNT = 6
 _MAX_CANDIDATE_COUNT = 12
@@ -25,15 +20,6 @@ _MAX_CANDIDATE_COUNT = 12
 # On the scale of `StreetMatch.cost`.
 _MAX_COST_ABOVE_BEST = 1.5
 _INEXACT_NUMBER_COST = 0.3
-
-
-class _LocatedAddress(NamedTuple):
-    address: str
-    lat: float
-    lng: float
-    precision: AddressPrecision
-    city: str
-    local_city_name: str
 
 
 def search_addresses(query: str) -> AddressSearchResponse:
@@ -48,15 +34,7 @@ def search_addresses(query: str) -> AddressSearchResponse:
         unknown_locality = _find_unknown_locality(parsed_queries, city_indexes.values())
         return AddressSearchResponse(items=[], unknown_locality=unknown_locality)
 
-    ranked_matches = _locate_matches(matches, city_indexes)
-    addresses = _add_zones([address for _match, address in ranked_matches])
-    items = [
-        address
-        for (match, _location), address in zip(ranked_matches, addresses, strict=True)
-        if city_indexes[match.street.city_id].localities.matches_zone(
-            match.query.locality_words, address.zone_name
-        )
-    ]
+    items = _locate_matches(matches, city_indexes)
     return AddressSearchResponse(
         items=items[:_MAX_RESULT_COUNT],
         unknown_locality=None if items else format_locality(matches[0].query.locality_words),
@@ -67,15 +45,14 @@ def find_nearest_address(lat: float, lng: float) -> AddressResponse | None:
     entrance = find_nearest_entrance(lat, lng)
     if entrance is None:
         return None
-    address = _LocatedAddress(
-        f"{entrance.street_name} {entrance.location.house_number}",
-        entrance.location.lat,
-        entrance.location.lng,
+    house_number, entrance_lat, entrance_lng = entrance.location
+    return _build_response(
+        get_city_indexes()[entrance.city_id],
+        f"{entrance.street_name} {house_number}",
+        entrance_lat,
+        entrance_lng,
         AddressPrecision.EXACT,
-        entrance.city_name,
-        entrance.local_city_name,
     )
-    return _add_zones([address])[0]
 
 
 def _find_best_streets(
@@ -113,48 +90,45 @@ def _find_unknown_locality(
 
 def _locate_matches(
     matches: Sequence[StreetMatch], city_indexes: Mapping[str, CityIndex]
-) -> list[tuple[StreetMatch, _LocatedAddress]]:
-    """Rank the matches again, now preferring the streets that have the typed house number."""
+) -> list[AddressResponse]:
+    """Drop addresses outside the typed zone, and prefer streets that have the typed number."""
     entrances = locate_house_numbers(
         {match.street.id: match.query.house_number for match in matches if match.query.house_number}
     )
-    costs: dict[tuple[StreetMatch, _LocatedAddress], float] = {}
+    candidates: list[tuple[float, AddressResponse]] = []
     for match in matches:
         city_index = city_indexes[match.street.city_id]
         address = _locate_match(match, entrances.get(match.street.id), city_index)
-        is_inexact = match.query.house_number and address.precision is not AddressPrecision.EXACT
-        costs[match, address] = match.cost + (_INEXACT_NUMBER_COST if is_inexact else 0)
-    return sorted(costs, key=lambda located_match: costs[located_match])
+        if city_index.localities.matches_zone(match.query.locality_words, address.zone_name):
+            is_inexact = match.query.house_number and address.precision != AddressPrecision.EXACT
+            candidates.append((match.cost + (_INEXACT_NUMBER_COST if is_inexact else 0), address))
+    return [address for _cost, address in sorted(candidates, key=itemgetter(0))]
 
 
 def _locate_match(
     match: StreetMatch, entrance: EntranceLocation | None, city_index: CityIndex
-) -> _LocatedAddress:
+) -> AddressResponse:
     street, house_number = match.street, match.query.house_number
     address = f"{street.display_name} {house_number}" if house_number else street.display_name
-    city_names = (city_index.city_name, city_index.local_city_name)
     if entrance is None:
-        return _LocatedAddress(
-            address, street.lat, street.lng, AddressPrecision.STREET, *city_names
-        )
+        return _build_response(city_index, address, street.lat, street.lng, AddressPrecision.STREET)
     is_exact = entrance.house_number == house_number
     precision = AddressPrecision.EXACT if is_exact else AddressPrecision.NEAREST_NUMBER
-    return _LocatedAddress(address, entrance.lat, entrance.lng, precision, *city_names)
+    return _build_response(city_index, address, entrance.lat, entrance.lng, precision)
 
 
-def _add_zones(addresses: Sequence[_LocatedAddress]) -> list[AddressResponse]:
-    zone_index = get_zone_index()
-    zone_ids = [zone_index.find_zone_id(address.lat, address.lng) for address in addresses]
-    zone_rows = db.session.execute(
-        select(Zone.id, Zone.name, Zone.median_eur_m2).where(Zone.id.in_(zone_ids))
+def _build_response(
+    city_index: CityIndex, address: str, lat: float, lng: float, precision: AddressPrecision
+) -> AddressResponse:
+    zone_id, zone_name, median_eur_m2 = city_index.find_zone(lat, lng) or (None, None, None)
+    return AddressResponse(
+        address=address,
+        lat=lat,
+        lng=lng,
+        precision=precision,
+        city=city_index.city_name,
+        local_city_name=city_index.local_city_name,
+        zone_id=zone_id,
+        zone_name=zone_name,
+        median_eur_m2=median_eur_m2,
     )
-    zones = {row.id: row for row in zone_rows}
-    return [
-        AddressResponse(
-            **address._asdict(),
-            zone_id=zone_id,
-            zone_name=zones[zone_id].name if zone_id else None,
-            median_eur_m2=zones[zone_id].median_eur_m2 if zone_id else None,
-        )
-        for address, zone_id in zip(addresses, zone_ids, strict=True)
-    ]

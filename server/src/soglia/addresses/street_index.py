@@ -96,9 +96,10 @@ def _compute_name_cost(
     total_cost = 0.0
     previous_index = -1
     for typed_index, typed_word in enumerate(typed_words):
-        # A final particle may be a half-typed word: the `al` of `dante al`.
-        is_optional = typed_word in PARTICLES and typed_index < len(typed_words) - 1
-        costs = {typed_word: 0.0} if is_optional else word_costs[typed_word]
+        # A particle may also be an initial (`d. alighieri`) or a half-typed word (`dante al`).
+        may_be_prefix = len(typed_word) == 1 or typed_index == len(typed_words) - 1
+        is_particle = typed_word in PARTICLES and not may_be_prefix
+        costs = {typed_word: 0.0} if is_particle else word_costs[typed_word]
         pairs = [(costs[word], index) for index, word in unpaired_words.items() if word in costs]
         if pairs:
             word_cost, index = min(pairs)
