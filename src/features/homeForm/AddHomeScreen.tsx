@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+import { getHomeHref, useHomeActions } from '@/features/homes';
+import { useServices } from '@/platform';
+
+import { HomeForm } from './HomeForm';
+import type { HomeSubmission } from './schema';
+import { useEditToCorrect } from './useEditToCorrect';
+
+export function AddHomeScreen(): ReactElement {
+  const { t } = useTranslation('homeForm');
+  const { haptics } = useServices();
+  const { createHome, setCover } = useHomeActions();
+  const rejectedEdit = useEditToCorrect();
+  const [homeId] = useState(() => rejectedEdit?.recordId ?? generateUuid());
+
+  async function saveHome({ fields, cover }: HomeSubmission): Promise<void> {
+    await createHome({ id: homeId, ...fields });
+    if (typeof cover === 'object') await setCover(homeId, cover);
+  }
+
+  function openEstimate(): void {
+    haptics.playSuccess();
+    router.replace(getHomeHref(homeId, 'value'));
+  }
+
+  return (
+    <HomeForm
+      mode="add"
+      homeId={homeId}
+      subtitle={t('add.subtitle')}
+      parentHref="/"
+      initialHome={rejectedEdit?.input ?? {}}
+      coverPhotoUrl={null}
+      onSave={saveHome}
+      onSaved={openEstimate}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { AddHomeScreen } from './AddHomeScreen';
+export { EditHomeScreen } from './EditHomeScreen';
