@@ -1,7 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Switch, View } from 'react-native';
-
-import { useTheme } from '@/theme';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -90,9 +88,8 @@ interface SwitchRowProps extends RowContentProps {
   onValueChange: (value: boolean) => void;
 }
 
-/** The whole row is the control; the native switch only displays `value`. */
+/** The whole row is the control; a nested `Switch` would be a second focus target. */
 export function SwitchRow({ value, onValueChange, ...contentProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
@@ -102,13 +99,10 @@ export function SwitchRow({ value, onValueChange, ...contentProps }: SwitchRowPr
       onPress={() => onValueChange(!value)}
     >
       <RowContent {...contentProps}>
-        <View aria-hidden className="pointer-events-none">
-          <Switch
-            value={value}
-            thumbColor={colors.white}
-            trackColor={{ false: colors.outline, true: colors.accentFill }}
-            ios_backgroundColor={colors.outline}
-          />
+        <View
+          className={`h-7 w-12 justify-center rounded-full px-0.5 ${value ? 'items-end bg-accent-fill' : 'items-start bg-outline'}`}
+        >
+          <View className="h-6 w-6 rounded-full bg-white" />
         </View>
       </RowContent>
     </Touchable>

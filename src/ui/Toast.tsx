@@ -22,8 +22,8 @@ import { useBottomOffset } from './useBottomClearance';
 
 const SHORT_DURATION_MS = 2600;
 const LONG_DURATION_MS = 5000;
-/** Clears the dock and the action bar. */
-const BAR_CLEARANCE = 72;
+/** Clears the dock, and an action bar with a caption. */
+const BAR_CLEARANCE = 96;
 
 interface ToastOptions {
   message: string;
