@@ -79,7 +79,7 @@ export function LineChart({
   }
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row gap-2 pr-2">
       <ValueAxis labels={valueTicks.map((tick) => formatAxisValue(tick))} height={PLOT_HEIGHT} />
       <View className="flex-1">
         <GestureDetector gesture={Gesture.Race(scrubGesture, tapGesture)} touchAction="pan-y">

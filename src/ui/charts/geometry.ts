@@ -27,10 +27,10 @@ export function getValueDomain(values: readonly number[]): Interval {
   return [min - padding, max + padding];
 }
 
-/** Returns up to five ascending, evenly spaced round numbers that enclose `values`. */
+/** Returns up to six ascending, evenly spaced round numbers that enclose `values`. */
 export function getValueTicks(values: readonly number[]): number[] {
   const [min, max] = getValueDomain(values);
-  const minStep = (max - min) / 3;
+  const minStep = (max - min) / 4;
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * ([1, 2, 5].find((multiple) => multiple * magnitude >= minStep) ?? 10);
   return range(Math.floor(min / step), Math.ceil(max / step) + 1).map((index) => index * step);
