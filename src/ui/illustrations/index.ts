@@ -1,4 +1,3 @@
-export { BrandMark } from './BrandMark';
 export { CoverPlaceholder } from './CoverPlaceholder';
 export { HousesIllustration } from './HousesIllustration';
 export { WelcomeBackdrop } from './WelcomeBackdrop';
