@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator, Sequence
+from functools import cache
 from pathlib import Path
 
 from soglia.addresses.house_numbers import parse_house_number
@@ -94,10 +95,15 @@ def _read_anncsu_export(
 
 def _get_house_number(row: TableRow, column: str) -> str:
     """Read `83.0`, as a numeric column is exported, as `83`."""
-    text = ZERO_DECIMALS.sub("", row.get_optional_text(column))
-    if parse_house_number(text) is None and text.upper() not in MISSING_HOUSE_NUMBERS:
+    text = row.get_optional_text(column)
+    if not _is_house_number(text):
         raise row.build_error(f"{column} {text!r} is not a house number such as 4, 4A or SNC")
-    return text
+    return text if text.isalnum() else ZERO_DECIMALS.sub("", text)
+
+
+@cache
+def _is_house_number(text: str) -> bool:
+    return parse_house_number(text) is not None or text.upper() in MISSING_HOUSE_NUMBERS
 
 
 def _format_suffix(row: TableRow) -> str:

@@ -21,8 +21,11 @@ def parse_number(text: str, minimum: int, maximum: int) -> Decimal:
         readings.append(digits.replace(match["separator"], ""))
     if not readings:
         raise ValueError(f"{text!r} is not a number")
-    values = [Decimal(reading.replace(",", ".")) for reading in readings]
-    values = [value for value in values if minimum <= value <= maximum]
+    values = []
+    for reading in readings:
+        value = Decimal(reading.replace(",", "."))
+        if minimum <= value <= maximum:
+            values.append(value)
     if not values:
         raise ValueError(f"{text!r} is not between {minimum} and {maximum}")
     if len(values) > 1:

@@ -50,10 +50,12 @@ class TableRow:
         """Return the cell with single spaces, composed accents and straight apostrophes."""
         index = self.header.column_indexes[column]
         text = " ".join(self.cells[index].split()) if index < len(self.cells) else ""
-        if "\N{REPLACEMENT CHARACTER}" in text:
-            raise self.build_error(f"{column} {text!r} is not UTF-8; save the file as CSV UTF-8")
         if "\0" in text:
             raise self.build_error(f"{column} {text!r} contains a NUL character")
+        if text.isascii():
+            return text
+        if "\N{REPLACEMENT CHARACTER}" in text:
+            raise self.build_error(f"{column} {text!r} is not UTF-8; save the file as CSV UTF-8")
         return unicodedata.normalize("NFC", text).replace("’", "'").replace("‘", "'")
 
     def get_text(self, column: str) -> str:
