@@ -43,7 +43,12 @@ def test_official_outlines_replace_the_approximate_ones(anonymous_client):
 
 @pytest.mark.usefixtures("full_rome")
 def test_rome_has_every_address(app):
-    statement = select(func.count()).select_from(Entrance).join(Street).filter_by(city_id="H501")
+    statement = (
+        select(func.count())
+        .select_from(Entrance)
+        .join(Street, Entrance.street_id == Street.id)
+        .filter_by(city_id="H501")
+    )
 
     with app.app_context():
         assert db.session.scalar(statement) == 516_331

@@ -71,6 +71,10 @@ def replace_text(path, old, new):
 
 def list_stored_addresses(app):
     columns = (Street.display_name, Entrance.number, Entrance.suffix, Entrance.lat, Entrance.lng)
-    statement = select(*columns).join(Entrance).where(Street.city_id == CITY_CODE)
+    statement = (
+        select(*columns)
+        .join(Entrance, Entrance.street_id == Street.id)
+        .where(Street.city_id == CITY_CODE)
+    )
     with app.app_context():
         return sorted(map(tuple, db.session.execute(statement)))

@@ -26,24 +26,31 @@ def find_center(outline: BaseGeometry) -> shapely.Point:
 
 def simplify_outlines(outlines: Sequence[BaseGeometry]) -> list[dict[str, Any]]:
     """Return GeoJSON MultiPolygons in which neighbours share edges, with no sliver or overlap."""
-    coverage = shapely.coverage_clean(
-        outlines,
-        gap_width=MAX_SLIVER_WIDTH_DEGREES,
-        snapping_distance=VERTEX_SNAP_DISTANCE_DEGREES,
-        merge_strategy="min_index",
+    coverage = shapely.coverage_simplify(
+        _clean_coverage(outlines), SIMPLIFICATION_TOLERANCE_DEGREES
     )
-    simplified_outlines = shapely.coverage_simplify(coverage, SIMPLIFICATION_TOLERANCE_DEGREES)
-    return [_convert_to_geojson(outline) for outline in simplified_outlines]
+    # The second pass removes parts so narrow that rounding would make their edges cross.
+    return [_convert_to_geojson(outline) for outline in _clean_coverage(list(coverage))]
+
+
+def _clean_coverage(outlines: Sequence[BaseGeometry]) -> list[BaseGeometry]:
+    return list(
+        shapely.coverage_clean(
+            outlines,
+            gap_width=MAX_SLIVER_WIDTH_DEGREES,
+            snapping_distance=VERTEX_SNAP_DISTANCE_DEGREES,
+            merge_strategy="min_index",
+        )
+    )
 
 
 def _convert_to_geojson(outline: BaseGeometry) -> dict[str, Any]:
-    rounded_outline = shapely.set_precision(outline, 10**-COORDINATE_DECIMAL_PLACES)
     coordinates = [
         [
             shapely.get_coordinates(ring).round(COORDINATE_DECIMAL_PLACES).tolist()
             for ring in shapely.get_rings(polygon)
         ]
-        for polygon in shapely.get_parts(shapely.orient_polygons(rounded_outline))
+        for polygon in shapely.get_parts(shapely.orient_polygons(outline))
         if not polygon.is_empty
     ]
     return {"type": "MultiPolygon", "coordinates": coordinates}
