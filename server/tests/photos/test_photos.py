@@ -58,6 +58,13 @@ def test_large_photo_is_scaled_down(size, expected_dimensions):
     assert store_and_open(create_image_file((4000, 3000)), size).size == expected_dimensions
 
 
+def test_malformed_gps_tag_is_ignored():
+    rational_latitude_tag, text_latitude_tag = b"\0\2\0\5", b"\0\2\0\2"
+    content = create_camera_file().getvalue().replace(rational_latitude_tag, text_latitude_tag, 1)
+
+    assert store_and_open(BytesIO(content)).size == (300, 400)
+
+
 def test_transparent_pixels_become_white():
     image_file = create_image_file(image_format="PNG", mode="RGBA", color=(0, 0, 0, 0))
 
@@ -85,6 +92,7 @@ def test_file_over_20_megabytes_is_too_large():
     assert get_error_status(BytesIO(bytes(MAX_PHOTO_BYTES + 1))) == 413
 
 
+@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 @pytest.mark.parametrize("dimensions", [(10_000, 6_001), (14_000, 14_000)])
 def test_image_over_60_megapixels_is_too_large(dimensions):
     assert get_error_status(create_image_file(dimensions, "PNG", "1", 0)) == 413

@@ -4,7 +4,7 @@ from http import HTTPStatus
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from soglia.core.errors import ApiError
 
@@ -28,10 +28,14 @@ def decode_image(content: IO[bytes], max_side_pixels: int) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         image.thumbnail((max_side_pixels, max_side_pixels), reducing_gap=1)
-        return _convert_to_rgb(ImageOps.exif_transpose(image))
+        rgb_image = _convert_to_rgb(image)
+        # `exif_transpose` re-serializes every tag of its input, and raises on a malformed one.
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+        rgb_image.getexif()[ExifTags.Base.Orientation] = orientation
+        return ImageOps.exif_transpose(rgb_image)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"{MAX_PIXEL_COUNT} pixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise ApiError(
             HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
             "unsupported_photo",
