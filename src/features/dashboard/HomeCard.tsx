@@ -54,7 +54,11 @@ export function HomeCard({
       >
         <CoverImage seed={home.id} uri={coverUri} hasPhoto={hasPhoto} />
         <View className="px-3.5 pb-3 pt-12">
-          <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
+          <LinearGradient
+            colors={SCRIM_COLORS}
+            locations={[0, 0.4, 1]}
+            style={StyleSheet.absoluteFill}
+          />
           <Text weight="semibold" color="white" numberOfLines={2}>
             {home.address}
           </Text>

@@ -12,6 +12,9 @@ export function HomeMetrics({ home, onOpenSection }: SectionProps): ReactElement
   const { formatEuros, formatEurosPerSquareMetre } = useFormatter();
   return (
     <>
+      {!home.valuation && (
+        <Notice tone="accent" message={t(`estimate.${home.noValuationReason ?? 'waiting'}`)} />
+      )}
       <View className="flex-row gap-3">
         <MetricTile
           label={t('estimate.title')}
@@ -23,9 +26,6 @@ export function HomeMetrics({ home, onOpenSection }: SectionProps): ReactElement
           value={formatEurosPerSquareMetre(home.zone?.medianEurM2)}
         />
       </View>
-      {!home.valuation && (
-        <Notice tone="accent" message={t(`estimate.${home.noValuationReason ?? 'waiting'}`)} />
-      )}
     </>
   );
 }
