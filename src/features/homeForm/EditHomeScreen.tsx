@@ -22,6 +22,8 @@ export function EditHomeScreen({ home }: { home: Home }): ReactElement {
   const goBack = useGoBack(parentHref);
   // A diff against the live `home` would revert edits that arrive from another device.
   const [originalHome] = useState(home);
+  const rejectedInput = rejectedEdit?.input ?? {};
+  const zone = 'lat' in rejectedInput ? null : originalHome.zone;
 
   async function saveChanges({ fields, cover }: HomeSubmission): Promise<void> {
     const changes = getChangedFields(originalHome, fields);
@@ -42,7 +44,7 @@ export function EditHomeScreen({ home }: { home: Home }): ReactElement {
       homeId={home.id}
       subtitle={home.address}
       parentHref={parentHref}
-      initialHome={{ ...originalHome, ...rejectedEdit?.input }}
+      initialHome={{ ...originalHome, ...rejectedInput, zone }}
       coverPhotoUrl={home.coverPhotoUrl}
       onSave={saveChanges}
       onSaved={closeForm}

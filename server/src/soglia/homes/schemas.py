@@ -70,6 +70,7 @@ class CreateHomeRequest(_OptionalHomeFields):
 class UpdateHomeRequest(_OptionalHomeFields):
     """An omitted field keeps its value, and null clears it."""
 
+    # These defaults are never applied; they make the two fields optional but not nullable.
     address: Address = Field(default_factory=str)
     area_m2: GrossArea = Field(default_factory=Decimal)
 
