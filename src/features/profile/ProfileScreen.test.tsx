@@ -1,0 +1,65 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { Button } from '@/ui';
+import { createHomesServer, HOME, homeCollection } from '@test/dataLayer';
+import { refuse, renderScreen, TEST_USER } from '@test/index';
+import { pressButton } from '@test/signIn';
+
+import { ProfileScreen } from './ProfileScreen';
+
+function EditableProfileScreen() {
+  const { update } = homeCollection.useActions();
+  return (
+    <>
+      <Button label="Edit a home" onPress={() => update(HOME.id, { areaM2: 90 })} />
+      <ProfileScreen />
+    </>
+  );
+}
+
+test('the identifier of the account is shown', async () => {
+  await renderScreen(<ProfileScreen />);
+
+  expect(await screen.findByText(TEST_USER.email)).toBeOnTheScreen();
+});
+
+test('the selected language applies at once', async () => {
+  await renderScreen(<ProfileScreen />);
+  await pressButton(/Language/);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Italiano' }));
+
+  expect(await screen.findByText('Profilo')).toBeOnTheScreen();
+});
+
+test('the selected theme is shown in its row', async () => {
+  await renderScreen(<ProfileScreen />);
+  await pressButton(/Theme/);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(await screen.findByRole('button', { name: /Theme/ })).toHaveTextContent(/Dark/);
+});
+
+test.each([
+  ['queued', false],
+  ['rejected', true],
+])('signing out warns about a %s edit', async (_editStatus, isOnline) => {
+  const server = createHomesServer().on('PATCH /homes/:id', refuse(422, 'validation_failed'));
+  await renderScreen(<EditableProfileScreen />, { server, isOnline });
+  await pressButton('Edit a home');
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/1 change hasn’t been saved/)).toBeOnTheScreen();
+});
+
+test('a failed sign-out is reported', async () => {
+  const { services } = await renderScreen(<ProfileScreen />);
+  jest.spyOn(services.secureStore, 'removeItem').mockRejectedValue(new Error('Keychain is locked.'));
+  await pressButton('Sign out');
+
+  await pressButton('Sign out on this phone');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t sign you out/);
+});
