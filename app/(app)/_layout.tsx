@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { OfflineStripLayout } from '@/features/shell';
 
+export const unstable_settings = { anchor: '(tabs)' };
+
 export default function SignedInLayout(): ReactElement {
   return (
     <OfflineStripLayout>

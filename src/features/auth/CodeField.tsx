@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { FieldFrame, Text } from '@/ui';
@@ -10,6 +10,7 @@ import { CODE_LENGTH } from './parseCode';
 const INVISIBLE_INPUT_STYLE = { opacity: 0.02, color: 'transparent' };
 
 interface CodeFieldProps {
+  ref: Ref<TextInput>;
   label: string;
   hint: string;
   error?: string;
@@ -19,6 +20,7 @@ interface CodeFieldProps {
 
 /** One invisible input covers the digit boxes, so autofill, paste and screen readers see one field. */
 export function CodeField({
+  ref,
   label,
   hint,
   error,
@@ -50,6 +52,7 @@ export function CodeField({
           ))}
         </View>
         <TextInput
+          ref={ref}
           aria-label={label}
           accessibilityHint={error ?? hint}
           autoFocus

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { ActionBar, Button, Notice, Page, Row, RowGroup, Text, useGoBack } from '@/ui';
 
@@ -13,6 +14,7 @@ import { useSignInErrorMessage } from './useSignInErrorMessage';
 export function CodeScreen({ method, identifier }: Recipient): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const getErrorMessage = useSignInErrorMessage();
+  const codeInputRef = useRef<TextInput>(null);
   const parentHref = `/sign-in?method=${method}` as const;
   const goBack = useGoBack(parentHref);
   const { code, status, error, resendDelaySeconds, changeText, submitCode, resendCode } =
@@ -23,13 +25,18 @@ export function CodeScreen({ method, identifier }: Recipient): ReactElement {
   const isComplete = code.length === CODE_LENGTH;
   const errorMessage = error ? getErrorMessage(error) : undefined;
 
+  function handleResend(): void {
+    codeInputRef.current?.focus();
+    void resendCode();
+  }
+
   const footer = (
     <ActionBar>
       {needsNewCode ? (
         <Button
           label={t('code.resend')}
           loading={status === 'resending'}
-          onPress={resendCode}
+          onPress={handleResend}
           className="flex-1"
         />
       ) : (
@@ -55,6 +62,7 @@ export function CodeScreen({ method, identifier }: Recipient): ReactElement {
       {errorMessage && !isFieldError ? <Notice tone="danger" message={errorMessage} /> : null}
       {status === 'resent' && <Notice tone="success" message={t('code.resent')} />}
       <CodeField
+        ref={codeInputRef}
         label={t('code.label')}
         hint={t('code.hint')}
         error={isFieldError ? errorMessage : undefined}
@@ -62,17 +70,20 @@ export function CodeScreen({ method, identifier }: Recipient): ReactElement {
         onChangeText={changeText}
       />
       <RowGroup title={t('code.helpTitle')} footnote={t(`code.${method}.help`)}>
-        {!needsNewCode && (
+        {!needsNewCode && resendDelaySeconds > 0 && (
+          <Row
+            icon="time-outline"
+            tone="neutral"
+            label={t('code.resendAvailable')}
+            value={t('code.resendDelay', { seconds: resendDelaySeconds })}
+          />
+        )}
+        {!needsNewCode && resendDelaySeconds === 0 && (
           <Row
             icon="refresh"
             label={t('code.resend')}
-            value={
-              resendDelaySeconds > 0
-                ? t('code.resendDelay', { seconds: resendDelaySeconds })
-                : undefined
-            }
-            disabled={resendDelaySeconds > 0 || status === 'resending' || status === 'verifying'}
-            onPress={resendCode}
+            disabled={status === 'resending' || status === 'verifying'}
+            onPress={handleResend}
           />
         )}
         <Row icon="create-outline" label={t(`code.${method}.change`)} onPress={goBack} />

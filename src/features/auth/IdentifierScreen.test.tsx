@@ -17,7 +17,10 @@ async function submitEmail(email, response) {
 test('the code is requested in the language of the app', async () => {
   const server = await submitEmail(TEST_USER.email);
 
-  expect(server.getRequests('POST /auth/code')[0].body).toEqual({ email: TEST_USER.email, language: 'en' });
+  expect(server.getRequests('POST /auth/code')[0].body).toEqual({
+    email: TEST_USER.email,
+    language: 'en',
+  });
 });
 
 test('the code screen receives the normalized identifier', async () => {
@@ -35,7 +38,10 @@ test('an empty field is reported without a request', async () => {
 });
 
 test('an invalid address is reported at its field', async () => {
-  await submitEmail('giulia@', refuse(422, 'validation_failed', { fields: { email: 'invalid_email' } }));
+  await submitEmail(
+    'giulia@',
+    refuse(422, 'validation_failed', { fields: { email: 'invalid_email' } }),
+  );
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Enter a full address/);
 });

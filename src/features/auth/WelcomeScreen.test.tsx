@@ -15,7 +15,9 @@ test.each([
 ])('phone sign-in set to %s shows %i phone buttons', async (phone, expectedCount) => {
   await renderWelcomeScreen(createSignInServer().on('GET /auth/methods', { email: true, phone }));
 
-  expect(screen.queryAllByRole('button', { name: 'Continue with phone' })).toHaveLength(expectedCount);
+  expect(screen.queryAllByRole('button', { name: 'Continue with phone' })).toHaveLength(
+    expectedCount,
+  );
 });
 
 test('a retry loads the sign-in methods after a network failure', async () => {

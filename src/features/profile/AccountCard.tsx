@@ -19,15 +19,23 @@ export function AccountCard(): ReactElement {
 
   return (
     <GradientPanel className="flex-row items-center gap-3.5 rounded-card px-4 py-5">
-      <View className="h-14 w-14 items-center justify-center rounded-full bg-white/15">
-        <Icon name="person" size={26} color="white" />
+      <View className="h-12 w-12 items-center justify-center rounded-full bg-white/15">
+        <Icon name="person" size={22} color="white" />
       </View>
       <View accessible className="flex-1 gap-0.5">
         <Text variant="footnote" color="onBrandMuted">
           {t('signedInAs')}
         </Text>
         {identifier ? (
-          <Text weight="semibold" color="white">
+          <Text
+            variant="callout"
+            weight="semibold"
+            color="white"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            adjustsFontSizeToFit
+            minimumFontScale={0.8}
+          >
             {formatIdentifier(identifier)}
           </Text>
         ) : (

@@ -56,7 +56,9 @@ test.each([
 
 test('a failed sign-out is reported', async () => {
   const { services } = await renderScreen(<ProfileScreen />);
-  jest.spyOn(services.secureStore, 'removeItem').mockRejectedValue(new Error('Keychain is locked.'));
+  jest
+    .spyOn(services.secureStore, 'removeItem')
+    .mockRejectedValue(new Error('Keychain is locked.'));
   await pressButton('Sign out');
 
   await pressButton('Sign out on this phone');

@@ -7,11 +7,14 @@ function renderSignedOutApp(initialUrl) {
   return renderApp(initialUrl, { server: createSignInServer(), isSignedIn: false });
 }
 
-test.each(['/', '/profile', '/code'])('%s redirects to /welcome when signed out', async (initialUrl) => {
-  await renderSignedOutApp(initialUrl);
+test.each(['/', '/profile', '/code'])(
+  '%s redirects to /welcome when signed out',
+  async (initialUrl) => {
+    await renderSignedOutApp(initialUrl);
 
-  expect(screen).toHavePathname('/welcome');
-});
+    expect(screen).toHavePathname('/welcome');
+  },
+);
 
 test('/welcome redirects to / when signed in', async () => {
   await renderApp('/welcome', { server: createSignInServer() });
@@ -74,7 +77,9 @@ test('a signed-in screen shows the offline strip without a connection', async ()
 
 test('the app starts on retry after a storage failure', async () => {
   const services = createFakeServices();
-  jest.spyOn(services.secureStore, 'getItem').mockRejectedValueOnce(new Error('Keychain is locked.'));
+  jest
+    .spyOn(services.secureStore, 'getItem')
+    .mockRejectedValueOnce(new Error('Keychain is locked.'));
   await renderApp('/profile', { services });
   expect(screen.getByText(/can’t open its data/)).toBeOnTheScreen();
 
@@ -86,7 +91,10 @@ test('the app starts on retry after a storage failure', async () => {
 test('a render error shows the crash screen', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
 
-  await renderApp('/welcome', { server: createSignInServer().on('GET /zones', { items: null }), isSignedIn: false });
+  await renderApp('/welcome', {
+    server: createSignInServer().on('GET /zones', { items: null }),
+    isSignedIn: false,
+  });
 
   expect(await screen.findByText(/Soglia ran into a problem/)).toBeOnTheScreen();
   consoleError.mockRestore();
