@@ -35,7 +35,7 @@ test('a rejected edit offers its input for correction', async () => {
   const onCorrect = jest.fn();
   await saveWithResponse(refuse(422, 'validation_failed'), onCorrect);
 
-  await pressButton('Correct');
+  await pressButton('Fix it');
 
   expect(onCorrect).toHaveBeenCalledWith(expect.objectContaining({ input: { areaM2: 5 } }));
 });
@@ -54,7 +54,7 @@ test('an edit of a deleted record gives the reason and offers no correction', as
   await saveWithResponse(refuse(410, 'gone'));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/has been deleted/);
-  expect(screen.queryByRole('button', { name: 'Correct' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Fix it' })).toBeNull();
 });
 
 test('a delayed edit is reported until the server accepts it', async () => {

@@ -22,7 +22,7 @@ interface CollectionDefinition<Item, CreateInput, Changes, ParentId> extends Ove
   subresources?: Record<string, (keyof Item & string)[]>;
 }
 
-export interface CollectionResult<Item> {
+interface CollectionResult<Item> {
   /** The cached records with the waiting edits applied; undefined while nothing is known. */
   records: WithSyncStatus<Item>[] | undefined;
   /** False until the list has been fetched once: `records` may then lack some of the server's. */
@@ -34,7 +34,7 @@ export interface CollectionResult<Item> {
 }
 
 /** Each action resolves once its edit is on disk, and rejects only if that write fails. */
-export interface CollectionActions<CreateInput, Changes> {
+interface CollectionActions<CreateInput, Changes> {
   create(input: CreateInput): Promise<void>;
   update(id: string, changes: Changes): Promise<void>;
   remove(id: string): Promise<void>;

@@ -1,14 +1,9 @@
 export { editAcknowledged } from './collectionsSlice';
 export { connectivityChanged } from './connectivitySlice';
-export {
-  defineCollection,
-  type CollectionActions,
-  type CollectionResult,
-} from './defineCollection';
+export { defineCollection } from './defineCollection';
 export { EMPTY_QUEUE } from './edits';
 export { useIsOnline, useRejectedEdits, useWaitingEditCount, type RejectedEdit } from './hooks';
 export { addImageCleanupListener, useImageUri } from './images';
-export type { WithSyncStatus } from './overlay';
 export { queueChanged } from './queueSlice';
 export { QueueStorage } from './QueueStorage';
 export { addReplayListener } from './replay';

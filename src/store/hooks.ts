@@ -9,9 +9,9 @@ import { preferencesChanged, type Preferences } from './preferencesSlice';
 import type { RootState } from './rootReducer';
 import { signOut, startSession, type VerifiedSession } from './sessionThunks';
 
-export const useAppDispatch =
+const useAppDispatch =
   useDispatch.withTypes<ThunkDispatch<RootState, ThunkServices, UnknownAction>>();
-export const useAppSelector = useSelector.withTypes<RootState>();
+const useAppSelector = useSelector.withTypes<RootState>();
 
 /** Both actions reject, and leave the session as it was, if the secure store fails. */
 interface SessionActions {

@@ -1,2 +1,2 @@
-export { useAppDispatch, useAppSelector, usePreferences, useSession } from './hooks';
+export { usePreferences, useSession } from './hooks';
 export { StoreProvider } from './StoreProvider';
