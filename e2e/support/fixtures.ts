@@ -1,9 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createInstance } from 'i18next';
 
+import { createAccount, storeSession, type Account } from './accounts';
 import { english } from '../../src/i18n/en';
 import { italian } from '../../src/i18n/it';
-import { createAccount, storeSession, type Account } from './accounts';
 
 const ANIMATION_DURATION_MS = 900;
 

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { toApiError, type ApiError } from '@/api';
 import { ActionBar, Button, Notice, Page } from '@/ui';
-import { requiredText, TextField } from '@/ui/form';
+import { requiredText, FormTextField } from '@/ui/form';
 
 import { LegalLinks } from './LegalLinks';
 import type { Recipient, SignInMethod } from './recipient';
@@ -77,7 +77,7 @@ export function IdentifierScreen({ method }: { method: SignInMethod }): ReactEle
           action={requestError.code === 'too_many_codes' ? enterCodeAction : undefined}
         />
       )}
-      <TextField
+      <FormTextField
         control={control}
         name="identifier"
         label={t(`identifier.${method}.label`)}

@@ -4,9 +4,9 @@ import { type KeyboardTypeOptions, Platform } from 'react-native';
 
 import { type NumberKind, parseNumber, useFormatter } from '@/format';
 
-import { TextField, type TextFieldProps } from './TextField';
+import { FormTextField, type FormTextFieldProps } from './FormTextField';
 
-type NumberFieldProps<Values extends FieldValues, Output> = TextFieldProps<Values, Output> & {
+type NumberFieldProps<Values extends FieldValues, Output> = FormTextFieldProps<Values, Output> & {
   kind: NumberKind;
   unit?: string;
   allowNegative?: boolean;
@@ -33,7 +33,7 @@ export function NumberField<Values extends FieldValues, Output>({
   }
 
   return (
-    <TextField
+    <FormTextField
       keyboardType={getKeyboardType(kind, allowNegative)}
       autoComplete="off"
       autoCorrect={false}

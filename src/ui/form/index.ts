@@ -2,5 +2,5 @@ export { ChoiceField } from './ChoiceField';
 export { NumberField } from './NumberField';
 export { optionalNumber, optionalText, requiredNumber, requiredText } from './schemas';
 export { StepperField } from './StepperField';
-export { TextField } from './TextField';
+export { FormTextField } from './FormTextField';
 export { YesNoField } from './YesNoField';

@@ -1,24 +1,24 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { TextField as TextInputField } from '../TextField';
+import { TextField } from '../TextField';
 import type { FieldProps } from './fieldProps';
 
 type InputProps = Omit<
-  ComponentProps<typeof TextInputField>,
+  ComponentProps<typeof TextField>,
   'value' | 'defaultValue' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
 >;
 
-export type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
+export type FormTextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   InputProps & { formatOnBlur?: (text: string) => string };
 
 /** Binds the text field primitive to a form value of type string. */
-export function TextField<Values extends FieldValues, Output>({
+export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   formatOnBlur,
   ...inputProps
-}: TextFieldProps<Values, Output>): ReactElement {
+}: FormTextFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -31,7 +31,7 @@ export function TextField<Values extends FieldValues, Output>({
   }
 
   return (
-    <TextInputField
+    <TextField
       {...inputProps}
       ref={ref}
       value={value}
