@@ -31,5 +31,5 @@ test('a horizontal drag shows the value under the finger', async ({ page }) => {
 test('a vertical drag on the chart scrolls the page', async ({ page }) => {
   await dragFromChart(page, 0, -250);
 
-  await expect(page.getByText('Estimated value')).not.toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Estimated value' })).not.toBeInViewport();
 });
