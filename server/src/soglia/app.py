@@ -13,6 +13,7 @@ from soglia.accounts import routes as accounts_routes
 from soglia.accounts.authentication import jwt_manager
 from soglia.accounts.code_delivery import CodeSender
 from soglia.addresses import routes as addresses_routes
+from soglia.alerts import routes as alerts_routes
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
 from soglia.core import health
@@ -24,7 +25,10 @@ from soglia.core.mail import Mailer
 from soglia.core.paths import MIGRATIONS_DIRECTORY
 from soglia.core.realtime import configure_realtime
 from soglia.core.settings import Settings
+from soglia.expenses import routes as expenses_routes
 from soglia.homes import routes as homes_routes
+from soglia.taxes import routes as taxes_routes
+from soglia.value_watch import commands as value_watch_commands
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 
@@ -32,10 +36,14 @@ BLUEPRINTS = (
     accounts_commands.blueprint,
     accounts_routes.blueprint,
     addresses_routes.blueprint,
+    alerts_routes.blueprint,
     cities_routes.blueprint,
     city_import_commands.blueprint,
+    expenses_routes.blueprint,
     health.blueprint,
     homes_routes.blueprint,
+    taxes_routes.blueprint,
+    value_watch_commands.blueprint,
 )
 
 

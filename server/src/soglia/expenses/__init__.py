@@ -1,0 +1,1 @@
+"""A home's bills, other costs and income."""

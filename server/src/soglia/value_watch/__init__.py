@@ -1,0 +1,1 @@
+"""The daily revaluation of every home."""
