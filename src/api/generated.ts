@@ -1,6 +1,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "addresses",
+  "alerts",
   "accounts",
   "cities",
   "core",
@@ -36,6 +37,33 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["addresses"],
+      }),
+      listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["alerts"],
+      }),
+      markAllAlertsRead: build.mutation<
+        MarkAllAlertsReadApiResponse,
+        MarkAllAlertsReadApiArg
+      >({
+        query: () => ({ url: `/alerts/read`, method: "POST" }),
+        invalidatesTags: ["alerts"],
+      }),
+      markAlertRead: build.mutation<
+        MarkAlertReadApiResponse,
+        MarkAlertReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/alerts/${queryArg.alertId}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["alerts"],
       }),
       requestSignInCode: build.mutation<
         RequestSignInCodeApiResponse,
@@ -198,6 +226,17 @@ export type FindNearestAddressApiArg = {
   lat: number;
   lng: number;
 };
+export type ListAlertsApiResponse = /** status 200 OK */ AlertPage;
+export type ListAlertsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type MarkAllAlertsReadApiResponse = unknown;
+export type MarkAllAlertsReadApiArg = void;
+export type MarkAlertReadApiResponse = unknown;
+export type MarkAlertReadApiArg = {
+  alertId: string;
+};
 export type RequestSignInCodeApiResponse =
   /** status 200 OK */ SignInCodeResponse;
 export type RequestSignInCodeApiArg = {
@@ -298,6 +337,30 @@ export type ErrorResponse = {
 };
 export type NearestAddressResponse = {
   item: AddressResponse | null;
+};
+export type ValueAlertPayload = {
+  address: string;
+  homeId: string;
+  previousSemester: string;
+  previousValue: number;
+  previousZoneEurM2: number;
+  semester: string;
+  value: number;
+  zoneEurM2: number;
+  zoneName: string;
+};
+export type ValueAlert = {
+  createdAt: string;
+  id: string;
+  kind: "value";
+  payload: ValueAlertPayload;
+  read: boolean;
+  userId: string;
+};
+export type AlertPage = {
+  items: ValueAlert[];
+  nextCursor: string | null;
+  unreadCount: number;
 };
 export type SignInCodeResponse = {
   expiresInSeconds: number;
@@ -547,6 +610,10 @@ export const {
   useLazySearchAddressesQuery,
   useFindNearestAddressQuery,
   useLazyFindNearestAddressQuery,
+  useListAlertsQuery,
+  useLazyListAlertsQuery,
+  useMarkAllAlertsReadMutation,
+  useMarkAlertReadMutation,
   useRequestSignInCodeMutation,
   useGetSignInMethodsQuery,
   useLazyGetSignInMethodsQuery,

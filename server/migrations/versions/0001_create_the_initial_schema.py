@@ -142,6 +142,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_zones_city_id"), "zones", ["city_id"], unique=False)
     op.create_table(
+        "device_sockets",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_device_sockets_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sockets")),
+    )
+    op.create_index(
+        op.f("ix_device_sockets_device_id"), "device_sockets", ["device_id"], unique=False
+    )
+    op.create_table(
         "homes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -233,6 +248,32 @@ def upgrade() -> None:
         info={"is_city_data": True},
     )
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind", sa.Enum("value", name="alertkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_alerts_home_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+    )
+    op.create_index(op.f("ix_alerts_home_id"), "alerts", ["home_id"], unique=False)
+    op.create_index(
+        op.f("ix_alerts_user_id_created_at_id"),
+        "alerts",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "valuations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -268,10 +309,15 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_valuations_home_id_sequence_number"), table_name="valuations")
     op.drop_table("valuations")
+    op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_home_id"), table_name="alerts")
+    op.drop_table("alerts")
     op.drop_table("quotations")
     op.drop_index(op.f("ix_homes_zone_id"), table_name="homes")
     op.drop_index(op.f("ix_homes_owner_id_created_at_id"), table_name="homes")
     op.drop_table("homes")
+    op.drop_index(op.f("ix_device_sockets_device_id"), table_name="device_sockets")
+    op.drop_table("device_sockets")
     op.drop_index(op.f("ix_zones_city_id"), table_name="zones")
     op.drop_table("zones")
     op.drop_index(op.f("ix_streets_city_id"), table_name="streets")

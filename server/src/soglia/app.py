@@ -12,6 +12,7 @@ from soglia.accounts import commands as accounts_commands
 from soglia.accounts import routes as accounts_routes
 from soglia.accounts.authentication import jwt_manager
 from soglia.accounts.code_delivery import CodeSender
+from soglia.accounts.sockets import register_socket_handlers
 from soglia.addresses import routes as addresses_routes
 from soglia.alerts import routes as alerts_routes
 from soglia.cities import routes as cities_routes
@@ -72,6 +73,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     jwt_manager.init_app(app)
     configure_jobs(app, settings.redis_url)
     configure_realtime(app, services.socket_async_mode, settings.redis_url)
+    register_socket_handlers()
 
     register_error_handlers(app)
     app.after_request(add_common_headers)

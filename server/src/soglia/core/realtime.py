@@ -1,6 +1,6 @@
 """Socket.IO notifications. HTTP persists; an event only tells the app to refetch."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -29,11 +29,20 @@ def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
 
 
-def emit_user_event(user_id: UUID, event_name: str, payload: Mapping[str, object]) -> None:
-    """Emit to every socket of `user_id` after the current transaction commits."""
-    run_after_commit(partial(socketio.emit, event_name, payload, to=get_user_room(user_id)))
+def emit_user_event(
+    user_ids: Iterable[UUID], event_name: str, payload: Mapping[str, object]
+) -> None:
+    """Emit to every socket of `user_ids`, as one message, after the current transaction commits."""
+    rooms = [get_user_room(user_id) for user_id in user_ids]
+    if rooms:  # Socket.IO treats an empty `to` as a broadcast.
+        run_after_commit(partial(socketio.server.emit, event_name, payload, to=rooms))
 
 
-def invalidate_user_cache(user_id: UUID, *tags: str) -> None:
-    """Make the apps of `user_id` refetch the operations with these OpenAPI `tags`."""
-    emit_user_event(user_id, "invalidate", {"tags": tags})
+def invalidate_user_caches(user_ids: Iterable[UUID], *tags: str) -> None:
+    """Make the apps of `user_ids` refetch each OpenAPI tag, and the collection at `/<tag>`."""
+    emit_user_event(user_ids, "invalidate", {"tags": list(tags)})
+
+
+def disconnect_socket(socket_id: str) -> None:
+    """Disconnect a socket of any server process after the current transaction commits."""
+    run_after_commit(partial(socketio.server.disconnect, socket_id))
