@@ -197,6 +197,42 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
       }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.accountUpdateRequest,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: () => ({ url: `/me/devices` }),
+        providesTags: ["accounts"],
+      }),
+      signOutDevice: build.mutation<
+        SignOutDeviceApiResponse,
+        SignOutDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/devices/${queryArg.deviceId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      addIdentifier: build.mutation<
+        AddIdentifierApiResponse,
+        AddIdentifierApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/identifiers`,
+          method: "POST",
+          body: queryArg.identifierCodeRequest,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
       listZones: build.query<ListZonesApiResponse, ListZonesApiArg>({
         query: (queryArg) => ({
           url: `/zones`,
@@ -302,6 +338,20 @@ export type ListValuationsApiArg = {
 };
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 OK */ UserResponse;
+export type UpdateAccountApiArg = {
+  accountUpdateRequest: AccountUpdateRequest;
+};
+export type ListDevicesApiResponse = /** status 200 OK */ DeviceListResponse;
+export type ListDevicesApiArg = void;
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  deviceId: string;
+};
+export type AddIdentifierApiResponse = /** status 200 OK */ UserResponse;
+export type AddIdentifierApiArg = {
+  identifierCodeRequest: IdentifierCodeRequest;
+};
 export type ListZonesApiResponse = /** status 200 OK */ ZoneList;
 export type ListZonesApiArg = {
   city: string;
@@ -381,8 +431,11 @@ export type TokensResponse = {
 };
 export type Role = "user" | "moderator";
 export type UserResponse = {
+  biometricLock: boolean | null;
+  displayName: string | null;
   email: string | null;
   id: string;
+  language: "en" | "it";
   phone: string | null;
   role: Role;
 };
@@ -555,6 +608,26 @@ export type ValuationPage = {
   items: ValuationResponse[];
   nextCursor: string | null;
 };
+export type AccountUpdateRequest = {
+  biometricLock?: boolean;
+  displayName?: string | null;
+  language?: "en" | "it";
+};
+export type DeviceResponse = {
+  createdAt: string;
+  id: string;
+  isCurrent: boolean;
+  lastSeenAt: string;
+  name: string | null;
+};
+export type DeviceListResponse = {
+  items: DeviceResponse[];
+};
+export type IdentifierCodeRequest = {
+  code: string;
+  email?: string | null;
+  phone?: string | null;
+};
 export type MultiPolygon = {
   coordinates: number[][][][];
   type: "MultiPolygon";
@@ -639,6 +712,11 @@ export const {
   useLazyListValuationsQuery,
   useGetAccountQuery,
   useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useSignOutDeviceMutation,
+  useAddIdentifierMutation,
   useListZonesQuery,
   useLazyListZonesQuery,
   useGetZoneQuery,

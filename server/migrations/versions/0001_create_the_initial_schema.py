@@ -66,6 +66,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("biometric_lock", sa.Boolean(), nullable=True),
         sa.Column(
             "role",
             sa.Enum("user", "moderator", name="role", native_enum=False, length=40),

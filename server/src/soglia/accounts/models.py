@@ -4,9 +4,10 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from soglia.accounts.code_delivery import Language
 from soglia.core.clock import get_current_time
 from soglia.core.database import Base
 
@@ -17,7 +18,11 @@ class Role(StrEnum):
 
 
 class User(Base):
-    """`email` (lower case) and `phone` (E.164) are stored only once verified."""
+    """`email` (lower case) and `phone` (E.164) are stored only once verified.
+
+    `biometric_lock` is the user's latest choice, or null before the first. It only decides whether
+    a new device offers the lock.
+    """
 
     __tablename__ = "users"
     __table_args__ = (CheckConstraint("num_nonnulls(email, phone) > 0", name="has_identifier"),)
@@ -25,6 +30,9 @@ class User(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str | None] = mapped_column(unique=True)
     phone: Mapped[str | None] = mapped_column(unique=True)
+    display_name: Mapped[str | None]
+    language: Mapped[Language] = mapped_column(Text, default="it")
+    biometric_lock: Mapped[bool | None]
     role: Mapped[Role] = mapped_column(default=Role.USER)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 

@@ -1,11 +1,19 @@
 """HTTP routes of sign-in, sessions and the signed-in account."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
 from flask import Blueprint, request
 
-from soglia.accounts import service, sessions
+from soglia.accounts import profile, service, sessions
 from soglia.accounts.authentication import get_authenticated_device_id, get_authenticated_user
 from soglia.accounts.codes import CODE_LIFETIME, WrongCodeError
 from soglia.accounts.schemas import (
+    AccountUpdateRequest,
+    DeviceListResponse,
+    DeviceResponse,
+    IdentifierCodeRequest,
     SessionResponse,
     SignInCodeRequest,
     SignInCodeResponse,
@@ -39,11 +47,8 @@ def request_sign_in_code(json: SignInCodeRequest) -> SignInCodeResponse:
 @endpoint(Access.PUBLIC)
 def verify_sign_in_code(json: VerifyCodeRequest) -> SessionResponse:
     """Exchange a code for a session. The first sign-in creates the account."""
-    try:
+    with _commit_failed_attempt():
         user = service.authenticate_user(json.identifier, json.code)
-    except WrongCodeError:
-        commit_transaction()  # A rollback would discard the count of failed attempts.
-        raise
     tokens = sessions.create_session(user, json.device_name)
     return SessionResponse(
         access_token=tokens.access_token,
@@ -71,3 +76,58 @@ def sign_out() -> None:
 def get_account() -> UserResponse:
     """Return the signed-in user."""
     return UserResponse.model_validate(get_authenticated_user())
+
+
+@blueprint.patch("/me")
+@endpoint(Access.USER)
+def update_account(json: AccountUpdateRequest) -> UserResponse:
+    """Change the signed-in user's display name or preferences."""
+    user = get_authenticated_user()
+    profile.update_user(user, json)
+    return UserResponse.model_validate(user)
+
+
+@blueprint.post("/me/identifiers")
+@endpoint(Access.USER)
+def add_identifier(json: IdentifierCodeRequest) -> UserResponse:
+    """Add the email or phone number that the account lacks, with a code from `/auth/code`."""
+    user = get_authenticated_user()
+    with _commit_failed_attempt():
+        profile.add_identifier(user, json.identifier, json.code)
+    return UserResponse.model_validate(user)
+
+
+@blueprint.get("/me/devices")
+@endpoint(Access.USER)
+def list_devices() -> DeviceListResponse:
+    """List the signed-in devices, most recently used first."""
+    current_device_id = get_authenticated_device_id()
+    return DeviceListResponse(
+        items=[
+            DeviceResponse(
+                id=device.id,
+                name=device.name,
+                is_current=device.id == current_device_id,
+                created_at=device.created_at,
+                last_seen_at=device.last_seen_at,
+            )
+            for device in sessions.list_devices(get_authenticated_user())
+        ]
+    )
+
+
+@blueprint.delete("/me/devices/<uuid:device_id>")
+@endpoint(Access.USER)
+def sign_out_device(device_id: UUID) -> None:
+    """Revoke every token of one of the user's devices."""
+    sessions.revoke_session(sessions.get_device(get_authenticated_user(), device_id).id)
+
+
+@contextmanager
+def _commit_failed_attempt() -> Iterator[None]:
+    """Commit on `WrongCodeError`, because a rollback would discard the count of failures."""
+    try:
+        yield
+    except WrongCodeError:
+        commit_transaction()
+        raise

@@ -1,5 +1,6 @@
 """Request and response schemas of the account routes."""
 
+from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -11,6 +12,12 @@ from soglia.accounts.identifiers import normalize_email, normalize_phone
 from soglia.accounts.models import Role
 from soglia.core.schemas import RequestSchema, ResponseSchema, UserText
 
+
+def _normalize_display_name(display_name: str) -> str | None:
+    return " ".join(display_name.split()) or None
+
+
+DisplayName = Annotated[UserText, Field(max_length=50), AfterValidator(_normalize_display_name)]
 EmailAddress = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
 PhoneNumber = Annotated[str, Field(max_length=40), AfterValidator(normalize_phone)]
 
@@ -36,16 +43,44 @@ class SignInCodeRequest(IdentifierRequest):
     language: Language = "it"
 
 
-class VerifyCodeRequest(IdentifierRequest):
+class IdentifierCodeRequest(IdentifierRequest):
     code: str = Field(pattern=r"^[0-9]{6}$")
+
+
+class VerifyCodeRequest(IdentifierCodeRequest):
     device_name: Annotated[UserText, Field(max_length=100)] | None = None
+
+
+class AccountUpdateRequest(RequestSchema):
+    """An omitted field keeps its value. A null or blank `displayName` clears it."""
+
+    display_name: DisplayName | None = None
+    language: Language = "it"
+    biometric_lock: bool = False
 
 
 class UserResponse(ResponseSchema):
     id: UUID
     email: str | None
     phone: str | None
+    display_name: str | None
+    language: Language
+    biometric_lock: bool | None
     role: Role
+
+
+class DeviceResponse(ResponseSchema):
+    """`lastSeenAt` is the latest token refresh, so it lags the last use by 15 minutes at most."""
+
+    id: UUID
+    name: str | None
+    is_current: bool
+    created_at: datetime
+    last_seen_at: datetime
+
+
+class DeviceListResponse(ResponseSchema):
+    items: list[DeviceResponse]
 
 
 class SignInMethodsResponse(ResponseSchema):

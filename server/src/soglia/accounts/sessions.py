@@ -1,15 +1,17 @@
 """Per-device sessions and their tokens."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, create_refresh_token
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 
 from soglia.accounts.models import Device, User
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
+from soglia.core.errors import NotFoundError
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
@@ -34,6 +36,20 @@ def extend_session(device_id: UUID) -> Tokens:
         update(Device).where(Device.id == device_id).values(last_seen_at=get_current_time())
     )
     return _create_tokens(device_id)
+
+
+def list_devices(user: User) -> Sequence[Device]:
+    """Return the devices of `user`, most recently used first."""
+    return db.session.scalars(
+        select(Device).where(Device.user_id == user.id).order_by(Device.last_seen_at.desc())
+    ).all()
+
+
+def get_device(user: User, device_id: UUID) -> Device:
+    device = db.session.get(Device, device_id)
+    if device is None or device.user_id != user.id:
+        raise NotFoundError("Device", device_id)
+    return device
 
 
 def revoke_session(device_id: UUID) -> None:
