@@ -52,6 +52,10 @@ export class ApiClient {
     void this.sendInSession(session, { url: '/auth/sign-out', method: 'POST' });
   }
 
+  getAccessToken(): string | null {
+    return this.session?.tokens.accessToken ?? null;
+  }
+
   async send(request: ApiRequest): Promise<ApiResult> {
     const { session } = this;
     if (!session) return sendRequest(this.services, request, null);

@@ -1,8 +1,10 @@
+export { alertFeedApi } from './alertFeed';
 export { ApiClient } from './ApiClient';
 export { sendApiRequest, type ApiServices } from './baseApi';
 export { createClientError, isTransientError, toApiError, type ApiError } from './errors';
 export * from './generated';
 export {
+  keepPersistedQueries,
   restoreQueries,
   selectPersistedQueries,
   type ApiState,

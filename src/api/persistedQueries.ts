@@ -1,11 +1,15 @@
+import type { Middleware } from '@reduxjs/toolkit';
+
+import { alertFeedApi } from './alertFeed';
 import { api } from './generated';
 
-/** The generated queries whose responses are stored on the phone, so that they open offline. */
+/** The queries whose responses are stored on the phone, so that they open offline. */
 const PERSISTED_ENDPOINTS = {
   getAccount: { keepUnusedDataFor: Infinity },
-} satisfies Parameters<typeof api.enhanceEndpoints>[0]['endpoints'];
+  getAlertFeed: { keepUnusedDataFor: Infinity },
+} satisfies Parameters<typeof alertFeedApi.enhanceEndpoints>[0]['endpoints'];
 
-api.enhanceEndpoints({ endpoints: PERSISTED_ENDPOINTS });
+alertFeedApi.enhanceEndpoints({ endpoints: PERSISTED_ENDPOINTS });
 
 export type ApiState = ReturnType<typeof api.reducer>;
 
@@ -32,3 +36,11 @@ export function restoreQueries(
   const knownQueries = queries.filter((query) => query.endpointName in PERSISTED_ENDPOINTS);
   return api.util.upsertQueryEntries(knownQueries as QueryEntries);
 }
+
+/** On an invalidation or refetch, RTK Query evicts each query that no screen shows. */
+export const keepPersistedQueries: Middleware<object, { api: ApiState }> =
+  (store) => (next) => (action) => {
+    if (!api.internalActions.removeQueryResult.match(action)) return next(action);
+    const query = store.getState().api.queries[action.payload.queryCacheKey];
+    return query?.endpointName && query.endpointName in PERSISTED_ENDPOINTS ? action : next(action);
+  };

@@ -1,0 +1,79 @@
+import groupBy from 'lodash/groupBy';
+import moment from 'moment';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, SectionList, View } from 'react-native';
+
+import { useFormatter } from '@/format';
+import { useTheme } from '@/theme';
+import { Notice, Text, useBottomClearance } from '@/ui';
+
+import { AlertsSkeleton } from './AlertsSkeleton';
+import type { Alert } from './useAlerts';
+import { ValueAlertCard } from './ValueAlertCard';
+
+interface AlertListProps {
+  alerts: Alert[];
+  isFetchingNextPage: boolean;
+  onEndReached: () => void;
+  /** Called when an unread alert is opened. */
+  onRead: (alertId: string) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function AlertList({
+  alerts,
+  isFetchingNextPage,
+  onEndReached,
+  onRead,
+  onRefresh,
+}: AlertListProps): ReactElement {
+  const { t } = useTranslation('alerts');
+  const { formatDate } = useFormatter();
+  const { colors } = useTheme();
+  const bottomClearance = useBottomClearance();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function formatDay({ createdAt }: Alert): string {
+    if (moment().isSame(createdAt, 'day')) return t('today');
+    if (moment().subtract(1, 'day').isSame(createdAt, 'day')) return t('yesterday');
+    return formatDate(createdAt);
+  }
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <SectionList
+      sections={Object.entries(groupBy(alerts, formatDay)).map(([key, data]) => ({ key, data }))}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomClearance }}
+      renderSectionHeader={({ section }) => (
+        <Text role="heading" variant="label" weight="semibold" color="muted" className="px-1 py-2">
+          {section.key}
+        </Text>
+      )}
+      renderItem={({ item }) => (
+        <View className="pb-3">
+          <ValueAlertCard alert={item} onRead={onRead} />
+        </View>
+      )}
+      ListFooterComponent={
+        isFetchingNextPage ? <AlertsSkeleton cardCount={1} /> : <Notice message={t('footnote')} />
+      }
+      onEndReached={onEndReached}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={handleRefresh}
+          tintColor={colors.muted}
+          colors={[colors.accentGraphic]}
+          progressBackgroundColor={colors.card}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { AlertsButton } from './AlertsButton';
+export { AlertsScreen } from './AlertsScreen';
