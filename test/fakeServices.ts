@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize';
 
 import { SESSION_KEY } from '@/api/ApiClient';
 
+import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeServer, failNetwork, TEST_USER } from './fakeServer';
 
 export const TEST_TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
@@ -33,6 +34,27 @@ function createFakeConnectivity(isOnline) {
   };
 }
 
+function createFakeSocketFactory() {
+  const openConnections = new Set();
+  return {
+    getOpenCount: () => openConnections.size,
+    /** Delivers a server event to every open connection. */
+    emit(eventName, payload) {
+      for (const subscription of [...openConnections].flat()) {
+        if (subscription.eventName === eventName) subscription.listener(payload);
+      }
+    },
+    connect: jest.fn(() => {
+      const subscriptions = [];
+      openConnections.add(subscriptions);
+      return {
+        addListener: (eventName, listener) => void subscriptions.push({ eventName, listener }),
+        close: () => void openConnections.delete(subscriptions),
+      };
+    }),
+  };
+}
+
 /** The services of a phone in memory. To restart the app, pass them as `services` again. */
 export function createFakeServices({
   server = createFakeServer(),
@@ -45,13 +67,20 @@ export function createFakeServices({
   return {
     apiUrl: 'https://api.soglia.test',
     deviceName: 'Test phone',
+    biometrics: {
+      getEnrollment: jest.fn(async () => 'face'),
+      authenticate: jest.fn(async () => 'authenticated'),
+    },
     connectivity,
+    DatePicker: FakeDatePicker,
+    fileSharer: { shareFile: jest.fn(async () => {}) },
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     httpAdapter: (config) =>
       connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),
     locationProvider: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
     photoPicker: { pickPhoto: jest.fn(async () => ({ status: 'picked', photo: TEST_PHOTO })) },
     secureStore: createMemoryStorage(isSignedIn ? [[SESSION_KEY, session]] : []),
+    socketFactory: createFakeSocketFactory(),
     storageProvider: { openStorage: memoize(async () => createMemoryStorage()) },
     uploadEncoder: {
       appendFile(body, fieldName, file) {

@@ -3,23 +3,32 @@ import noop from 'lodash/noop';
 
 import type { Services } from '@/platform';
 import { deviceLocationProvider } from '@/platform/locationProvider';
+import { createSocketFactory } from '@/platform/socketFactory';
 
+import { browserBiometrics } from './biometrics';
 import { browserConnectivity } from './connectivity';
+import { BrowserDatePicker } from './DatePicker';
+import { browserFileSharer } from './fileSharer';
 import { browserPhotoPicker } from './photoPicker';
 import { browserSecureStore, browserStorageProvider } from './storage';
 import { browserUploadEncoder } from './uploadEncoder';
 import { getServerPort } from '../ports';
 
 export function createBrowserServices(): Services {
+  const apiUrl = `http://${location.hostname}:${getServerPort(Number(location.port))}`;
   return {
-    apiUrl: `http://${location.hostname}:${getServerPort(Number(location.port))}`,
+    apiUrl,
     deviceName: 'Browser preview',
+    biometrics: browserBiometrics,
     connectivity: browserConnectivity,
+    DatePicker: BrowserDatePicker,
+    fileSharer: browserFileSharer,
     haptics: { playImpact: noop, playSuccess: noop },
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
     photoPicker: browserPhotoPicker,
     secureStore: browserSecureStore,
+    socketFactory: createSocketFactory(apiUrl),
     storageProvider: browserStorageProvider,
     uploadEncoder: browserUploadEncoder,
   };

@@ -17,6 +17,8 @@ export interface DateFormatter {
   formatMonth: (month: Optional<string>) => string;
   /** `Mar 2026` */
   formatShortMonth: (month: Optional<string>) => string;
+  /** `M` */
+  formatMonthInitial: (month: Optional<string>) => string;
   /** `1 Mar 2026, 14:05` in the phone's time zone. */
   formatInstant: (instant: Optional<Instant>) => string;
   /** `3 hours ago` */
@@ -31,6 +33,11 @@ const SEMESTER_NAMES = {
   en: { first: '1st half of', second: '2nd half of' },
   it: { first: '1º semestre', second: '2º semestre' },
 };
+
+/** Returns the phone's calendar date as `YYYY-MM-DD`. */
+export function getToday(): string {
+  return moment().format(moment.HTML5_FMT.DATE);
+}
 
 export function createDateFormatter(language: Language): DateFormatter {
   function parseMoment(value: Instant): Moment {
@@ -52,6 +59,9 @@ export function createDateFormatter(language: Language): DateFormatter {
     formatDayAndMonth: createPatternFormatter('D MMM'),
     formatMonth: createPatternFormatter('MMMM YYYY'),
     formatShortMonth: createPatternFormatter('MMM YYYY'),
+    formatMonthInitial: allowMissing((month: string) =>
+      parseMoment(month).format('MMM').charAt(0).toUpperCase(),
+    ),
     formatInstant: createPatternFormatter('D MMM YYYY, HH:mm'),
     formatRelativeTime: allowMissing((instant: Instant) => parseMoment(instant).fromNow()),
     formatSemester: allowMissing(formatSemester),

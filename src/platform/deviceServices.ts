@@ -1,13 +1,17 @@
 import { getAdapter } from 'axios';
 import { modelName } from 'expo-device';
 
+import { deviceBiometrics } from './biometrics';
 import { createDeviceConnectivity } from './connectivity';
+import { DeviceDatePicker } from './DatePicker';
+import { createDeviceFileSharer } from './fileSharer';
 import { deviceHaptics } from './haptics';
 import { createEncryptedStorageProvider } from './keyValueStorage';
 import { deviceLocationProvider } from './locationProvider';
 import { devicePhotoPicker } from './photoPicker';
 import { deviceSecureStore } from './secureStore';
 import type { Services } from './services';
+import { createSocketFactory } from './socketFactory';
 import { deviceUploadEncoder } from './uploadEncoder';
 
 export function createDeviceServices(): Services {
@@ -16,12 +20,16 @@ export function createDeviceServices(): Services {
   return {
     apiUrl,
     deviceName: modelName,
+    biometrics: deviceBiometrics,
     connectivity: createDeviceConnectivity(apiUrl),
+    DatePicker: DeviceDatePicker,
+    fileSharer: createDeviceFileSharer(),
     haptics: deviceHaptics,
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
     photoPicker: devicePhotoPicker,
     secureStore: deviceSecureStore,
+    socketFactory: createSocketFactory(apiUrl),
     storageProvider: createEncryptedStorageProvider(deviceSecureStore),
     uploadEncoder: deviceUploadEncoder,
   };

@@ -1,4 +1,7 @@
+export type { BiometricEnrollment, Biometrics } from './biometrics';
 export type { Connectivity } from './connectivity';
+export type { DatePickerProps } from './DatePicker';
+export type { FileSharer } from './fileSharer';
 export type { Haptics } from './haptics';
 export type { KeyValueStorage, StorageProvider } from './keyValueStorage';
 export type { LocationProvider, LocationResult } from './locationProvider';

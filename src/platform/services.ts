@@ -1,24 +1,32 @@
 import type { AxiosAdapter } from 'axios';
-import { createContext, use } from 'react';
+import { type ComponentType, createContext, use } from 'react';
 
+import type { Biometrics } from './biometrics';
 import type { Connectivity } from './connectivity';
+import type { DatePickerProps } from './DatePicker';
+import type { FileSharer } from './fileSharer';
 import type { Haptics } from './haptics';
 import type { StorageProvider } from './keyValueStorage';
 import type { LocationProvider } from './locationProvider';
 import type { PhotoPicker } from './photoPicker';
 import type { SecureStore } from './secureStore';
+import type { SocketFactory } from './socketFactory';
 import type { UploadEncoder } from './uploadEncoder';
 
 /** Everything that differs between the phone, the browser preview and the tests. */
 export interface Services {
   apiUrl: string;
   deviceName: string | null;
+  biometrics: Biometrics;
   connectivity: Connectivity;
+  DatePicker: ComponentType<DatePickerProps>;
+  fileSharer: FileSharer;
   haptics: Haptics;
   httpAdapter: AxiosAdapter;
   locationProvider: LocationProvider;
   photoPicker: PhotoPicker;
   secureStore: SecureStore;
+  socketFactory: SocketFactory;
   storageProvider: StorageProvider;
   uploadEncoder: UploadEncoder;
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useId } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, ClipPath, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { buildCurvePaths, type Position } from './geometry';
+import { buildCurvePaths, buildLinePath, type Position } from './geometry';
 import { useEntranceProgress } from './useEntranceProgress';
 
 /** The radius of the end marker. Callers keep `positions` this far from the edges. */
@@ -10,6 +10,8 @@ export const MARKER_RADIUS = 9;
 
 interface AreaCurveProps {
   positions: Position[];
+  /** Lines without a fill or a marker. */
+  extraLines?: { positions: Position[]; color: string }[];
   width: number;
   height: number;
   color: string;
@@ -20,6 +22,7 @@ interface AreaCurveProps {
 /** A smooth line over a fading fill, revealed from left to right on mount. */
 export function AreaCurve({
   positions,
+  extraLines = [],
   width,
   height,
   color,
@@ -52,6 +55,14 @@ export function AreaCurve({
           </ClipPath>
         </Defs>
         <Path d={areaPath} fill={`url(#${gradientId})`} />
+        {extraLines.map((extraLine, index) => (
+          <Path
+            key={index}
+            {...lineProps}
+            d={buildLinePath(extraLine.positions)}
+            stroke={extraLine.color}
+          />
+        ))}
         {solidStartX > 0 && <Path {...lineProps} strokeDasharray="5 5" />}
         <Path {...lineProps} clipPath={`url(#${clipId})`} />
         {lastPosition && (

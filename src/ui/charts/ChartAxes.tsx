@@ -5,11 +5,18 @@ import { Text } from '../Text';
 import { MARKER_RADIUS } from './AreaCurve';
 
 const TIME_LABEL_WIDTH = 72;
+const CATEGORY_LABEL_WIDTH = 44;
 const TICK_ROW_STYLE = { height: 2 * MARKER_RADIUS, justifyContent: 'center' } as const;
 
-function AxisLabel({ text }: { text: string }): ReactElement {
+function AxisLabel({ text, isSelected }: { text: string; isSelected?: boolean }): ReactElement {
   return (
-    <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+    <Text
+      variant="caption"
+      color={isSelected ? 'foreground' : 'muted'}
+      weight={isSelected ? 'bold' : 'regular'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.1}
+    >
       {text}
     </Text>
   );
@@ -44,6 +51,26 @@ export function TimeAxis({ ticks }: { ticks: { x: number; label: string }[] }): 
           style={{ left: x - TIME_LABEL_WIDTH / 2, width: TIME_LABEL_WIDTH }}
         >
           <AxisLabel text={label} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface CategoryAxisProps {
+  labels: string[];
+  selectedIndex: number | null;
+}
+
+/** Centres each label under its column. A label can overflow into an unlabelled neighbour. */
+export function CategoryAxis({ labels, selectedIndex }: CategoryAxisProps): ReactElement {
+  return (
+    <View aria-hidden className="flex-row">
+      {labels.map((label, index) => (
+        <View key={index} className="flex-1 items-center">
+          <View className="items-center" style={{ width: CATEGORY_LABEL_WIDTH }}>
+            <AxisLabel text={label} isSelected={index === selectedIndex} />
+          </View>
         </View>
       ))}
     </View>

@@ -10,7 +10,7 @@ const DOT_SIZE = 14;
 interface ChartCursorProps {
   position: Position;
   plotWidth: number;
-  title: string;
+  valueTexts: string[];
   detail: string;
 }
 
@@ -18,7 +18,7 @@ interface ChartCursorProps {
 export function ChartCursor({
   position: [x, y],
   plotWidth,
-  title,
+  valueTexts,
   detail,
 }: ChartCursorProps): ReactElement {
   const [tooltipSize, setTooltipSize] = useState({ width: 0, height: 0 });
@@ -39,9 +39,11 @@ export function ChartCursor({
         }}
         onLayout={(event) => setTooltipSize(event.nativeEvent.layout)}
       >
-        <Text variant="label" weight="bold" color="card" numberOfLines={1}>
-          {title}
-        </Text>
+        {valueTexts.map((valueText) => (
+          <Text key={valueText} variant="label" weight="bold" color="card" numberOfLines={1}>
+            {valueText}
+          </Text>
+        ))}
         <Text variant="caption" color="card" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {detail}
         </Text>

@@ -1,20 +1,18 @@
 import clamp from 'lodash/clamp';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 
+import { MISSING_VALUE } from '@/format';
 import { useTheme } from '@/theme';
 
 import { AreaCurve, MARKER_RADIUS } from './AreaCurve';
 import { GridLines, TimeAxis, ValueAxis } from './ChartAxes';
 import { ChartCursor } from './ChartCursor';
+import { ChartLegend } from './ChartLegend';
 import { createScale, findNearestIndex, getExtent, getValueTicks, type Position } from './geometry';
+import { PlotArea } from './PlotArea';
 
 const PLOT_HEIGHT = 150;
-/** The distance, in points, after which a drag is classified as horizontal or vertical. */
-const DRAG_THRESHOLD = 8;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface TimeTick {
   /** Epoch milliseconds. */
@@ -22,13 +20,24 @@ export interface TimeTick {
   label: string;
 }
 
+interface Series {
+  label: string;
+  color: string;
+  /** One value for each of the chart's `points`. Null leaves a gap in the line. */
+  values: readonly (number | null)[];
+}
+
 interface LineChartProps {
   /** The accessible name. */
   label: string;
   /** At least one point, in ascending order of `time`. */
   points: readonly (TimeTick & { value: number })[];
+  /** The name of `points` beside `extraSeries`; `label` by default. */
+  seriesLabel?: string;
+  /** Further lines on the same axes. They add a legend. */
+  extraSeries?: readonly Series[];
   timeTicks: readonly TimeTick[];
-  /** The line is dashed before this time. */
+  /** The line of `points` is dashed before this time. */
   solidStartTime?: number;
   formatValue: (value: number) => string;
   formatAxisValue: (value: number) => string;
@@ -37,69 +46,69 @@ interface LineChartProps {
 export function LineChart({
   label,
   points,
+  seriesLabel = label,
+  extraSeries = [],
   timeTicks,
   solidStartTime,
   formatValue,
   formatAxisValue,
 }: LineChartProps): ReactElement {
-  const { t } = useTranslation('charts');
   const { colors } = useTheme();
   const [plotWidth, setPlotWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
-  const valueTicks = getValueTicks(points.map((point) => point.value));
+  const hasExtraSeries = extraSeries.length > 0;
+  const allSeries: Series[] = [
+    { label: seriesLabel, color: colors.accentGraphic, values: points.map(({ value }) => value) },
+    ...extraSeries,
+  ];
+  const valueTicks = getValueTicks(
+    allSeries.flatMap(({ values }) => values).filter((value) => value !== null),
+  );
   const timeDomain = getExtent(points.map((point) => point.time));
   const scaleX = createScale(timeDomain, [2, plotWidth - MARKER_RADIUS]);
   const scaleY = createScale(getExtent(valueTicks), [PLOT_HEIGHT - MARKER_RADIUS, MARKER_RADIUS]);
   const positions = points.map(({ time, value }): Position => [scaleX(time), scaleY(value)]);
+  const extraLines = extraSeries.map(({ color, values }) => ({
+    color,
+    positions: positions.map(([x], index): Position => [x, scaleY(values[index] ?? NaN)]),
+  }));
 
   const lastIndex = points.length - 1;
   const currentIndex = Math.min(selectedIndex ?? lastIndex, lastIndex);
   const currentPoint = points[currentIndex];
   const cursorPosition = selectedIndex === null ? undefined : positions[currentIndex];
+  const valueTexts = allSeries.map((series) => {
+    const value = series.values[currentIndex] ?? null;
+    const valueText = value === null ? MISSING_VALUE : formatValue(value);
+    return hasExtraSeries ? `${series.label} ${valueText}` : valueText;
+  });
 
-  const scrubGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate(({ x }) => setSelectedIndex(findNearestIndex(positions, x)))
-    .onEnd(() => setSelectedIndex(null));
-  const tapGesture = Gesture.Tap()
-    .withTestId('chart-tap')
-    .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLD)
-    .onStart(({ x }) => {
-      const index = findNearestIndex(positions, x);
-      setSelectedIndex((previousIndex) => (previousIndex === index ? null : index));
-    });
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    setSelectedIndex(clamp(currentIndex + step, 0, lastIndex));
+  function toggleSelection(x: number): void {
+    const index = findNearestIndex(positions, x);
+    setSelectedIndex((previousIndex) => (previousIndex === index ? null : index));
   }
 
   return (
-    <View className="flex-row gap-2 pr-2">
-      <ValueAxis labels={valueTicks.map((tick) => formatAxisValue(tick))} height={PLOT_HEIGHT} />
-      <View className="flex-1">
-        <GestureDetector gesture={Gesture.Race(scrubGesture, tapGesture)} touchAction="pan-y">
-          <View
-            accessible
-            accessibilityRole="adjustable"
-            aria-label={label}
-            aria-valuetext={
-              currentPoint && `${currentPoint.label}: ${formatValue(currentPoint.value)}`
-            }
-            accessibilityHint={t('hint')}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={handleAccessibilityAction}
-            onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
-            style={{ height: PLOT_HEIGHT }}
+    <View className="gap-2">
+      <View className="flex-row gap-2 pr-2">
+        <ValueAxis labels={valueTicks.map((tick) => formatAxisValue(tick))} height={PLOT_HEIGHT} />
+        <View className="flex-1">
+          <PlotArea
+            label={label}
+            valueText={currentPoint && `${currentPoint.label}: ${valueTexts.join(', ')}`}
+            height={PLOT_HEIGHT}
+            onWidthChange={setPlotWidth}
+            onTap={toggleSelection}
+            onDrag={(x) => setSelectedIndex(findNearestIndex(positions, x))}
+            onDragEnd={() => setSelectedIndex(null)}
+            onStep={(step) => setSelectedIndex(clamp(currentIndex + step, 0, lastIndex))}
           >
             <GridLines offsets={valueTicks.map(scaleY)} />
             {plotWidth > 0 && (
               <AreaCurve
                 positions={positions}
+                extraLines={extraLines}
                 width={plotWidth}
                 height={PLOT_HEIGHT}
                 color={colors.accentGraphic}
@@ -110,14 +119,17 @@ export function LineChart({
               <ChartCursor
                 position={cursorPosition}
                 plotWidth={plotWidth}
-                title={formatValue(currentPoint.value)}
+                valueTexts={valueTexts}
                 detail={currentPoint.label}
               />
             )}
-          </View>
-        </GestureDetector>
-        <TimeAxis ticks={timeTicks.map((tick) => ({ x: scaleX(tick.time), label: tick.label }))} />
+          </PlotArea>
+          <TimeAxis
+            ticks={timeTicks.map((tick) => ({ x: scaleX(tick.time), label: tick.label }))}
+          />
+        </View>
       </View>
+      {hasExtraSeries && <ChartLegend series={allSeries} />}
     </View>
   );
 }

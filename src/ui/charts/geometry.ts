@@ -41,12 +41,20 @@ export function findNearestIndex(positions: readonly Position[], targetX: number
   return distances.indexOf(Math.min(...distances));
 }
 
+/** A position whose y is NaN leaves a gap. */
+export function buildLinePath(positions: Position[]): string {
+  const generatePath = line()
+    .curve(curveMonotoneX)
+    .defined(([, y]) => !Number.isNaN(y));
+  return generatePath(positions) ?? '';
+}
+
 export function buildCurvePaths(
   positions: Position[],
   baselineY: number,
 ): { linePath: string; areaPath: string } {
   return {
-    linePath: line().curve(curveMonotoneX)(positions) ?? '',
+    linePath: buildLinePath(positions),
     areaPath: area().curve(curveMonotoneX).y0(baselineY)(positions) ?? '',
   };
 }

@@ -1,6 +1,14 @@
 export { ChoiceField } from './ChoiceField';
+export { DateField } from './DateField';
 export { NumberField } from './NumberField';
-export { optionalNumber, optionalText, requiredNumber, requiredText } from './schemas';
+export {
+  optionalDate,
+  optionalNumber,
+  optionalText,
+  requiredDate,
+  requiredNumber,
+  requiredText,
+} from './schemas';
 export { StepperField } from './StepperField';
 export { FormTextField } from './FormTextField';
 export { YesNoField } from './YesNoField';

@@ -67,3 +67,15 @@ export function requiredText(rules: TextRules): z.ZodString {
 export function optionalText(rules: TextRules): z.ZodType<string | null, string> {
   return createTextSchema(rules).transform((text) => text || null);
 }
+
+/** Validates the value of a `DateField`; null is an error. */
+export function requiredDate(): z.ZodType<string, string | null> {
+  return z
+    .string()
+    .nullable()
+    .pipe(z.iso.date({ error: () => i18n.t('forms:errors.dateRequired') }));
+}
+
+export function optionalDate(): z.ZodType<string | null, string | null> {
+  return requiredDate().nullable();
+}
