@@ -79,6 +79,7 @@ export function createFakeServices({
       connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),
     locationProvider: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
     photoPicker: { pickPhoto: jest.fn(async () => ({ status: 'picked', photo: TEST_PHOTO })) },
+    screenPrivacy: { setEnabled: jest.fn(async () => {}) },
     secureStore: createMemoryStorage(isSignedIn ? [[SESSION_KEY, session]] : []),
     socketFactory: createFakeSocketFactory(),
     storageProvider: { openStorage: memoize(async () => createMemoryStorage()) },

@@ -27,6 +27,7 @@ export function createBrowserServices(): Services {
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
     photoPicker: browserPhotoPicker,
+    screenPrivacy: { setEnabled: () => Promise.resolve() },
     secureStore: browserSecureStore,
     socketFactory: createSocketFactory(apiUrl),
     storageProvider: browserStorageProvider,

@@ -9,6 +9,7 @@ import { deviceHaptics } from './haptics';
 import { createEncryptedStorageProvider } from './keyValueStorage';
 import { deviceLocationProvider } from './locationProvider';
 import { devicePhotoPicker } from './photoPicker';
+import { deviceScreenPrivacy } from './screenPrivacy';
 import { deviceSecureStore } from './secureStore';
 import type { Services } from './services';
 import { createSocketFactory } from './socketFactory';
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
     photoPicker: devicePhotoPicker,
+    screenPrivacy: deviceScreenPrivacy,
     secureStore: deviceSecureStore,
     socketFactory: createSocketFactory(apiUrl),
     storageProvider: createEncryptedStorageProvider(deviceSecureStore),

@@ -9,6 +9,7 @@ import type { Haptics } from './haptics';
 import type { StorageProvider } from './keyValueStorage';
 import type { LocationProvider } from './locationProvider';
 import type { PhotoPicker } from './photoPicker';
+import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStore } from './secureStore';
 import type { SocketFactory } from './socketFactory';
 import type { UploadEncoder } from './uploadEncoder';
@@ -25,6 +26,7 @@ export interface Services {
   httpAdapter: AxiosAdapter;
   locationProvider: LocationProvider;
   photoPicker: PhotoPicker;
+  screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;
   socketFactory: SocketFactory;
   storageProvider: StorageProvider;
