@@ -37,6 +37,19 @@ export function buildValuation(overrides = {}) {
   };
 }
 
+/** A `MortgageResponse` with a monthly payment of €948.42. */
+export function buildMortgage(overrides = {}) {
+  return {
+    principal: 200_000,
+    annualRatePct: 3,
+    termMonths: 300,
+    startDate: '2022-01-08',
+    rateChanges: [],
+    prepayments: [],
+    ...overrides,
+  };
+}
+
 /** A `HomeResponse` of 80 m² in Pigneto, with every optional feature unknown. */
 export function buildHome(overrides = {}) {
   return {
@@ -62,6 +75,14 @@ export function buildHome(overrides = {}) {
     garden: null,
     cellar: null,
     parking: null,
+    purchasePriceEur: null,
+    purchaseDate: null,
+    cadastralIncomeEur: null,
+    cadastralCategory: null,
+    isMainResidence: null,
+    ownershipSharePct: null,
+    hasNoMortgage: false,
+    mortgage: null,
     coverPhotoUrl: null,
     coverThumbnailUrl: null,
     createdAt: '2027-01-08T10:00:00Z',

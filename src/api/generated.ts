@@ -171,6 +171,27 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["homes"],
       }),
+      removeMortgage: build.mutation<
+        RemoveMortgageApiResponse,
+        RemoveMortgageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/mortgage`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["homes"],
+      }),
+      setMortgageTerms: build.mutation<
+        SetMortgageTermsApiResponse,
+        SetMortgageTermsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/mortgage`,
+          method: "PUT",
+          body: queryArg.mortgageTermsRequest,
+        }),
+        invalidatesTags: ["homes"],
+      }),
       getHomePhoto: build.query<GetHomePhotoApiResponse, GetHomePhotoApiArg>({
         query: (queryArg) => ({
           url: `/homes/${queryArg.homeId}/photos/${queryArg.photoId}`,
@@ -324,6 +345,15 @@ export type ReplaceHomeCoverApiArg = {
   homeId: string;
   photoUploadForm: PhotoUploadForm;
 };
+export type RemoveMortgageApiResponse = /** status 200 OK */ HomeResponse;
+export type RemoveMortgageApiArg = {
+  homeId: string;
+};
+export type SetMortgageTermsApiResponse = /** status 200 OK */ HomeResponse;
+export type SetMortgageTermsApiArg = {
+  homeId: string;
+  mortgageTermsRequest: MortgageTermsRequest;
+};
 export type GetHomePhotoApiResponse = unknown;
 export type GetHomePhotoApiArg = {
   homeId: string;
@@ -463,9 +493,40 @@ export type CityList = {
 export type HealthResponse = {
   status: "ok";
 };
+export type CadastralCategory =
+  | "A/1"
+  | "A/2"
+  | "A/3"
+  | "A/4"
+  | "A/5"
+  | "A/6"
+  | "A/7"
+  | "A/8"
+  | "A/9"
+  | "A/11";
 export type Condition = "to_renovate" | "good" | "renovated" | "new";
 export type EnergyClass =
   "A4" | "A3" | "A2" | "A1" | "A" | "B" | "C" | "D" | "E" | "F" | "G";
+export type PrepaymentKeeps = "term" | "payment";
+export type PrepaymentResponse = {
+  amount: number;
+  date: string;
+  id: string;
+  keeps: PrepaymentKeeps;
+};
+export type RateChangeResponse = {
+  annualRatePct: number;
+  date: string;
+  id: string;
+};
+export type MortgageResponse = {
+  annualRatePct: number;
+  prepayments: PrepaymentResponse[];
+  principal: number;
+  rateChanges: RateChangeResponse[];
+  startDate: string;
+  termMonths: number;
+};
 export type NoValuationReason = "outside_coverage" | "zone_without_quotation";
 export type PropertyType = "apartment" | "penthouse" | "house";
 export type FactorName =
@@ -529,6 +590,8 @@ export type HomeResponse = {
   areaM2: number;
   balcony: boolean | null;
   bathrooms: number | null;
+  cadastralCategory: CadastralCategory | null;
+  cadastralIncomeEur: number | null;
   cellar: boolean | null;
   condition: Condition | null;
   coverPhotoUrl: string | null;
@@ -538,14 +601,20 @@ export type HomeResponse = {
   energyPerformanceIndex: number | null;
   floor: number | null;
   garden: boolean | null;
+  hasNoMortgage: boolean;
   id: string;
+  isMainResidence: boolean | null;
   lat: number | null;
   lift: boolean | null;
   lng: number | null;
+  mortgage: MortgageResponse | null;
   noValuationReason: NoValuationReason | null;
   ownerId: string;
+  ownershipSharePct: number | null;
   parking: boolean | null;
   propertyType: PropertyType | null;
+  purchaseDate: string | null;
+  purchasePriceEur: number | null;
   rooms: number | null;
   terrace: boolean | null;
   valuation: ValuationResponse | null;
@@ -564,44 +633,79 @@ export type CreateHomeRequest = {
   areaM2: number;
   balcony?: boolean | null;
   bathrooms?: number | null;
+  cadastralCategory?: CadastralCategory | null;
+  cadastralIncomeEur?: number | null;
   cellar?: boolean | null;
   condition?: Condition | null;
   energyClass?: EnergyClass | null;
   energyPerformanceIndex?: number | null;
   floor?: number | null;
   garden?: boolean | null;
+  hasNoMortgage?: boolean;
   id: string;
+  isMainResidence?: boolean | null;
   lat?: number | null;
   lift?: boolean | null;
   lng?: number | null;
+  ownershipSharePct?: number | null;
   parking?: boolean | null;
   propertyType?: PropertyType | null;
+  purchaseDate?: string | null;
+  purchasePriceEur?: number | null;
   rooms?: number | null;
   terrace?: boolean | null;
   year?: number | null;
+};
+export type PrepaymentRequest = {
+  amount: number;
+  date: string;
+  keeps: PrepaymentKeeps;
+};
+export type RateChangeRequest = {
+  annualRatePct: number;
+  date: string;
 };
 export type UpdateHomeRequest = {
   address?: string;
   areaM2?: number;
   balcony?: boolean | null;
   bathrooms?: number | null;
+  cadastralCategory?: CadastralCategory | null;
+  cadastralIncomeEur?: number | null;
   cellar?: boolean | null;
   condition?: Condition | null;
   energyClass?: EnergyClass | null;
   energyPerformanceIndex?: number | null;
   floor?: number | null;
   garden?: boolean | null;
+  hasNoMortgage?: boolean;
+  isMainResidence?: boolean | null;
   lat?: number | null;
   lift?: boolean | null;
   lng?: number | null;
+  ownershipSharePct?: number | null;
   parking?: boolean | null;
+  prepayments?: {
+    [key: string]: PrepaymentRequest | null;
+  };
   propertyType?: PropertyType | null;
+  purchaseDate?: string | null;
+  purchasePriceEur?: number | null;
+  rateChanges?: {
+    [key: string]: RateChangeRequest | null;
+  };
   rooms?: number | null;
   terrace?: boolean | null;
   year?: number | null;
 };
 export type PhotoUploadForm = {
   file: Blob;
+};
+export type MortgageTermsRequest = {
+  annualRatePct: number;
+  principal: number;
+  startDate: string;
+  termMonths: number;
 };
 export type PhotoSize = "display" | "thumbnail";
 export type ValuationPage = {
@@ -706,6 +810,8 @@ export const {
   useUpdateHomeMutation,
   useRemoveHomeCoverMutation,
   useReplaceHomeCoverMutation,
+  useRemoveMortgageMutation,
+  useSetMortgageTermsMutation,
   useGetHomePhotoQuery,
   useLazyGetHomePhotoQuery,
   useListValuationsQuery,

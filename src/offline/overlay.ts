@@ -8,6 +8,8 @@ export interface OverlayRules<Item, CreateInput, Changes> {
   buildRecord(input: CreateInput, queuedAt: string): Item;
   /** Replaces the default merge of an update, for example to clear a derived field. */
   applyChanges?(record: Item, changes: Changes): Item;
+  /** By subresource name, replaces the default of a put, which assigns its input to the fields. */
+  applyPut?: Record<string, (record: Item, input: never) => Item>;
 }
 
 /** Returns `records` as they will be once the server has accepted `edits`. New records are last. */
@@ -32,12 +34,16 @@ export function applyEdits<Item extends StoredRecord, CreateInput, Changes>(
 function applyEdit<Item, CreateInput, Changes>(
   record: Item | undefined,
   edit: Edit,
-  { buildRecord, applyChanges }: OverlayRules<Item, CreateInput, Changes>,
+  { buildRecord, applyChanges, applyPut }: OverlayRules<Item, CreateInput, Changes>,
 ): Item | undefined {
   // A created record is already cached if the response was lost and a list has returned it since.
   if (edit.kind === 'create')
     return record ?? buildRecord(edit.input as CreateInput, edit.queuedAt);
   if (edit.kind === 'remove' || !record) return undefined;
   if (edit.kind === 'update' && applyChanges) return applyChanges(record, edit.input as Changes);
+  if (edit.kind === 'put') {
+    const applyInput = applyPut?.[edit.subresource.name];
+    if (applyInput) return applyInput(record, edit.input as never);
+  }
   return { ...record, ...getChangedFields(edit) };
 }

@@ -219,6 +219,31 @@ def upgrade() -> None:
         sa.Column("garden", sa.Boolean(), nullable=True),
         sa.Column("cellar", sa.Boolean(), nullable=True),
         sa.Column("parking", sa.Boolean(), nullable=True),
+        sa.Column("purchase_price_eur", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("purchase_date", sa.Date(), nullable=True),
+        sa.Column("cadastral_income_eur", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column(
+            "cadastral_category",
+            sa.Enum(
+                "A/1",
+                "A/2",
+                "A/3",
+                "A/4",
+                "A/5",
+                "A/6",
+                "A/7",
+                "A/8",
+                "A/9",
+                "A/11",
+                name="cadastralcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_main_residence", sa.Boolean(), nullable=True),
+        sa.Column("ownership_share_pct", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("has_no_mortgage", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("cover_photo_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_homes_coordinate_pair")),
@@ -277,6 +302,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "mortgages",
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("principal", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("annual_rate_pct", sa.Numeric(precision=5, scale=3), nullable=False),
+        sa.Column("term_months", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_mortgages_home_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("home_id", name=op.f("pk_mortgages")),
+    )
+    op.create_table(
         "valuations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -307,11 +344,55 @@ def upgrade() -> None:
         ["home_id", "sequence_number"],
         unique=False,
     )
+    op.create_table(
+        "mortgage_prepayments",
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column(
+            "keeps",
+            sa.Enum("term", "payment", name="prepaymentkeeps", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"],
+            ["mortgages.home_id"],
+            name=op.f("fk_mortgage_prepayments_home_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mortgage_prepayments")),
+    )
+    op.create_index(
+        op.f("ix_mortgage_prepayments_home_id"), "mortgage_prepayments", ["home_id"], unique=False
+    )
+    op.create_table(
+        "mortgage_rate_changes",
+        sa.Column("annual_rate_pct", sa.Numeric(precision=5, scale=3), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"],
+            ["mortgages.home_id"],
+            name=op.f("fk_mortgage_rate_changes_home_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mortgage_rate_changes")),
+    )
+    op.create_index(
+        op.f("ix_mortgage_rate_changes_home_id"), "mortgage_rate_changes", ["home_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_mortgage_rate_changes_home_id"), table_name="mortgage_rate_changes")
+    op.drop_table("mortgage_rate_changes")
+    op.drop_index(op.f("ix_mortgage_prepayments_home_id"), table_name="mortgage_prepayments")
+    op.drop_table("mortgage_prepayments")
     op.drop_index(op.f("ix_valuations_home_id_sequence_number"), table_name="valuations")
     op.drop_table("valuations")
+    op.drop_table("mortgages")
     op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
     op.drop_index(op.f("ix_alerts_home_id"), table_name="alerts")
     op.drop_table("alerts")

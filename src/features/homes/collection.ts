@@ -1,14 +1,15 @@
-import type { CreateHomeRequest, UpdateHomeRequest } from '@/api';
+import type { CreateHomeRequest, MortgageTermsRequest, UpdateHomeRequest } from '@/api';
 import { defineCollection } from '@/offline';
 import type { FileContent } from '@/platform';
 
-import { applyHomeChanges, buildQueuedHome, type HomeRecord } from './home';
+import { applyHomeChanges, applyMortgageTerms, buildQueuedHome, type HomeRecord } from './home';
 
 const homeCollection = defineCollection<HomeRecord, CreateHomeRequest, UpdateHomeRequest>({
   getPath: () => '/homes',
   buildRecord: buildQueuedHome,
   applyChanges: applyHomeChanges,
-  subresources: { cover: ['coverPhotoUrl', 'coverThumbnailUrl'] },
+  applyPut: { mortgage: applyMortgageTerms },
+  subresources: { cover: ['coverPhotoUrl', 'coverThumbnailUrl'], mortgage: ['mortgage'] },
 });
 
 export const useHomes = homeCollection.useRecords;
@@ -20,15 +21,19 @@ interface HomeActions {
   deleteHome: (homeId: string) => Promise<void>;
   setCover: (homeId: string, photo: FileContent) => Promise<void>;
   removeCover: (homeId: string) => Promise<void>;
+  setMortgageTerms: (homeId: string, terms: MortgageTermsRequest) => Promise<void>;
+  removeMortgage: (homeId: string) => Promise<void>;
 }
 
 export function useHomeActions(): HomeActions {
-  const { create, update, remove, upload, clear } = homeCollection.useActions();
+  const { create, update, remove, put, upload, clear } = homeCollection.useActions();
   return {
     createHome: create,
     updateHome: update,
     deleteHome: remove,
     setCover: (homeId, photo) => upload(homeId, 'cover', photo),
     removeCover: (homeId) => clear(homeId, 'cover'),
+    setMortgageTerms: (homeId, terms) => put(homeId, 'mortgage', terms),
+    removeMortgage: (homeId) => clear(homeId, 'mortgage'),
   };
 }

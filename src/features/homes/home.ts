@@ -1,4 +1,9 @@
-import type { CreateHomeRequest, HomeResponse, UpdateHomeRequest } from '@/api';
+import type {
+  CreateHomeRequest,
+  HomeResponse,
+  MortgageTermsRequest,
+  UpdateHomeRequest,
+} from '@/api';
 
 export type HomeRecord = Omit<HomeResponse, 'ownerId'>;
 
@@ -33,6 +38,14 @@ export function buildQueuedHome(input: CreateHomeRequest, queuedAt: string): Hom
     garden: null,
     cellar: null,
     parking: null,
+    purchasePriceEur: null,
+    purchaseDate: null,
+    cadastralIncomeEur: null,
+    cadastralCategory: null,
+    isMainResidence: null,
+    ownershipSharePct: null,
+    hasNoMortgage: false,
+    mortgage: null,
     coverPhotoUrl: null,
     coverThumbnailUrl: null,
     createdAt: queuedAt,
@@ -41,9 +54,30 @@ export function buildQueuedHome(input: CreateHomeRequest, queuedAt: string): Hom
   };
 }
 
+function mergeEvents<Fields extends object>(
+  events: (Fields & { id: string })[],
+  changesById: Record<string, Fields | null> = {},
+): (Fields & { id: string })[] {
+  return [
+    ...events.filter(({ id }) => !(id in changesById)),
+    ...Object.entries(changesById).flatMap(([id, fields]) => (fields ? [{ ...fields, id }] : [])),
+  ];
+}
+
+export function applyMortgageTerms(home: HomeRecord, terms: MortgageTermsRequest): HomeRecord {
+  const mortgage = { rateChanges: [], prepayments: [], ...home.mortgage, ...terms };
+  return { ...home, mortgage, hasNoMortgage: false };
+}
+
 /** A change of coordinates clears the previous zone and valuation. */
 export function applyHomeChanges(home: HomeRecord, changes: UpdateHomeRequest): HomeRecord {
-  const changedHome = { ...home, ...changes };
+  const { rateChanges, prepayments, ...fields } = changes;
+  const mortgage = home.mortgage && {
+    ...home.mortgage,
+    rateChanges: mergeEvents(home.mortgage.rateChanges, rateChanges),
+    prepayments: mergeEvents(home.mortgage.prepayments, prepayments),
+  };
+  const changedHome = { ...home, ...fields, mortgage };
   const hasMoved = changedHome.lat !== home.lat || changedHome.lng !== home.lng;
   return hasMoved ? { ...changedHome, ...UNVALUED_FIELDS } : changedHome;
 }

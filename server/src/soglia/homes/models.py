@@ -3,6 +3,7 @@
 import datetime
 from dataclasses import fields
 from decimal import Decimal
+from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Numeric
@@ -14,9 +15,25 @@ from soglia.cities.models import Zone
 from soglia.cities.semesters import Semester
 from soglia.core.clock import get_current_date, get_current_time
 from soglia.core.database import Base
+from soglia.homes.mortgage_models import Mortgage
 from soglia.photos.models import Photo
 from soglia.valuation.estimate import Factor, ValuationSource, round_to_euro
 from soglia.valuation.features import Condition, EnergyClass, HomeFeatures, PropertyType
+
+
+class CadastralCategory(StrEnum):
+    """The residential categories of the Italian cadastre; A/10 is offices."""
+
+    A1 = "A/1"
+    A2 = "A/2"
+    A3 = "A/3"
+    A4 = "A/4"
+    A5 = "A/5"
+    A6 = "A/6"
+    A7 = "A/7"
+    A8 = "A/8"
+    A9 = "A/9"
+    A11 = "A/11"
 
 
 class Home(Base):
@@ -49,10 +66,18 @@ class Home(Base):
     garden: Mapped[bool | None]
     cellar: Mapped[bool | None]
     parking: Mapped[bool | None]
+    purchase_price_eur: Mapped[Decimal | None]
+    purchase_date: Mapped[datetime.date | None]
+    cadastral_income_eur: Mapped[Decimal | None]
+    cadastral_category: Mapped[CadastralCategory | None]
+    is_main_residence: Mapped[bool | None]
+    ownership_share_pct: Mapped[Decimal | None] = mapped_column(Numeric(5, 2))
+    has_no_mortgage: Mapped[bool] = mapped_column(default=False, server_default="false")
     cover_photo_id: Mapped[UUID | None] = mapped_column(ForeignKey(Photo.id), unique=True)
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_time)
 
     zone: Mapped[Zone | None] = relationship()
+    mortgage: Mapped[Mortgage | None] = relationship(cascade="all, delete-orphan")
     current_valuations: Mapped[list["Valuation"]] = relationship(
         primaryjoin=lambda: (Valuation.home_id == Home.id) & ~Valuation.is_outdated,
         order_by=lambda: Valuation.sequence_number,

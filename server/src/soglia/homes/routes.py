@@ -9,7 +9,8 @@ from soglia.accounts.authentication import get_authenticated_user
 from soglia.core.endpoint import Access, endpoint
 from soglia.core.errors import NotFoundError
 from soglia.core.pagination import PageQuery
-from soglia.homes import service, valuations
+from soglia.homes import mortgages, service, valuations
+from soglia.homes.mortgage_schemas import MortgageTermsRequest
 from soglia.homes.responses import build_home_response, build_home_responses
 from soglia.homes.schemas import (
     CreateHomeRequest,
@@ -68,6 +69,24 @@ def list_valuations(home_id: UUID, query: PageQuery) -> ValuationPage:
     """List a home's valuations, newest first, outdated ones included."""
     home = service.get_owned_home(get_authenticated_user().id, home_id)
     return ValuationPage.model_validate(valuations.list_valuations(home, query))
+
+
+@blueprint.put("/homes/<uuid:home_id>/mortgage")
+@endpoint(Access.USER)
+def set_mortgage_terms(home_id: UUID, json: MortgageTermsRequest) -> HomeResponse:
+    """Add a mortgage or replace its terms. Its rate changes and prepayments are kept."""
+    home = service.lock_owned_home(get_authenticated_user().id, home_id)
+    mortgages.set_terms(home, json)
+    return build_home_response(home)
+
+
+@blueprint.delete("/homes/<uuid:home_id>/mortgage")
+@endpoint(Access.USER)
+def remove_mortgage(home_id: UUID) -> HomeResponse:
+    """Delete the mortgage, if there is one, with its rate changes and prepayments."""
+    home = service.lock_owned_home(get_authenticated_user().id, home_id)
+    mortgages.remove_mortgage(home)
+    return build_home_response(home)
 
 
 @blueprint.put("/homes/<uuid:home_id>/cover")

@@ -13,6 +13,13 @@ from soglia.cities.schemas import ZoneSummary
 from soglia.core.clock import get_current_date
 from soglia.core.pagination import PageResponse
 from soglia.core.schemas import Euros, RequestSchema, ResponseSchema, UserText
+from soglia.homes.models import CadastralCategory
+from soglia.homes.mortgage_schemas import (
+    MortgageResponse,
+    PositiveEuros,
+    PrepaymentRequest,
+    RateChangeRequest,
+)
 from soglia.valuation.estimate import FactorName, ValuationSource
 from soglia.valuation.features import Condition, EnergyClass, PropertyType
 
@@ -26,11 +33,25 @@ def _check_year(year: int) -> int:
     return year
 
 
+def _check_purchase_date(date: datetime.date) -> datetime.date:
+    # The device's time zone can be one day ahead of the server's.
+    max_date = get_current_date() + datetime.timedelta(days=1)
+    if date > max_date:
+        raise PydanticKnownError("less_than_equal", {"le": max_date.isoformat()})
+    return date
+
+
 Address = Annotated[UserText, Field(min_length=1, max_length=200)]
 GrossArea = Annotated[
     Decimal, Field(ge=15, le=2000, decimal_places=2), WithJsonSchema({"type": "number"})
 ]
 ConstructionYear = Annotated[int, Field(ge=1000), AfterValidator(_check_year)]
+PurchaseDate = Annotated[
+    datetime.date, Field(ge=datetime.date(1900, 1, 1)), AfterValidator(_check_purchase_date)
+]
+OwnershipSharePct = Annotated[
+    Decimal, Field(gt=0, le=100, decimal_places=2), WithJsonSchema({"type": "number"})
+]
 
 
 class _OptionalHomeFields(RequestSchema):
@@ -50,6 +71,13 @@ class _OptionalHomeFields(RequestSchema):
     garden: bool | None = None
     cellar: bool | None = None
     parking: bool | None = None
+    purchase_price_eur: PositiveEuros | None = None
+    purchase_date: PurchaseDate | None = None
+    cadastral_income_eur: PositiveEuros | None = None
+    cadastral_category: CadastralCategory | None = None
+    is_main_residence: bool | None = None
+    ownership_share_pct: OwnershipSharePct | None = None
+    has_no_mortgage: bool = False
 
     @model_validator(mode="after")
     def check_coordinate_pair(self) -> Self:
@@ -68,11 +96,18 @@ class CreateHomeRequest(_OptionalHomeFields):
 
 
 class UpdateHomeRequest(_OptionalHomeFields):
-    """An omitted field keeps its value, and null clears it."""
+    """An omitted field keeps its value, and null clears it.
+
+    `rateChanges` and `prepayments` map a client-chosen id to a mortgage event, or to null to
+    delete it. Other events are kept. `hasNoMortgage` is ignored while the home has a mortgage.
+    """
 
     # These defaults are never applied; they make the two fields optional but not nullable.
     address: Address = Field(default_factory=str)
     area_m2: GrossArea = Field(default_factory=Decimal)
+
+    rate_changes: dict[UUID, RateChangeRequest | None] = Field(default_factory=dict, max_length=100)
+    prepayments: dict[UUID, PrepaymentRequest | None] = Field(default_factory=dict, max_length=100)
 
 
 class ValuationFactor(ResponseSchema):
@@ -136,6 +171,14 @@ class StoredHomeFields(ResponseSchema):
     garden: bool | None
     cellar: bool | None
     parking: bool | None
+    purchase_price_eur: Euros | None
+    purchase_date: datetime.date | None
+    cadastral_income_eur: Euros | None
+    cadastral_category: CadastralCategory | None
+    is_main_residence: bool | None
+    ownership_share_pct: float | None
+    has_no_mortgage: bool
+    mortgage: MortgageResponse | None
     created_at: datetime.datetime
     valuation: ValuationResponse | None
 

@@ -13,6 +13,8 @@ from soglia.core.database import db
 from soglia.core.errors import NotFoundError
 from soglia.core.pagination import Page, PageQuery, fetch_page
 from soglia.homes.models import Home
+from soglia.homes.mortgage_models import Mortgage
+from soglia.homes.mortgages import update_events
 from soglia.homes.schemas import CreateHomeRequest, UpdateHomeRequest
 from soglia.homes.valuations import mark_valuations_outdated, record_quick_estimate
 from soglia.photos.service import delete_photo, store_photo
@@ -20,7 +22,10 @@ from soglia.photos.service import delete_photo, store_photo
 
 def list_homes(owner_id: UUID, query: PageQuery) -> Page[Home]:
     statement = _select_homes(owner_id).options(
-        joinedload(Home.zone), selectinload(Home.current_valuations)
+        joinedload(Home.zone),
+        selectinload(Home.current_valuations),
+        joinedload(Home.mortgage).selectinload(Mortgage.rate_changes),
+        joinedload(Home.mortgage).selectinload(Mortgage.prepayments),
     )
     return fetch_page(statement, query, [Home.created_at, Home.id])
 
@@ -58,8 +63,12 @@ def update_home(home: Home, request: UpdateHomeRequest) -> None:
     """Apply the fields that `request` sets, and re-estimate if a valuation input changed."""
     previous_coordinates = (home.lat, home.lng)
     previous_features = home.features
-    for field_name, value in request.model_dump(exclude_unset=True).items():
+    changes = request.model_dump(exclude_unset=True, exclude={"rate_changes", "prepayments"})
+    for field_name, value in changes.items():
         setattr(home, field_name, value)
+    if home.mortgage is not None:
+        home.has_no_mortgage = False
+    update_events(home, request)
 
     has_moved = (home.lat, home.lng) != previous_coordinates
     if has_moved:

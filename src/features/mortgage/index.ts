@@ -1,0 +1,3 @@
+export { getMortgageHref } from './hrefs';
+export { getDebt, getEquity } from './loanStatus';
+export { buildSchedule } from './schedule';
