@@ -1,0 +1,5 @@
+import type { Href } from 'expo-router';
+
+export function getOwnershipHref(homeId: string): Href {
+  return { pathname: '/homes/[homeId]/ownership', params: { homeId } };
+}
