@@ -6,6 +6,7 @@ import { api } from './generated';
 /** The queries whose responses are stored on the phone, so that they open offline. */
 const PERSISTED_ENDPOINTS = {
   getAccount: { keepUnusedDataFor: Infinity },
+  getTaxRates: { keepUnusedDataFor: Infinity },
   getAlertFeed: { keepUnusedDataFor: Infinity },
 } satisfies Parameters<typeof alertFeedApi.enhanceEndpoints>[0]['endpoints'];
 
