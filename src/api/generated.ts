@@ -6,6 +6,7 @@ export const addTagTypes = [
   "cities",
   "core",
   "homes",
+  "taxes",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -254,6 +255,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["accounts"],
       }),
+      getTaxRates: build.query<GetTaxRatesApiResponse, GetTaxRatesApiArg>({
+        query: () => ({ url: `/tax-rates` }),
+        providesTags: ["taxes"],
+      }),
       listZones: build.query<ListZonesApiResponse, ListZonesApiArg>({
         query: (queryArg) => ({
           url: `/zones`,
@@ -382,6 +387,8 @@ export type AddIdentifierApiResponse = /** status 200 OK */ UserResponse;
 export type AddIdentifierApiArg = {
   identifierCodeRequest: IdentifierCodeRequest;
 };
+export type GetTaxRatesApiResponse = /** status 200 OK */ TaxRates;
+export type GetTaxRatesApiArg = void;
 export type ListZonesApiResponse = /** status 200 OK */ ZoneList;
 export type ListZonesApiArg = {
   city: string;
@@ -732,6 +739,24 @@ export type IdentifierCodeRequest = {
   email?: string | null;
   phone?: string | null;
 };
+export type MunicipalImuRate = {
+  cityId: string;
+  mainResidenceRatePct: number;
+  source: string;
+  standardRatePct: number;
+  year: number;
+};
+export type ImuRules = {
+  luxuryCategories: string[];
+  mainResidenceCredit: number;
+  multiplier: number;
+  municipalRates: MunicipalImuRate[];
+  revaluationPct: number;
+  source: string;
+};
+export type TaxRates = {
+  imu: ImuRules;
+};
 export type MultiPolygon = {
   coordinates: number[][][][];
   type: "MultiPolygon";
@@ -823,6 +848,8 @@ export const {
   useLazyListDevicesQuery,
   useSignOutDeviceMutation,
   useAddIdentifierMutation,
+  useGetTaxRatesQuery,
+  useLazyGetTaxRatesQuery,
   useListZonesQuery,
   useLazyListZonesQuery,
   useGetZoneQuery,

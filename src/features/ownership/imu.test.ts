@@ -8,7 +8,7 @@ import { estimateImu } from './imu';
 const LUXURY_MAIN_RESIDENCE = { isMainResidence: true, cadastralCategory: 'A/1' };
 
 function buildSecondHome(fields = {}) {
-  return buildHome({ cadastralIncome: 900, isMainResidence: false, ...fields });
+  return buildHome({ cadastralIncomeEur: 900, isMainResidence: false, ...fields });
 }
 
 function estimateFor2026(fields = {}) {
@@ -20,16 +20,20 @@ test.each([
   ['half of a second home', { ownershipSharePct: 50 }, 861.84],
   ['a luxury second home', { cadastralCategory: 'A/1' }, 1723.68],
   ['a luxury main residence', LUXURY_MAIN_RESIDENCE, 707.2],
-  ['half a year of a luxury main residence', { ...LUXURY_MAIN_RESIDENCE, purchaseDate: '2026-07-01' }, 353.6],
-  ['a tax below the credit', { ...LUXURY_MAIN_RESIDENCE, cadastralIncome: 100 }, 0],
+  [
+    'half a year of a luxury main residence',
+    { ...LUXURY_MAIN_RESIDENCE, purchaseDate: '2026-07-01' },
+    353.6,
+  ],
+  ['a tax below the credit', { ...LUXURY_MAIN_RESIDENCE, cadastralIncomeEur: 100 }, 0],
 ])('computes the amount for %s', (_description, fields, expectedAmount) => {
   expect(estimateFor2026(fields).amount).toBe(expectedAmount);
 });
 
 test.each([
   ['exempt', { isMainResidence: true, cadastralCategory: 'A/2' }],
-  ['exempt', { isMainResidence: true, cadastralIncome: null, zone: null }],
-  ['incomplete', { cadastralIncome: null }],
+  ['exempt', { isMainResidence: true, cadastralIncomeEur: null, zone: null }],
+  ['incomplete', { cadastralIncomeEur: null }],
   ['incomplete', { isMainResidence: null }],
   ['notOwned', { purchaseDate: '2026-12-20' }],
   ['noLocalRate', { zone: null }],
@@ -46,11 +50,13 @@ test.each([
   ['2026-04-17', 8],
   ['2026-02-16', 10],
 ])('a purchase on %s is taxed for %i months', (purchaseDate, expectedMonthCount) => {
-  expect(Object.keys(estimateFor2026({ purchaseDate }).amountsByMonth)).toHaveLength(expectedMonthCount);
+  expect(Object.keys(estimateFor2026({ purchaseDate }).amountsByMonth)).toHaveLength(
+    expectedMonthCount,
+  );
 });
 
 test('the monthly amounts sum to the yearly amount', () => {
-  const { amount, amountsByMonth } = estimateFor2026({ cadastralIncome: 777.77 });
+  const { amount, amountsByMonth } = estimateFor2026({ cadastralIncomeEur: 777.77 });
 
   expect(sum(Object.values(amountsByMonth))).toBeCloseTo(amount, 6);
 });

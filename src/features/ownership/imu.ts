@@ -11,7 +11,7 @@ export type TaxedHome = Pick<
   Home,
   | 'zone'
   | 'purchaseDate'
-  | 'cadastralIncome'
+  | 'cadastralIncomeEur'
   | 'cadastralCategory'
   | 'isMainResidence'
   | 'ownershipSharePct'
@@ -29,8 +29,7 @@ interface DueImu {
 }
 
 export type ImuEstimate =
-  | DueImu
-  | { status: 'exempt' | 'incomplete' | 'notOwned' | 'noLocalRate' | 'rulesUnavailable' };
+  DueImu | { status: 'exempt' | 'incomplete' | 'notOwned' | 'noLocalRate' | 'rulesUnavailable' };
 
 /** The month of purchase is the buyer's unless the seller owned the home for more of its days. */
 function listOwnedMonths(year: number, purchaseDate: string | null): string[] {
@@ -61,8 +60,12 @@ function splitByMonth(amount: number, months: string[]): Record<string, number> 
 }
 
 /** Estimates the municipal property tax of `year`, without reductions for leases or listed buildings. */
-export function estimateImu(home: TaxedHome, year: number, rules: ImuRules | undefined): ImuEstimate {
-  const { cadastralIncome, cadastralCategory, isMainResidence } = home;
+export function estimateImu(
+  home: TaxedHome,
+  year: number,
+  rules: ImuRules | undefined,
+): ImuEstimate {
+  const { cadastralIncomeEur, cadastralCategory, isMainResidence } = home;
   const months = listOwnedMonths(year, home.purchaseDate);
   if (months.length === 0) return { status: 'notOwned' };
   if (isMainResidence === null) return { status: 'incomplete' };
@@ -72,9 +75,9 @@ export function estimateImu(home: TaxedHome, year: number, rules: ImuRules | und
   if (isMainResidence && !isLuxury) return { status: 'exempt' };
   const rate = findRate(rules, year, home.zone?.cityId);
   if (!rate) return { status: 'noLocalRate' };
-  if (cadastralIncome === null) return { status: 'incomplete' };
+  if (cadastralIncomeEur === null) return { status: 'incomplete' };
 
-  const taxBase = cadastralIncome * (1 + rules.revaluationPct / 100) * rules.multiplier;
+  const taxBase = cadastralIncomeEur * (1 + rules.revaluationPct / 100) * rules.multiplier;
   const ratePct = isMainResidence ? rate.mainResidenceRatePct : rate.standardRatePct;
   const credit = isMainResidence ? rules.mainResidenceCredit : 0;
   const annualTax = Math.max(0, (taxBase * ratePct) / 100 - credit);
