@@ -6,6 +6,7 @@ export const addTagTypes = [
   "cities",
   "core",
   "homes",
+  "expenses",
   "taxes",
 ] as const;
 const injectedRtkApi = api
@@ -151,6 +152,39 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["homes"],
       }),
+      listBills: build.query<ListBillsApiResponse, ListBillsApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/bills`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["expenses"],
+      }),
+      createBill: build.mutation<CreateBillApiResponse, CreateBillApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/bills`,
+          method: "POST",
+          body: queryArg.createBillRequest,
+        }),
+        invalidatesTags: ["expenses"],
+      }),
+      deleteBill: build.mutation<DeleteBillApiResponse, DeleteBillApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/bills/${queryArg.billId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["expenses"],
+      }),
+      updateBill: build.mutation<UpdateBillApiResponse, UpdateBillApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/bills/${queryArg.billId}`,
+          method: "PATCH",
+          body: queryArg.updateBillRequest,
+        }),
+        invalidatesTags: ["expenses"],
+      }),
       removeHomeCover: build.mutation<
         RemoveHomeCoverApiResponse,
         RemoveHomeCoverApiArg
@@ -171,6 +205,39 @@ const injectedRtkApi = api
           body: queryArg.photoUploadForm,
         }),
         invalidatesTags: ["homes"],
+      }),
+      listEntries: build.query<ListEntriesApiResponse, ListEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/entries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["expenses"],
+      }),
+      createEntry: build.mutation<CreateEntryApiResponse, CreateEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/entries`,
+          method: "POST",
+          body: queryArg.createEntryRequest,
+        }),
+        invalidatesTags: ["expenses"],
+      }),
+      deleteEntry: build.mutation<DeleteEntryApiResponse, DeleteEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/entries/${queryArg.entryId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["expenses"],
+      }),
+      updateEntry: build.mutation<UpdateEntryApiResponse, UpdateEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/entries/${queryArg.entryId}`,
+          method: "PATCH",
+          body: queryArg.updateEntryRequest,
+        }),
+        invalidatesTags: ["expenses"],
       }),
       removeMortgage: build.mutation<
         RemoveMortgageApiResponse,
@@ -341,6 +408,28 @@ export type UpdateHomeApiArg = {
   homeId: string;
   updateHomeRequest: UpdateHomeRequest;
 };
+export type ListBillsApiResponse = /** status 200 OK */ BillPage;
+export type ListBillsApiArg = {
+  homeId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateBillApiResponse = /** status 201 Created */ BillResponse;
+export type CreateBillApiArg = {
+  homeId: string;
+  createBillRequest: CreateBillRequest;
+};
+export type DeleteBillApiResponse = unknown;
+export type DeleteBillApiArg = {
+  homeId: string;
+  billId: string;
+};
+export type UpdateBillApiResponse = /** status 200 OK */ BillResponse;
+export type UpdateBillApiArg = {
+  homeId: string;
+  billId: string;
+  updateBillRequest: UpdateBillRequest;
+};
 export type RemoveHomeCoverApiResponse = /** status 200 OK */ HomeResponse;
 export type RemoveHomeCoverApiArg = {
   homeId: string;
@@ -349,6 +438,28 @@ export type ReplaceHomeCoverApiResponse = /** status 200 OK */ HomeResponse;
 export type ReplaceHomeCoverApiArg = {
   homeId: string;
   photoUploadForm: PhotoUploadForm;
+};
+export type ListEntriesApiResponse = /** status 200 OK */ EntryPage;
+export type ListEntriesApiArg = {
+  homeId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateEntryApiResponse = /** status 201 Created */ EntryResponse;
+export type CreateEntryApiArg = {
+  homeId: string;
+  createEntryRequest: CreateEntryRequest;
+};
+export type DeleteEntryApiResponse = unknown;
+export type DeleteEntryApiArg = {
+  homeId: string;
+  entryId: string;
+};
+export type UpdateEntryApiResponse = /** status 200 OK */ EntryResponse;
+export type UpdateEntryApiArg = {
+  homeId: string;
+  entryId: string;
+  updateEntryRequest: UpdateEntryRequest;
 };
 export type RemoveMortgageApiResponse = /** status 200 OK */ HomeResponse;
 export type RemoveMortgageApiArg = {
@@ -705,8 +816,89 @@ export type UpdateHomeRequest = {
   terrace?: boolean | null;
   year?: number | null;
 };
+export type BillCategory =
+  | "electricity"
+  | "gas"
+  | "water"
+  | "building"
+  | "internet"
+  | "waste"
+  | "heating";
+export type BillMethod = "scan" | "manual";
+export type BillResponse = {
+  amount: number;
+  category: BillCategory;
+  consumption: number | null;
+  createdAt: string;
+  homeId: string;
+  id: string;
+  isCreditNote: boolean;
+  method: BillMethod;
+  periodEnd: string;
+  periodStart: string;
+  unit: string | null;
+};
+export type BillPage = {
+  items: BillResponse[];
+  nextCursor: string | null;
+};
+export type CreateBillRequest = {
+  amount: number;
+  category: BillCategory;
+  consumption?: number | null;
+  id: string;
+  isCreditNote?: boolean;
+  method?: BillMethod;
+  periodEnd: string;
+  periodStart: string;
+  unit?: string | null;
+};
+export type UpdateBillRequest = {
+  amount?: number;
+  category?: BillCategory;
+  consumption?: number | null;
+  isCreditNote?: boolean;
+  periodEnd?: string;
+  periodStart?: string;
+  unit?: string | null;
+};
 export type PhotoUploadForm = {
   file: Blob;
+};
+export type EntryCategory =
+  "rent" | "other_income" | "insurance" | "maintenance" | "other_cost";
+export type Recurrence = "monthly" | "quarterly" | "semiannual" | "yearly";
+export type EntryResponse = {
+  amount: number;
+  category: EntryCategory;
+  createdAt: string;
+  date: string;
+  endDate: string | null;
+  homeId: string;
+  id: string;
+  label: string | null;
+  recurrence: Recurrence | null;
+};
+export type EntryPage = {
+  items: EntryResponse[];
+  nextCursor: string | null;
+};
+export type CreateEntryRequest = {
+  amount: number;
+  category: EntryCategory;
+  date: string;
+  endDate?: string | null;
+  id: string;
+  label?: string | null;
+  recurrence?: Recurrence | null;
+};
+export type UpdateEntryRequest = {
+  amount?: number;
+  category?: EntryCategory;
+  date?: string;
+  endDate?: string | null;
+  label?: string | null;
+  recurrence?: Recurrence | null;
 };
 export type MortgageTermsRequest = {
   annualRatePct: number;
@@ -833,8 +1025,18 @@ export const {
   useGetHomeQuery,
   useLazyGetHomeQuery,
   useUpdateHomeMutation,
+  useListBillsQuery,
+  useLazyListBillsQuery,
+  useCreateBillMutation,
+  useDeleteBillMutation,
+  useUpdateBillMutation,
   useRemoveHomeCoverMutation,
   useReplaceHomeCoverMutation,
+  useListEntriesQuery,
+  useLazyListEntriesQuery,
+  useCreateEntryMutation,
+  useDeleteEntryMutation,
+  useUpdateEntryMutation,
   useRemoveMortgageMutation,
   useSetMortgageTermsMutation,
   useGetHomePhotoQuery,

@@ -302,6 +302,96 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "bills",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "electricity",
+                "gas",
+                "water",
+                "building",
+                "internet",
+                "waste",
+                "heating",
+                name="billcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("is_credit_note", sa.Boolean(), nullable=False),
+        sa.Column("period_start", sa.Date(), nullable=False),
+        sa.Column("period_end", sa.Date(), nullable=False),
+        sa.Column("consumption", sa.Double(), nullable=True),
+        sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum("scan", "manual", name="billmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_bills_home_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bills")),
+    )
+    op.create_index(
+        op.f("ix_bills_home_id_created_at_id"),
+        "bills",
+        ["home_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "rent",
+                "other_income",
+                "insurance",
+                "maintenance",
+                "other_cost",
+                name="entrycategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "recurrence",
+            sa.Enum(
+                "monthly",
+                "quarterly",
+                "semiannual",
+                "yearly",
+                name="recurrence",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_entries_home_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entries")),
+    )
+    op.create_index(
+        op.f("ix_entries_home_id_created_at_id"),
+        "entries",
+        ["home_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "mortgages",
         sa.Column("home_id", sa.Uuid(), nullable=False),
         sa.Column("principal", sa.Numeric(precision=12, scale=2), nullable=False),
@@ -393,6 +483,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_valuations_home_id_sequence_number"), table_name="valuations")
     op.drop_table("valuations")
     op.drop_table("mortgages")
+    op.drop_index(op.f("ix_entries_home_id_created_at_id"), table_name="entries")
+    op.drop_table("entries")
+    op.drop_index(op.f("ix_bills_home_id_created_at_id"), table_name="bills")
+    op.drop_table("bills")
     op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
     op.drop_index(op.f("ix_alerts_home_id"), table_name="alerts")
     op.drop_table("alerts")
