@@ -1,9 +1,9 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/theme';
+import { useRefreshControl } from './useRefreshControl';
 
 /** Distance kept below the caret: the rest of the field and its error line. */
 const CARET_CLEARANCE = 56;
@@ -20,19 +20,9 @@ export function PageScrollView({
   onRefresh,
   children,
 }: PageScrollViewProps): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh, edgeToEdge);
   const [isScrolled, setIsScrolled] = useState(false);
-
-  async function handleRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    try {
-      await onRefresh?.();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
 
   return (
     <View className="flex-1">
@@ -45,19 +35,7 @@ export function PageScrollView({
         onScroll={
           edgeToEdge ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 8) : undefined
         }
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={handleRefresh}
-              tintColor={edgeToEdge ? colors.white : colors.muted}
-              colors={[colors.accentGraphic]}
-              progressBackgroundColor={colors.card}
-              progressViewOffset={edgeToEdge ? insets.top : 0}
-              style={{ zIndex: 1 }}
-            />
-          )
-        }
+        refreshControl={refreshControl}
       >
         {/* Extends the hero into the iOS overscroll area. */}
         {edgeToEdge && <View className="absolute inset-x-0 -top-[600px] h-[600px] bg-brand-navy" />}

@@ -35,3 +35,4 @@ export { Touchable } from './Touchable';
 export { useBottomClearance } from './useBottomClearance';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useGoBack } from './useGoBack';
+export { useRefreshControl } from './useRefreshControl';

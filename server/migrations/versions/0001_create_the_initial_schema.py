@@ -325,7 +325,7 @@ def upgrade() -> None:
         sa.Column("is_credit_note", sa.Boolean(), nullable=False),
         sa.Column("period_start", sa.Date(), nullable=False),
         sa.Column("period_end", sa.Date(), nullable=False),
-        sa.Column("consumption", sa.Double(), nullable=True),
+        sa.Column("consumption", sa.Numeric(precision=12, scale=2), nullable=True),
         sa.Column("unit", sa.Text(), nullable=True),
         sa.Column(
             "method",

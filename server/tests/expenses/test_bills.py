@@ -4,7 +4,7 @@ from tests.support.expenses import build_bill_body
 
 
 def test_a_bill_keeps_its_fields(client, home_path):
-    body = build_bill_body(isCreditNote=True, consumption=68.125, unit="Smc", method="scan")
+    body = build_bill_body(isCreditNote=True, consumption=68.25, unit="Smc", method="scan")
 
     client.post(f"{home_path}/bills", json=body)
 

@@ -38,7 +38,7 @@ class Bill(HomeChild):
     is_credit_note: Mapped[bool]
     period_start: Mapped[datetime.date]
     period_end: Mapped[datetime.date]
-    consumption: Mapped[float | None]
+    consumption: Mapped[Decimal | None]
     unit: Mapped[str | None]
     method: Mapped[BillMethod]
 

@@ -7,7 +7,7 @@ import datetime
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import Field, WithJsonSchema
 
 from soglia.core.clock import get_current_date
 from soglia.core.pagination import PageResponse
@@ -19,7 +19,9 @@ Amount = Annotated[Euros, Field(ge=0, le=10_000_000)]
 StatementDate = Annotated[
     datetime.date, Field(ge=datetime.date(2000, 1, 1), le=datetime.date(2099, 12, 31))
 ]
-Consumption = Annotated[float, Field(ge=0, le=10_000_000)]
+Consumption = Annotated[
+    Decimal, Field(ge=0, le=50_000, decimal_places=2), WithJsonSchema({"type": "number"})
+]
 Unit = Annotated[UserText, Field(min_length=1, max_length=12)]
 Label = Annotated[UserText, Field(min_length=1, max_length=80)]
 
