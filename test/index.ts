@@ -1,3 +1,4 @@
 export * from './fakeServer';
 export * from './fakeServices';
+export * from './press';
 export * from './render';

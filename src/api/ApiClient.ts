@@ -17,10 +17,13 @@ interface Session {
 }
 
 export const SESSION_KEY = 'session';
+/** The sessions that have ended on this phone and that the server has not revoked yet. */
+const ENDED_SESSIONS_KEY = 'endedSessions';
 
 /** Sends requests as the signed-in user. Only this class and the secure store hold tokens. */
 export class ApiClient {
   private session: Session | null = null;
+  private lastRevocation: Promise<void> = Promise.resolve();
 
   constructor(private readonly services: Services) {}
 
@@ -49,7 +52,12 @@ export class ApiClient {
       this.session = session;
       throw error;
     }
-    void this.sendInSession(session, { url: '/auth/sign-out', method: 'POST' });
+    this.revokeEndedSessions(session);
+  }
+
+  /** Revokes `newlyEnded`, and each session whose revocation failed earlier, in the background. */
+  revokeEndedSessions(newlyEnded?: Session): void {
+    this.lastRevocation = this.lastRevocation.then(() => this.sendRevocations(newlyEnded)).catch(noop);
   }
 
   getAccessToken(): string | null {
@@ -84,6 +92,26 @@ export class ApiClient {
       if (refreshError) return isTransientError(refreshError) ? { error: refreshError } : result;
     }
     return sendRequest(this.services, request, session.tokens.accessToken);
+  }
+
+  private async sendRevocations(newlyEnded: Session | undefined): Promise<void> {
+    const storedSessions = await this.services.secureStore.getItem(ENDED_SESSIONS_KEY);
+    const sessions = new Set(JSON.parse(storedSessions ?? '[]') as Session[]);
+    if (newlyEnded) await this.saveEndedSessions(sessions.add(newlyEnded)).catch(noop);
+    for (const session of sessions) {
+      const { error } = await this.sendInSession(session, { url: '/auth/sign-out', method: 'POST' });
+      const canRetry = error && error.code !== 'refresh_refused' && isTransientError(error);
+      if (!canRetry) sessions.delete(session);
+      // A session that stays may have new tokens.
+      await this.saveEndedSessions(sessions);
+    }
+  }
+
+  private saveEndedSessions(sessions: Set<Session>): Promise<void> {
+    const storedSessions = [...sessions].map(({ userId, tokens }) => ({ userId, tokens }));
+    const { secureStore } = this.services;
+    if (sessions.size === 0) return secureStore.removeItem(ENDED_SESSIONS_KEY);
+    return secureStore.setItem(ENDED_SESSIONS_KEY, JSON.stringify(storedSessions));
   }
 
   private async refreshTokens(session: Session): Promise<ApiError | undefined> {

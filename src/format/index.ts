@@ -1,4 +1,4 @@
 export { getToday } from './dateFormatter';
-export { createFormatter, type Formatter, useFormatter } from './formatter';
+export { createFormatter, type Formatter, getCurrentFormatter, useFormatter } from './formatter';
 export { MISSING_VALUE } from './missingValue';
 export { MAX_FRACTION_DIGITS, type NumberKind, parseNumber } from './parseNumber';

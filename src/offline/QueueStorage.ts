@@ -1,3 +1,5 @@
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
 import noop from 'lodash/noop';
 
 import type { FileContent, KeyValueStorage } from '@/platform';
@@ -26,7 +28,9 @@ export class QueueStorage {
   async readQueue(userId: string): Promise<Queue> {
     const json = await this.storage.getItem(getQueueKey(userId));
     if (json === null) return EMPTY_QUEUE;
-    const { version, queue } = JSON.parse(json) as StoredQueue;
+    const storedQueue = attempt(() => JSON.parse(json) as StoredQueue | null);
+    if (isError(storedQueue) || !storedQueue?.queue) return { ...EMPTY_QUEUE, wasUnreadable: true };
+    const { version, queue } = storedQueue;
     return MIGRATIONS.slice(version).reduce((value, migrate) => migrate(value), queue) as Queue;
   }
 

@@ -1,62 +1,50 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useErrorMessage } from '@/api';
-import { Button, Card, ConfirmSheet, Notice, useShowToast } from '@/ui';
+import { Button } from '@/ui';
 
+import { CollectionsContext } from './collectionsContext';
+import { DiscardButton } from './DiscardButton';
+import { EditCard } from './EditCard';
 import { isGoneError } from './edits';
-import { useRejectedEdits, type RejectedEdit } from './hooks';
+import type { RejectedEdit } from './hooks';
+import { removeRejection } from './queueRules';
+import { useQueueUpdater } from './useQueueUpdater';
 
-interface RejectedEditCardProps {
-  rejectedEdit: RejectedEdit;
-  onCorrect: () => void;
-}
-
-export function RejectedEditCard({ rejectedEdit, onCorrect }: RejectedEditCardProps): ReactElement {
-  const { id, kind, input, error } = rejectedEdit;
+export function RejectedEditCard({ rejectedEdit }: { rejectedEdit: RejectedEdit }): ReactElement {
+  const { id, kind, input, error, recordName, dependentCount } = rejectedEdit;
   const { t } = useTranslation('offline');
   const getErrorMessage = useErrorMessage();
-  const showToast = useShowToast();
-  const { discardRejectedEdit } = useRejectedEdits();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const updateQueue = useQueueUpdater();
   const isCorrectable = Object.keys(input).length > 0 && !isGoneError(error);
+  const correctionPath = use(CollectionsContext)
+    .map((collection) => collection.findCorrectionPath(rejectedEdit))
+    .find(Boolean);
 
   function discardEdit(): void {
-    setIsConfirming(false);
-    discardRejectedEdit(id).catch((storageError: unknown) =>
-      showToast({ tone: 'danger', message: getErrorMessage(storageError) }),
-    );
+    updateQueue((queue) => removeRejection(queue, id));
   }
 
   return (
-    <Card>
-      <View className="gap-3">
-        <Notice tone="danger" title={t(`rejected.${kind}`)} message={getErrorMessage(error)} />
-        {isCorrectable ? (
-          <View className="flex-row gap-3">
-            <Button
-              className="flex-1"
-              size="medium"
-              variant="secondary"
-              label={t('discard.label')}
-              onPress={() => setIsConfirming(true)}
-            />
-            <Button className="flex-1" size="medium" label={t('correct')} onPress={onCorrect} />
-          </View>
-        ) : (
-          <Button size="medium" variant="secondary" label={t('dismiss')} onPress={discardEdit} />
-        )}
-      </View>
-      <ConfirmSheet
-        destructive
-        visible={isConfirming}
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        onConfirm={discardEdit}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </Card>
+    <EditCard
+      recordName={recordName}
+      notice={{ tone: 'danger', title: t(`rejected.${kind}`), message: getErrorMessage(error) }}
+    >
+      {isCorrectable ? (
+        <DiscardButton dependentCount={dependentCount} onDiscard={discardEdit} />
+      ) : (
+        <Button className="flex-1" size="medium" variant="secondary" label={t('dismiss')} onPress={discardEdit} />
+      )}
+      {isCorrectable && correctionPath !== undefined && (
+        <Button
+          className="flex-1"
+          size="medium"
+          label={t('correct')}
+          onPress={() => router.navigate({ pathname: correctionPath, params: { rejectedEditId: id } })}
+        />
+      )}
+    </EditCard>
   );
 }

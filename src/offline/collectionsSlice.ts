@@ -1,8 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isSessionChange } from '@/api';
 
-import { getChangedFields, getRecordPath, type Edit, type StoredRecord } from './edits';
+import { getChangedFields, type Edit, type StoredRecord } from './edits';
+import { reuseRecords } from './reuseRecords';
 
 interface CachedCollection {
   records: StoredRecord[];
@@ -21,14 +22,25 @@ function ensureCollection(state: CollectionsState, path: string): CachedCollecti
   return (state[path] ??= { records: [], isComplete: false, revision: 0 });
 }
 
+/** Deletes the child collections of each record of `parentPath` for which `isRemoved` is true. */
+function removeChildCollections(state: CollectionsState, parentPath: string, isRemoved: (recordId: string) => boolean): void {
+  for (const path of Object.keys(state)) {
+    if (!path.startsWith(`${parentPath}/`)) continue;
+    const [recordId = ''] = path.slice(parentPath.length + 1).split('/');
+    if (isRemoved(recordId)) delete state[path];
+  }
+}
+
 export const collectionsSlice = createSlice({
   name: 'collections',
   initialState,
   reducers: {
     recordsFetched(state, { payload }: PayloadAction<{ path: string; records: StoredRecord[] }>) {
-      const collection = ensureCollection(state, payload.path);
-      collection.records = payload.records;
+      const { path, records } = payload;
+      const collection = ensureCollection(state, path);
+      collection.records = reuseRecords(original(state)?.[path]?.records ?? [], records);
       collection.isComplete = true;
+      removeChildCollections(state, path, (recordId) => records.every(({ id }) => id !== recordId));
     },
 
     /** `record` is null when the server accepted `edit` without returning its record. */
@@ -39,9 +51,7 @@ export const collectionsSlice = createSlice({
 
       if (edit.kind === 'remove') {
         collection.records = collection.records.filter(({ id }) => id !== edit.recordId);
-        for (const path of Object.keys(state)) {
-          if (path.startsWith(`${getRecordPath(edit)}/`)) delete state[path];
-        }
+        removeChildCollections(state, edit.collectionPath, (recordId) => recordId === edit.recordId);
         return;
       }
       const cachedRecord = collection.records.find(({ id }) => id === edit.recordId);

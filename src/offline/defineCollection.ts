@@ -1,15 +1,17 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useCallback, useMemo } from 'react';
-import { v4 as generateUuid } from 'uuid';
 
 import { selectUserId, toApiError, type ApiError } from '@/api';
-import type { FileContent } from '@/platform';
+import { getCurrentFormatter, type Formatter } from '@/format';
 
-import type { Change, Edit, StoredRecord, Subresource } from './edits';
+import { createCollectionActions, type CollectionActions } from './collectionActions';
+import type { CorrectableCollection } from './collectionsContext';
+import { getRecordPath, type Edit, type StoredRecord } from './edits';
 import { useFetchCollectionQuery } from './fetchCollection';
+import type { RejectedEdit } from './hooks';
 import { applyEdits, type OverlayRules, type WithSyncStatus } from './overlay';
-import { appendEdit } from './queueRules';
-import { useOfflineDispatch, useOfflineSelector, type OfflineDispatch } from './state';
-import { updateQueue } from './updateQueue';
+import { reuseRecords } from './reuseRecords';
+import { useOfflineDispatch, useOfflineSelector, type OfflineState } from './state';
 
 interface CollectionDefinition<Item, CreateInput, Changes, ParentId> extends OverlayRules<
   Item,
@@ -20,10 +22,17 @@ interface CollectionDefinition<Item, CreateInput, Changes, ParentId> extends Ove
   getPath(parentId: ParentId): string;
   /** Maps a URL segment under a record to the record's fields that show its content. */
   subresources?: Record<string, (keyof Item & string)[]>;
+  /** Names `record`, or its subresource, in the notice of a rejected or stalled edit. */
+  describeRecord?(record: Item, formatter: Formatter, subresourceName?: string): string;
+  /** Returns the path of the form that corrects `edit`. The form calls `useEditToCorrect`. */
+  getCorrectionPath?(edit: RejectedEdit, parentId: ParentId): string;
 }
 
 interface CollectionResult<Item> {
-  /** The cached records with the waiting edits applied; undefined while nothing is known. */
+  /**
+   * The cached records with the waiting edits applied; undefined while nothing is known. The array
+   * and each record keep their identity until their content changes.
+   */
   records: WithSyncStatus<Item>[] | undefined;
   /** False until the list has been fetched once: `records` may then lack some of the server's. */
   isComplete: boolean;
@@ -33,17 +42,7 @@ interface CollectionResult<Item> {
   refetch(): Promise<void>;
 }
 
-/** Each action resolves once its edit is on disk, and rejects only if that write fails. */
-interface CollectionActions<CreateInput, Changes> {
-  create(input: CreateInput): Promise<void>;
-  update(id: string, changes: Changes): Promise<void>;
-  remove(id: string): Promise<void>;
-  put(id: string, subresource: string, input: object): Promise<void>;
-  upload(id: string, subresource: string, file: FileContent): Promise<void>;
-  clear(id: string, subresource: string): Promise<void>;
-}
-
-interface Collection<Item, CreateInput, Changes, ParentId> {
+interface Collection<Item, CreateInput, Changes, ParentId> extends CorrectableCollection {
   useRecords(parentId: ParentId): CollectionResult<Item>;
   useActions(parentId: ParentId): CollectionActions<CreateInput, Changes>;
 }
@@ -51,30 +50,59 @@ interface Collection<Item, CreateInput, Changes, ParentId> {
 /** A screen that mounts sooner than this after a fetch does not repeat it. */
 const MAX_AGE_SECONDS = 30;
 
+/** Reports whether the collection at `path` belongs to a record whose create is still waiting. */
+function selectIsParentQueued({ queue }: OfflineState, path: string): boolean {
+  return queue.waiting.some(
+    (edit) => edit.kind === 'create' && path.startsWith(`${getRecordPath(edit)}/`),
+  );
+}
+
 /** Defines a list of the user's records that is read from the cache and written through the queue. */
 export function defineCollection<
   Item extends StoredRecord,
   CreateInput extends StoredRecord,
   Changes extends object,
-  ParentId = void,
+  ParentId extends string | void = void,
 >(
   definition: CollectionDefinition<Item, CreateInput, Changes, ParentId>,
 ): Collection<Item, CreateInput, Changes, ParentId> {
+  type Records = WithSyncStatus<Item>[];
+
+  function buildRecords(path: string, cachedRecords: StoredRecord[] = [], edits: Edit[]): Records {
+    const ownEdits = edits.filter((edit) => edit.collectionPath === path);
+    return applyEdits(cachedRecords as Item[], ownEdits, definition);
+  }
+
+  function createRecordsSelector(path: string): (state: OfflineState) => Records {
+    let records: Records = [];
+    const computeRecords = lruMemoize((cachedRecords: StoredRecord[] | undefined, edits: Edit[]) => {
+      records = reuseRecords(records, buildRecords(path, cachedRecords, edits));
+      return records;
+    });
+    return ({ collections, queue }) => computeRecords(collections[path]?.records, queue.waiting);
+  }
+
+  function getRecordName({ collections, queue }: OfflineState, edit: Edit): string | undefined {
+    const { collectionPath, recordId } = edit;
+    const edits = edit.kind === 'create' ? [edit] : queue.waiting;
+    const records = buildRecords(collectionPath, collections[collectionPath]?.records, edits);
+    const record = records.find(({ id }) => id === recordId);
+    const subresourceName = 'subresource' in edit ? edit.subresource.name : undefined;
+    return record && definition.describeRecord?.(record, getCurrentFormatter(), subresourceName);
+  }
+
   function useRecords(parentId: ParentId): CollectionResult<Item> {
     const path = definition.getPath(parentId);
     const isSignedIn = useOfflineSelector(selectUserId) !== null;
-    const cached = useOfflineSelector((state) => state.collections[path]);
-    const waitingEdits = useOfflineSelector((state) => state.queue.waiting);
+    const isParentQueued = useOfflineSelector((state) => selectIsParentQueued(state, path));
+    const isFetched = useOfflineSelector((state) => state.collections[path]?.isComplete ?? false);
+    const records = useOfflineSelector(useMemo(() => createRecordsSelector(path), [path]));
+    const canFetch = isSignedIn && !isParentQueued;
     const { isFetching, error, refetch } = useFetchCollectionQuery(path, {
-      skip: !isSignedIn,
+      skip: !canFetch,
       refetchOnMountOrArgChange: MAX_AGE_SECONDS,
     });
-
-    const records = useMemo(() => {
-      const edits = waitingEdits.filter((edit) => edit.collectionPath === path);
-      return applyEdits((cached?.records ?? []) as Item[], edits, definition);
-    }, [cached?.records, waitingEdits, path]);
-    const isComplete = cached?.isComplete ?? false;
+    const isComplete = isFetched || isParentQueued;
 
     return {
       records: isComplete || records.length > 0 ? records : undefined,
@@ -82,46 +110,26 @@ export function defineCollection<
       isFetching,
       error: error && toApiError(error),
       refetch: useCallback(async () => {
-        if (isSignedIn) await refetch();
-      }, [isSignedIn, refetch]),
+        if (canFetch) await refetch();
+      }, [canFetch, refetch]),
     };
   }
 
   function useActions(parentId: ParentId): CollectionActions<CreateInput, Changes> {
-    const path = definition.getPath(parentId);
+    const collectionPath = definition.getPath(parentId);
     const dispatch = useOfflineDispatch();
-    return useMemo(() => createActions(dispatch, path, definition.subresources), [dispatch, path]);
+    return useMemo(() => {
+      const { subresources } = definition;
+      return createCollectionActions(dispatch, { collectionPath, subresources, getRecordName });
+    }, [dispatch, collectionPath]);
   }
 
-  return { useRecords, useActions };
-}
-
-function createActions(
-  dispatch: OfflineDispatch,
-  collectionPath: string,
-  subresources: Record<string, string[]> = {},
-): CollectionActions<StoredRecord, object> {
-  function enqueueChange(recordId: string, change: Change, file?: FileContent): Promise<void> {
-    const queuedAt = new Date().toISOString();
-    const edit: Edit = { ...change, id: generateUuid(), queuedAt, collectionPath, recordId };
-    const attachment = file && { editId: edit.id, file };
-    return dispatch(updateQueue((queue) => appendEdit(queue, edit), attachment));
+  function findCorrectionPath(edit: RejectedEdit): string | undefined {
+    // A child collection is at `<parent collection>/<parentId>/<name>`.
+    const parentId = edit.collectionPath.split('/').at(-2) as ParentId;
+    if (definition.getPath(parentId) !== edit.collectionPath) return undefined;
+    return definition.getCorrectionPath?.(edit, parentId);
   }
 
-  function getSubresource(name: string): Subresource {
-    const fields = subresources[name];
-    if (!fields) throw new Error(`Collection ${collectionPath} has no subresource "${name}".`);
-    return { name, fields };
-  }
-
-  return {
-    create: (input) => enqueueChange(input.id, { kind: 'create', input }),
-    update: (id, input) => enqueueChange(id, { kind: 'update', input }),
-    remove: (id) => enqueueChange(id, { kind: 'remove' }),
-    put: (id, name, input) =>
-      enqueueChange(id, { kind: 'put', subresource: getSubresource(name), input }),
-    upload: (id, name, file) =>
-      enqueueChange(id, { kind: 'upload', subresource: getSubresource(name) }, file),
-    clear: (id, name) => enqueueChange(id, { kind: 'clear', subresource: getSubresource(name) }),
-  };
+  return { useRecords, useActions, findCorrectionPath };
 }

@@ -22,6 +22,8 @@ export type Edit = Change & {
   queuedAt: string;
   collectionPath: string;
   recordId: string;
+  /** The record as the user knew it, which may have left the cache when the edit is rejected. */
+  recordName?: string;
 };
 
 export interface Rejection {
@@ -34,6 +36,8 @@ export interface Rejection {
 export interface Queue {
   waiting: Edit[];
   rejections: Rejection[];
+  /** True from the loss of a corrupt stored queue until the user dismisses the notice. */
+  wasUnreadable?: boolean;
 }
 
 export const EMPTY_QUEUE: Queue = { waiting: [], rejections: [] };

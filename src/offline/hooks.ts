@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
 import type { ApiError } from '@/api';
@@ -7,9 +8,11 @@ import { getRejectedInput, removeRejection } from './queueRules';
 import { useOfflineDispatch, useOfflineSelector } from './state';
 import { updateQueue } from './updateQueue';
 
-export interface RejectedEdit extends Pick<Edit, 'id' | 'kind' | 'collectionPath' | 'recordId'> {
+export interface RejectedEdit extends Pick<Edit, 'id' | 'kind' | 'collectionPath' | 'recordId' | 'recordName'> {
   input: object;
   error: ApiError;
+  /** The number of later edits that were withdrawn with this one. */
+  dependentCount: number;
 }
 
 interface RejectedEdits {
@@ -35,10 +38,17 @@ export function useRejectedEdits(): RejectedEdits {
         ...rejection.edit,
         input: getRejectedInput(rejection),
         error: rejection.error,
+        dependentCount: rejection.dependents.length,
       })),
       discardRejectedEdit: (editId) =>
         dispatch(updateQueue((queue) => removeRejection(queue, editId))),
     }),
     [rejections, dispatch],
   );
+}
+
+/** Returns the rejected edit that the `rejectedEditId` route parameter names. */
+export function useEditToCorrect(): RejectedEdit | undefined {
+  const { rejectedEditId } = useLocalSearchParams<{ rejectedEditId?: string }>();
+  return useRejectedEdits().rejectedEdits.find(({ id }) => id === rejectedEditId);
 }

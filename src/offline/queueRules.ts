@@ -1,3 +1,6 @@
+import difference from 'lodash/difference';
+import isEmpty from 'lodash/isEmpty';
+import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 
 import type { ApiError } from '@/api';
@@ -9,8 +12,37 @@ function isWithinRecord(edit: Edit, other: Edit): boolean {
   return `${getRecordPath(edit)}/`.startsWith(`${getRecordPath(other)}/`);
 }
 
-function isUpdateOfRecord(edit: Edit, recordId: string): boolean {
+function isUpdateOfRecord(edit: Edit, recordId: string): edit is Edit & { kind: 'update' } {
   return edit.kind === 'update' && edit.recordId === recordId;
+}
+
+function isWaiting({ waiting }: Queue, edit: Edit): boolean {
+  return waiting.some(({ id }) => id === edit.id);
+}
+
+/** Reports whether the result could differ if `edit` were sent before `earlierEdit`. */
+function mustFollow(edit: Edit, earlierEdit: Edit): boolean {
+  return (
+    getRecordPath(edit) === getRecordPath(earlierEdit) ||
+    (earlierEdit.kind === 'create' && isWithinRecord(edit, earlierEdit)) ||
+    (edit.kind === 'remove' && isWithinRecord(earlierEdit, edit))
+  );
+}
+
+/** Returns the first edit that is not in `skippedIds` and need not follow an earlier one. */
+export function findNextEdit(waiting: Edit[], skippedIds: Set<string>): Edit | undefined {
+  return waiting.find(
+    (edit, index) =>
+      !skippedIds.has(edit.id) &&
+      !waiting.slice(0, index).some((earlierEdit) => mustFollow(edit, earlierEdit)),
+  );
+}
+
+/** Returns the edits that lack their record if `edit` is cancelled, or is refused with `error`. */
+export function getDependents(waiting: Edit[], edit: Edit, error?: ApiError): Edit[] {
+  const isRecordMissing = edit.kind === 'create' || (error !== undefined && isGoneError(error));
+  if (!isRecordMissing) return [];
+  return waiting.filter((other) => other.id !== edit.id && isWithinRecord(other, edit));
 }
 
 /** Returns the input to correct: that of the rejected edit, with its record's later updates. */
@@ -21,40 +53,52 @@ export function getRejectedInput({ edit, dependents }: Rejection): object {
 
 /**
  * Appends `edit`. A create that corrects a rejected create replaces it and queues its dependents
- * again, except for the updates that `getRejectedInput` has already merged into the input. A remove
- * drops the rejections of its record.
+ * again, without the updated fields that the correction sets. A remove drops the rejections of its
+ * record.
  */
-export function appendEdit({ waiting, rejections }: Queue, edit: Edit): Queue {
+export function appendEdit(queue: Queue, edit: Edit): Queue {
+  const waiting = [...queue.waiting, edit];
   if (edit.kind === 'remove') {
-    const remaining = rejections.filter((rejection) => !isWithinRecord(rejection.edit, edit));
-    return { waiting: [...waiting, edit], rejections: remaining };
+    const rejections = queue.rejections.filter((rejection) => !isWithinRecord(rejection.edit, edit));
+    return { ...queue, waiting, rejections };
   }
-  const [corrected, remaining] = partition(
-    rejections,
-    (rejection) => edit.kind === 'create' && rejection.edit.recordId === edit.recordId,
+  if (edit.kind !== 'create') return { ...queue, waiting };
+
+  const [corrected, rejections] = partition(
+    queue.rejections,
+    (rejection) => rejection.edit.recordId === edit.recordId,
   );
   const dependents = corrected
     .flatMap((rejection) => rejection.dependents)
-    .filter((dependent) => !isUpdateOfRecord(dependent, edit.recordId));
-  return { waiting: [...waiting, edit, ...dependents], rejections: remaining };
+    .flatMap((dependent): Edit[] => {
+      if (!isUpdateOfRecord(dependent, edit.recordId)) return [dependent];
+      const input = omit(dependent.input, Object.keys(edit.input));
+      return isEmpty(input) ? [] : [{ ...dependent, input }];
+    });
+  return { ...queue, waiting: [...waiting, ...dependents], rejections };
 }
 
 export function removeEdit(queue: Queue, editId: string): Queue {
   return { ...queue, waiting: queue.waiting.filter((edit) => edit.id !== editId) };
 }
 
-/** Moves `edit` to the rejections, with the edits that need a record that does not exist. */
+/** Drops `edit` and its dependents, unless the server has answered it in the meantime. */
+export function cancelEdit(queue: Queue, edit: Edit): Queue {
+  if (!isWaiting(queue, edit)) return queue;
+  const { waiting } = removeEdit(queue, edit.id);
+  return { ...queue, waiting: difference(waiting, getDependents(waiting, edit)) };
+}
+
+/** Moves `edit` and its dependents to the rejections, unless it was cancelled in the meantime. */
 export function rejectEdit(queue: Queue, edit: Edit, error: ApiError): Queue {
-  const isRecordMissing = edit.kind === 'create' || isGoneError(error);
-  const [dependents, waiting] = partition(
-    removeEdit(queue, edit.id).waiting,
-    (laterEdit) => isRecordMissing && isWithinRecord(laterEdit, edit),
-  );
+  if (!isWaiting(queue, edit)) return queue;
+  const dependents = getDependents(queue.waiting, edit, error);
+  const waiting = difference(removeEdit(queue, edit.id).waiting, dependents);
   const isRemovedByUser = dependents.some(
     ({ kind, recordId }) => kind === 'remove' && recordId === edit.recordId,
   );
   if (isRemovedByUser) return { ...queue, waiting };
-  return { waiting, rejections: [...queue.rejections, { edit, error, dependents }] };
+  return { ...queue, waiting, rejections: [...queue.rejections, { edit, error, dependents }] };
 }
 
 export function removeRejection(queue: Queue, editId: string): Queue {

@@ -3,12 +3,19 @@ import { isAnyOf, type ListenerEffectAPI, type ListenerMiddlewareInstance } from
 import { api, isSessionChange, selectUserId, toApiError, type ApiError } from '@/api';
 
 import { connectivityChanged } from './connectivitySlice';
+import { findNextEdit } from './queueRules';
 import { queueChanged } from './queueSlice';
-import { attemptEnded } from './replaySlice';
+import { attemptEnded, isServerError, selectIsStalled } from './replaySlice';
 import { sendEdit } from './sendEdit';
 import type { OfflineDispatch, OfflineState } from './state';
 
 type Listener = ListenerEffectAPI<OfflineState, OfflineDispatch>;
+
+interface PassResult {
+  error: ApiError | null;
+  /** True if an edit left the queue. */
+  hasProgressed: boolean;
+}
 
 const INITIAL_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 60_000;
@@ -25,20 +32,46 @@ export function addReplayListener(listenerMiddleware: ListenerMiddlewareInstance
       if (isReplaying) return;
       isReplaying = true;
       let failureCount = 0;
-      while (!listener.signal.aborted) {
-        const { session, connectivity, queue } = listener.getState();
-        const [edit] = queue.waiting;
-        if (!edit || session.userId === null || !connectivity.isOnline) break;
-
-        const error = await listener.dispatch(sendEdit(session.userId, edit)).catch(toApiError);
-        if (selectUserId(listener.getState()) !== session.userId) continue;
-        listener.dispatch(attemptEnded({ hasFailed: error !== null }));
+      while (canReplay(listener)) {
+        const { error, hasProgressed } = await sendWaitingEdits(listener);
+        if (hasProgressed) failureCount = 0;
         if (error) await waitBeforeRetry(listener, error, failureCount++);
-        else failureCount = 0;
       }
       isReplaying = false;
     },
   });
+}
+
+function canReplay(listener: Listener): boolean {
+  const { session, connectivity, queue } = listener.getState();
+  const hasEdits = session.userId !== null && queue.waiting.length > 0;
+  return hasEdits && connectivity.isOnline && !listener.signal.aborted;
+}
+
+/**
+ * Sends edits until one fails, and returns the failure that calls for a backoff. A stalled edit is
+ * skipped after its attempt, so that it delays only the edits that must follow it.
+ */
+async function sendWaitingEdits(listener: Listener): Promise<PassResult> {
+  const result: PassResult = { error: null, hasProgressed: false };
+  const userId = selectUserId(listener.getState());
+  const skippedIds = new Set<string>();
+  while (userId !== null && canReplay(listener)) {
+    const edit = findNextEdit(listener.getState().queue.waiting, skippedIds);
+    if (!edit) break;
+    const error = await listener.dispatch(sendEdit(userId, edit)).catch(toApiError);
+    if (selectUserId(listener.getState()) !== userId) return { ...result, error: null };
+    listener.dispatch(attemptEnded({ editId: edit.id, error }));
+    if (!error) {
+      result.hasProgressed = true;
+      continue;
+    }
+    result.error = error;
+    const canSkip = isServerError(error) && error.retryAfterSeconds === null;
+    if (!canSkip || !selectIsStalled(listener.getState(), edit.id)) break;
+    skippedIds.add(edit.id);
+  }
+  return result;
 }
 
 async function waitBeforeRetry(

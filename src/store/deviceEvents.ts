@@ -1,8 +1,7 @@
-import type { Store, UnknownAction } from '@reduxjs/toolkit';
-import differenceBy from 'lodash/differenceBy';
+import type { Store } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 
-import { api, restoreQueries, selectPersistedQueries } from '@/api';
+import { api } from '@/api';
 import { connectivityChanged } from '@/offline';
 import type { Connectivity } from '@/platform';
 
@@ -13,21 +12,13 @@ export function subscribeToDeviceEvents(
   store: Store<RootState>,
   connectivity: Connectivity,
 ): () => void {
-  /** On `event`, RTK Query also evicts each query that no screen shows; persisted ones must stay. */
-  function refetchQueries(event: UnknownAction): void {
-    const queriesBefore = selectPersistedQueries(store.getState().api);
-    store.dispatch(event);
-    const queriesAfter = selectPersistedQueries(store.getState().api);
-    store.dispatch(restoreQueries(differenceBy(queriesBefore, queriesAfter, 'value')));
-  }
-
   const appStateSubscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') refetchQueries(api.internalActions.onFocus());
+    if (status === 'active') store.dispatch(api.internalActions.onFocus());
   });
   const unsubscribeFromConnectivity = connectivity.addListener((isOnline) => {
     if (isOnline === store.getState().connectivity.isOnline) return;
     store.dispatch(connectivityChanged(isOnline));
-    if (isOnline) refetchQueries(api.internalActions.onOnline());
+    if (isOnline) store.dispatch(api.internalActions.onOnline());
   });
 
   return () => {

@@ -7,7 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { persistStore, type Persistor } from 'redux-persist';
 
-import { api, ApiClient, isSessionChange, sessionStarted } from '@/api';
+import { api, ApiClient, isSessionChange, keepPersistedQueries, sessionStarted } from '@/api';
 import { getDeviceLanguage, i18n } from '@/i18n';
 import {
   addImageCleanupListener,
@@ -58,7 +58,7 @@ export async function openStore(services: Services): Promise<OpenedStore> {
         serializableCheck: false,
       })
         .prepend(listenerMiddleware.middleware)
-        .concat(api.middleware),
+        .concat(keepPersistedQueries, api.middleware),
     // The default waits for an animation frame, which never comes in the background.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
@@ -67,9 +67,10 @@ export async function openStore(services: Services): Promise<OpenedStore> {
   const persistor = await rehydrateStore(store);
   await applyLanguage(store.getState());
 
-  addListeners(listenerMiddleware, persistor);
+  addListeners(listenerMiddleware, persistor, apiClient);
   const unsubscribeFromDevice = subscribeToDeviceEvents(store, connectivity);
   store.dispatch(queueChanged(queue));
+  apiClient.revokeEndedSessions();
 
   return {
     store,
@@ -94,7 +95,7 @@ async function applyLanguage({ preferences: { language } }: RootState): Promise<
   if (resolvedLanguage !== i18n.language) await i18n.changeLanguage(resolvedLanguage);
 }
 
-function addListeners(listenerMiddleware: ListenerMiddlewareInstance, persistor: Persistor): void {
+function addListeners(listenerMiddleware: ListenerMiddlewareInstance, persistor: Persistor, apiClient: ApiClient): void {
   const startListening = listenerMiddleware.startListening.withTypes<RootState>();
   startListening({
     matcher: isSessionChange,
@@ -108,6 +109,10 @@ function addListeners(listenerMiddleware: ListenerMiddlewareInstance, persistor:
   startListening({
     matcher: isAnyOf(editAcknowledged, isSessionChange),
     effect: () => persistor.flush(),
+  });
+  startListening({
+    matcher: isAnyOf(api.internalActions.onOnline, api.internalActions.onFocus, sessionStarted),
+    effect: () => apiClient.revokeEndedSessions(),
   });
   addImageCleanupListener(listenerMiddleware);
   addReplayListener(listenerMiddleware);

@@ -1,14 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SyncNotice, useIsOnline, type RejectedEdit } from '@/offline';
+import { SyncNotice, useIsOnline } from '@/offline';
 import { Notice } from '@/ui';
-
-function openCorrectionForm({ id: rejectedEditId, kind, recordId: homeId }: RejectedEdit): void {
-  if (kind === 'create') router.navigate({ pathname: '/homes/new', params: { rejectedEditId } });
-  else router.navigate({ pathname: '/homes/[homeId]/edit', params: { homeId, rejectedEditId } });
-}
 
 interface DashboardNoticesProps {
   hasRefreshFailed: boolean;
@@ -23,7 +17,7 @@ export function DashboardNotices({
   const isOnline = useIsOnline();
   return (
     <>
-      <SyncNotice onCorrect={openCorrectionForm} />
+      <SyncNotice />
       {hasRefreshFailed && isOnline && (
         <Notice
           tone="warning"

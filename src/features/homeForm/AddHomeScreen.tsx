@@ -8,7 +8,7 @@ import { useServices } from '@/platform';
 
 import { HomeForm } from './HomeForm';
 import type { HomeSubmission } from './schema';
-import { useEditToCorrect } from './useEditToCorrect';
+import { useEditToCorrect } from '@/offline';
 
 export function AddHomeScreen(): ReactElement {
   const { t } = useTranslation('homeForm');

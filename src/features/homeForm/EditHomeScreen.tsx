@@ -10,7 +10,7 @@ import { DeleteHomeButton } from './DeleteHomeButton';
 import { getChangedFields } from './formValues';
 import { HomeForm } from './HomeForm';
 import type { HomeSubmission } from './schema';
-import { useEditToCorrect } from './useEditToCorrect';
+import { useEditToCorrect } from '@/offline';
 
 export function EditHomeScreen({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation('homeForm');

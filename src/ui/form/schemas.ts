@@ -1,8 +1,8 @@
 // Messages are translated during validation, so a schema can be a module constant.
 import { z } from 'zod';
 
-import { createFormatter, MAX_FRACTION_DIGITS, type NumberKind, parseNumber } from '@/format';
-import { i18n, type Language } from '@/i18n';
+import { getCurrentFormatter, MAX_FRACTION_DIGITS, type NumberKind, parseNumber } from '@/format';
+import { i18n } from '@/i18n';
 
 interface NumberRules {
   kind: NumberKind;
@@ -31,7 +31,7 @@ function createNumberParser(kind: NumberKind): z.ZodType<number | null, string> 
 
 function createRangeSchema({ kind, min = 0, max }: NumberRules): z.ZodNumber {
   function translateRangeError(error: 'tooSmall' | 'tooLarge', limit: number): string {
-    const { formatInput } = createFormatter(i18n.language as Language);
+    const { formatInput } = getCurrentFormatter();
     return i18n.t(`forms:errors.${error}`, { limit: formatInput(limit, kind) });
   }
 

@@ -1,0 +1,54 @@
+import { v4 as generateUuid } from 'uuid';
+
+import type { FileContent } from '@/platform';
+
+import type { Change, Edit, StoredRecord, Subresource } from './edits';
+import { appendEdit } from './queueRules';
+import type { OfflineDispatch, OfflineState } from './state';
+import { updateQueue } from './updateQueue';
+
+/** Each action resolves once its edit is on disk, and rejects only if that write fails. */
+export interface CollectionActions<CreateInput, Changes> {
+  create(input: CreateInput): Promise<void>;
+  update(id: string, changes: Changes): Promise<void>;
+  remove(id: string): Promise<void>;
+  put(id: string, subresource: string, input: object): Promise<void>;
+  upload(id: string, subresource: string, file: FileContent): Promise<void>;
+  clear(id: string, subresource: string): Promise<void>;
+}
+
+interface ActionOptions {
+  collectionPath: string;
+  subresources?: Record<string, string[]>;
+  getRecordName(state: OfflineState, edit: Edit): string | undefined;
+}
+
+export function createCollectionActions(
+  dispatch: OfflineDispatch,
+  { collectionPath, subresources = {}, getRecordName }: ActionOptions,
+): CollectionActions<StoredRecord, object> {
+  function enqueueChange(recordId: string, change: Change, file?: FileContent): Promise<void> {
+    const queuedAt = new Date().toISOString();
+    const edit: Edit = { ...change, id: generateUuid(), queuedAt, collectionPath, recordId };
+    const recordName = dispatch((_dispatch, getState) => getRecordName(getState(), edit));
+    const attachment = file && { editId: edit.id, file };
+    return dispatch(updateQueue((queue) => appendEdit(queue, { ...edit, recordName }), attachment));
+  }
+
+  function getSubresource(name: string): Subresource {
+    const fields = subresources[name];
+    if (!fields) throw new Error(`Collection ${collectionPath} has no subresource "${name}".`);
+    return { name, fields };
+  }
+
+  return {
+    create: (input) => enqueueChange(input.id, { kind: 'create', input }),
+    update: (id, input) => enqueueChange(id, { kind: 'update', input }),
+    remove: (id) => enqueueChange(id, { kind: 'remove' }),
+    put: (id, name, input) =>
+      enqueueChange(id, { kind: 'put', subresource: getSubresource(name), input }),
+    upload: (id, name, file) =>
+      enqueueChange(id, { kind: 'upload', subresource: getSubresource(name) }, file),
+    clear: (id, name) => enqueueChange(id, { kind: 'clear', subresource: getSubresource(name) }),
+  };
+}
