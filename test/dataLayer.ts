@@ -15,10 +15,13 @@ export const homeCollection = defineCollection({
   getPath: () => '/homes',
   buildRecord: (input) => input,
   subresources: { cover: ['coverUrl'], mortgage: ['mortgage'] },
+  describeRecord: ({ id }) => `Name of ${id}`,
+  getCorrectionPath: ({ recordId }) => `/homes/${recordId}/edit`,
 });
 
-const billCollection = defineCollection({
+export const billCollection = defineCollection({
   getPath: (homeId) => `/homes/${homeId}/bills`,
+  getCorrectionPath: ({ recordId }, homeId) => `/homes/${homeId}/bills/${recordId}`,
   buildRecord: (input) => input,
 });
 

@@ -2,13 +2,16 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { OfflineStripLayout } from '@/features/shell';
+import { SyncProvider } from '@/features/sync';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactElement {
   return (
-    <OfflineStripLayout>
-      <Stack screenOptions={{ headerShown: false }} />
-    </OfflineStripLayout>
+    <SyncProvider>
+      <OfflineStripLayout>
+        <Stack screenOptions={{ headerShown: false }} />
+      </OfflineStripLayout>
+    </SyncProvider>
   );
 }

@@ -57,7 +57,9 @@ export class ApiClient {
 
   /** Revokes `newlyEnded`, and each session whose revocation failed earlier, in the background. */
   revokeEndedSessions(newlyEnded?: Session): void {
-    this.lastRevocation = this.lastRevocation.then(() => this.sendRevocations(newlyEnded)).catch(noop);
+    this.lastRevocation = this.lastRevocation
+      .then(() => this.sendRevocations(newlyEnded))
+      .catch(noop);
   }
 
   getAccessToken(): string | null {
@@ -99,7 +101,10 @@ export class ApiClient {
     const sessions = new Set(JSON.parse(storedSessions ?? '[]') as Session[]);
     if (newlyEnded) await this.saveEndedSessions(sessions.add(newlyEnded)).catch(noop);
     for (const session of sessions) {
-      const { error } = await this.sendInSession(session, { url: '/auth/sign-out', method: 'POST' });
+      const { error } = await this.sendInSession(session, {
+        url: '/auth/sign-out',
+        method: 'POST',
+      });
       const canRetry = error && error.code !== 'refresh_refused' && isTransientError(error);
       if (!canRetry) sessions.delete(session);
       // A session that stays may have new tokens.

@@ -31,7 +31,10 @@ export class QueueStorage {
     const storedQueue = attempt(() => JSON.parse(json) as StoredQueue | null);
     if (isError(storedQueue) || !storedQueue?.queue) return { ...EMPTY_QUEUE, wasUnreadable: true };
     const { version, queue } = storedQueue;
-    return MIGRATIONS.slice(version).reduce((value, migrate) => migrate(value), queue) as Queue;
+    return MIGRATIONS.slice(version).reduce<unknown>(
+      (value, migrate) => migrate(value),
+      queue,
+    ) as Queue;
   }
 
   async readFile(userId: string, editId: string): Promise<FileContent | null> {

@@ -35,14 +35,22 @@ export function RejectedEditCard({ rejectedEdit }: { rejectedEdit: RejectedEdit 
       {isCorrectable ? (
         <DiscardButton dependentCount={dependentCount} onDiscard={discardEdit} />
       ) : (
-        <Button className="flex-1" size="medium" variant="secondary" label={t('dismiss')} onPress={discardEdit} />
+        <Button
+          className="flex-1"
+          size="medium"
+          variant="secondary"
+          label={t('dismiss')}
+          onPress={discardEdit}
+        />
       )}
       {isCorrectable && correctionPath !== undefined && (
         <Button
           className="flex-1"
           size="medium"
           label={t('correct')}
-          onPress={() => router.navigate({ pathname: correctionPath, params: { rejectedEditId: id } })}
+          onPress={() =>
+            router.navigate({ pathname: correctionPath, params: { rejectedEditId: id } })
+          }
         />
       )}
     </EditCard>

@@ -1,43 +1,119 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/ui';
-import { createHomesServer, HOME, homeCollection } from '@test/dataLayer';
-import { advanceTime, refuse, renderScreen } from '@test/index';
+import { billCollection, createHomesServer, HOME, homeCollection, NEW_HOME } from '@test/dataLayer';
+import {
+  advanceTime,
+  createFakeServices,
+  pressButton,
+  refuse,
+  renderScreen,
+  TEST_USER,
+} from '@test/index';
 
+import { CollectionsContext } from './collectionsContext';
 import { SyncNotice } from './SyncNotice';
 
 const REJECTION_TITLE = 'We couldn’t save your change';
 const DELAY_TITLE = '1 change waiting to be sent';
+const UNREADABLE_TITLE = 'Some changes may be missing';
 
-function EditScreen({ onCorrect }) {
-  const { update } = homeCollection.useActions();
+function EditScreen() {
+  const homes = homeCollection.useActions();
+  const bills = billCollection.useActions(NEW_HOME.id);
+  homeCollection.useRecords();
   return (
-    <>
-      <Button label="Save" onPress={() => update(HOME.id, { areaM2: 5 })} />
-      <SyncNotice onCorrect={onCorrect} />
-    </>
+    <CollectionsContext value={[homeCollection, billCollection]}>
+      <Button label="Save" onPress={() => homes.update(HOME.id, { areaM2: 5 })} />
+      <Button label="Add home" onPress={() => homes.create(NEW_HOME)} />
+      <Button label="Add bill" onPress={() => bills.create({ id: 'bill-1' })} />
+      <SyncNotice />
+    </CollectionsContext>
   );
 }
 
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
+async function renderWithResponse(route, response) {
+  const server = createHomesServer().on(route, response);
+  await renderScreen(<EditScreen />, { server });
+  return server;
 }
 
-async function saveWithResponse(response, onCorrect) {
-  const server = createHomesServer().on('PATCH /homes/:id', response);
-  await renderScreen(<EditScreen onCorrect={onCorrect} />, { server });
+async function saveWithResponse(response) {
+  const server = await renderWithResponse('PATCH /homes/:id', response);
   await pressButton('Save');
   return server;
 }
 
-test('a rejected edit offers its input for correction', async () => {
-  const onCorrect = jest.fn();
-  await saveWithResponse(refuse(422, 'validation_failed'), onCorrect);
+test('a rejected edit opens the form of its own collection', async () => {
+  await renderWithResponse('POST /homes/:id/bills', refuse(422, 'validation_failed'));
+  await pressButton('Add bill');
 
   await pressButton('Fix it');
 
-  expect(onCorrect).toHaveBeenCalledWith(expect.objectContaining({ input: { areaM2: 5 } }));
+  expect(screen).toHavePathname('/homes/home-2/bills/bill-1');
+  expect(screen).toHaveSearchParams(
+    expect.objectContaining({ rejectedEditId: expect.any(String) }),
+  );
+});
+
+test('a rejected edit names its record although another phone deleted it', async () => {
+  const server = await renderWithResponse('PATCH /homes/:id', refuse(410, 'gone'));
+  server.homes.clear();
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Name of home-1')).toBeOnTheScreen();
+});
+
+describe('discarding a create that always gets a 5xx', () => {
+  let server;
+
+  beforeEach(async () => {
+    server = await renderWithResponse('POST /homes', refuse(500, 'internal_error'));
+    await pressButton('Add home');
+    await pressButton('Add bill');
+    await advanceTime(10_000);
+    await pressButton('Discard');
+  });
+
+  test('warns of its dependent edits', () => {
+    expect(screen.getByText(/1 later change depends on it/)).toBeOnTheScreen();
+  });
+
+  test('stops it and its dependent edits', async () => {
+    await pressButton('Discard change');
+    const requestCount = server.getRequests('POST .*').length;
+
+    await advanceTime(600_000);
+
+    expect(server.getRequests('POST /homes')).toHaveLength(requestCount);
+    expect(server.getRequests('POST /homes/:id/bills')).toEqual([]);
+  });
+});
+
+describe('a stored queue that is not JSON', () => {
+  let server;
+
+  beforeEach(async () => {
+    server = createHomesServer();
+    const services = createFakeServices({ server });
+    const storage = await services.storageProvider.openStorage('queue');
+    await storage.setItem(`${TEST_USER.id}/queue`, '{"version":0,"que');
+    await renderScreen(<EditScreen />, { services });
+    await pressButton('Save');
+  });
+
+  test('does not prevent new edits', () => {
+    expect(server.homes.get(HOME.id).areaM2).toBe(5);
+  });
+
+  test('is reported until the user dismisses the notice', async () => {
+    expect(screen.getByText(UNREADABLE_TITLE)).toBeOnTheScreen();
+
+    await pressButton('Got it');
+
+    expect(screen.queryByText(UNREADABLE_TITLE)).toBeNull();
+  });
 });
 
 test('typed input is discarded only after a confirmation', async () => {

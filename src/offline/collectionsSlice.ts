@@ -23,7 +23,11 @@ function ensureCollection(state: CollectionsState, path: string): CachedCollecti
 }
 
 /** Deletes the child collections of each record of `parentPath` for which `isRemoved` is true. */
-function removeChildCollections(state: CollectionsState, parentPath: string, isRemoved: (recordId: string) => boolean): void {
+function removeChildCollections(
+  state: CollectionsState,
+  parentPath: string,
+  isRemoved: (recordId: string) => boolean,
+): void {
   for (const path of Object.keys(state)) {
     if (!path.startsWith(`${parentPath}/`)) continue;
     const [recordId = ''] = path.slice(parentPath.length + 1).split('/');
@@ -51,7 +55,11 @@ export const collectionsSlice = createSlice({
 
       if (edit.kind === 'remove') {
         collection.records = collection.records.filter(({ id }) => id !== edit.recordId);
-        removeChildCollections(state, edit.collectionPath, (recordId) => recordId === edit.recordId);
+        removeChildCollections(
+          state,
+          edit.collectionPath,
+          (recordId) => recordId === edit.recordId,
+        );
         return;
       }
       const cachedRecord = collection.records.find(({ id }) => id === edit.recordId);

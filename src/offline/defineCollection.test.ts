@@ -1,5 +1,5 @@
 import { createHomesServer, HOME, launchApp, NEW_HOME, readStorageText } from '@test/dataLayer';
-import { createDeferred, failNetwork } from '@test/index';
+import { advanceTime, createDeferred, failNetwork } from '@test/index';
 
 test('a list holds the records of every page', async () => {
   const server = createHomesServer().on('GET /homes', ({ query }) =>
@@ -123,4 +123,32 @@ test('only an edited record is marked as waiting', async () => {
   await app.runAction(({ homes }) => homes.create(NEW_HOME));
 
   expect(app.current.records.map(({ isWaiting }) => isWaiting)).toEqual([false, true]);
+});
+
+describe('an unchanged record keeps its identity', () => {
+  test.each([
+    ['when the list is fetched again', ({ refetch }) => refetch()],
+    ['when another record is edited', ({ homes }) => homes.update(NEW_HOME.id, { rooms: 4 })],
+  ])('%s', async (_name, action) => {
+    const app = await launchApp({ server: createHomesServer([HOME, NEW_HOME]) });
+    const [record] = app.current.records;
+
+    await app.runAction(action);
+
+    expect(app.current.records[0]).toBe(record);
+  });
+});
+
+test.each([
+  ['this phone', (app) => app.current.homes.remove(NEW_HOME.id)],
+  ['another phone', (app) => app.server.homes.delete(NEW_HOME.id) && app.current.refetch()],
+])('the bills of a home deleted on %s leave the cache', async (_name, deleteHome) => {
+  const app = await launchApp({ server: createHomesServer([NEW_HOME]) });
+  await app.runAction(({ billsOfNewHome }) => billsOfNewHome.create({ id: 'bill-1' }));
+  expect(await readStorageText(app.services, 'cache')).toContain('bill-1');
+
+  await app.runAction(() => deleteHome(app));
+  await advanceTime(100);
+
+  expect(await readStorageText(app.services, 'cache')).not.toContain('bill-1');
 });

@@ -75,10 +75,12 @@ export function defineCollection<
 
   function createRecordsSelector(path: string): (state: OfflineState) => Records {
     let records: Records = [];
-    const computeRecords = lruMemoize((cachedRecords: StoredRecord[] | undefined, edits: Edit[]) => {
-      records = reuseRecords(records, buildRecords(path, cachedRecords, edits));
-      return records;
-    });
+    const computeRecords = lruMemoize(
+      (cachedRecords: StoredRecord[] | undefined, edits: Edit[]) => {
+        records = reuseRecords(records, buildRecords(path, cachedRecords, edits));
+        return records;
+      },
+    );
     return ({ collections, queue }) => computeRecords(collections[path]?.records, queue.waiting);
   }
 

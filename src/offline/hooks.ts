@@ -8,7 +8,10 @@ import { getRejectedInput, removeRejection } from './queueRules';
 import { useOfflineDispatch, useOfflineSelector } from './state';
 import { updateQueue } from './updateQueue';
 
-export interface RejectedEdit extends Pick<Edit, 'id' | 'kind' | 'collectionPath' | 'recordId' | 'recordName'> {
+export interface RejectedEdit extends Pick<
+  Edit,
+  'id' | 'kind' | 'collectionPath' | 'recordId' | 'recordName'
+> {
   input: object;
   error: ApiError;
   /** The number of later edits that were withdrawn with this one. */

@@ -3,7 +3,13 @@ export { editAcknowledged } from './collectionsSlice';
 export { connectivityChanged } from './connectivitySlice';
 export { defineCollection } from './defineCollection';
 export { EMPTY_QUEUE } from './edits';
-export { useEditToCorrect, useIsOnline, useRejectedEdits, useWaitingEditCount, type RejectedEdit } from './hooks';
+export {
+  useEditToCorrect,
+  useIsOnline,
+  useRejectedEdits,
+  useWaitingEditCount,
+  type RejectedEdit,
+} from './hooks';
 export { addImageCleanupListener, useImageUri } from './images';
 export { queueChanged } from './queueSlice';
 export { QueueStorage } from './QueueStorage';

@@ -59,7 +59,9 @@ export function getRejectedInput({ edit, dependents }: Rejection): object {
 export function appendEdit(queue: Queue, edit: Edit): Queue {
   const waiting = [...queue.waiting, edit];
   if (edit.kind === 'remove') {
-    const rejections = queue.rejections.filter((rejection) => !isWithinRecord(rejection.edit, edit));
+    const rejections = queue.rejections.filter(
+      (rejection) => !isWithinRecord(rejection.edit, edit),
+    );
     return { ...queue, waiting, rejections };
   }
   if (edit.kind !== 'create') return { ...queue, waiting };

@@ -139,6 +139,20 @@ describe('sign-out', () => {
     expect(await readStorageText(app.services, 'cache', 'queue')).not.toMatch(/home-|giulia/);
   });
 
+  test('offline is revoked once after a restart and a reconnection', async () => {
+    const offlineApp = await launchApp({ isOnline: false });
+    await offlineApp.signOut();
+    const app = await offlineApp.relaunch();
+
+    await app.setOnline(true);
+    await returnToForeground();
+
+    expect(app.server.getRequests('POST /auth/sign-out')).toMatchObject([
+      { token: TEST_TOKENS.accessToken },
+    ]);
+    expect(await app.services.secureStore.getAllKeys()).toEqual([]);
+  });
+
   test('keeps the preferences', async () => {
     const app = await launchApp();
     await app.runAction(({ preferences }) => preferences.setTheme('dark'));

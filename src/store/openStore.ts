@@ -95,7 +95,11 @@ async function applyLanguage({ preferences: { language } }: RootState): Promise<
   if (resolvedLanguage !== i18n.language) await i18n.changeLanguage(resolvedLanguage);
 }
 
-function addListeners(listenerMiddleware: ListenerMiddlewareInstance, persistor: Persistor, apiClient: ApiClient): void {
+function addListeners(
+  listenerMiddleware: ListenerMiddlewareInstance,
+  persistor: Persistor,
+  apiClient: ApiClient,
+): void {
   const startListening = listenerMiddleware.startListening.withTypes<RootState>();
   startListening({
     matcher: isSessionChange,

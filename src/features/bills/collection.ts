@@ -3,7 +3,7 @@ import { defineCollection } from '@/offline';
 
 export type Bill = Omit<BillResponse, 'homeId'> & { isWaiting: boolean };
 
-const billCollection = defineCollection<
+export const billCollection = defineCollection<
   Omit<Bill, 'isWaiting'>,
   Required<CreateBillRequest>,
   UpdateBillRequest,

@@ -1,5 +1,5 @@
 export { BILL_CATEGORIES, CATEGORY_STYLES } from './categories';
 export { CategoryDisc } from './CategoryDisc';
-export { useBills, type Bill } from './collection';
+export { billCollection, useBills, type Bill } from './collection';
 export { getBillCategoryHref, getBillHref, getNewBillHref, getUtilitiesHref } from './hrefs';
 export { spreadBill } from './spreading';

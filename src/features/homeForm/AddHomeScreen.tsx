@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
 import { getHomeHref, useHomeActions } from '@/features/homes';
+import { useEditToCorrect } from '@/offline';
 import { useServices } from '@/platform';
 
 import { HomeForm } from './HomeForm';
 import type { HomeSubmission } from './schema';
-import { useEditToCorrect } from '@/offline';
 
 export function AddHomeScreen(): ReactElement {
   const { t } = useTranslation('homeForm');

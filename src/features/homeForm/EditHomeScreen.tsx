@@ -3,14 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getHomeHref, useHomeActions, type Home } from '@/features/homes';
-import { useRejectedEdits } from '@/offline';
+import { useRejectedEdits, useEditToCorrect } from '@/offline';
 import { useGoBack, useShowToast } from '@/ui';
 
 import { DeleteHomeButton } from './DeleteHomeButton';
 import { getChangedFields } from './formValues';
 import { HomeForm } from './HomeForm';
 import type { HomeSubmission } from './schema';
-import { useEditToCorrect } from '@/offline';
 
 export function EditHomeScreen({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation('homeForm');

@@ -1,15 +1,20 @@
 import type { CreateHomeRequest, MortgageTermsRequest, UpdateHomeRequest } from '@/api';
+import { i18n } from '@/i18n';
 import { defineCollection } from '@/offline';
 import type { FileContent } from '@/platform';
 
+import { getCorrectionPath } from './corrections';
 import { applyHomeChanges, applyMortgageTerms, buildQueuedHome, type HomeRecord } from './home';
 
-const homeCollection = defineCollection<HomeRecord, CreateHomeRequest, UpdateHomeRequest>({
+export const homeCollection = defineCollection<HomeRecord, CreateHomeRequest, UpdateHomeRequest>({
   getPath: () => '/homes',
   buildRecord: buildQueuedHome,
   applyChanges: applyHomeChanges,
   applyPut: { mortgage: applyMortgageTerms },
   subresources: { cover: ['coverPhotoUrl', 'coverThumbnailUrl'], mortgage: ['mortgage'] },
+  describeRecord: ({ address }, _formatter, subresourceName) =>
+    subresourceName === 'mortgage' ? i18n.t('offline:mortgageOfHome', { address }) : address,
+  getCorrectionPath,
 });
 
 export const useHomes = homeCollection.useRecords;

@@ -1,4 +1,4 @@
-export { useHomeActions, useHomes } from './collection';
+export { homeCollection, useHomeActions, useHomes } from './collection';
 export { CoverImage } from './CoverImage';
 export { CoverPicker } from './CoverPicker';
 export { CoverPrompt } from './CoverPrompt';

@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+
+import { billCollection } from '@/features/bills';
+import { homeCollection, useHomes, type Home } from '@/features/homes';
+import { CollectionsContext, useImageUri } from '@/offline';
+
+const CHILD_COLLECTIONS = [billCollection];
+const COLLECTIONS = [homeCollection, ...CHILD_COLLECTIONS];
+
+/** Registers the app's collections, and keeps every home cached whichever screens are opened. */
+export function SyncProvider({ children }: PropsWithChildren): ReactElement {
+  return (
+    <CollectionsContext value={COLLECTIONS}>
+      {children}
+      <HomesPrefetcher />
+    </CollectionsContext>
+  );
+}
+
+function HomesPrefetcher(): ReactNode {
+  return useHomes().records?.map((home) => <HomePrefetcher key={home.id} home={home} />);
+}
+
+function HomePrefetcher({ home }: { home: Home }): ReactNode {
+  useImageUri(home.coverPhotoUrl);
+  return CHILD_COLLECTIONS.map((collection, index) => (
+    <ChildPrefetcher key={index} collection={collection} homeId={home.id} />
+  ));
+}
+
+interface ChildPrefetcherProps {
+  collection: (typeof CHILD_COLLECTIONS)[number];
+  homeId: string;
+}
+
+function ChildPrefetcher({ collection, homeId }: ChildPrefetcherProps): null {
+  collection.useRecords(homeId);
+  return null;
+}
