@@ -395,7 +395,7 @@ def upgrade() -> None:
         "mortgages",
         sa.Column("home_id", sa.Uuid(), nullable=False),
         sa.Column("principal", sa.Numeric(precision=12, scale=2), nullable=False),
-        sa.Column("annual_rate_pct", sa.Numeric(precision=5, scale=3), nullable=False),
+        sa.Column("annual_rate_pct", sa.Numeric(precision=6, scale=4), nullable=False),
         sa.Column("term_months", sa.Integer(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -458,7 +458,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "mortgage_rate_changes",
-        sa.Column("annual_rate_pct", sa.Numeric(precision=5, scale=3), nullable=False),
+        sa.Column("annual_rate_pct", sa.Numeric(precision=6, scale=4), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("home_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import moment from 'moment';
 
-import type { MortgageResponse } from '@/api';
+import type { MortgageResponse, MortgageTermsRequest } from '@/api';
 
 /** One payment to the lender. Amounts are unrounded euros; `balance` is the debt after it. */
 export interface ScheduleEntry {
@@ -12,6 +12,12 @@ export interface ScheduleEntry {
   principal: number;
   balance: number;
   annualRatePct: number;
+}
+
+export interface LoanCost {
+  payment: number;
+  totalInterest: number;
+  totalRepaid: number;
 }
 
 /** A smaller balance rounds to zero cents, so it counts as repaid. */
@@ -27,13 +33,16 @@ export function addMonths(date: string, monthCount: number): string {
 }
 
 /** Returns the constant monthly payment that repays `principal` in `monthCount` months. */
-export function computePayment(
-  principal: number,
-  annualRatePct: number,
-  monthCount: number,
-): number {
+function computePayment(principal: number, annualRatePct: number, monthCount: number): number {
   const rate = getMonthlyRate(annualRatePct);
   return rate === 0 ? principal / monthCount : (principal * rate) / (1 - (1 + rate) ** -monthCount);
+}
+
+/** Returns the cost of a loan without rate changes or prepayments. */
+export function computeLoanCost(terms: Omit<MortgageTermsRequest, 'startDate'>): LoanCost {
+  const payment = computePayment(terms.principal, terms.annualRatePct, terms.termMonths);
+  const totalRepaid = payment * terms.termMonths;
+  return { payment, totalRepaid, totalInterest: totalRepaid - terms.principal };
 }
 
 /** The inverse of `computePayment`, rounded up because the last payment may be partial. */
@@ -47,13 +56,14 @@ function computeMonthCount(balance: number, annualRatePct: number, payment: numb
  * Returns every instalment and prepayment in date order, until the balance is zero.
  *
  * An event applies to the whole period of the first instalment after its date: interest is monthly,
- * not daily. An event dated on a due date therefore follows that day's instalment.
+ * not daily. An event dated on a due date therefore follows that day's instalment. Events before
+ * `startDate`, which remain when a refinancing replaces the terms, are ignored.
  */
 export function buildSchedule(mortgage: MortgageResponse): ScheduleEntry[] {
   const events = sortBy(
     [...mortgage.rateChanges, ...mortgage.prepayments],
     ['date', (event) => 'amount' in event, 'id'],
-  );
+  ).filter(({ date }) => date >= mortgage.startDate);
   const entries: ScheduleEntry[] = [];
   let { principal: balance, annualRatePct, termMonths: monthsLeft } = mortgage;
   let payment = computePayment(balance, annualRatePct, monthsLeft);

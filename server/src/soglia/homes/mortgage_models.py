@@ -31,7 +31,7 @@ class MortgageEvent(Base):
 class RateChange(MortgageEvent):
     __tablename__ = "mortgage_rate_changes"
 
-    annual_rate_pct: Mapped[Decimal] = mapped_column(Numeric(5, 3))
+    annual_rate_pct: Mapped[Decimal] = mapped_column(Numeric(6, 4))
 
 
 class Prepayment(MortgageEvent):
@@ -48,7 +48,7 @@ class Mortgage(Base):
         ForeignKey("homes.id", ondelete="CASCADE"), primary_key=True
     )
     principal: Mapped[Decimal]
-    annual_rate_pct: Mapped[Decimal] = mapped_column(Numeric(5, 3))
+    annual_rate_pct: Mapped[Decimal] = mapped_column(Numeric(6, 4))
     term_months: Mapped[int]
     start_date: Mapped[datetime.date]
 

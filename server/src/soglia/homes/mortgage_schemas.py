@@ -12,7 +12,7 @@ from soglia.homes.mortgage_models import PrepaymentKeeps
 
 PositiveEuros = Annotated[Euros, Field(gt=0, le=100_000_000)]
 AnnualRatePct = Annotated[
-    Decimal, Field(ge=0, le=30, decimal_places=3), WithJsonSchema({"type": "number"})
+    Decimal, Field(ge=0, le=30, decimal_places=4), WithJsonSchema({"type": "number"})
 ]
 MortgageDate = Annotated[
     datetime.date, Field(ge=datetime.date(1950, 1, 1), le=datetime.date(2150, 1, 1))
