@@ -1,9 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { IdentifierScreen } from '@/features/auth';
+import { IdentifierRoute } from '@/features/auth';
 
 export default function SignInRoute(): ReactElement {
-  const { method } = useLocalSearchParams<{ method?: string }>();
-  return <IdentifierScreen method={method === 'phone' ? 'phone' : 'email'} />;
+  return <IdentifierRoute purpose="signIn" />;
 }

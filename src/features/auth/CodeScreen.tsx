@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -6,19 +6,24 @@ import { ActionBar, Button, Notice, Page, Row, RowGroup, Text, useGoBack } from 
 
 import { CodeField } from './CodeField';
 import { CODE_LENGTH } from './parseCode';
+import { PURPOSE_PATHS, type CodePurpose } from './purpose';
 import { formatIdentifier, type Recipient } from './recipient';
 import { StepHeading } from './StepHeading';
 import { useCodeForm } from './useCodeForm';
 import { useSignInErrorMessage } from './useSignInErrorMessage';
 
-export function CodeScreen({ method, identifier }: Recipient): ReactElement {
+interface CodeScreenProps extends Recipient {
+  purpose?: CodePurpose;
+}
+
+export function CodeScreen({ method, identifier, purpose = 'signIn' }: CodeScreenProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const getErrorMessage = useSignInErrorMessage();
   const codeInputRef = useRef<TextInput>(null);
-  const parentHref = `/sign-in?method=${method}` as const;
+  const parentHref = `${PURPOSE_PATHS[purpose].identifier}?method=${method}` as const;
   const goBack = useGoBack(parentHref);
   const { code, status, error, resendDelaySeconds, changeText, submitCode, resendCode } =
-    useCodeForm({ method, identifier });
+    useCodeForm({ method, identifier }, purpose);
 
   const needsNewCode = error?.code === 'code_expired' || error?.code === 'too_many_attempts';
   const isFieldError = needsNewCode || error?.code === 'wrong_code';
@@ -30,24 +35,24 @@ export function CodeScreen({ method, identifier }: Recipient): ReactElement {
     void resendCode();
   }
 
+  function getMainAction(): ComponentProps<typeof Button> {
+    if (error?.code === 'identifier_taken') {
+      return { label: t(`code.${method}.change`), onPress: goBack };
+    }
+    if (needsNewCode) {
+      return { label: t('code.resend'), loading: status === 'resending', onPress: handleResend };
+    }
+    return {
+      label: error && isComplete ? t('common:retry') : t(`code.submit.${purpose}`),
+      disabled: !isComplete || status === 'resending',
+      loading: status === 'verifying',
+      onPress: submitCode,
+    };
+  }
+
   const footer = (
     <ActionBar>
-      {needsNewCode ? (
-        <Button
-          label={t('code.resend')}
-          loading={status === 'resending'}
-          onPress={handleResend}
-          className="flex-1"
-        />
-      ) : (
-        <Button
-          label={error && isComplete ? t('common:retry') : t('code.submit')}
-          disabled={!isComplete || status === 'resending'}
-          loading={status === 'verifying'}
-          onPress={submitCode}
-          className="flex-1"
-        />
-      )}
+      <Button {...getMainAction()} className="flex-1" />
     </ActionBar>
   );
 

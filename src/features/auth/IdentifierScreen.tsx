@@ -10,7 +10,8 @@ import { ActionBar, Button, Notice, Page } from '@/ui';
 import { requiredText, FormTextField } from '@/ui/form';
 
 import { LegalLinks } from './LegalLinks';
-import type { Recipient, SignInMethod } from './recipient';
+import { PURPOSE_PATHS, type CodePurpose } from './purpose';
+import type { SignInMethod } from './recipient';
 import { StepHeading } from './StepHeading';
 import { useSendCode } from './useSendCode';
 import { useSignInErrorMessage } from './useSignInErrorMessage';
@@ -20,11 +21,13 @@ const schema = z.object({ identifier: requiredText({ maxLength: 254 }) });
 
 const INPUT_TYPES = { email: 'email', phone: 'tel' } as const;
 
-function openCodeScreen({ method, identifier }: Recipient): void {
-  router.navigate({ pathname: '/code', params: { method, identifier } });
+interface IdentifierScreenProps {
+  method: SignInMethod;
+  purpose?: CodePurpose;
 }
 
-export function IdentifierScreen({ method }: { method: SignInMethod }): ReactElement {
+export function IdentifierScreen({ method, purpose = 'signIn' }: IdentifierScreenProps): ReactElement {
+  const paths = PURPOSE_PATHS[purpose];
   const { t } = useTranslation(['auth', 'common']);
   const navigation = useNavigation();
   const getErrorMessage = useSignInErrorMessage();
@@ -35,11 +38,15 @@ export function IdentifierScreen({ method }: { method: SignInMethod }): ReactEle
     defaultValues: { identifier: '' },
   });
 
+  function openCodeScreen(identifier: string): void {
+    router.navigate({ pathname: paths.code, params: { method, identifier } });
+  }
+
   const submitForm = handleSubmit(async ({ identifier }) => {
     setRequestError(null);
     try {
       const recipient = await sendCode({ method, identifier });
-      if (navigation.isFocused()) openCodeScreen(recipient);
+      if (navigation.isFocused()) openCodeScreen(recipient.identifier);
     } catch (cause) {
       const error = toApiError(cause);
       if (method in error.fields)
@@ -51,7 +58,7 @@ export function IdentifierScreen({ method }: { method: SignInMethod }): ReactEle
   // The last code stays valid after the server refuses another.
   const enterCodeAction = {
     label: t('identifier.enterExistingCode'),
-    onPress: () => openCodeScreen({ method, identifier: getValues('identifier').trim() }),
+    onPress: () => openCodeScreen(getValues('identifier').trim()),
   };
 
   const footer = (
@@ -66,9 +73,9 @@ export function IdentifierScreen({ method }: { method: SignInMethod }): ReactEle
   );
 
   return (
-    <Page parentHref="/welcome" footer={footer}>
+    <Page parentHref={paths.parent} footer={footer}>
       <StepHeading title={t(`identifier.${method}.title`)}>
-        {t(`identifier.${method}.message`)}
+        {t(`identifier.${method}.message.${purpose}`)}
       </StepHeading>
       {requestError && (
         <Notice
@@ -92,7 +99,7 @@ export function IdentifierScreen({ method }: { method: SignInMethod }): ReactEle
         submitBehavior="submit"
         onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
       />
-      <LegalLinks prefix={t('identifier.consent')} color="muted" />
+      {purpose === 'signIn' && <LegalLinks prefix={t('identifier.consent')} color="muted" />}
     </Page>
   );
 }

@@ -1,4 +1,5 @@
-export { CodeScreen } from './CodeScreen';
-export { IdentifierScreen } from './IdentifierScreen';
 export { formatIdentifier } from './recipient';
+export { CodeRoute, IdentifierRoute } from './routes';
+export { SignOutSheet } from './SignOutSheet';
+export { useUpdateAccount } from './useUpdateAccount';
 export { WelcomeScreen } from './WelcomeScreen';

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
-import { toApiError, useVerifySignInCodeMutation, type ApiError } from '@/api';
+import { toApiError, type ApiError } from '@/api';
 import { useServices } from '@/platform';
-import { useSession } from '@/store';
 
 import { CODE_LENGTH, parseCode } from './parseCode';
+import type { CodePurpose } from './purpose';
 import type { Recipient } from './recipient';
 import { useCountdown } from './useCountdown';
 import { useSendCode } from './useSendCode';
+import { useRedeemCode } from './useRedeemCode';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -24,11 +25,10 @@ interface CodeForm {
   resendCode: () => Promise<void>;
 }
 
-export function useCodeForm(recipient: Recipient): CodeForm {
-  const { deviceName, haptics } = useServices();
-  const { startSession } = useSession();
+export function useCodeForm(recipient: Recipient, purpose: CodePurpose): CodeForm {
+  const { haptics } = useServices();
   const sendCode = useSendCode();
-  const [verifySignInCode] = useVerifySignInCodeMutation();
+  const redeemCode = useRedeemCode(recipient, purpose);
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState('');
   const [status, setStatus] = useState<Status>('idle');
@@ -41,17 +41,11 @@ export function useCodeForm(recipient: Recipient): CodeForm {
     setStatus('idle');
   }
 
-  // On success, the root layout replaces this screen.
   async function verifyCode(completeCode: string): Promise<void> {
     setStatus('verifying');
     setError(null);
-    const verifyCodeRequest = {
-      [recipient.method]: recipient.identifier,
-      code: completeCode,
-      deviceName,
-    };
     try {
-      await startSession(await verifySignInCode({ verifyCodeRequest }).unwrap());
+      await redeemCode(completeCode);
       haptics.playSuccess();
     } catch (cause) {
       handleFailure(cause);

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '@/store';
-import { Card, GradientPanel, Icon, Page, Text, type IconName } from '@/ui';
+import { Card, Page, Text, type IconName } from '@/ui';
+
+import { SummaryPanel } from './SummaryPanel';
 
 interface LegalPageProps {
   document: 'terms' | 'privacy';
@@ -17,12 +19,7 @@ function LegalPage({ document, icon }: LegalPageProps): ReactElement {
 
   return (
     <Page title={t(`${document}.title`)} parentHref={userId ? '/profile' : '/welcome'}>
-      <GradientPanel className="gap-3 rounded-card p-5">
-        <Icon name={icon} size={28} color="brandAmber" />
-        <Text variant="heading" color="white">
-          {t(`${document}.summary`)}
-        </Text>
-      </GradientPanel>
+      <SummaryPanel icon={icon} summary={t(`${document}.summary`)} />
       <Card className="gap-5">
         {sections.map(({ title, body }) => (
           <View key={title} className="gap-1">

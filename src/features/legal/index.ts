@@ -1,1 +1,2 @@
 export { PrivacyScreen, TermsScreen } from './LegalScreens';
+export { SourcesScreen } from './SourcesScreen';

@@ -1,49 +1,38 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage, useGetAccountQuery } from '@/api';
-import { formatIdentifier } from '@/features/auth';
-import { GradientPanel, Icon, Notice, Skeleton, SkeletonGroup, Text } from '@/ui';
+import { GradientPanel, Icon, Text, Touchable } from '@/ui';
 
-export function AccountCard(): ReactElement {
-  const { t } = useTranslation(['profile', 'common']);
-  const getErrorMessage = useErrorMessage();
-  const { data: user, error, isFetching, refetch } = useGetAccountQuery();
-  const identifier = user?.email ?? user?.phone;
+import { getInitials } from './initials';
 
-  if (!user && error && !isFetching) {
-    const retryAction = { label: t('common:retry'), onPress: refetch };
-    return <Notice tone="warning" message={getErrorMessage(error)} action={retryAction} />;
-  }
+export function AccountCard({ displayName }: { displayName: string | null }): ReactElement {
+  const { t } = useTranslation('profile');
+  const initials = getInitials(displayName ?? '');
 
   return (
-    <GradientPanel className="flex-row items-center gap-3.5 rounded-card px-4 py-5">
-      <View className="h-12 w-12 items-center justify-center rounded-full bg-white/15">
-        <Icon name="person" size={22} color="white" />
-      </View>
-      <View accessible className="flex-1 gap-0.5">
-        <Text variant="footnote" color="onBrandMuted">
-          {t('signedInAs')}
-        </Text>
-        {identifier ? (
-          <Text
-            variant="callout"
-            weight="semibold"
-            color="white"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
-          >
-            {formatIdentifier(identifier)}
+    <Touchable feedback="card" onPress={() => router.navigate('/account/name')}>
+      <GradientPanel className="flex-row items-center gap-3.5 rounded-card px-4 py-5">
+        <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-white/15">
+          {initials ? (
+            <Text variant="title" color="white" allowFontScaling={false}>
+              {initials}
+            </Text>
+          ) : (
+            <Icon name="person" size={24} color="white" />
+          )}
+        </View>
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading" color="white" numberOfLines={2}>
+            {displayName ?? t('account.addName')}
           </Text>
-        ) : (
-          <SkeletonGroup>
-            <Skeleton onBrand className="h-6 w-44" />
-          </SkeletonGroup>
-        )}
-      </View>
-    </GradientPanel>
+          <Text variant="footnote" color="onBrandMuted">
+            {t(displayName ? 'account.editName' : 'account.addNameHint')}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="onBrandMuted" />
+      </GradientPanel>
+    </Touchable>
   );
 }

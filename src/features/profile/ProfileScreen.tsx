@@ -1,34 +1,29 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Page, Row, RowGroup } from '@/ui';
+import { Page, RowGroup, Text } from '@/ui';
 
-import { AccountCard } from './AccountCard';
+import { AboutGroup } from './AboutGroup';
+import { AccountSection } from './AccountSection';
 import { PreferencesGroup } from './PreferencesGroup';
+import { SecurityGroup } from './SecurityGroup';
 import { SignOutRow } from './SignOutRow';
+import appConfig from '../../../app.json';
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation(['profile', 'legal']);
+  const { t } = useTranslation('profile');
   return (
     <Page title={t('title')}>
-      <AccountCard />
+      <AccountSection />
+      <SecurityGroup />
       <PreferencesGroup />
-      <RowGroup title={t('about')}>
-        <Row
-          icon="document-text-outline"
-          label={t('legal:terms.title')}
-          onPress={() => router.navigate('/legal/terms')}
-        />
-        <Row
-          icon="shield-checkmark-outline"
-          label={t('legal:privacy.title')}
-          onPress={() => router.navigate('/legal/privacy')}
-        />
-      </RowGroup>
+      <AboutGroup />
       <RowGroup className="mt-2">
         <SignOutRow />
       </RowGroup>
+      <Text selectable variant="footnote" color="muted" className="pt-1 text-center">
+        {t('version', { version: appConfig.expo.version })}
+      </Text>
     </Page>
   );
 }

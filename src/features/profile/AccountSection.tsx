@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage, useGetAccountQuery } from '@/api';
+import { Notice, Skeleton, SkeletonGroup } from '@/ui';
+
+import { AccountCard } from './AccountCard';
+import { IdentifiersGroup } from './IdentifiersGroup';
+
+/** The parts of the profile that depend on `GET /me`. */
+export function AccountSection(): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { data: user, error, isFetching, refetch } = useGetAccountQuery();
+
+  if (user) {
+    return (
+      <>
+        <AccountCard displayName={user.displayName} />
+        <IdentifiersGroup user={user} />
+      </>
+    );
+  }
+  if (error && !isFetching) {
+    const retryAction = { label: t('retry'), onPress: refetch };
+    return <Notice tone="warning" message={getErrorMessage(error)} action={retryAction} />;
+  }
+  return (
+    <SkeletonGroup className="gap-12">
+      <Skeleton shape="card" className="h-24" />
+      <Skeleton shape="card" className="h-32" />
+    </SkeletonGroup>
+  );
+}

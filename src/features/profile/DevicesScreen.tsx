@@ -1,0 +1,49 @@
+import partition from 'lodash/partition';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage, useListDevicesQuery } from '@/api';
+import { ErrorView, Notice, Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+
+import { CurrentDeviceRow, OtherDeviceRow } from './DeviceRows';
+
+export function DevicesScreen(): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const { data, error, isFetching, refetch } = useListDevicesQuery();
+  const [currentDevices, otherDevices] = partition(data?.items, 'isCurrent');
+
+  return (
+    <Page title={t('devices.title')} parentHref="/profile" onRefresh={refetch}>
+      {!data && !error && (
+        <SkeletonGroup className="gap-12 pt-9">
+          <Skeleton shape="card" className="h-[68px]" />
+          <Skeleton shape="card" className="h-40" />
+        </SkeletonGroup>
+      )}
+      {!data && error && (
+        <ErrorView message={getErrorMessage(error)} retrying={isFetching} onRetry={refetch} />
+      )}
+      {data && error && (
+        <Notice tone="warning" message={getErrorMessage(error)} action={{ label: t('common:retry'), onPress: refetch }} />
+      )}
+      {data && (
+        <>
+          <RowGroup title={t('devices.current')}>
+            {currentDevices.map((device) => (
+              <CurrentDeviceRow key={device.id} device={device} />
+            ))}
+          </RowGroup>
+          <RowGroup title={t('devices.others')} footnote={otherDevices.length > 0 ? t('devices.hint') : undefined}>
+            {otherDevices.map((device) => (
+              <OtherDeviceRow key={device.id} device={device} onSignedOut={refetch} />
+            ))}
+            {otherDevices.length === 0 && (
+              <Row icon="shield-checkmark-outline" tone="success" label={t('devices.emptyTitle')} detail={t('devices.emptyMessage')} />
+            )}
+          </RowGroup>
+        </>
+      )}
+    </Page>
+  );
+}

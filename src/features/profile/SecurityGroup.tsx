@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LockRow } from '@/features/lock';
+import { Row, RowGroup } from '@/ui';
+
+export function SecurityGroup(): ReactElement {
+  const { t } = useTranslation('profile');
+  return (
+    <RowGroup title={t('security')}>
+      <LockRow />
+      <Row icon="phone-portrait-outline" label={t('devices.title')} onPress={() => router.navigate('/account/devices')} />
+    </RowGroup>
+  );
+}
