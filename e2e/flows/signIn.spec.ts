@@ -19,10 +19,15 @@ async function typeCode(page: Page, readCode: () => Promise<string>) {
   await page.keyboard.type(await readCode());
 }
 
+async function declineLockOffer(page: Page) {
+  await page.getByRole('button', { name: 'Not now' }).click();
+}
+
 test('an email sign-in survives a restart', async ({ page }) => {
   const email = generateEmail().replace('@', '+casa@');
   await requestEmailCode(page, ` ${email.toUpperCase()} `);
   await typeCode(page, () => readSignInCode(email));
+  await declineLockOffer(page);
   await expect(page).toHaveURL('/');
 
   await page.goto('/profile');
@@ -38,6 +43,7 @@ test('a mobile number signs in without its country code', async ({ page }) => {
   await page.keyboard.press('Enter');
 
   await typeCode(page, () => readSignInCode(`+39333${subscriberNumber}`));
+  await declineLockOffer(page);
 
   await expect(page).toHaveURL('/');
 });
@@ -49,6 +55,7 @@ test('a wrong code can be corrected', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('That code isn’t right');
 
   await typeCode(page, () => readSignInCode(email));
+  await declineLockOffer(page);
 
   await expect(page).toHaveURL('/');
 });

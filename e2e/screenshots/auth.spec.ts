@@ -72,9 +72,9 @@ test('profile and ended session', async ({ page, account, translate, saveScreens
   await expect(page.getByText(account.email)).toBeVisible();
   await saveScreenshot('profile');
 
-  await page.getByRole('button', { name: translate('profile:signOut.label') }).click();
+  await page.getByRole('button', { name: translate('auth:signOut.label') }).click();
   await saveScreenshot('profile-sign-out');
-  await page.getByRole('button', { name: translate('profile:signOut.cancel') }).click();
+  await page.getByRole('button', { name: translate('auth:signOut.cancel') }).click();
 
   await page.getByRole('button', { name: translate('profile:theme.label') }).click();
   await saveScreenshot('profile-theme');

@@ -29,11 +29,15 @@ export async function readSignInCode(identifier: string): Promise<string> {
 }
 
 /** Signs in through the API, which creates the account when `email` is new. */
-export async function createAccount(email = generateEmail()) {
+export async function createAccount(email = generateEmail(), deviceName = 'iPhone 16') {
   const callPublicApi = await createApiCaller();
   await callPublicApi('POST', '/auth/code', { email });
   const code = await readSignInCode(email);
-  const { user, ...tokens } = await callPublicApi('POST', '/auth/verify', { email, code });
+  const { user, ...tokens } = await callPublicApi('POST', '/auth/verify', {
+    email,
+    code,
+    deviceName,
+  });
   const callApi = await createApiCaller({ Authorization: `Bearer ${tokens.accessToken}` });
   return { email, userId: user.id, tokens, callApi };
 }

@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 
 import { ThemeVariables, useTheme } from '@/theme';
 
+import { Concealable, useIsConcealed } from './Concealable';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { SectionHeading } from './SectionHeading';
@@ -45,6 +46,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const { scheme } = useTheme();
+  const isConcealed = useIsConcealed();
   const paddingBottom = useBottomOffset();
   const { isMounted, dragGesture, backdropStyle, panelStyle, measurePanel } = useSheetAnimation(
     visible,
@@ -56,50 +58,55 @@ export function BottomSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={isConcealed ? undefined : title}
       visible={isMounted}
-      onRequestClose={onClose}
+      onRequestClose={isConcealed ? () => BackHandler.exitApp() : onClose}
     >
       <GestureHandlerRootView
         aria-hidden={!visible}
         style={{ flex: 1, pointerEvents: visible ? 'auto' : 'none' }}
       >
         <ThemeVariables>
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
-            <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-              <Pressable
-                role="button"
-                aria-label={t('close')}
-                onPress={() => onClose()}
-                className={`flex-1 ${scheme === 'dark' ? 'bg-black/60' : 'bg-black/40'}`}
-              />
-            </Animated.View>
-            <Animated.View
-              onLayout={measurePanel}
-              onAccessibilityEscape={onClose}
-              style={[{ flexShrink: 1, marginTop: TOP_MARGIN }, panelStyle]}
+          <Concealable>
+            <KeyboardAvoidingView
+              behavior="padding"
+              style={{ flex: 1, justifyContent: 'flex-end' }}
             >
-              <View className="shrink rounded-t-sheet bg-card" style={{ paddingBottom }}>
-                <GestureDetector gesture={dragGesture}>
-                  <View collapsable={false} className="gap-4 px-4 pb-3 pt-2.5">
-                    <View className="h-1 w-12 self-center rounded-full bg-border-strong" />
-                    <View className="flex-row items-center gap-3">
-                      {icon && <IconDisc icon={icon} tone={tone} />}
-                      <SectionHeading title={title} subtitle={subtitle} className="flex-1" />
+              <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+                <Pressable
+                  role="button"
+                  aria-label={t('close')}
+                  onPress={() => onClose()}
+                  className={`flex-1 ${scheme === 'dark' ? 'bg-black/60' : 'bg-black/40'}`}
+                />
+              </Animated.View>
+              <Animated.View
+                onLayout={measurePanel}
+                onAccessibilityEscape={onClose}
+                style={[{ flexShrink: 1, marginTop: TOP_MARGIN }, panelStyle]}
+              >
+                <View className="shrink rounded-t-sheet bg-card" style={{ paddingBottom }}>
+                  <GestureDetector gesture={dragGesture}>
+                    <View collapsable={false} className="gap-4 px-4 pb-3 pt-2.5">
+                      <View className="h-1 w-12 self-center rounded-full bg-border-strong" />
+                      <View className="flex-row items-center gap-3">
+                        {icon && <IconDisc icon={icon} tone={tone} />}
+                        <SectionHeading title={title} subtitle={subtitle} className="flex-1" />
+                      </View>
                     </View>
-                  </View>
-                </GestureDetector>
-                <ScrollView
-                  alwaysBounceVertical={false}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-3 px-4"
-                >
-                  {children}
-                </ScrollView>
-                {footer ? <View className="gap-2.5 px-4 pt-4">{footer}</View> : null}
-              </View>
-            </Animated.View>
-          </KeyboardAvoidingView>
+                  </GestureDetector>
+                  <ScrollView
+                    alwaysBounceVertical={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerClassName="gap-3 px-4"
+                  >
+                    {children}
+                  </ScrollView>
+                  {footer ? <View className="gap-2.5 px-4 pt-4">{footer}</View> : null}
+                </View>
+              </Animated.View>
+            </KeyboardAvoidingView>
+          </Concealable>
         </ThemeVariables>
       </GestureHandlerRootView>
     </Modal>

@@ -4,6 +4,7 @@ export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { Concealable, ConcealingOverlayContext } from './Concealable';
 export { ConfirmSheet } from './ConfirmSheet';
 export { Dock, type DockItem } from './Dock';
 export { EmptyView } from './EmptyView';

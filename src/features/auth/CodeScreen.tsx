@@ -1,4 +1,4 @@
-import { useRef, type ComponentProps, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -16,7 +16,11 @@ interface CodeScreenProps extends Recipient {
   purpose?: CodePurpose;
 }
 
-export function CodeScreen({ method, identifier, purpose = 'signIn' }: CodeScreenProps): ReactElement {
+export function CodeScreen({
+  method,
+  identifier,
+  purpose = 'signIn',
+}: CodeScreenProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const getErrorMessage = useSignInErrorMessage();
   const codeInputRef = useRef<TextInput>(null);
@@ -26,6 +30,7 @@ export function CodeScreen({ method, identifier, purpose = 'signIn' }: CodeScree
     useCodeForm({ method, identifier }, purpose);
 
   const needsNewCode = error?.code === 'code_expired' || error?.code === 'too_many_attempts';
+  const isIdentifierTaken = error?.code === 'identifier_taken';
   const isFieldError = needsNewCode || error?.code === 'wrong_code';
   const isComplete = code.length === CODE_LENGTH;
   const errorMessage = error ? getErrorMessage(error) : undefined;
@@ -35,24 +40,28 @@ export function CodeScreen({ method, identifier, purpose = 'signIn' }: CodeScree
     void resendCode();
   }
 
-  function getMainAction(): ComponentProps<typeof Button> {
-    if (error?.code === 'identifier_taken') {
-      return { label: t(`code.${method}.change`), onPress: goBack };
-    }
-    if (needsNewCode) {
-      return { label: t('code.resend'), loading: status === 'resending', onPress: handleResend };
-    }
-    return {
-      label: error && isComplete ? t('common:retry') : t(`code.submit.${purpose}`),
-      disabled: !isComplete || status === 'resending',
-      loading: status === 'verifying',
-      onPress: submitCode,
-    };
-  }
-
   const footer = (
     <ActionBar>
-      <Button {...getMainAction()} className="flex-1" />
+      {isIdentifierTaken && (
+        <Button label={t(`code.${method}.change`)} onPress={goBack} className="flex-1" />
+      )}
+      {needsNewCode && (
+        <Button
+          label={t('code.resend')}
+          loading={status === 'resending'}
+          onPress={handleResend}
+          className="flex-1"
+        />
+      )}
+      {!isIdentifierTaken && !needsNewCode && (
+        <Button
+          label={error && isComplete ? t('common:retry') : t(`code.submit.${purpose}`)}
+          disabled={!isComplete || status === 'resending'}
+          loading={status === 'verifying'}
+          onPress={submitCode}
+          className="flex-1"
+        />
+      )}
     </ActionBar>
   );
 

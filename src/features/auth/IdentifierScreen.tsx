@@ -26,7 +26,10 @@ interface IdentifierScreenProps {
   purpose?: CodePurpose;
 }
 
-export function IdentifierScreen({ method, purpose = 'signIn' }: IdentifierScreenProps): ReactElement {
+export function IdentifierScreen({
+  method,
+  purpose = 'signIn',
+}: IdentifierScreenProps): ReactElement {
   const paths = PURPOSE_PATHS[purpose];
   const { t } = useTranslation(['auth', 'common']);
   const navigation = useNavigation();

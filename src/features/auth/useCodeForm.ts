@@ -7,8 +7,8 @@ import { CODE_LENGTH, parseCode } from './parseCode';
 import type { CodePurpose } from './purpose';
 import type { Recipient } from './recipient';
 import { useCountdown } from './useCountdown';
-import { useSendCode } from './useSendCode';
 import { useRedeemCode } from './useRedeemCode';
+import { useSendCode } from './useSendCode';
 
 const RESEND_DELAY_SECONDS = 30;
 

@@ -21,7 +21,8 @@ export function useUpdateAccount(): (changes: AccountUpdateRequest) => Promise<v
   const cacheAccount = useCacheAccount();
   const [updateAccount] = useUpdateAccountMutation();
   return useCallback(
-    async (changes) => cacheAccount(await updateAccount({ accountUpdateRequest: changes }).unwrap()),
+    async (changes) =>
+      cacheAccount(await updateAccount({ accountUpdateRequest: changes }).unwrap()),
     [cacheAccount, updateAccount],
   );
 }

@@ -14,7 +14,12 @@ export const DATA_CREDITS: Credit[] = [
     license: 'CC BY 4.0',
     url: 'https://www.agenziaentrate.gov.it/portale/it/web/guest/schede/fabbricatiterreni/omi/forniture-dati-omi',
   },
-  { name: 'ANNCSU (Agenzia delle Entrate, Istat)', usage: 'anncsu', license: 'CC BY 4.0', url: 'https://www.anncsu.gov.it' },
+  {
+    name: 'ANNCSU (Agenzia delle Entrate, Istat)',
+    usage: 'anncsu',
+    license: 'CC BY 4.0',
+    url: 'https://www.anncsu.gov.it',
+  },
   { name: 'Roma Capitale', usage: 'streetNames', url: 'https://dati.comune.roma.it' },
 ];
 
@@ -28,8 +33,16 @@ export const SOFTWARE_CREDITS: Credit[] = [
   { name: 'Expo', license: 'MIT', url: 'https://github.com/expo/expo' },
   { name: 'Redux Toolkit', license: 'MIT', url: 'https://github.com/reduxjs/redux-toolkit' },
   { name: 'NativeWind', license: 'MIT', url: 'https://github.com/nativewind/nativewind' },
-  { name: 'Reanimated', license: 'MIT', url: 'https://github.com/software-mansion/react-native-reanimated' },
-  { name: 'React Native MMKV', license: 'MIT', url: 'https://github.com/mrousavy/react-native-mmkv' },
+  {
+    name: 'Reanimated',
+    license: 'MIT',
+    url: 'https://github.com/software-mansion/react-native-reanimated',
+  },
+  {
+    name: 'React Native MMKV',
+    license: 'MIT',
+    url: 'https://github.com/mrousavy/react-native-mmkv',
+  },
   { name: 'Socket.IO', license: 'MIT', url: 'https://github.com/socketio/socket.io' },
   { name: 'i18next', license: 'MIT', url: 'https://github.com/i18next/i18next' },
   { name: 'D3', license: 'ISC', url: 'https://github.com/d3/d3' },

@@ -14,7 +14,10 @@ export function AccountCard({ displayName }: { displayName: string | null }): Re
   return (
     <Touchable feedback="card" onPress={() => router.navigate('/account/name')}>
       <GradientPanel className="flex-row items-center gap-3.5 rounded-card px-4 py-5">
-        <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-white/15">
+        <View
+          aria-hidden
+          className="h-14 w-14 items-center justify-center rounded-full bg-white/15"
+        >
           {initials ? (
             <Text variant="title" color="white" allowFontScaling={false}>
               {initials}

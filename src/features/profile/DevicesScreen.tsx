@@ -25,7 +25,11 @@ export function DevicesScreen(): ReactElement {
         <ErrorView message={getErrorMessage(error)} retrying={isFetching} onRetry={refetch} />
       )}
       {data && error && (
-        <Notice tone="warning" message={getErrorMessage(error)} action={{ label: t('common:retry'), onPress: refetch }} />
+        <Notice
+          tone="warning"
+          message={getErrorMessage(error)}
+          action={{ label: t('common:retry'), onPress: refetch }}
+        />
       )}
       {data && (
         <>
@@ -34,12 +38,20 @@ export function DevicesScreen(): ReactElement {
               <CurrentDeviceRow key={device.id} device={device} />
             ))}
           </RowGroup>
-          <RowGroup title={t('devices.others')} footnote={otherDevices.length > 0 ? t('devices.hint') : undefined}>
+          <RowGroup
+            title={t('devices.others')}
+            footnote={otherDevices.length > 0 ? t('devices.hint') : undefined}
+          >
             {otherDevices.map((device) => (
               <OtherDeviceRow key={device.id} device={device} onSignedOut={refetch} />
             ))}
             {otherDevices.length === 0 && (
-              <Row icon="shield-checkmark-outline" tone="success" label={t('devices.emptyTitle')} detail={t('devices.emptyMessage')} />
+              <Row
+                icon="shield-checkmark-outline"
+                tone="success"
+                label={t('devices.emptyTitle')}
+                detail={t('devices.emptyMessage')}
+              />
             )}
           </RowGroup>
         </>

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { LockProvider } from '@/features/lock';
 import { Button } from '@/ui';
 import { createHomesServer, HOME, homeCollection } from '@test/dataLayer';
 import { refuse, renderScreen, TEST_USER } from '@test/index';
@@ -7,24 +8,30 @@ import { pressButton } from '@test/signIn';
 
 import { ProfileScreen } from './ProfileScreen';
 
+const PROFILE_SCREEN = (
+  <LockProvider>
+    <ProfileScreen />
+  </LockProvider>
+);
+
 function EditableProfileScreen() {
   const { update } = homeCollection.useActions();
   return (
     <>
       <Button label="Edit a home" onPress={() => update(HOME.id, { areaM2: 90 })} />
-      <ProfileScreen />
+      {PROFILE_SCREEN}
     </>
   );
 }
 
 test('the identifier of the account is shown', async () => {
-  await renderScreen(<ProfileScreen />);
+  await renderScreen(PROFILE_SCREEN);
 
   expect(await screen.findByText(TEST_USER.email)).toBeOnTheScreen();
 });
 
 test('the selected language applies at once', async () => {
-  await renderScreen(<ProfileScreen />);
+  await renderScreen(PROFILE_SCREEN);
   await pressButton(/Language/);
 
   await userEvent.press(screen.getByRole('radio', { name: 'Italiano' }));
@@ -33,7 +40,7 @@ test('the selected language applies at once', async () => {
 });
 
 test('the selected theme is shown in its row', async () => {
-  await renderScreen(<ProfileScreen />);
+  await renderScreen(PROFILE_SCREEN);
   await pressButton(/Theme/);
 
   await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
@@ -55,7 +62,7 @@ test.each([
 });
 
 test('a failed sign-out is reported', async () => {
-  const { services } = await renderScreen(<ProfileScreen />);
+  const { services } = await renderScreen(PROFILE_SCREEN);
   jest
     .spyOn(services.secureStore, 'removeItem')
     .mockRejectedValue(new Error('Keychain is locked.'));

@@ -10,7 +10,11 @@ export function SecurityGroup(): ReactElement {
   return (
     <RowGroup title={t('security')}>
       <LockRow />
-      <Row icon="phone-portrait-outline" label={t('devices.title')} onPress={() => router.navigate('/account/devices')} />
+      <Row
+        icon="phone-portrait-outline"
+        label={t('devices.title')}
+        onPress={() => router.navigate('/account/devices')}
+      />
     </RowGroup>
   );
 }

@@ -9,7 +9,12 @@ export function SignOutRow(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      <Row destructive icon="log-out-outline" label={t('signOut.label')} onPress={() => setIsSheetVisible(true)} />
+      <Row
+        destructive
+        icon="log-out-outline"
+        label={t('signOut.label')}
+        onPress={() => setIsSheetVisible(true)}
+      />
       <SignOutSheet visible={isSheetVisible} onCancel={() => setIsSheetVisible(false)} />
     </>
   );

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LockGate, LockProvider } from '@/features/lock';
 import { StoreProvider, usePreferences } from '@/store';
 import { ThemeProvider } from '@/theme';
 import { ToastProvider } from '@/ui';
@@ -18,13 +19,17 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <StoreProvider renderError={(retry) => <FailureScreen cause="storage" onRetry={retry} />}>
-          <PreferredThemeProvider>
-            <SplashGate>
-              <ToastProvider>{children}</ToastProvider>
-            </SplashGate>
-          </PreferredThemeProvider>
-        </StoreProvider>
+        <LockProvider>
+          <StoreProvider renderError={(retry) => <FailureScreen cause="storage" onRetry={retry} />}>
+            <PreferredThemeProvider>
+              <SplashGate>
+                <LockGate>
+                  <ToastProvider>{children}</ToastProvider>
+                </LockGate>
+              </SplashGate>
+            </PreferredThemeProvider>
+          </StoreProvider>
+        </LockProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

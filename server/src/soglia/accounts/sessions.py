@@ -9,6 +9,7 @@ from flask_jwt_extended import create_access_token, create_refresh_token
 from sqlalchemy import delete, select, update
 
 from soglia.accounts.models import Device, User
+from soglia.accounts.sockets import disconnect_device_sockets
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
 from soglia.core.errors import NotFoundError
@@ -53,6 +54,7 @@ def get_device(user: User, device_id: UUID) -> Device:
 
 
 def revoke_session(device_id: UUID) -> None:
+    disconnect_device_sockets(device_id)
     db.session.execute(delete(Device).where(Device.id == device_id))
 
 

@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+/** Answers the stand-in for the system's biometric prompt. */
+export async function answerPrompt(page: Page, answer: 'Accept' | 'Refuse') {
+  const prompt = page.getByRole('dialog', { name: 'Biometric check' });
+  await prompt.getByRole('button', { name: answer }).click();
+}
+
+/** Sends the app to the background and back. `AppState` follows the document's visibility. */
+export async function reopenApp(page: Page) {
+  for (const visibilityState of ['hidden', 'visible']) {
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+}

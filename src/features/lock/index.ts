@@ -1,0 +1,3 @@
+export { LockGate } from './LockGate';
+export { LockProvider } from './LockProvider';
+export { LockRow } from './LockRow';

@@ -1,0 +1,30 @@
+import type { Dispatch } from 'react';
+
+import type { Services } from '@/platform';
+
+import type { LockEvent } from './lockState';
+
+/** Wraps each service call that can open a system screen, which backgrounds an Android app. */
+export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEvent>): Services {
+  const { fileSharer, locationProvider, photoPicker } = services;
+
+  async function trackCall<Result>(call: () => Promise<Result>): Promise<Result> {
+    dispatch({ type: 'systemScreenOpened' });
+    try {
+      return await call();
+    } finally {
+      dispatch({ type: 'systemScreenClosed' });
+    }
+  }
+
+  return {
+    ...services,
+    fileSharer: {
+      shareFile: (file, fileName) => trackCall(() => fileSharer.shareFile(file, fileName)),
+    },
+    locationProvider: {
+      getCurrentLocation: () => trackCall(() => locationProvider.getCurrentLocation()),
+    },
+    photoPicker: { pickPhoto: (source) => trackCall(() => photoPicker.pickPhoto(source)) },
+  };
+}
