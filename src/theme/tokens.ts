@@ -95,6 +95,11 @@ export const chartPalette = [
   '#65A30D',
   '#0891B2',
   '#737373',
+  '#C026D3',
+  '#A16207',
+  '#EF4444',
+  '#6366F1',
+  '#16A34A',
 ] as const;
 
 /** One family per weight: Android does not select a loaded font's weight from `fontWeight`. */

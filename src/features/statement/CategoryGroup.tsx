@@ -1,0 +1,40 @@
+import orderBy from 'lodash/orderBy';
+import type { ReactElement } from 'react';
+
+import { AmountRow } from '@/features/entries';
+import { useFormatter } from '@/format';
+import { RowGroup } from '@/ui';
+
+import { getCategoryName, isIncomeCategory, STATEMENT_CATEGORY_STYLES } from './categories';
+import type { CategoryTotal } from './summary';
+
+interface CategoryGroupProps {
+  title: string;
+  totals: CategoryTotal[];
+  totalCents: number | null;
+}
+
+/** Lists `totals`, largest first, each with its percentage of `totalCents`. */
+export function CategoryGroup({
+  title,
+  totals,
+  totalCents,
+}: CategoryGroupProps): ReactElement | null {
+  const { formatPercent } = useFormatter();
+  if (totalCents === null) return null;
+
+  return (
+    <RowGroup title={title}>
+      {orderBy(totals, 'cents', 'desc').map(({ category, cents }) => (
+        <AmountRow
+          key={category}
+          categoryStyle={STATEMENT_CATEGORY_STYLES[category]}
+          label={getCategoryName(category)}
+          detail={formatPercent(totalCents > 0 ? cents / totalCents : null)}
+          euros={cents / 100}
+          isIncome={isIncomeCategory(category)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

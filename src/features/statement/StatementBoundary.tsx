@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '@/api';
+import { EmptyView, ErrorView, Notice, Skeleton, SkeletonGroup } from '@/ui';
+
+import { isStatementEmpty } from './statement';
+import type { StatementQuery } from './useStatement';
+
+/** Renders `children` if the statement has data, and otherwise its loading, error or empty state. */
+export function StatementBoundary({
+  query,
+  children,
+}: PropsWithChildren<{ query: StatementQuery }>): ReactElement {
+  const { t } = useTranslation(['statement', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const { statement, isComplete, isFetching, error, refetch } = query;
+
+  if (!isComplete && !error) {
+    return (
+      <SkeletonGroup className="gap-3 pb-2.5">
+        <Skeleton shape="card" className="h-36" />
+        <Skeleton className="h-12" />
+        <Skeleton className="h-12" />
+      </SkeletonGroup>
+    );
+  }
+  if (!isStatementEmpty(statement)) {
+    return (
+      <>
+        {error && (
+          <Notice
+            tone="warning"
+            message={t('incomplete')}
+            action={{ label: t('common:retry'), onPress: refetch }}
+          />
+        )}
+        {children}
+      </>
+    );
+  }
+  return error ? (
+    <ErrorView
+      title={t('loadFailed')}
+      message={getErrorMessage(error)}
+      requestId={error.requestId}
+      retrying={isFetching}
+      onRetry={refetch}
+      className="pb-4"
+    />
+  ) : (
+    <EmptyView
+      icon="stats-chart"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      className="pb-4"
+    />
+  );
+}

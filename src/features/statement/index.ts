@@ -1,0 +1,3 @@
+export { RunningCostsCard } from './RunningCostsCard';
+export { StatementScreen } from './StatementScreen';
+export { useLatestCosts } from './useStatement';

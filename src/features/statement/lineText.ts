@@ -1,0 +1,56 @@
+import compact from 'lodash/compact';
+
+import type { Bill } from '@/features/bills';
+import type { Formatter } from '@/format';
+import { i18n } from '@/i18n';
+
+import { getCategoryName } from './categories';
+import { getMonth, type LineSource } from './lines';
+
+export function formatBillPeriod(
+  { periodStart, periodEnd }: Bill,
+  formatDate: (date: string) => string,
+): string {
+  return `${formatDate(periodStart)} – ${formatDate(periodEnd)}`;
+}
+
+function describeBill(
+  bill: Bill,
+  { formatEuros, formatNumber, formatDayAndMonth }: Formatter,
+): string {
+  if (getMonth(bill.periodStart) !== getMonth(bill.periodEnd)) {
+    return i18n.t('statement:line.share', { total: formatEuros(bill.amount, { cents: true }) });
+  }
+  if (bill.consumption !== null && bill.unit)
+    return `${formatNumber(bill.consumption)} ${bill.unit}`;
+  return formatBillPeriod(bill, formatDayAndMonth);
+}
+
+/** Returns the text under a line's name, which says where its amount comes from. */
+export function describeSource(source: LineSource, formatter: Formatter): string {
+  const { formatEuros, formatDayAndMonth } = formatter;
+  switch (source.kind) {
+    case 'bill': {
+      const { isCreditNote, category } = source.bill;
+      return compact([
+        isCreditNote && getCategoryName(category),
+        describeBill(source.bill, formatter),
+      ]).join(' · ');
+    }
+    case 'entry': {
+      const { recurrence } = source.entry;
+      return compact([
+        formatDayAndMonth(source.date),
+        recurrence && i18n.t(`statement:recurrences.${recurrence}`),
+      ]).join(' · ');
+    }
+    case 'mortgage':
+      return i18n.t('statement:line.interest', {
+        total: formatEuros(source.paymentEuros, { cents: true }),
+      });
+    case 'imu':
+      return i18n.t('statement:line.share', {
+        total: formatEuros(source.annualEuros, { cents: true }),
+      });
+  }
+}
