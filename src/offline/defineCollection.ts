@@ -1,13 +1,13 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useCallback, useMemo } from 'react';
 
-import { selectUserId, toApiError, type ApiError } from '@/api';
+import { api, selectUserId, toApiError, type ApiError } from '@/api';
 import { getCurrentFormatter, type Formatter } from '@/format';
 
 import { createCollectionActions, type CollectionActions } from './collectionActions';
 import type { CorrectableCollection } from './collectionsContext';
 import { getRecordPath, type Edit, type StoredRecord } from './edits';
-import { useFetchCollectionQuery } from './fetchCollection';
+import { getChildrenTag, useFetchCollectionQuery } from './fetchCollection';
 import type { RejectedEdit } from './hooks';
 import { applyEdits, type OverlayRules, type WithSyncStatus } from './overlay';
 import { reuseRecords } from './reuseRecords';
@@ -39,6 +39,7 @@ interface CollectionResult<Item> {
   isFetching: boolean;
   /** The failure of the last fetch, which leaves `records` as they were. */
   error: ApiError | undefined;
+  /** Also starts a fetch of the records' child collections. */
   refetch(): Promise<void>;
 }
 
@@ -95,6 +96,7 @@ export function defineCollection<
 
   function useRecords(parentId: ParentId): CollectionResult<Item> {
     const path = definition.getPath(parentId);
+    const dispatch = useOfflineDispatch();
     const isSignedIn = useOfflineSelector(selectUserId) !== null;
     const isParentQueued = useOfflineSelector((state) => selectIsParentQueued(state, path));
     const isFetched = useOfflineSelector((state) => state.collections[path]?.isComplete ?? false);
@@ -112,8 +114,10 @@ export function defineCollection<
       isFetching,
       error: error && toApiError(error),
       refetch: useCallback(async () => {
-        if (canFetch) await refetch();
-      }, [canFetch, refetch]),
+        if (!canFetch) return;
+        dispatch(api.util.invalidateTags([getChildrenTag(path)]));
+        await refetch();
+      }, [canFetch, dispatch, path, refetch]),
     };
   }
 

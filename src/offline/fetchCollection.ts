@@ -31,12 +31,20 @@ function fetchCollection(path: string): OfflineThunk<{ data: null } | { error: A
   };
 }
 
+/** Returns the tag of every list that belongs to a record of the collection at `parentPath`. */
+export function getChildrenTag(parentPath: string): { type: 'collection'; id: string } {
+  return { type: 'collection', id: `${parentPath}/*` };
+}
+
 /** RTK Query deduplicates, refetches and tracks the status; it does not hold the records. */
 export const { useFetchCollectionQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     fetchCollection: build.query<null, string>({
       queryFn: (path, { dispatch }) => (dispatch as OfflineDispatch)(fetchCollection(path)),
-      providesTags: (_result, _error, path) => [{ type: 'collection', id: path }],
+      providesTags: (_result, _error, path) => [
+        { type: 'collection', id: path },
+        getChildrenTag(path.split('/').slice(0, -2).join('/')),
+      ],
     }),
   }),
 });
