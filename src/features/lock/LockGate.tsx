@@ -4,11 +4,11 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { useSession } from '@/store';
 import { Concealable, ConcealingOverlayContext } from '@/ui';
 
+import { AppSwitcherScreen } from './AppSwitcherScreen';
 import { LockOfferScreen } from './LockOfferScreen';
 import { useLock } from './LockProvider';
 import { LockScreen } from './LockScreen';
 import { isInForeground } from './lockState';
-import { PrivacyScreen } from './PrivacyScreen';
 import { useLockOffer } from './useLockOffer';
 
 /** Conceals `children` while locked. After a locked launch they mount at the first unlock. */
@@ -36,7 +36,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
 
   function renderOverlay(): ReactElement | null {
     if (isLocked) return <LockScreen />;
-    if (isEnabled === null || (isProtected && !isInForeground(state))) return <PrivacyScreen />;
+    if (isEnabled === null || (isProtected && !isInForeground(state))) return <AppSwitcherScreen />;
     return isOfferVisible ? <LockOfferScreen onClose={closeOffer} /> : null;
   }
 

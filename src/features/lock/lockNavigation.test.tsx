@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { advanceTime, createFakeServices, renderApp, TEST_TOKENS, TEST_USER } from '@test/index';
 import { createSignInServer, pressButton, VALID_CODE } from '@test/signIn';
@@ -65,6 +66,16 @@ test('a deep link opens only after the unlock', async () => {
   await pressButton('Unlock');
 
   expect(await screen.findByText(TEST_USER.email)).toBeVisible();
+});
+
+test('a link that arrives while locked opens only after the unlock', async () => {
+  await launchLockedApp('/');
+  act(() => router.navigate('/sources'));
+  expect(screen.queryByText('Agenzia Entrate - OMI')).toBeNull();
+
+  await pressButton('Unlock');
+
+  expect(await screen.findByText('Agenzia Entrate - OMI')).toBeVisible();
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { GradientPanel } from '@/ui';
 import { Wordmark } from '@/ui/illustrations';
 
 /** What the app switcher shows while the lock is enabled. */
-export function PrivacyScreen(): ReactElement {
+export function AppSwitcherScreen(): ReactElement {
   return (
     <GradientPanel className="flex-1 items-center justify-center">
       <StatusBar style="light" />
