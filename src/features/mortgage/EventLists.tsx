@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +8,11 @@ import type { MortgageResponse } from '@/api';
 import { useFormatter } from '@/format';
 import { Button, Card, Row, RowGroup, SectionHeading, Text } from '@/ui';
 
-import type { EventEditorProps, EventKind } from './EventSheet';
+import type { EventEditorProps } from './EventSheet';
 import { formatRate } from './formatRate';
 import { PrepaymentSheet } from './PrepaymentSheet';
 import { RateChangeSheet } from './RateChangeSheet';
+import { useRejectedEvent, type EventKind } from './useRejectedEvent';
 
 interface EventListsProps {
   homeId: string;
@@ -29,6 +31,17 @@ function EventList({ homeId, mortgage, endDate, kind, rows, Sheet }: EventListPr
   const { formatDate } = useFormatter();
   // The sheet stays mounted for its closing animation; a new `key` resets its form.
   const [editor, setEditor] = useState<{ key: string; eventId: string; visible: boolean }>();
+  const rejectedEditId = useRejectedEvent(kind)?.editId;
+
+  // The rejected event's id may be deleted, so the correction takes the edit's UUID as a new id.
+  if (rejectedEditId && editor?.key !== rejectedEditId) {
+    setEditor({ key: rejectedEditId, eventId: rejectedEditId, visible: true });
+  }
+
+  function closeSheet(): void {
+    if (rejectedEditId) router.setParams({ rejectedEditId: undefined });
+    setEditor(editor && { ...editor, visible: false });
+  }
 
   function openSheet(eventId: string): void {
     setEditor({ key: generateUuid(), eventId, visible: true });
@@ -76,8 +89,8 @@ function EventList({ homeId, mortgage, endDate, kind, rows, Sheet }: EventListPr
           homeId={homeId}
           mortgage={mortgage}
           eventId={editor.eventId}
-          visible={editor.visible}
-          onClose={() => setEditor({ ...editor, visible: false })}
+          visible={editor.visible || rejectedEditId !== undefined}
+          onClose={closeSheet}
         />
       )}
     </Card>

@@ -7,11 +7,11 @@ import { v4 as generateUuid } from 'uuid';
 
 import type { MortgageResponse } from '@/api';
 import { useHomeActions } from '@/features/homes';
+import { useRejectedEdits } from '@/offline';
 import { BottomSheet, Button, ConfirmSheet, Notice, useShowToast } from '@/ui';
 
+import { useRejectedEvent, type EventKind } from './useRejectedEvent';
 import { useSaveEdit } from './useSaveEdit';
-
-export type EventKind = 'rateChanges' | 'prepayments';
 
 export interface EventEditorProps {
   homeId: string;
@@ -41,6 +41,8 @@ export function EventSheet<Values extends FieldValues, Fields extends object>({
 }: EventSheetProps<Values, Fields>): ReactElement {
   const { t } = useTranslation(['mortgage', 'common']);
   const { updateHome } = useHomeActions();
+  const { discardRejectedEdit } = useRejectedEdits();
+  const rejectedEvent = useRejectedEvent(kind);
   const saveEdit = useSaveEdit();
   const showToast = useShowToast();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
@@ -52,6 +54,11 @@ export function EventSheet<Values extends FieldValues, Fields extends object>({
     return updateHome(homeId, { [kind]: { [id]: fields } });
   }
 
+  function discardChanges(): void {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
   function restoreEvent(): Promise<void> {
     // The server never accepts a deleted id again.
     return saveEdit(writeEvent(generateUuid(), omit(originalEvent, 'id')));
@@ -60,6 +67,7 @@ export function EventSheet<Values extends FieldValues, Fields extends object>({
   async function submitEvent(fields: Fields | null): Promise<void> {
     try {
       await writeEvent(eventId, fields);
+      if (rejectedEvent && !originalEvent) await discardRejectedEdit(rejectedEvent.editId);
     } catch {
       setHasFailed(true);
       return;
@@ -105,12 +113,12 @@ export function EventSheet<Values extends FieldValues, Fields extends object>({
       {children}
       <ConfirmSheet
         destructive
-        visible={isConfirmingDiscard && visible}
+        visible={isConfirmingDiscard}
         title={t('common:discard.title')}
         message={t('common:discard.message')}
         confirmLabel={t('common:discard.confirm')}
         cancelLabel={t('common:discard.cancel')}
-        onConfirm={onClose}
+        onConfirm={discardChanges}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { MortgageTermsRequest } from '@/api';
 import { getHomeHref, useHomeActions, type Home } from '@/features/homes';
 import { useFormatter } from '@/format';
+import { SyncNotice, useEditToCorrect, useRejectedEdits } from '@/offline';
 import {
   ActionBar,
   Button,
@@ -44,6 +45,10 @@ export function MortgageFormScreen({
   const { t } = useTranslation('mortgage');
   const formatter = useFormatter();
   const { setMortgageTerms, updateHome } = useHomeActions();
+  const { discardRejectedEdit } = useRejectedEdits();
+  const editToCorrect = useEditToCorrect();
+  const rejectedEdit = editToCorrect?.kind === 'put' ? editToCorrect : undefined;
+  const initialTerms = rejectedEdit ? (rejectedEdit.input as MortgageTermsRequest) : home.mortgage;
   const saveEdit = useSaveEdit();
   const showToast = useShowToast();
   const parentHref = home.mortgage ? getMortgageHref(home.id) : getHomeHref(home.id, 'finances');
@@ -55,7 +60,7 @@ export function MortgageFormScreen({
     formState: { isDirty, isSubmitting },
   } = useForm({
     resolver: zodResolver(termsSchema),
-    defaultValues: buildTermsValues(home.mortgage, formatter),
+    defaultValues: buildTermsValues(initialTerms, formatter),
     mode: 'onTouched',
   });
   const { sheet: discardSheet, allowLeave } = useDiscardGuard(isDirty);
@@ -68,8 +73,13 @@ export function MortgageFormScreen({
     goBack();
   }
 
+  async function queueTerms(terms: MortgageTermsRequest): Promise<void> {
+    await setMortgageTerms(home.id, terms);
+    if (rejectedEdit) await discardRejectedEdit(rejectedEdit.id);
+  }
+
   function saveTerms(terms: MortgageTermsRequest): Promise<void> {
-    return saveEdit(setMortgageTerms(home.id, terms), () => {
+    return saveEdit(queueTerms(terms), () => {
       showToast({ message: t('form.saved'), tone: 'success' });
       if (closesOnSave) closeForm();
     });
@@ -87,6 +97,13 @@ export function MortgageFormScreen({
             cost && `${formatter.formatEuros(cost.payment, { cents: true })} ${t('perMonth')}`
           }
         >
+          {!home.mortgage && !home.hasNoMortgage && !isDirty && (
+            <Button
+              variant="secondary"
+              label={t('haveNone')}
+              onPress={() => saveEdit(updateHome(home.id, { hasNoMortgage: true }), goBack)}
+            />
+          )}
           <Button
             className="flex-1"
             label={t('form.submit')}
@@ -96,6 +113,7 @@ export function MortgageFormScreen({
         </ActionBar>
       }
     >
+      {!rejectedEdit && <SyncNotice />}
       <PaymentPreview cost={cost} />
       <Card className="gap-2">
         <NumberField
@@ -147,13 +165,6 @@ export function MortgageFormScreen({
           max={MAX_START_DATE}
         />
       </Card>
-      {!home.mortgage && !home.hasNoMortgage && (
-        <Button
-          variant="text"
-          label={t('haveNone')}
-          onPress={() => saveEdit(updateHome(home.id, { hasNoMortgage: true }), goBack)}
-        />
-      )}
       {discardSheet}
     </Page>
   );

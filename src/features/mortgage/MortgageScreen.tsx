@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { getHomeHref } from '@/features/homes';
 import { getToday, useFormatter } from '@/format';
+import { SyncNotice } from '@/offline';
 import { Button, MetricTile, Page, Row, RowGroup } from '@/ui';
 
 import { BalanceCard } from './BalanceCard';
@@ -38,6 +39,7 @@ export function MortgageScreen({ home, mortgage, onRefresh }: MortgageScreenProp
         />
       }
     >
+      <SyncNotice />
       <BalanceCard mortgage={mortgage} status={status} isWaiting={home.isWaiting} />
       {nextInstalment && (
         <View className="flex-row gap-3">

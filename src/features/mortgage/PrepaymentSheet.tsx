@@ -9,12 +9,14 @@ import { ChoiceField, DateField, NumberField } from '@/ui/form';
 import { EffectPreview } from './EffectPreview';
 import { EventSheet, type EventEditorProps } from './EventSheet';
 import { createPrepaymentSchema } from './schemas';
+import { useRejectedEvent } from './useRejectedEvent';
 
 export function PrepaymentSheet(props: EventEditorProps): ReactElement {
   const { mortgage, eventId } = props;
   const { t } = useTranslation('mortgage');
   const formatter = useFormatter();
-  const event = mortgage.prepayments.find(({ id }) => id === eventId);
+  const rejectedEvent = useRejectedEvent('prepayments');
+  const event = mortgage.prepayments.find(({ id }) => id === eventId) ?? rejectedEvent?.fields;
   const baseline = useMemo(
     () => ({ ...mortgage, prepayments: mortgage.prepayments.filter(({ id }) => id !== eventId) }),
     [mortgage, eventId],

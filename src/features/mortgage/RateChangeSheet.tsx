@@ -9,12 +9,14 @@ import { DateField, NumberField } from '@/ui/form';
 import { EffectPreview } from './EffectPreview';
 import { EventSheet, type EventEditorProps } from './EventSheet';
 import { createRateChangeSchema } from './schemas';
+import { useRejectedEvent } from './useRejectedEvent';
 
 export function RateChangeSheet(props: EventEditorProps): ReactElement {
   const { mortgage, eventId } = props;
   const { t } = useTranslation('mortgage');
   const { formatInput } = useFormatter();
-  const event = mortgage.rateChanges.find(({ id }) => id === eventId);
+  const rejectedEvent = useRejectedEvent('rateChanges');
+  const event = mortgage.rateChanges.find(({ id }) => id === eventId) ?? rejectedEvent?.fields;
   const baseline = useMemo(
     () => ({ ...mortgage, rateChanges: mortgage.rateChanges.filter(({ id }) => id !== eventId) }),
     [mortgage, eventId],
