@@ -19,9 +19,14 @@ from soglia.core.paths import SERVER_DIRECTORY
 from soglia.core.tables import InputFileError
 
 
+def get_city_data_directory() -> Path:
+    """Resolve `CITY_DATA_DIRECTORY` against the repository root."""
+    return SERVER_DIRECTORY.parent / (os.environ.get("CITY_DATA_DIRECTORY") or "server/cities")
+
+
 def find_city_directories() -> list[Path]:
-    """`CITY_DATA_DIRECTORY`, relative to the repository root, holds city directories or is one."""
-    root = SERVER_DIRECTORY.parent / (os.environ.get("CITY_DATA_DIRECTORY") or "server/cities")
+    """`CITY_DATA_DIRECTORY` holds city directories or is one."""
+    root = get_city_data_directory()
     manifests = [*root.glob(MANIFEST_FILE_NAME), *root.glob(f"*/{MANIFEST_FILE_NAME}")]
     return sorted(path.parent for path in manifests)
 

@@ -9,6 +9,7 @@ from werkzeug.serving import is_running_from_reloader
 from dev.app import create_app
 from dev.cities import load_development_cities
 from dev.databases import get_database_url, prepare_database
+from dev.demo.loading import DEMO_EMAIL, load_demo_account
 from soglia.core.realtime import socketio
 
 
@@ -28,6 +29,9 @@ def run_server(host: str, port: int, end_to_end: bool) -> None:
         with app.app_context():
             upgrade()
             load_development_cities()
+            if not end_to_end:
+                load_demo_account()
+                click.echo(f"Demo account: sign in as {DEMO_EMAIL}; the code is printed here")
     socketio.run(app, host, port, use_reloader=not end_to_end, allow_unsafe_werkzeug=True)
 
 

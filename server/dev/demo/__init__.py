@@ -1,0 +1,1 @@
+"""The demo account of the development server. Its figures are invented."""
