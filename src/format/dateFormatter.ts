@@ -15,6 +15,8 @@ export interface DateFormatter {
   formatDayAndMonth: (date: Optional<string>) => string;
   /** `2026-03` or `2026-03-01` is `March 2026`. */
   formatMonth: (month: Optional<string>) => string;
+  /** `March` */
+  formatMonthName: (month: Optional<string>) => string;
   /** `Mar 2026` */
   formatShortMonth: (month: Optional<string>) => string;
   /** `M` */
@@ -58,6 +60,7 @@ export function createDateFormatter(language: Language): DateFormatter {
     formatDate: createPatternFormatter('D MMM YYYY'),
     formatDayAndMonth: createPatternFormatter('D MMM'),
     formatMonth: createPatternFormatter('MMMM YYYY'),
+    formatMonthName: createPatternFormatter('MMMM'),
     formatShortMonth: createPatternFormatter('MMM YYYY'),
     formatMonthInitial: allowMissing((month: string) =>
       parseMoment(month).format('MMM').charAt(0).toUpperCase(),

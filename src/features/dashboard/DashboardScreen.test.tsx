@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { buildHome, buildUncoveredHome } from '@test/homeFixtures';
+import { getToday } from '@/format';
+import { buildHome, buildMortgage, buildUncoveredHome } from '@test/homeFixtures';
 import {
   advanceTime,
   createDeferred,
@@ -149,4 +150,39 @@ test('a cover picked offline is shown as waiting', async () => {
 
   expect(await screen.findByLabelText('Cover photo')).toBeOnTheScreen();
   expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+});
+
+test('the hero shows the net equity and the mortgage left', async () => {
+  await renderDashboard(
+    buildPage(buildHome({ mortgage: buildMortgage({ startDate: getToday() }) })),
+  );
+
+  expect(screen.getByRole('button', { name: /Net equity/ })).toHaveTextContent(
+    /Net equity€96,000Mortgage left€200,000/,
+  );
+});
+
+test('the hero opens the portfolio', async () => {
+  const view = await renderDashboard(buildPage(buildHome()));
+
+  await pressControl(/Net equity/);
+
+  expect(view.getPathname()).toBe('/portfolio');
+});
+
+test('the costs tile opens the finances of the selected home', async () => {
+  const view = await renderDashboard(buildPage(buildHome()));
+
+  await pressControl(/Costs in/);
+
+  expect(view.getPathnameWithParams()).toBe('/homes/home-1?section=finances');
+});
+
+test('an added home becomes the selected one', async () => {
+  const { server } = await renderDashboard(buildPage(buildHome()));
+  server.on('GET /homes', buildPage(buildHome(), buildUncoveredHome()));
+
+  await pullToRefresh();
+
+  expect(screen.getByRole('button', { name: /Via Toledo/ })).toBeSelected();
 });

@@ -4,7 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getHomeHref, type Home } from '@/features/homes';
-import { Button, SectionHeading } from '@/ui';
+import { useFormatter } from '@/format';
+import { Button, MetricTile, SectionHeading } from '@/ui';
 
 import { HomeCarousel } from './HomeCarousel';
 import { HomeFacts } from './HomeFacts';
@@ -14,6 +15,9 @@ import { NextStepCard } from './NextStepCard';
 import type { SectionId } from './sections';
 
 function SelectedHome({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation('homes');
+  const { formatEurosPerSquareMetre } = useFormatter();
+
   function openSection(sectionId: SectionId): void {
     router.navigate(getHomeHref(home.id, sectionId));
   }
@@ -22,7 +26,12 @@ function SelectedHome({ home }: { home: Home }): ReactElement {
     <>
       <HomeSectionTabs value="home" onChange={openSection} />
       <NextStepCard home={home} onOpenSection={openSection} />
-      <HomeMetrics home={home} onOpenSection={openSection} />
+      <HomeMetrics home={home} onOpenSection={openSection}>
+        <MetricTile
+          label={t('zone.price')}
+          value={formatEurosPerSquareMetre(home.zone?.medianEurM2)}
+        />
+      </HomeMetrics>
       <HomeFacts home={home} />
     </>
   );
@@ -32,6 +41,12 @@ function SelectedHome({ home }: { home: Home }): ReactElement {
 export function HomeBrowser({ homes }: { homes: readonly Home[] }): ReactElement {
   const { t } = useTranslation(['homes', 'common']);
   const [snapIndex, setSnapIndex] = useState(0);
+  const [previousHomeCount, setPreviousHomeCount] = useState(homes.length);
+  if (homes.length !== previousHomeCount) {
+    setPreviousHomeCount(homes.length);
+    // `homes` is oldest first, so this selects the added home.
+    if (homes.length > previousHomeCount) setSnapIndex(homes.length - 1);
+  }
   const selectedIndex = clamp(snapIndex, 0, homes.length - 1);
   const selectedHome = homes[selectedIndex];
 

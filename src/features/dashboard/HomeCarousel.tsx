@@ -44,6 +44,9 @@ export function HomeCarousel({ homes, selectedIndex, onSelect }: HomeCarouselPro
       disableIntervalMomentum
       scrollEventThrottle={16}
       onScroll={(event) => onSelect(Math.round(event.nativeEvent.contentOffset.x / snapInterval))}
+      onContentSizeChange={() =>
+        scrollViewRef.current?.scrollTo({ x: selectedIndex * snapInterval, animated: false })
+      }
       className="-mx-4 grow-0"
       contentContainerStyle={{ gap: CARD_GAP, paddingHorizontal: GUTTER }}
     >

@@ -1,15 +1,22 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLatestCosts } from '@/features/statement';
 import { useFormatter } from '@/format';
 import { MetricTile, Notice } from '@/ui';
 
 import type { SectionProps } from './sections';
 
-export function HomeMetrics({ home, onOpenSection }: SectionProps): ReactElement {
+/** The latest month's costs, beside the `MetricTile` in `children`. */
+export function HomeMetrics({
+  home,
+  onOpenSection,
+  children,
+}: PropsWithChildren<SectionProps>): ReactElement {
   const { t } = useTranslation('homes');
-  const { formatEuros, formatEurosPerSquareMetre } = useFormatter();
+  const { formatEuros, formatMonthName } = useFormatter();
+  const { month, costs } = useLatestCosts(home);
   return (
     <>
       {!home.valuation && (
@@ -17,14 +24,11 @@ export function HomeMetrics({ home, onOpenSection }: SectionProps): ReactElement
       )}
       <View className="flex-row gap-3">
         <MetricTile
-          label={t('estimate.title')}
-          value={formatEuros(home.valuation?.value)}
-          onPress={() => onOpenSection('value')}
+          label={t('monthCosts', { month: formatMonthName(month) })}
+          value={formatEuros(costs)}
+          onPress={() => onOpenSection('finances')}
         />
-        <MetricTile
-          label={t('zone.price')}
-          value={formatEurosPerSquareMetre(home.zone?.medianEurM2)}
-        />
+        {children}
       </View>
     </>
   );

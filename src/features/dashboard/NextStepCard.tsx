@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getEditHomeHref } from '@/features/homes';
+import { useBills } from '@/features/bills';
 import { Card, IconDisc, Text } from '@/ui';
 
 import { AddCoverSheet } from './AddCoverSheet';
@@ -13,13 +13,15 @@ import type { SectionProps } from './sections';
 export function NextStepCard({ home, onOpenSection }: SectionProps): ReactElement | null {
   const { t } = useTranslation('homes');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const nextStep = findNextStep(home);
+  const { records: bills } = useBills(home.id);
+  // Bills that have not loaded count as present, so that an owner is not asked for a first one twice.
+  const nextStep = findNextStep(home, { hasBills: bills?.length !== 0 });
   if (!nextStep) return null;
   const { step, progress } = nextStep;
 
   function openTarget(): void {
     if (step.target === 'coverSheet') setIsSheetVisible(true);
-    else if (step.target === 'editForm') router.navigate(getEditHomeHref(home.id));
+    else if (typeof step.target === 'function') router.navigate(step.target(home.id));
     else onOpenSection(step.target);
   }
 

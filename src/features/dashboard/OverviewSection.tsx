@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { CoverPicker, useHomeActions } from '@/features/homes';
+import { useFormatter } from '@/format';
 import { useImageUri } from '@/offline';
+import { MetricTile } from '@/ui';
 
 import { HomeFacts } from './HomeFacts';
 import { HomeMetrics } from './HomeMetrics';
@@ -10,6 +13,8 @@ import type { SectionProps } from './sections';
 import { ZoneCard } from './ZoneCard';
 
 export function OverviewSection({ home, onOpenSection }: SectionProps): ReactElement {
+  const { t } = useTranslation('homes');
+  const { formatEuros } = useFormatter();
   const { setCover, removeCover } = useHomeActions();
   const coverUri = useImageUri(home.coverPhotoUrl);
   return (
@@ -22,7 +27,13 @@ export function OverviewSection({ home, onOpenSection }: SectionProps): ReactEle
         onRemove={() => removeCover(home.id)}
       />
       <NextStepCard home={home} onOpenSection={onOpenSection} />
-      <HomeMetrics home={home} onOpenSection={onOpenSection} />
+      <HomeMetrics home={home} onOpenSection={onOpenSection}>
+        <MetricTile
+          label={t('estimate.title')}
+          value={formatEuros(home.valuation?.value)}
+          onPress={() => onOpenSection('value')}
+        />
+      </HomeMetrics>
       <HomeFacts home={home} />
       {home.zone && <ZoneCard zone={home.zone} />}
     </>

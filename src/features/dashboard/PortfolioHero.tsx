@@ -1,42 +1,45 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AlertsButton } from '@/features/alerts';
 import type { Home } from '@/features/homes';
-import { MISSING_VALUE, useFormatter } from '@/format';
+import {
+  CoverageNote,
+  summarizePortfolio,
+  useValueCaption,
+  type Portfolio,
+} from '@/features/portfolio';
+import { getToday, MISSING_VALUE, useFormatter } from '@/format';
 import { useTheme, type ColorName } from '@/theme';
-import { GradientPanel, LightStatusBar, Skeleton, Text } from '@/ui';
+import { GradientPanel, Icon, LightStatusBar, MetricTile, Skeleton, Text, Touchable } from '@/ui';
 import { CountUp, Sparkline } from '@/ui/charts';
 import { Wordmark } from '@/ui/illustrations';
-
-import { summarizePortfolio } from './portfolio';
 
 function getChangeColor(yearChange: number | null): ColorName {
   if (!yearChange) return 'onBrandMuted';
   return yearChange > 0 ? 'onBrandSuccess' : 'onBrandDanger';
 }
 
-function PortfolioTotal({ homes }: { homes: readonly Home[] }): ReactElement {
+function PortfolioTotal({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { t } = useTranslation('homes');
   const { formatEuros } = useFormatter();
   const { colors } = useTheme();
-  const { homeCount, valuedCount, totalValue, yearChange, trendValues } = summarizePortfolio(homes);
+  const { homeCount, totalValue, yearChange, trendValues } = portfolio;
+  const caption = useValueCaption(portfolio);
   const changeColor = getChangeColor(yearChange);
-
-  function getCaption(): string {
-    if (homeCount === 0) return t('portfolio.title');
-    if (valuedCount > 0 && valuedCount < homeCount)
-      return t('portfolio.partial', { valuedCount, homeCount });
-    return t('portfolio.counted', { count: homeCount });
-  }
 
   return (
     <View className="flex-row flex-wrap items-end justify-between gap-2">
       <View accessible className="shrink gap-0.5">
-        <Text variant="label" color="onBrandMuted">
-          {getCaption()}
-        </Text>
+        <View className="flex-row items-center gap-0.5">
+          <Text variant="label" color="onBrandMuted" className="shrink">
+            {caption}
+          </Text>
+          {homeCount > 0 && <Icon name="chevron-forward" size={14} color="onBrandMuted" />}
+        </View>
         <View testID="portfolio-total">
           {totalValue === null ? (
             <Text variant="display" color="white">
@@ -57,6 +60,29 @@ function PortfolioTotal({ homes }: { homes: readonly Home[] }): ReactElement {
   );
 }
 
+function PortfolioSummary({ homes }: { homes: readonly Home[] }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const { formatEuros } = useFormatter();
+  const portfolio = summarizePortfolio(homes, getToday());
+  if (homes.length === 0) return <PortfolioTotal portfolio={portfolio} />;
+
+  return (
+    <Touchable
+      feedback="card"
+      accessibilityHint={t('open')}
+      onPress={() => router.navigate('/portfolio')}
+      className="gap-3"
+    >
+      <PortfolioTotal portfolio={portfolio} />
+      <View className="flex-row gap-2.5">
+        <MetricTile onBrand label={t('equity')} value={formatEuros(portfolio.totalEquity)} />
+        <MetricTile onBrand label={t('debt')} value={formatEuros(portfolio.totalDebt)} />
+      </View>
+      <CoverageNote portfolio={portfolio} color="onBrandMuted" />
+    </Touchable>
+  );
+}
+
 interface PortfolioHeroProps {
   homes: readonly Home[];
   isLoading: boolean;
@@ -66,21 +92,26 @@ export function PortfolioHero({ homes, isLoading }: PortfolioHeroProps): ReactEl
   const insets = useSafeAreaInsets();
   return (
     <GradientPanel
-      className="gap-3 rounded-b-sheet px-5 pb-6"
+      className="gap-3 rounded-b-sheet px-5 pb-5"
       style={{ paddingTop: insets.top + 8 }}
     >
       <LightStatusBar />
-      <View className="h-11 flex-row items-center">
+      <View className="h-11 flex-row items-center justify-between">
         <Wordmark />
+        <AlertsButton />
       </View>
       {isLoading ? (
         <View className="gap-2.5 py-0.5">
           <Skeleton onBrand className="h-3.5 w-36" />
           <Skeleton onBrand className="h-8 w-44" />
           <Skeleton onBrand className="h-3.5 w-40" />
+          <View className="flex-row gap-2.5">
+            <Skeleton onBrand className="h-16 flex-1" />
+            <Skeleton onBrand className="h-16 flex-1" />
+          </View>
         </View>
       ) : (
-        <PortfolioTotal homes={homes} />
+        <PortfolioSummary homes={homes} />
       )}
     </GradientPanel>
   );

@@ -1,4 +1,10 @@
-import type { Home } from '@/features/homes';
+import type { Href } from 'expo-router';
+
+import { getNewBillHref } from '@/features/bills';
+import { getEditHomeHref, type Home } from '@/features/homes';
+import { getMortgageHref } from '@/features/mortgage';
+import { getOwnershipHref } from '@/features/ownership';
+import { isDebtKnown } from '@/features/portfolio';
 import type { IconName } from '@/ui';
 
 import type { SectionId } from './sections';
@@ -7,12 +13,17 @@ interface Step {
   /** The key of its text under `nextStep`. */
   id: string;
   icon: IconName;
-  target: 'editForm' | 'coverSheet' | SectionId;
+  target: 'coverSheet' | SectionId | ((homeId: string) => Href);
+}
+
+/** What the home has in its child collections. */
+interface HomeRecords {
+  hasBills: boolean;
 }
 
 interface StepRule extends Step {
   appliesTo?: (home: Home) => boolean;
-  isDone: (home: Home) => boolean;
+  isDone: (home: Home, records: HomeRecords) => boolean;
 }
 
 /** In order of priority. */
@@ -20,11 +31,12 @@ const STEP_RULES = [
   {
     id: 'details',
     icon: 'options-outline',
-    target: 'editForm',
+    target: getEditHomeHref,
     appliesTo: (home) => home.noValuationReason === null,
     isDone: (home) =>
       home.condition !== null && (home.floor !== null || home.propertyType === 'house'),
   },
+  { id: 'mortgage', icon: 'wallet-outline', target: getMortgageHref, isDone: isDebtKnown },
   {
     id: 'cover',
     icon: 'camera-outline',
@@ -32,9 +44,23 @@ const STEP_RULES = [
     isDone: (home) => home.coverPhotoUrl !== null,
   },
   {
+    id: 'purchase',
+    icon: 'key-outline',
+    target: getOwnershipHref,
+    // An inherited home has no price, so any answer in the form completes the step.
+    isDone: (home) =>
+      home.purchasePriceEur !== null || home.purchaseDate !== null || home.isMainResidence !== null,
+  },
+  {
+    id: 'bill',
+    icon: 'receipt-outline',
+    target: getNewBillHref,
+    isDone: (_home, { hasBills }) => hasBills,
+  },
+  {
     id: 'energy',
     icon: 'leaf-outline',
-    target: 'editForm',
+    target: getEditHomeHref,
     isDone: (home) => home.energyClass !== null,
   },
 ] as const satisfies StepRule[];
@@ -48,9 +74,9 @@ interface NextStep {
 }
 
 /** Returns null when every rule is done and `home` has no valuation to follow. */
-export function findNextStep(home: Home): NextStep | null {
+export function findNextStep(home: Home, records: HomeRecords): NextStep | null {
   const rules = STEP_RULES.filter((rule: StepRule) => rule.appliesTo?.(home) ?? true);
-  const pendingRules = rules.filter((rule) => !rule.isDone(home));
+  const pendingRules = rules.filter((rule: StepRule) => !rule.isDone(home, records));
   const [step] = pendingRules;
   if (!step) return home.valuation ? { step: FINAL_STEP, progress: null } : null;
   return {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
+import { AddBillBar, FinancesSection } from '@/features/finances';
 import { getEditHomeHref, type Home } from '@/features/homes';
 import { ValueSection } from '@/features/value';
 import type homesText from '@/i18n/en/homes.json';
@@ -37,4 +38,5 @@ function ValueContent({ home }: SectionProps): ReactElement {
 export const SECTIONS: readonly [Section, ...Section[]] = [
   { id: 'home', Content: OverviewSection },
   { id: 'value', Content: ValueContent },
+  { id: 'finances', Content: FinancesSection, Footer: AddBillBar },
 ];

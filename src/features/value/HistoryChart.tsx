@@ -4,13 +4,12 @@ import { View } from 'react-native';
 
 import type { ValueHistoryPoint } from '@/api';
 import { useFormatter } from '@/format';
-import { Chip, Text } from '@/ui';
+import { Text } from '@/ui';
 import { LineChart } from '@/ui/charts';
 
 import { getChangeColor } from './changeColor';
 import { buildTimeTicks, selectPeriod } from './history';
-
-const YEAR_COUNTS = [1, 5, 10];
+import { PeriodChips } from './PeriodChips';
 
 interface HistoryChartProps {
   history: ValueHistoryPoint[];
@@ -56,18 +55,7 @@ export function HistoryChart({ history, semester }: HistoryChartProps): ReactEle
         formatValue={formatEuros}
         formatAxisValue={(value) => formatEuros(value, { compact: true })}
       />
-      <View role="radiogroup" aria-label={t('history.period')} className="flex-row gap-2">
-        {YEAR_COUNTS.map((count) => (
-          <Chip
-            key={count}
-            role="radio"
-            label={t('history.years', { count })}
-            selected={count === yearCount}
-            onPress={() => setYearCount(count)}
-            className="flex-1"
-          />
-        ))}
-      </View>
+      <PeriodChips yearCount={yearCount} onChange={setYearCount} />
       <View className="gap-1">
         <Text variant="label" color="secondary">
           <Text weight="semibold" color={getChangeColor(change)}>

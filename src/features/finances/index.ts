@@ -1,0 +1,2 @@
+export { AddBillBar } from './AddBillBar';
+export { FinancesSection } from './FinancesSection';

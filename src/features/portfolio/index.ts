@@ -1,0 +1,4 @@
+export { CoverageNote } from './CoverageNote';
+export { getYearChangeRatio, isDebtKnown, summarizePortfolio, type Portfolio } from './portfolio';
+export { PortfolioScreen } from './PortfolioScreen';
+export { useValueCaption } from './useValueCaption';
