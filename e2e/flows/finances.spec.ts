@@ -25,8 +25,8 @@ test('a newly added home is in view on the Homes tab', async ({ page, account })
   await page.getByRole('button', { name: 'Add a home' }).click();
   await page.getByRole('searchbox').fill('via del pigneto 83');
   await page.getByRole('button', { name: 'Via del Pigneto 83' }).first().click();
-  await page.getByRole('textbox', { name: /area/i }).fill('80');
-  await page.getByRole('button', { name: /^Save/ }).click();
+  await page.getByLabel('Gross area').fill('80');
+  await page.getByRole('button', { name: 'See the estimate' }).click();
   await expect(page).toHaveURL(/section=value/);
   await page.getByRole('button', { name: 'Back' }).click();
 

@@ -25,7 +25,7 @@ HomeDefinition = dict[str, Any]
 
 
 def load_demo_account() -> None:
-    """Leave an existing account unchanged, so that edits survive a restart. Needs an app context."""
+    """Skip an existing account, so that its edits survive a restart. Needs an app context."""
     if find_user(DEMO_EMAIL) is not None:
         return
     owner = create_user(DEMO_EMAIL)
