@@ -1,7 +1,10 @@
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 
-test('an owner enters the purchase and the cadastral income, and sees the gain and the IMU', async ({ page, account }) => {
+test('an owner enters the purchase and the cadastral income, and sees the gain and the IMU', async ({
+  page,
+  account,
+}) => {
   const home = await createHome(account);
   await page.goto(`/homes/${home.id}?section=finances`);
 
@@ -30,5 +33,7 @@ test('a newly added home is in view on the Homes tab', async ({ page, account })
   await expect(page).toHaveURL(/section=value/);
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(page.getByRole('button', { name: 'Via del Pigneto 83' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Via del Pigneto 83' })).toBeInViewport({
+    ratio: 1,
+  });
 });

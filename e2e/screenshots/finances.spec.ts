@@ -7,9 +7,25 @@ import { createHome } from '../support/homes';
 
 const YEARLY_AMOUNTS = { electricity: 760, gas: 780, building: 1020 };
 
-test('portfolio and Finances section with a mortgage and bills', async ({ page, account, translate, saveScreenshot }) => {
-  const home = await createHome(account, { purchasePriceEur: 252_000, purchaseDate: '2021-06-15', cadastralIncomeEur: 900, cadastralCategory: 'A/3', isMainResidence: false });
-  await account.callApi('PUT', `/homes/${home.id}/mortgage`, { principal: 200_000, annualRatePct: 3, termMonths: 300, startDate: '2021-06-15' });
+test('portfolio and Finances section with a mortgage and bills', async ({
+  page,
+  account,
+  translate,
+  saveScreenshot,
+}) => {
+  const home = await createHome(account, {
+    purchasePriceEur: 252_000,
+    purchaseDate: '2021-06-15',
+    cadastralIncomeEur: 900,
+    cadastralCategory: 'A/3',
+    isMainResidence: false,
+  });
+  await account.callApi('PUT', `/homes/${home.id}/mortgage`, {
+    principal: 200_000,
+    annualRatePct: 3,
+    termMonths: 300,
+    startDate: '2021-06-15',
+  });
   for (const [category, amount] of Object.entries(YEARLY_AMOUNTS)) {
     await account.callApi('POST', `/homes/${home.id}/bills`, {
       id: randomUUID(),
@@ -19,7 +35,11 @@ test('portfolio and Finances section with a mortgage and bills', async ({ page, 
       periodEnd: moment().subtract(1, 'month').endOf('month').format('YYYY-MM-DD'),
     });
   }
-  await createHome(account, { address: 'Via delle Sette Chiese 58', areaM2: 55, hasNoMortgage: true });
+  await createHome(account, {
+    address: 'Via delle Sette Chiese 58',
+    areaM2: 55,
+    hasNoMortgage: true,
+  });
 
   await page.goto('/');
   const hero = page.getByRole('button', { name: translate('portfolio:equity') });
@@ -37,11 +57,18 @@ test('portfolio and Finances section with a mortgage and bills', async ({ page, 
 
   await gainRow.click();
   await saveScreenshot('finances-form');
-  await page.getByLabel(translate('finances:ownership.share')).evaluate((field) => field.scrollIntoView());
+  await page
+    .getByLabel(translate('finances:ownership.share'))
+    .evaluate((field) => field.scrollIntoView());
   await saveScreenshot('finances-form-imu');
 });
 
-test('portfolio and Finances section with missing figures', async ({ page, account, translate, saveScreenshot }) => {
+test('portfolio and Finances section with missing figures', async ({
+  page,
+  account,
+  translate,
+  saveScreenshot,
+}) => {
   const home = await createHome(account);
   await createHome(account, { address: 'Via delle Sette Chiese 58', hasNoMortgage: true });
   await createHome(account, { address: 'Via Toledo 12, Napoli', lat: null, lng: null });

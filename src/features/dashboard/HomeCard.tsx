@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CoverImage, CoverPrompt, useHomeSummary, type Home } from '@/features/homes';
+import { getYearChangeRatio } from '@/features/portfolio';
 import { useFormatter } from '@/format';
 import { useImageUri } from '@/offline';
 import { Badge, Text, Touchable } from '@/ui';
 
 import { AddCoverSheet } from './AddCoverSheet';
-import { getYearChangeRatio } from './portfolio';
 import { YearChangeBadge } from './YearChangeBadge';
 
 const MIN_HEIGHT = 176;

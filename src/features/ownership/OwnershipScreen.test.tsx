@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildHome } from '@test/homeFixtures';
-import { advanceTime, createFakeServer, failNetwork, renderScreen } from '@test/index';
+import { advanceTime, createFakeServer, failNetwork, pressButton, renderScreen } from '@test/index';
 import { TAX_RATES } from '@test/taxFixtures';
 
 import { OwnershipScreen } from './OwnershipScreen';
@@ -16,11 +16,6 @@ function renderForm(fields = {}, taxRatesHandler = TAX_RATES) {
 
 async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(100);
-}
-
-async function saveForm() {
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await advanceTime(100);
 }
 
@@ -61,7 +56,7 @@ test.each([
   const { server } = await renderForm({ purchasePriceEur: 250_000, cadastralIncomeEur: 900 });
 
   await typeText(label, text);
-  await saveForm();
+  await pressButton('Save');
 
   expect(server.getRequests('PATCH /homes/home-1').map(({ body }) => body)).toEqual([expectedBody]);
 });
@@ -70,7 +65,7 @@ test('a share above 100% is refused beside its field', async () => {
   const { server } = await renderForm();
 
   await typeText(/Your share/, '150');
-  await saveForm();
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/100/);
   expect(server.getRequests('PATCH /homes/home-1')).toEqual([]);
