@@ -1,3 +1,6 @@
+// Registers the i18next instance for components that are rendered without the app's providers.
+import '@/i18n';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-keyboard-controller', () =>

@@ -1,8 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { createFakeServer, refuse, TEST_USER } from './fakeServer';
 import { TEST_TOKENS } from './fakeServices';
-import { advanceTime } from './render';
 
 export const VALID_CODE = '482915';
 
@@ -14,10 +11,4 @@ export function createSignInServer() {
       body.code === VALID_CODE ? { ...TEST_TOKENS, user: TEST_USER } : refuse(400, 'wrong_code'),
     )
     .on('GET /homes', { items: [], nextCursor: null });
-}
-
-/** Presses a button and runs the requests that it starts. */
-export async function pressButton(name) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }

@@ -1,14 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  createDeferred,
-  failNetwork,
-  refuse,
-  renderScreen,
-  TEST_USER,
-} from '@test/index';
-import { createSignInServer, pressButton, VALID_CODE } from '@test/signIn';
+import { advanceTime, createDeferred, failNetwork, pressButton, refuse, renderScreen, TEST_USER } from '@test/index';
+import { createSignInServer, VALID_CODE } from '@test/signIn';
 
 import { CodeScreen } from './CodeScreen';
 

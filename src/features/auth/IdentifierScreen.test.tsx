@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { failNetwork, refuse, renderScreen, TEST_USER } from '@test/index';
-import { createSignInServer, pressButton } from '@test/signIn';
+import { failNetwork, pressButton, refuse, renderScreen, TEST_USER } from '@test/index';
+import { createSignInServer } from '@test/signIn';
 
 import { IdentifierScreen } from './IdentifierScreen';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { failNetwork, renderScreen } from '@test/index';
-import { createSignInServer, pressButton } from '@test/signIn';
+import { failNetwork, pressButton, renderScreen } from '@test/index';
+import { createSignInServer } from '@test/signIn';
 
 import { WelcomeScreen } from './WelcomeScreen';
 

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildHome } from '@test/homeFixtures';
-import { advanceTime, createFakeServer, renderScreen, TEST_PHOTO } from '@test/index';
+import { advanceTime, createFakeServer, pressControl, renderScreen, TEST_PHOTO } from '@test/index';
 
 import { AddHomeScreen } from './AddHomeScreen';
 
@@ -21,11 +21,6 @@ function renderForm(options = {}) {
     .on('POST /homes', ({ body }) => buildHome(body))
     .on('PUT /homes/:id/cover', ({ params }) => buildHome(params));
   return renderScreen(<AddHomeScreen />, { server, ...options });
-}
-
-async function pressControl(name, role = 'button') {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 async function typeAddress() {

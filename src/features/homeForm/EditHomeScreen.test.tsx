@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildHome } from '@test/homeFixtures';
-import { advanceTime, createFakeServer, refuse, renderApp } from '@test/index';
+import { advanceTime, createFakeServer, pressControl, refuse, renderApp } from '@test/index';
 
 const EDIT_PATH = '/homes/home-1/edit';
 
@@ -17,11 +17,6 @@ async function openForm(fields = {}) {
   act(() => router.push(EDIT_PATH));
   await advanceTime();
   return view;
-}
-
-async function pressControl(name, role = 'button') {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 function getPatches(server) {

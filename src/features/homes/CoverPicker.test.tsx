@@ -1,14 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import {  screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { advanceTime, renderScreen, TEST_PHOTO } from '@test/index';
+import {  pressButton, renderScreen, TEST_PHOTO } from '@test/index';
 
 import { CoverPicker } from './CoverPicker';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function openSheet({ hasPhoto = false } = {}) {
   const handlers = { onPick: jest.fn(), onRemove: jest.fn() };

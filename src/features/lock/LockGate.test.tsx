@@ -5,8 +5,7 @@ import { AccessibilityInfo, TextInput } from 'react-native';
 import { useServices } from '@/platform';
 import { BottomSheet, Button, Text, ToastProvider, useShowToast } from '@/ui';
 import { changeAppState } from '@test/appState';
-import { advanceTime, createDeferred, createFakeServices, renderScreen } from '@test/index';
-import { pressButton } from '@test/signIn';
+import { advanceTime, createDeferred, createFakeServices, pressButton, renderScreen } from '@test/index';
 
 import { LockGate } from './LockGate';
 import { LockProvider } from './LockProvider';

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, createFakeServices, renderApp, TEST_TOKENS, TEST_USER } from '@test/index';
-import { createSignInServer, pressButton, VALID_CODE } from '@test/signIn';
+import { advanceTime, createFakeServices, pressButton, renderApp, TEST_TOKENS, TEST_USER } from '@test/index';
+import { createSignInServer, VALID_CODE } from '@test/signIn';
 
 import { LOCK_KEY } from './useLockSetting';
 

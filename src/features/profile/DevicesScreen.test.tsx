@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer, failNetwork, refuse, renderScreen } from '@test/index';
-import { pressButton } from '@test/signIn';
+import { createFakeServer, failNetwork, pressButton, refuse, renderScreen } from '@test/index';
 
 import { DevicesScreen } from './DevicesScreen';
 

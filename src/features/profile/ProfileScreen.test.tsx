@@ -3,8 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { LockProvider } from '@/features/lock';
 import { Button } from '@/ui';
 import { createHomesServer, HOME, homeCollection } from '@test/dataLayer';
-import { refuse, renderScreen, TEST_USER } from '@test/index';
-import { pressButton } from '@test/signIn';
+import { pressButton, refuse, renderScreen, TEST_USER } from '@test/index';
 
 import { ProfileScreen } from './ProfileScreen';
 

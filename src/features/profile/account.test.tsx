@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { advanceTime, failNetwork, refuse, renderApp, TEST_USER } from '@test/index';
-import { createSignInServer, pressButton, VALID_CODE } from '@test/signIn';
+import { advanceTime, failNetwork, pressButton, refuse, renderApp, TEST_USER } from '@test/index';
+import { createSignInServer, VALID_CODE } from '@test/signIn';
 
 const PHONE = '+393331234567';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, createFakeServices, refuse, renderApp, TEST_USER } from '@test/index';
-import { createSignInServer, pressButton, VALID_CODE } from '@test/signIn';
+import { advanceTime, createFakeServices, pressButton, refuse, renderApp, TEST_USER } from '@test/index';
+import { createSignInServer, VALID_CODE } from '@test/signIn';
 
 function renderSignedOutApp(initialUrl) {
   return renderApp(initialUrl, { server: createSignInServer(), isSignedIn: false });

@@ -1,10 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { billCollection } from '@/features/bills';
+import { entryCollection } from '@/features/entries';
 import { homeCollection, useHomes, type Home } from '@/features/homes';
+import { useImuRules } from '@/features/ownership';
 import { CollectionsContext, useImageUri } from '@/offline';
 
-const CHILD_COLLECTIONS = [billCollection];
+const CHILD_COLLECTIONS = [billCollection, entryCollection];
 const COLLECTIONS = [homeCollection, ...CHILD_COLLECTIONS];
 
 /** Registers the app's collections, and keeps every home cached whichever screens are opened. */
@@ -18,6 +20,7 @@ export function SyncProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 function HomesPrefetcher(): ReactNode {
+  useImuRules();
   return useHomes().records?.map((home) => <HomePrefetcher key={home.id} home={home} />);
 }
 

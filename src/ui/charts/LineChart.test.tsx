@@ -1,6 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { layOutChart, tapChart } from '@test/charts';
 
 import { LineChart } from './LineChart';
 
@@ -12,7 +12,7 @@ const points = [
   { time: 2, value: 150, label: 'March' },
 ];
 
-async function renderChart() {
+function renderChart(props) {
   render(
     <LineChart
       label="Value"
@@ -20,19 +20,10 @@ async function renderChart() {
       timeTicks={[]}
       formatValue={(value) => `€${value}`}
       formatAxisValue={String}
+      {...props}
     />,
   );
-  const chart = screen.getByRole('adjustable', { name: 'Value' });
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
-  // GestureDetector installs updated callbacks in setImmediate.
-  await act(() => jest.runOnlyPendingTimersAsync());
-  return chart;
-}
-
-function tapChart(x) {
-  return act(async () =>
-    fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x }]),
-  );
+  return layOutChart('Value');
 }
 
 test('a tap shows the date and value of the nearest point', async () => {
@@ -66,4 +57,15 @@ test.each([
   }
 
   expect(chart).toHaveAccessibilityValue({ text: expected });
+});
+
+test('a screen reader gets every series, with a dash for a missing value', async () => {
+  const extraSeries = [
+    { label: 'Debt', color: 'red', values: [60, 50, 40] },
+    { label: 'Equity', color: 'green', values: [40, 70, null] },
+  ];
+
+  const chart = await renderChart({ extraSeries });
+
+  expect(chart).toHaveAccessibilityValue({ text: 'March: Value €150, Debt €40, Equity —' });
 });
