@@ -1,6 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, createDeferred, failNetwork, pressButton, refuse, renderScreen, TEST_USER } from '@test/index';
+import {
+  advanceTime,
+  createDeferred,
+  failNetwork,
+  pressButton,
+  refuse,
+  renderScreen,
+  TEST_USER,
+} from '@test/index';
 import { createSignInServer, VALID_CODE } from '@test/signIn';
 
 import { CodeScreen } from './CodeScreen';

@@ -86,7 +86,7 @@ test('a rejected edit reopens with its input', async () => {
   await userEvent.paste(screen.getByLabelText('Gross area'), '95');
   await pressControl('Save changes');
 
-  await pressControl(/Correct/);
+  await pressControl('Fix it');
 
   expect(screen.getByLabelText('Gross area')).toHaveDisplayValue('95');
 });

@@ -1,7 +1,7 @@
-import {  screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import {  pressButton, renderScreen, TEST_PHOTO } from '@test/index';
+import { pressButton, renderScreen, TEST_PHOTO } from '@test/index';
 
 import { CoverPicker } from './CoverPicker';
 

@@ -5,7 +5,13 @@ import { AccessibilityInfo, TextInput } from 'react-native';
 import { useServices } from '@/platform';
 import { BottomSheet, Button, Text, ToastProvider, useShowToast } from '@/ui';
 import { changeAppState } from '@test/appState';
-import { advanceTime, createDeferred, createFakeServices, pressButton, renderScreen } from '@test/index';
+import {
+  advanceTime,
+  createDeferred,
+  createFakeServices,
+  pressButton,
+  renderScreen,
+} from '@test/index';
 
 import { LockGate } from './LockGate';
 import { LockProvider } from './LockProvider';

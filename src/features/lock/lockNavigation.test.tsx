@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, createFakeServices, pressButton, renderApp, TEST_TOKENS, TEST_USER } from '@test/index';
+import {
+  advanceTime,
+  createFakeServices,
+  pressButton,
+  renderApp,
+  TEST_TOKENS,
+  TEST_USER,
+} from '@test/index';
 import { createSignInServer, VALID_CODE } from '@test/signIn';
 
 import { LOCK_KEY } from './useLockSetting';

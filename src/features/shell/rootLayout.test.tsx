@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, createFakeServices, pressButton, refuse, renderApp, TEST_USER } from '@test/index';
+import {
+  advanceTime,
+  createFakeServices,
+  pressButton,
+  refuse,
+  renderApp,
+  TEST_USER,
+} from '@test/index';
 import { createSignInServer, VALID_CODE } from '@test/signIn';
 
 function renderSignedOutApp(initialUrl) {

@@ -16,7 +16,13 @@ const BARS = [
 function CostsChart() {
   const [selectedIndex, setSelectedIndex] = useState(2);
   return (
-    <BarChart label="Costs" bars={BARS} selectedIndex={selectedIndex} onSelect={setSelectedIndex} formatValue={(value) => `€${value}`} />
+    <BarChart
+      label="Costs"
+      bars={BARS}
+      selectedIndex={selectedIndex}
+      onSelect={setSelectedIndex}
+      formatValue={(value) => `€${value}`}
+    />
   );
 }
 
