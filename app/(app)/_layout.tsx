@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { NewAlertToast } from '@/features/alerts';
 import { useSyncAccountLanguage } from '@/features/profile';
+import { RealtimeProvider } from '@/features/realtime';
 import { OfflineStripLayout } from '@/features/shell';
 import { SyncProvider } from '@/features/sync';
 
@@ -11,9 +13,12 @@ export default function SignedInLayout(): ReactElement {
   useSyncAccountLanguage();
   return (
     <SyncProvider>
-      <OfflineStripLayout>
-        <Stack screenOptions={{ headerShown: false }} />
-      </OfflineStripLayout>
+      <RealtimeProvider>
+        <NewAlertToast />
+        <OfflineStripLayout>
+          <Stack screenOptions={{ headerShown: false }} />
+        </OfflineStripLayout>
+      </RealtimeProvider>
     </SyncProvider>
   );
 }

@@ -4,7 +4,7 @@ from flask import Flask
 from flask_cors import CORS
 
 import soglia.app
-from dev import sign_in_codes
+from dev import sign_in_codes, value_changes
 from dev.databases import get_database_url
 from dev.stand_ins import LoggingCodeSender, LoggingMailer, ThreadJobQueue
 from soglia.core.headers import REQUEST_ID_HEADER
@@ -31,6 +31,7 @@ def create_app(database_suffix: str = "") -> Flask:
     )
     app = soglia.app.create_app(settings, services)
     app.register_blueprint(sign_in_codes.create_blueprint(sent_codes))
+    app.register_blueprint(value_changes.blueprint)
     # Only the browser preview is subject to CORS.
     CORS(app, expose_headers=[REQUEST_ID_HEADER, "Retry-After"], max_age=3600)
     return app

@@ -412,6 +412,7 @@ def upgrade() -> None:
         sa.Column("low", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("high", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("factors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("factor_product", sa.Numeric(), nullable=False),
         sa.Column(
             "source",
             sa.Enum("quick", "ai", name="valuationsource", native_enum=False, length=40),
@@ -423,6 +424,7 @@ def upgrade() -> None:
         sa.Column("semester", sa.Text(), nullable=False),
         sa.Column("model_version", sa.Text(), nullable=False),
         sa.Column("is_outdated", sa.Boolean(), nullable=False),
+        sa.Column("is_alert_baseline", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["home_id"], ["homes.id"], name=op.f("fk_valuations_home_id"), ondelete="CASCADE"
         ),

@@ -30,6 +30,7 @@ from soglia.expenses import routes as expenses_routes
 from soglia.homes import routes as homes_routes
 from soglia.taxes import routes as taxes_routes
 from soglia.value_watch import commands as value_watch_commands
+from soglia.value_watch.tasks import schedule_daily_check
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 
@@ -72,6 +73,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     Compress(app)
     jwt_manager.init_app(app)
     configure_jobs(app, settings.redis_url)
+    schedule_daily_check()
     configure_realtime(app, services.socket_async_mode, settings.redis_url)
     register_socket_handlers()
 

@@ -1,12 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import moment from 'moment';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, SectionList, View } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import { useFormatter } from '@/format';
-import { useTheme } from '@/theme';
-import { Notice, Text, useBottomClearance } from '@/ui';
+import { Notice, Text, useBottomClearance, useRefreshControl } from '@/ui';
 
 import { AlertsSkeleton } from './AlertsSkeleton';
 import type { Alert } from './useAlerts';
@@ -30,20 +29,13 @@ export function AlertList({
 }: AlertListProps): ReactElement {
   const { t } = useTranslation('alerts');
   const { formatDate } = useFormatter();
-  const { colors } = useTheme();
   const bottomClearance = useBottomClearance();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
 
   function formatDay({ createdAt }: Alert): string {
     if (moment().isSame(createdAt, 'day')) return t('today');
     if (moment().subtract(1, 'day').isSame(createdAt, 'day')) return t('yesterday');
     return formatDate(createdAt);
-  }
-
-  async function handleRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
   }
 
   return (
@@ -65,15 +57,7 @@ export function AlertList({
         isFetchingNextPage ? <AlertsSkeleton cardCount={1} /> : <Notice message={t('footnote')} />
       }
       onEndReached={onEndReached}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={handleRefresh}
-          tintColor={colors.muted}
-          colors={[colors.accentGraphic]}
-          progressBackgroundColor={colors.card}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

@@ -1,2 +1,3 @@
 export { AlertsButton } from './AlertsButton';
 export { AlertsScreen } from './AlertsScreen';
+export { NewAlertToast } from './NewAlertToast';

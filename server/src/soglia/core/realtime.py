@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from flask import Flask
-from flask_socketio import SocketIO
+from flask_socketio import SocketIO, disconnect
 
 from soglia.core.database import run_after_commit
 
@@ -35,7 +35,8 @@ def emit_user_event(
     """Emit to every socket of `user_ids`, as one message, after the current transaction commits."""
     rooms = [get_user_room(user_id) for user_id in user_ids]
     if rooms:  # Socket.IO treats an empty `to` as a broadcast.
-        run_after_commit(partial(socketio.server.emit, event_name, payload, to=rooms))
+        # The type stubs omit that `to` accepts a list of rooms.
+        run_after_commit(partial(socketio.emit, event_name, payload, to=rooms))  # type: ignore[arg-type]
 
 
 def invalidate_user_caches(user_ids: Iterable[UUID], *tags: str) -> None:
@@ -45,4 +46,4 @@ def invalidate_user_caches(user_ids: Iterable[UUID], *tags: str) -> None:
 
 def disconnect_socket(socket_id: str) -> None:
     """Disconnect a socket of any server process after the current transaction commits."""
-    run_after_commit(partial(socketio.server.disconnect, socket_id))
+    run_after_commit(partial(disconnect, socket_id, namespace="/"))

@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Numeric
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from soglia.accounts.models import User
 from soglia.cities.models import Zone
@@ -17,7 +17,7 @@ from soglia.core.clock import get_current_date, get_current_time
 from soglia.core.database import Base
 from soglia.homes.mortgage_models import Mortgage
 from soglia.photos.models import Photo
-from soglia.valuation.estimate import Factor, ValuationSource, round_to_euro
+from soglia.valuation.estimate import Factor, ValuationSource, multiply_deltas, round_to_euro
 from soglia.valuation.features import Condition, EnergyClass, HomeFeatures, PropertyType
 
 
@@ -96,7 +96,11 @@ class Home(Base):
 
 
 class Valuation(Base):
-    """A valuation becomes outdated when its home's location or features change."""
+    """A valuation becomes outdated when its home's location or features change.
+
+    Value alerts compare with the latest `is_alert_baseline` valuation. Only the daily check writes
+    false, so an owner's edit or appraisal resets the baseline.
+    """
 
     __tablename__ = "valuations"
     __table_args__ = (Index(None, "home_id", "sequence_number"),)
@@ -108,6 +112,7 @@ class Valuation(Base):
     low: Mapped[Decimal]
     high: Mapped[Decimal]
     factors: Mapped[list[Factor]] = mapped_column(JSONB)
+    factor_product: Mapped[Decimal] = mapped_column(Numeric)
     source: Mapped[ValuationSource]
     date: Mapped[datetime.date] = mapped_column(default=get_current_date)
     area_m2: Mapped[Decimal] = mapped_column(Numeric(6, 2))
@@ -115,6 +120,13 @@ class Valuation(Base):
     semester: Mapped[Semester]
     model_version: Mapped[str]
     is_outdated: Mapped[bool] = mapped_column(default=False)
+    is_alert_baseline: Mapped[bool] = mapped_column(default=True)
+
+    @validates("factors")
+    def _set_factor_product(self, _key: str, factors: list[Factor]) -> list[Factor]:
+        """The daily check needs the product in SQL, which has no exact aggregate for it."""
+        self.factor_product = multiply_deltas(factor["delta_pct"] for factor in factors)
+        return factors
 
     @property
     def base_value(self) -> Decimal:

@@ -12,6 +12,7 @@ from soglia.core.client_ids import build_missing_record_error, claim_client_id
 from soglia.core.database import db
 from soglia.core.errors import NotFoundError
 from soglia.core.pagination import Page, PageQuery, fetch_page
+from soglia.core.realtime import invalidate_user_caches
 from soglia.homes.models import Home
 from soglia.homes.mortgage_models import Mortgage
 from soglia.homes.mortgages import update_events
@@ -82,6 +83,7 @@ def delete_home(home: Home) -> None:
     """Foreign keys cascade to the home's child rows."""
     remove_cover(home)
     db.session.delete(home)
+    invalidate_user_caches([home.owner_id], "homes", "alerts")
 
 
 def replace_cover(home: Home, content: IO[bytes]) -> None:

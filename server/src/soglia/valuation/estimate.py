@@ -50,6 +50,11 @@ def round_to_euro(amount: Decimal) -> Decimal:
     return amount.quantize(Decimal(1), ROUND_HALF_UP)
 
 
+def multiply_deltas(deltas_pct: Iterable[float]) -> Decimal:
+    """Return the product of each `1 + delta / 100`."""
+    return prod((1 + Decimal(str(delta)) / 100 for delta in deltas_pct), start=Decimal(1))
+
+
 def apply_deltas(amount: Decimal, deltas_pct: Iterable[float]) -> Decimal:
     """Multiply `amount` by each `1 + delta / 100`, rounding only the result."""
-    return round_to_euro(amount * prod(1 + Decimal(str(delta)) / 100 for delta in deltas_pct))
+    return round_to_euro(amount * multiply_deltas(deltas_pct))

@@ -1,0 +1,50 @@
+"""The daily check. Each batch is one transaction, so an interrupted run resumes when repeated."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Select
+
+from soglia.core.database import commit_transaction, db
+from soglia.homes.models import Home
+from soglia.value_watch import first_estimates, repricing, zone_assignment
+
+BATCH_SIZE = 5000
+
+
+@dataclass
+class RevaluationSummary:
+    zone_assignment_count: int = 0
+    valuation_count: int = 0
+    alert_count: int = 0
+
+
+def revalue_homes() -> RevaluationSummary:
+    summary = RevaluationSummary()
+    for home_ids in _lock_batches(zone_assignment.select_homes_without_current_zone()):
+        summary.zone_assignment_count += zone_assignment.assign_zones(home_ids)
+    for home_ids in _lock_batches(first_estimates.select_homes_awaiting_estimate()):
+        summary.valuation_count += first_estimates.record_first_estimates(home_ids)
+    for home_ids in _lock_batches(repricing.select_homes_with_stale_price()):
+        valuation_count, alert_count = repricing.reprice_homes(home_ids)
+        summary.valuation_count += valuation_count
+        summary.alert_count += alert_count
+    return summary
+
+
+def _lock_batches(candidates: Select[UUID]) -> Iterator[Sequence[UUID]]:
+    """Yield batches of home ids under their row locks, and commit after each.
+
+    Owners' edits take the same locks. Locking in id order prevents deadlocks between runs. The
+    caller's statements take a new snapshot, so they see what a lock's previous holder committed.
+    """
+    statement = (
+        candidates.order_by(Home.id).limit(BATCH_SIZE).with_for_update(of=Home, key_share=True)
+    )
+    home_ids = db.session.scalars(statement).all()
+    while home_ids:
+        yield home_ids
+        commit_transaction()
+        home_ids = db.session.scalars(statement.where(Home.id > home_ids[-1])).all()
+    commit_transaction()

@@ -1,0 +1,1 @@
+export { RealtimeProvider, useSocketEvent } from './RealtimeProvider';
