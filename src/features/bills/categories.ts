@@ -24,7 +24,7 @@ export const CATEGORY_UNITS: Record<BillCategory, string[]> = {
   electricity: ['kWh'],
   gas: ['Smc', 'm³'],
   water: ['m³'],
-  heating: ['kWh', 'MWh', 'Smc'],
+  heating: ['kWh', 'Smc'],
   building: [],
   internet: [],
   waste: [],

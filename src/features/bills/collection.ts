@@ -1,16 +1,28 @@
 import type { BillResponse, CreateBillRequest, UpdateBillRequest } from '@/api';
+import { i18n } from '@/i18n';
 import { defineCollection } from '@/offline';
 
-export type Bill = Omit<BillResponse, 'homeId'> & { isWaiting: boolean };
+import { formatPeriod } from './billText';
+
+type BillRecord = Omit<BillResponse, 'homeId'>;
+export type Bill = BillRecord & { isWaiting: boolean };
 
 export const billCollection = defineCollection<
-  Omit<Bill, 'isWaiting'>,
+  BillRecord,
   Required<CreateBillRequest>,
   UpdateBillRequest,
   string
 >({
   getPath: (homeId) => `/homes/${homeId}/bills`,
   buildRecord: (input, queuedAt) => ({ ...input, createdAt: queuedAt }),
+  describeRecord: (bill, formatter) =>
+    [
+      i18n.t(`bills:categories.${bill.category}`),
+      formatter.formatEuros(bill.amount, { cents: true }),
+      formatPeriod(bill, formatter),
+    ].join(' · '),
+  getCorrectionPath: ({ kind, recordId }, homeId) =>
+    `/homes/${homeId}/bills/${kind === 'create' ? 'new' : recordId}`,
 });
 
 export const useBills = billCollection.useRecords;

@@ -1,5 +1,11 @@
+export { AmountRow } from './AmountRow';
+export { formatCents, formatPeriod, formatQuantity } from './billText';
 export { BILL_CATEGORIES, CATEGORY_STYLES } from './categories';
 export { CategoryDisc } from './CategoryDisc';
+export { CategoryScreen } from './CategoryScreen';
 export { billCollection, useBills, type Bill } from './collection';
+export { AddBillScreen } from './form/AddBillScreen';
+export { EditBillScreen } from './form/EditBillScreen';
 export { getBillCategoryHref, getBillHref, getNewBillHref, getUtilitiesHref } from './hrefs';
 export { spreadBill } from './spreading';
+export { UtilitiesScreen } from './UtilitiesScreen';

@@ -20,7 +20,7 @@ export function countDays({ periodStart, periodEnd }: Period): number {
 }
 
 /** Uses UTC timestamps rather than moment, because a render can spread thousands of bills. */
-function splitByMonth({ periodStart, periodEnd }: Period): MonthDays[] {
+export function splitByMonth({ periodStart, periodEnd }: Period): MonthDays[] {
   const endTime = Date.parse(periodEnd) + DAY_MS;
   const months: MonthDays[] = [];
   let start = new Date(periodStart);

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { UtilitiesScreen } from '@/features/bills';
+import { HomeRoute } from '@/features/homes';
+
+export default function UtilitiesPage(): ReactElement {
+  return <HomeRoute>{(home) => <UtilitiesScreen key={home.id} home={home} />}</HomeRoute>;
+}

@@ -1,0 +1,168 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import isEmpty from 'lodash/isEmpty';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { Home } from '@/features/homes';
+import { useFormatter } from '@/format';
+import { useIsOnline } from '@/offline';
+import {
+  ActionBar,
+  Button,
+  Card,
+  ConfirmSheet,
+  Page,
+  RowGroup,
+  SwitchRow,
+  useDiscardGuard,
+  useGoBack,
+  useShowToast,
+} from '@/ui';
+import { NumberField } from '@/ui/form';
+
+import { CategoryField } from './CategoryField';
+import { ConsumptionFields } from './ConsumptionFields';
+import { buildFormValues, isNewDuplicate } from './formValues';
+import { PeriodFields } from './PeriodFields';
+import { billFormSchema, type BillFields } from './schema';
+import { useSuggestedPeriod } from './useSuggestedPeriod';
+import { useBills } from '../collection';
+import { getUtilitiesHref } from '../hrefs';
+
+interface BillFormProps {
+  title: string;
+  home: Home;
+  billId: string;
+  /** Read on mount only. Without dates, the form suggests a period. */
+  initialBill: Partial<BillFields>;
+  /** Content to render under a field, such as the source of its prefilled value. */
+  fieldExtras?: Partial<Record<'category' | 'amount' | 'period' | 'consumption', ReactNode>>;
+  onSave: (fields: BillFields) => Promise<void>;
+  /** Renders below the fields. `closeForm` navigates back without the discard guard. */
+  renderActions?: (closeForm: () => void) => ReactNode;
+}
+
+export function BillForm({
+  title,
+  home,
+  billId,
+  initialBill,
+  fieldExtras = {},
+  onSave,
+  renderActions,
+}: BillFormProps): ReactElement {
+  const { t } = useTranslation('bills');
+  const formatter = useFormatter();
+  const showToast = useShowToast();
+  const isOnline = useIsOnline();
+  const parentHref = getUtilitiesHref(home.id);
+  const goBack = useGoBack(parentHref);
+  const { records: bills } = useBills(home.id);
+  const [status, setStatus] = useState<'editing' | 'confirmingDuplicate' | 'saving'>('editing');
+  const form = useForm({
+    resolver: zodResolver(billFormSchema),
+    defaultValues: buildFormValues(initialBill, formatter),
+    mode: 'onTouched',
+  });
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, errors },
+  } = form;
+  const { sheet: discardSheet, allowLeave } = useDiscardGuard(isDirty);
+  const hasInitialDate = Boolean(initialBill.periodStart ?? initialBill.periodEnd);
+  useSuggestedPeriod(form, bills, !hasInitialDate && status === 'editing');
+
+  function closeForm(): void {
+    allowLeave();
+    goBack();
+  }
+
+  async function saveBill(fields: BillFields): Promise<void> {
+    setStatus('saving');
+    try {
+      await onSave(fields);
+    } catch {
+      setStatus('editing');
+      showToast({ message: t('form.saveFailed'), tone: 'danger' });
+      return;
+    }
+    showToast({ message: t('form.saved'), tone: 'success' });
+    closeForm();
+  }
+
+  async function saveUnlessDuplicate(fields: BillFields): Promise<void> {
+    Keyboard.dismiss();
+    if (isNewDuplicate(bills ?? [], billId, fields)) setStatus('confirmingDuplicate');
+    else await saveBill(fields);
+  }
+
+  function getCaption(): string | undefined {
+    if (!isEmpty(errors)) return t('form.invalidCaption');
+    return isOnline ? undefined : t('form.offlineCaption');
+  }
+
+  return (
+    <Page
+      title={title}
+      subtitle={home.address}
+      parentHref={parentHref}
+      footer={
+        <ActionBar caption={getCaption()}>
+          <Button
+            className="flex-1"
+            label={t('form.submit')}
+            loading={status === 'saving'}
+            onPress={handleSubmit(saveUnlessDuplicate)}
+          />
+        </ActionBar>
+      }
+    >
+      <Card padded={false} className="px-4 pt-4">
+        <CategoryField form={form} />
+        {fieldExtras.category}
+        <NumberField
+          control={control}
+          name="amount"
+          kind="amount"
+          unit="€"
+          label={t('form.amount')}
+          autoFocus={initialBill.category !== undefined && initialBill.amount === undefined}
+        />
+        {fieldExtras.amount}
+        <PeriodFields form={form} />
+        {fieldExtras.period}
+        <ConsumptionFields form={form} />
+        {fieldExtras.consumption}
+      </Card>
+      <RowGroup>
+        <Controller
+          control={control}
+          name="isCreditNote"
+          render={({ field }) => (
+            <SwitchRow
+              label={t('form.creditNote')}
+              detail={t('form.creditNoteDetail')}
+              value={field.value}
+              onValueChange={field.onChange}
+            />
+          )}
+        />
+      </RowGroup>
+      {renderActions?.(closeForm)}
+      <ConfirmSheet
+        visible={status === 'confirmingDuplicate'}
+        icon="copy-outline"
+        title={t('duplicate.title')}
+        message={t('duplicate.message')}
+        confirmLabel={t('duplicate.confirm')}
+        loading={status === 'saving'}
+        onConfirm={handleSubmit(saveBill)}
+        onCancel={() => setStatus('editing')}
+      />
+      {discardSheet}
+    </Page>
+  );
+}

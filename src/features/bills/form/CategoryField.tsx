@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { BillCategory } from '@/api';
+import { Chip, FieldFrame } from '@/ui';
+
+import type { BillFieldProps } from './schema';
+import { BILL_CATEGORIES, CATEGORY_STYLES, CATEGORY_UNITS } from '../categories';
+
+export function CategoryField({
+  form: { control, getValues, setValue },
+}: BillFieldProps): ReactElement {
+  const { t } = useTranslation('bills');
+  const { field } = useController({ control, name: 'category' });
+
+  function selectCategory(category: BillCategory): void {
+    if (category === field.value) return;
+    field.onChange(category);
+    // A null unit hides the consumption field, which must stay visible while it holds text.
+    const fallbackUnit = getValues('consumption') === '' ? null : getValues('unit');
+    setValue('unit', CATEGORY_UNITS[category][0] ?? fallbackUnit);
+  }
+
+  return (
+    <FieldFrame label={t('form.category')}>
+      <View role="radiogroup" aria-label={t('form.category')} className="flex-row flex-wrap gap-2">
+        {BILL_CATEGORIES.map((category) => (
+          <Chip
+            key={category}
+            role="radio"
+            icon={CATEGORY_STYLES[category].icon}
+            label={t(`categories.${category}`)}
+            selected={category === field.value}
+            onPress={() => selectCategory(category)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,43 @@
+import maxBy from 'lodash/maxBy';
+import moment from 'moment';
+
+import type { BillCategory } from '@/api';
+
+import type { Bill } from './collection';
+import { countDays, type Period } from './spreading';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+export function addDays(date: string, dayCount: number): string {
+  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+export function getPeriodEnd(periodStart: string, monthCount: number): string {
+  return moment.utc(periodStart).add(monthCount, 'months').subtract(1, 'day').format(DATE_FORMAT);
+}
+
+/** Returns the bill of `category` whose period ends last, credit notes aside. */
+export function findLatestBill(bills: Bill[], category: BillCategory): Bill | undefined {
+  return maxBy(
+    bills.filter((bill) => bill.category === category && !bill.isCreditNote),
+    'periodEnd',
+  );
+}
+
+/** The next period has as many months as `period` if that is a whole number, otherwise as many days. */
+function getNextPeriod(period: Period): Period {
+  const periodStart = addDays(period.periodEnd, 1);
+  const monthCount = moment.utc(periodStart).diff(moment.utc(period.periodStart), 'months', true);
+  const periodEnd = Number.isInteger(monthCount)
+    ? getPeriodEnd(periodStart, monthCount)
+    : addDays(period.periodEnd, countDays(period));
+  return { periodStart, periodEnd };
+}
+
+/** Returns the period after the latest bill of `category` if it has begun, or the month of `today`. */
+export function suggestPeriod(bills: Bill[], category: BillCategory, today: string): Period {
+  const latestBill = findLatestBill(bills, category);
+  if (latestBill && latestBill.periodEnd < today) return getNextPeriod(latestBill);
+  const periodStart = `${today.slice(0, 7)}-01`;
+  return { periodStart, periodEnd: getPeriodEnd(periodStart, 1) };
+}
