@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildHome, buildUncoveredHome } from '@test/homeFixtures';
-import { advanceTime, createDeferred, createFakeServer, refuse, renderApp } from '@test/index';
+import {
+  advanceTime,
+  createDeferred,
+  createFakeServer,
+  pressButton,
+  refuse,
+  renderApp,
+} from '@test/index';
 
 function renderRoute(path, homesHandler) {
   return renderApp(path, { server: createFakeServer().on('GET /homes', homesHandler) });
@@ -20,6 +27,7 @@ test('the header summarizes the home', async () => {
 test.each([
   ['', 'Home'],
   ['?section=value', 'Value'],
+  ['?section=finances', 'Finances'],
   ['?section=unknown', 'Home'],
 ])('the query "%s" selects the %s section', async (query, expectedLabel) => {
   await renderHome(buildHome(), query);
@@ -81,4 +89,16 @@ test('an unknown home leads back to the list', async () => {
   await advanceTime();
 
   expect(view.getPathname()).toBe('/');
+});
+
+test.each([
+  [/Add a bill/, '/homes/home-1/bills/new'],
+  [/Utilities centre/, '/homes/home-1/bills'],
+  [/Estimate your IMU/, '/homes/home-1/ownership'],
+])('%s in the Finances section opens %s', async (name, expectedPath) => {
+  const view = await renderHome(buildHome(), '?section=finances');
+
+  await pressButton(name);
+
+  expect(view.getPathname()).toBe(expectedPath);
 });

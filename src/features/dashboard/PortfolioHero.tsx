@@ -7,14 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertsButton } from '@/features/alerts';
 import type { Home } from '@/features/homes';
 import {
-  CoverageNote,
+  EquityAndDebtTiles,
   summarizePortfolio,
   useValueCaption,
   type Portfolio,
 } from '@/features/portfolio';
 import { getToday, MISSING_VALUE, useFormatter } from '@/format';
 import { useTheme, type ColorName } from '@/theme';
-import { GradientPanel, Icon, LightStatusBar, MetricTile, Skeleton, Text, Touchable } from '@/ui';
+import { GradientPanel, Icon, LightStatusBar, Skeleton, Text, Touchable } from '@/ui';
 import { CountUp, Sparkline } from '@/ui/charts';
 import { Wordmark } from '@/ui/illustrations';
 
@@ -62,7 +62,6 @@ function PortfolioTotal({ portfolio }: { portfolio: Portfolio }): ReactElement {
 
 function PortfolioSummary({ homes }: { homes: readonly Home[] }): ReactElement {
   const { t } = useTranslation('portfolio');
-  const { formatEuros } = useFormatter();
   const portfolio = summarizePortfolio(homes, getToday());
   if (homes.length === 0) return <PortfolioTotal portfolio={portfolio} />;
 
@@ -74,11 +73,7 @@ function PortfolioSummary({ homes }: { homes: readonly Home[] }): ReactElement {
       className="gap-3"
     >
       <PortfolioTotal portfolio={portfolio} />
-      <View className="flex-row gap-2.5">
-        <MetricTile onBrand label={t('equity')} value={formatEuros(portfolio.totalEquity)} />
-        <MetricTile onBrand label={t('debt')} value={formatEuros(portfolio.totalDebt)} />
-      </View>
-      <CoverageNote portfolio={portfolio} color="onBrandMuted" />
+      <EquityAndDebtTiles onBrand portfolio={portfolio} />
     </Touchable>
   );
 }

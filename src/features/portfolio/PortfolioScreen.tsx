@@ -5,17 +5,16 @@ import { View } from 'react-native';
 
 import { HomesErrorView, useHomes, type Home } from '@/features/homes';
 import { getToday, useFormatter } from '@/format';
-import { Card, EmptyView, MetricTile, Page, Skeleton, SkeletonGroup, Text } from '@/ui';
+import { Card, EmptyView, Page, Skeleton, SkeletonGroup, Text } from '@/ui';
 import { HousesIllustration } from '@/ui/illustrations';
 
-import { CoverageNote } from './CoverageNote';
+import { EquityAndDebtTiles } from './EquityAndDebtTiles';
 import { HomeShares } from './HomeShares';
 import { summarizePortfolio } from './portfolio';
 import { TimelineChart } from './TimelineChart';
 import { useValueCaption } from './useValueCaption';
 
 function PortfolioFigures({ homes }: { homes: readonly Home[] }): ReactElement {
-  const { t } = useTranslation('portfolio');
   const { formatEuros } = useFormatter();
   const portfolio = summarizePortfolio(homes, getToday());
   const caption = useValueCaption(portfolio);
@@ -31,11 +30,7 @@ function PortfolioFigures({ homes }: { homes: readonly Home[] }): ReactElement {
         </View>
         <TimelineChart homes={homes} portfolio={portfolio} />
       </Card>
-      <View className="flex-row gap-3">
-        <MetricTile label={t('equity')} value={formatEuros(portfolio.totalEquity)} />
-        <MetricTile label={t('debt')} value={formatEuros(portfolio.totalDebt)} />
-      </View>
-      <CoverageNote portfolio={portfolio} color="secondary" />
+      <EquityAndDebtTiles portfolio={portfolio} />
       <HomeShares homes={homes} totalValue={portfolio.totalValue} />
     </>
   );

@@ -1,4 +1,4 @@
-export { CoverageNote } from './CoverageNote';
+export { EquityAndDebtTiles } from './EquityAndDebtTiles';
 export { getYearChangeRatio, isDebtKnown, summarizePortfolio, type Portfolio } from './portfolio';
 export { PortfolioScreen } from './PortfolioScreen';
 export { useValueCaption } from './useValueCaption';
