@@ -1,7 +1,51 @@
+import { randomUUID } from 'node:crypto';
+
+import moment from 'moment';
+
 import { refuseUpdates, saveArea } from '../support/edits';
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 import { API_URL } from '../support/urls';
+
+test('a home that was never opened is complete after a restart with no connection', async ({
+  page,
+  account,
+}) => {
+  await createHome(account, { address: 'Piazza di Spagna 26' });
+  const { id, valuation } = await createHome(account);
+  const today = moment().format('YYYY-MM-DD');
+  const buffer = await page.screenshot({ type: 'jpeg' });
+  const multipart = { file: { name: 'cover.jpg', mimeType: 'image/jpeg', buffer } };
+  const terms = { principal: 200_000, annualRatePct: 3, termMonths: 300, startDate: today };
+  const bill = { category: 'gas', amount: 90, periodStart: today, periodEnd: today };
+  const entry = { category: 'maintenance', label: 'New boiler', amount: 1200, date: today };
+  await account.callApi('PUT', `/homes/${id}/cover`, undefined, { multipart });
+  await account.callApi('PUT', `/homes/${id}/mortgage`, terms);
+  await account.callApi('POST', `/homes/${id}/bills`, { id: randomUUID(), ...bill });
+  await account.callApi('POST', `/homes/${id}/entries`, { id: randomUUID(), ...entry });
+  const responses = ['bills', 'entries'].map((name) => page.waitForResponse(`${API_URL}/homes/${id}/${name}`));
+  await page.goto('/profile');
+  await Promise.all(responses);
+  await page.waitForLoadState('networkidle');
+
+  // The browser's offline mode would also block the app's own bundle.
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+
+  await page.goto(`/homes/${id}`);
+  await expect(page.getByText('You’re offline').first()).toBeVisible();
+  await expect(page.getByAltText('Cover photo').filter({ visible: true }).first()).toBeVisible();
+  const expectedTexts = {
+    '?section=value': `€${Math.round(valuation.value).toLocaleString('en-US')}`,
+    '/mortgage': '€948.42',
+    '/bills': '€90.00',
+    '/entries': 'New boiler',
+  };
+  for (const [pathSuffix, text] of Object.entries(expectedTexts)) {
+    await page.goto(`/homes/${id}${pathSuffix}`);
+    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  }
+});
 
 test('an offline edit survives a restart and merges with that of another phone', async ({
   page,
