@@ -23,7 +23,9 @@ test('a home that was never opened is complete after a restart with no connectio
   await account.callApi('PUT', `/homes/${id}/mortgage`, terms);
   await account.callApi('POST', `/homes/${id}/bills`, { id: randomUUID(), ...bill });
   await account.callApi('POST', `/homes/${id}/entries`, { id: randomUUID(), ...entry });
-  const responses = ['bills', 'entries'].map((name) => page.waitForResponse(`${API_URL}/homes/${id}/${name}`));
+  const responses = ['bills', 'entries'].map((name) =>
+    page.waitForResponse(`${API_URL}/homes/${id}/${name}`),
+  );
   await page.goto('/profile');
   await Promise.all(responses);
   await page.waitForLoadState('networkidle');
@@ -38,7 +40,7 @@ test('a home that was never opened is complete after a restart with no connectio
   const expectedTexts = {
     '?section=value': `€${Math.round(valuation.value).toLocaleString('en-US')}`,
     '/mortgage': '€948.42',
-    '/bills': '€90.00',
+    '/bills/categories/gas': '€90.00',
     '/entries': 'New boiler',
   };
   for (const [pathSuffix, text] of Object.entries(expectedTexts)) {
