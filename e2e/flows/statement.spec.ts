@@ -51,7 +51,7 @@ test('the exported CSV keeps a formula as text and a cost as a number', async ({
 
   expect(csv.split('\r\n')).toEqual([
     '\ufeffYear;Month;"Type";"Category";"Description";"Detail";Amount (€)',
-    `2026;3;"Income";"Rent received";"'=1+1; più";"5 Mar 2026";1250,50`,
+    `2026;3;"Income";"Rent received";"'=1+1; più";"5 Mar";1250,50`,
     '2026;3;"Cost";"Gas";"1 Mar – 31 Mar 2026";"";-90,00',
     '',
   ]);

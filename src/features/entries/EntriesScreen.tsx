@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getHomeHref, type Home } from '@/features/homes';
 import { getToday } from '@/format';
 import { SyncNotice } from '@/offline';
-import { ActionBar, Button, EmptyView, Notice, Page } from '@/ui';
+import { ActionBar, Button, EmptyView, Notice, Page, useRefreshControl } from '@/ui';
 
 import { useEntries, type Entry } from './collection';
 import { EntriesFallback } from './EntriesFallback';
@@ -20,7 +20,7 @@ import { isRecurrenceActive } from './recurrence';
 export function EntriesScreen({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation(['statement', 'common']);
   const query = useEntries(home.id);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(query.refetch);
   const today = getToday();
   const [activeEntries, otherEntries] = partition(
     orderBy(query.records, ['date', 'createdAt'], ['desc', 'desc']),
@@ -46,12 +46,6 @@ export function EntriesScreen({ home }: { home: Home }): ReactElement {
   function getSectionTitle(entry: Entry): string | undefined {
     if (entry === activeEntries[0]) return t('entries.active');
     return entry === otherEntries[0] ? t('entries.other') : undefined;
-  }
-
-  async function refreshEntries(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
   }
 
   if (entries.length === 0) {
@@ -92,8 +86,7 @@ export function EntriesScreen({ home }: { home: Home }): ReactElement {
         }
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={isRefreshing}
-        onRefresh={refreshEntries}
+        refreshControl={refreshControl}
       />
     </Page>
   );

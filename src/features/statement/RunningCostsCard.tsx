@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getUtilitiesHref } from '@/features/bills';
 import { getEntriesHref } from '@/features/entries';
 import type { Home } from '@/features/homes';
 import { useFormatter } from '@/format';
@@ -18,9 +19,9 @@ import { StatementBoundary } from './StatementBoundary';
 import { useStatement } from './useStatement';
 import { YearPicker } from './YearPicker';
 
-/** The monthly costs of `home`, followed by links to its statement and its entries. */
+/** The monthly costs of `home`, followed by links to its statement, bills and entries. */
 export function RunningCostsCard({ home }: { home: Home }): ReactElement {
-  const { t } = useTranslation('statement');
+  const { t } = useTranslation(['statement', 'finances']);
   const { formatMonth } = useFormatter();
   const query = useStatement(home);
   const { statement } = query;
@@ -75,8 +76,8 @@ export function RunningCostsCard({ home }: { home: Home }): ReactElement {
             onPress={() => router.navigate(getStatementHref(home.id, year))}
           />
         )}
-        <Row
-          icon="swap-vertical"
+        <Row icon="flash-outline" label={t('finances:utilities.title')} detail={t('finances:utilities.detail')} onPress={() => router.navigate(getUtilitiesHref(home.id))} />
+<Row icon="swap-vertical"
           label={t('entries.title')}
           detail={t('card.entriesDetail')}
           onPress={() => router.navigate(getEntriesHref(home.id))}

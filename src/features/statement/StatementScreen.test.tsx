@@ -61,7 +61,7 @@ test('the export shares the year as an Italian CSV file', async () => {
   expect([fileName, mimeType]).toEqual(['soglia-via-del-pigneto-83-2026.csv', 'text/csv']);
   expect(Buffer.from(base64, 'base64').toString().split('\r\n')).toEqual([
     '\ufeffYear;Month;"Type";"Category";"Description";"Detail";Amount (€)',
-    '2026;3;"Income";"Rent received";"Niccolò";"5 Mar 2026";950,00',
+    '2026;3;"Income";"Rent received";"Niccolò";"5 Mar";950,00',
     '2026;3;"Cost";"Gas";"1 Mar – 31 Mar 2026";"";-90,00',
     '',
   ]);

@@ -1,11 +1,12 @@
 import { unparse } from 'papaparse';
 
+import { formatPeriod } from '@/features/bills';
 import type { Formatter } from '@/format';
 import { i18n } from '@/i18n';
 
 import { getCategoryName, isIncomeCategory } from './categories';
 import { getYear, type LineSource, type StatementLine } from './lines';
-import { describeSource, formatBillPeriod } from './lineText';
+import { describeSource } from './lineText';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const COLUMNS = ['year', 'month', 'type', 'category', 'description', 'detail', 'amount'] as const;
@@ -23,9 +24,9 @@ function escapeUserText(text: string): string {
   return NUMBER_OR_DATE.test(text) ? `'${text}` : text.replace(FORMULA_START, "$1'");
 }
 
-function getDescription(source: LineSource, { formatDate }: Formatter): string {
-  if (source.kind === 'entry') return escapeUserText(source.entry.label ?? '');
-  return source.kind === 'bill' ? formatBillPeriod(source.bill, formatDate) : '';
+function getDescription(source: LineSource, formatter: Formatter): string {
+  if (source.kind === 'entry') return source.entry.label ?? '';
+  return source.kind === 'bill' ? formatPeriod(source.bill, formatter) : '';
 }
 
 function buildRow(
@@ -33,13 +34,15 @@ function buildRow(
   formatter: Formatter,
 ): unknown[] {
   const isIncome = isIncomeCategory(category);
+  const description = getDescription(source, formatter);
+  const detail = describeSource(source, formatter);
   return [
     getYear(month),
     Number(month.slice(5)),
     i18n.t(isIncome ? 'statement:export.income' : 'statement:export.cost'),
     getCategoryName(category),
-    getDescription(source, formatter),
-    describeSource(source, formatter),
+    escapeUserText(description),
+    detail === description ? '' : escapeUserText(detail),
     ((isIncome ? cents : -cents) / 100).toFixed(2).replace('.', ','),
   ];
 }

@@ -1,29 +1,18 @@
 import compact from 'lodash/compact';
 
-import type { Bill } from '@/features/bills';
+import { formatPeriod, formatQuantity, type Bill } from '@/features/bills';
 import type { Formatter } from '@/format';
 import { i18n } from '@/i18n';
 
 import { getCategoryName } from './categories';
 import { getMonth, type LineSource } from './lines';
 
-export function formatBillPeriod(
-  { periodStart, periodEnd }: Bill,
-  formatDate: (date: string) => string,
-): string {
-  return `${formatDate(periodStart)} – ${formatDate(periodEnd)}`;
-}
-
-function describeBill(
-  bill: Bill,
-  { formatEuros, formatNumber, formatDayAndMonth }: Formatter,
-): string {
+function describeBill(bill: Bill, formatter: Formatter): string {
   if (getMonth(bill.periodStart) !== getMonth(bill.periodEnd)) {
-    return i18n.t('statement:line.share', { total: formatEuros(bill.amount, { cents: true }) });
+    const total = formatter.formatEuros(bill.amount, { cents: true });
+    return i18n.t('statement:line.share', { total });
   }
-  if (bill.consumption !== null && bill.unit)
-    return `${formatNumber(bill.consumption)} ${bill.unit}`;
-  return formatBillPeriod(bill, formatDayAndMonth);
+  return bill.consumption === null ? formatPeriod(bill, formatter) : formatQuantity(bill.consumption, bill.unit, formatter);
 }
 
 /** Returns the text under a line's name, which says where its amount comes from. */
