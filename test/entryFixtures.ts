@@ -27,6 +27,9 @@ export function createStatementServer({ home = buildHome(), bills = [], entries 
     .on('GET /homes/:homeId/bills', { items: bills, nextCursor: null })
     .on('GET /homes/:homeId/entries', { items: entries, nextCursor: null })
     .on('POST /homes/:homeId/entries', ({ body }) => buildEntry(body))
-    .on('PATCH /homes/:homeId/entries/:id', ({ params, body }) => ({ ...entries.find(({ id }) => id === params.id), ...body }))
+    .on('PATCH /homes/:homeId/entries/:id', ({ params, body }) => ({
+      ...entries.find(({ id }) => id === params.id),
+      ...body,
+    }))
     .on('DELETE /homes/:homeId/entries/:id', null);
 }

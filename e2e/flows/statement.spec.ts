@@ -5,7 +5,10 @@ import { createEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 
-test('a €90 gas bill added manually appears in the statement of its month', async ({ page, account }) => {
+test('a €90 gas bill added manually appears in the statement of its month', async ({
+  page,
+  account,
+}) => {
   const home = await createHome(account);
   await page.goto(`/homes/${home.id}?section=finances`);
   await page.getByRole('button', { name: 'Add a bill' }).click();
@@ -32,17 +35,28 @@ test('monthly rent counts in every month until its end date', async ({ page, acc
   await page.getByLabel('First payment').fill('2026-01-31');
   await page.getByLabel('Ends on').fill('2026-03-31');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect.poll(() => account.callApi('GET', `/homes/${home.id}/entries`)).toMatchObject({ items: [{ amount: 950 }] });
+  await page.waitForURL('**/entries');
+  await expect
+    .poll(() => account.callApi('GET', `/homes/${home.id}/entries`))
+    .toMatchObject({ items: [{ amount: 950 }] });
 
   await page.goto(`/homes/${home.id}/statement?year=2026`);
 
   await expect(page.getByLabel('income €950')).toHaveCount(3);
 });
 
-test('the exported CSV keeps a formula as text and a cost as a number', async ({ page, account }) => {
+test('the exported CSV keeps a formula as text and a cost as a number', async ({
+  page,
+  account,
+}) => {
   const home = await createHome(account);
   await createBill(account, home.id);
-  await createEntry(account, home.id, { category: 'rent', label: '=1+1; più', amount: 1250.5, date: '2026-03-05' });
+  await createEntry(account, home.id, {
+    category: 'rent',
+    label: '=1+1; più',
+    amount: 1250.5,
+    date: '2026-03-05',
+  });
   await page.goto(`/homes/${home.id}/statement?year=2026`);
 
   const downloadPromise = page.waitForEvent('download');

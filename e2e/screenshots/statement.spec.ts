@@ -10,7 +10,13 @@ import { API_URL } from '../support/urls';
 const BILLS = [
   { category: 'gas', amount: 610, periodStart: '2026-01-01', periodEnd: '2026-03-14' },
   { category: 'gas', amount: 240, periodStart: '2026-03-15', periodEnd: '2026-11-30' },
-  { category: 'gas', periodStart: '2026-12-01', periodEnd: '2026-12-31', consumption: 68, unit: 'Smc' },
+  {
+    category: 'gas',
+    periodStart: '2026-12-01',
+    periodEnd: '2026-12-31',
+    consumption: 68,
+    unit: 'Smc',
+  },
   { category: 'electricity', amount: 790, periodStart: '2026-01-01', periodEnd: '2026-12-31' },
   { category: 'building', amount: 1020, periodStart: '2026-01-01', periodEnd: '2026-12-31' },
   { category: 'water', amount: 32.4, isCreditNote: true },
@@ -19,12 +25,22 @@ const BILLS = [
 const ENTRIES = [
   { category: 'rent', amount: 1150, date: '2026-03-05', recurrence: 'monthly' },
   { category: 'insurance', amount: 210, date: '2026-06-12', recurrence: 'yearly' },
-  { category: 'maintenance', amount: 380, date: '2026-10-19', label: 'Sostituzione della valvola della caldaia' },
+  {
+    category: 'maintenance',
+    amount: 380,
+    date: '2026-10-19',
+    label: 'Sostituzione della valvola della caldaia',
+  },
 ];
 
 async function createRentedHome(account: Account) {
   const home = await createHome(account, { isMainResidence: false, cadastralIncomeEur: 900 });
-  await account.callApi('PUT', `/homes/${home.id}/mortgage`, { principal: 120_000, annualRatePct: 3, termMonths: 300, startDate: '2022-01-08' });
+  await account.callApi('PUT', `/homes/${home.id}/mortgage`, {
+    principal: 120_000,
+    annualRatePct: 3,
+    termMonths: 300,
+    startDate: '2022-01-08',
+  });
   for (const bill of BILLS) await createBill(account, home.id, bill);
   for (const entry of ENTRIES) await createEntry(account, home.id, entry);
   return home;
@@ -34,8 +50,14 @@ function scrollToTop(locator: Locator) {
   return locator.evaluate((element) => element.scrollIntoView());
 }
 
-test('running costs, statement and entries', async ({ page, account, translate, saveScreenshot }) => {
-  const getButton = (key: string, values?: object) => page.getByRole('button', { name: translate(key, values) });
+test('running costs, statement and entries', async ({
+  page,
+  account,
+  translate,
+  saveScreenshot,
+}) => {
+  const getButton = (key: string, values?: object) =>
+    page.getByRole('button', { name: translate(key, values) });
   const home = await createRentedHome(account);
   await page.goto(`/homes/${home.id}?section=finances`);
   await expect(getButton('statement:title')).toBeVisible();

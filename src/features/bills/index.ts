@@ -1,5 +1,5 @@
 export { AmountRow } from './AmountRow';
-export { formatCents, formatPeriod, formatQuantity } from './billText';
+export { convertToEuros, formatCents, formatPeriod, formatQuantity } from './billText';
 export { BILL_CATEGORIES, CATEGORY_STYLES } from './categories';
 export { CategoryDisc } from './CategoryDisc';
 export { CategoryScreen } from './CategoryScreen';

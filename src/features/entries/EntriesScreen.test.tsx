@@ -37,7 +37,15 @@ test('a new recurring entry is sent and listed', async () => {
   await pressButton('Save');
 
   expect(getBodies(server, 'POST')).toEqual([
-    { id: expect.any(String), category: 'rent', amount: 1250.5, label: null, date: '2026-12-10', recurrence: 'monthly', endDate: null },
+    {
+      id: expect.any(String),
+      category: 'rent',
+      amount: 1250.5,
+      label: null,
+      date: '2026-12-10',
+      recurrence: 'monthly',
+      endDate: null,
+    },
   ]);
   expect(screen.getByText('+€1,250.50')).toBeOnTheScreen();
 });
@@ -49,7 +57,9 @@ test('an entry saved offline is listed as waiting', async () => {
 
   await pressButton('Save');
 
-  expect(screen.getByRole('button', { name: /Rent received/ })).toHaveTextContent(/Waiting to sync/);
+  expect(screen.getByRole('button', { name: /Rent received/ })).toHaveTextContent(
+    /Waiting to sync/,
+  );
 });
 
 test('an empty form names each missing field', async () => {

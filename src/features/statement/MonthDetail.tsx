@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatCents } from '@/features/bills';
 import { useFormatter } from '@/format';
 import { Text } from '@/ui';
 
@@ -13,16 +14,15 @@ import { getSourceHref } from './hrefs';
 import { LineList } from './LineList';
 import type { LineSource } from './lines';
 import type { MonthStatement } from './statement';
-import { convertToEuros } from './summary';
 
 function TotalHeading({ title, cents }: { title: string; cents: number | null }): ReactElement {
-  const { formatEuros } = useFormatter();
+  const formatter = useFormatter();
   return (
     <View accessible role="heading" className="flex-row justify-between gap-3 pt-3">
       <Text weight="semibold" className="shrink">
         {upperFirst(title)}
       </Text>
-      <Text weight="semibold">{formatEuros(convertToEuros(cents), { cents: true })}</Text>
+      <Text weight="semibold">{formatCents(cents, formatter)}</Text>
     </View>
   );
 }

@@ -3,12 +3,12 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { convertToEuros } from '@/features/bills';
 import { useFormatter } from '@/format';
 import { BottomSheet, RowGroup, Text, Touchable } from '@/ui';
 
 import { MonthDetail } from './MonthDetail';
 import type { MonthStatement } from './statement';
-import { convertToEuros } from './summary';
 
 function Cell(props: ComponentProps<typeof Text>): ReactElement {
   return (

@@ -4,7 +4,15 @@ import times from 'lodash/times';
 import { buildBill } from '@test/billFixtures';
 import { buildEntry, createStatementServer } from '@test/entryFixtures';
 import { buildHome, buildMortgage } from '@test/homeFixtures';
-import { advanceTime, createDeferred, pressButton, pressControl, refuse, renderScreen, renderStoreHook } from '@test/index';
+import {
+  advanceTime,
+  createDeferred,
+  pressButton,
+  pressControl,
+  refuse,
+  renderScreen,
+  renderStoreHook,
+} from '@test/index';
 
 import { RunningCostsCard } from './RunningCostsCard';
 import { useLatestCosts } from './useStatement';
@@ -29,13 +37,17 @@ test('the card opens on the latest month with data', async () => {
 test('a selected month without data shows a dash', async () => {
   await renderCard(createStatementServer({ bills: [buildBill()] }));
 
-  fireEvent(screen.getByLabelText('Costs by month'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  fireEvent(screen.getByLabelText('Costs by month'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
 
   expect(screen.getByRole('heading', { name: /February 2026/ })).toHaveTextContent(/—/);
 });
 
 test('choosing a year selects its latest month with data', async () => {
-  await renderCard(createStatementServer({ bills: [buildBill()], entries: [buildEntry({ date: '2025-06-01' })] }));
+  await renderCard(
+    createStatementServer({ bills: [buildBill()], entries: [buildEntry({ date: '2025-06-01' })] }),
+  );
 
   await pressButton('Year: 2026');
   await pressControl('2025', 'radio');
@@ -49,8 +61,14 @@ test.each([
   [/Mortgage interest/, 'mortgage'],
   [/IMU/, 'ownership'],
 ])('the line %s opens %s', async (name, expectedSubpath) => {
-  const server = createStatementServer({ bills: [buildBill({ id: 'gas-bill' })], entries: [buildEntry({ id: 'boiler-entry', label: 'Boiler' })] });
-  await renderCard(server, buildHome({ mortgage: buildMortgage(), isMainResidence: false, cadastralIncomeEur: 900 }));
+  const server = createStatementServer({
+    bills: [buildBill({ id: 'gas-bill' })],
+    entries: [buildEntry({ id: 'boiler-entry', label: 'Boiler' })],
+  });
+  await renderCard(
+    server,
+    buildHome({ mortgage: buildMortgage(), isMainResidence: false, cadastralIncomeEur: 900 }),
+  );
 
   await pressButton(name);
 
@@ -72,7 +90,12 @@ test('a home without data is invited to add a cost', async () => {
 });
 
 test('the skeleton stays until the bills have loaded', async () => {
-  await renderCard(createStatementServer({ entries: [buildEntry()] }).on(LIST_BILLS, () => createDeferred().promise));
+  await renderCard(
+    createStatementServer({ entries: [buildEntry()] }).on(
+      LIST_BILLS,
+      () => createDeferred().promise,
+    ),
+  );
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
@@ -88,7 +111,12 @@ test('a failed load can be retried', async () => {
 });
 
 test('figures without the bills are marked as incomplete', async () => {
-  await renderCard(createStatementServer({ entries: [buildEntry()] }).on(LIST_BILLS, refuse(500, 'internal_error')));
+  await renderCard(
+    createStatementServer({ entries: [buildEntry()] }).on(
+      LIST_BILLS,
+      refuse(500, 'internal_error'),
+    ),
+  );
 
   expect(screen.getByText(/may be incomplete/)).toBeOnTheScreen();
 });

@@ -76,8 +76,14 @@ export function RunningCostsCard({ home }: { home: Home }): ReactElement {
             onPress={() => router.navigate(getStatementHref(home.id, year))}
           />
         )}
-        <Row icon="flash-outline" label={t('finances:utilities.title')} detail={t('finances:utilities.detail')} onPress={() => router.navigate(getUtilitiesHref(home.id))} />
-<Row icon="swap-vertical"
+        <Row
+          icon="flash-outline"
+          label={t('finances:utilities.title')}
+          detail={t('finances:utilities.detail')}
+          onPress={() => router.navigate(getUtilitiesHref(home.id))}
+        />
+        <Row
+          icon="swap-vertical"
           label={t('entries.title')}
           detail={t('card.entriesDetail')}
           onPress={() => router.navigate(getEntriesHref(home.id))}

@@ -9,7 +9,10 @@ import { StatementScreen } from './StatementScreen';
 
 const SOURCES = {
   bills: [buildBill()],
-  entries: [buildEntry({ category: 'rent', amount: 950, label: 'Niccolò' }), buildEntry({ date: '2025-06-01' })],
+  entries: [
+    buildEntry({ category: 'rent', amount: 950, label: 'Niccolò' }),
+    buildEntry({ date: '2025-06-01' }),
+  ],
 };
 
 async function renderStatement(server = createStatementServer(SOURCES)) {
@@ -77,7 +80,9 @@ test('a failed share is reported', async () => {
 });
 
 test('an incomplete statement cannot be exported', async () => {
-  await renderStatement(createStatementServer(SOURCES).on('GET /homes/home-1/bills', refuse(500, 'internal_error')));
+  await renderStatement(
+    createStatementServer(SOURCES).on('GET /homes/home-1/bills', refuse(500, 'internal_error')),
+  );
 
   expect(screen.getByText(/may be incomplete/)).toBeOnTheScreen();
   expect(screen.queryByText(/Export/)).toBeNull();

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { convertToEuros, formatCents } from '@/features/bills';
 import { useFormatter } from '@/format';
 import { GradientPanel, MetricTile, Text } from '@/ui';
 
 import type { YearStatement } from './statement';
-import { convertToEuros } from './summary';
 
 export function YearSummary({ yearStatement }: { yearStatement: YearStatement }): ReactElement {
   const { t } = useTranslation('statement');
-  const { formatEuros } = useFormatter();
+  const formatter = useFormatter();
   const { year, months, incomeCents, costCents, netCents } = yearStatement;
   const isPartialYear = months.some(({ isFuture }) => isFuture);
 
@@ -21,20 +21,12 @@ export function YearSummary({ yearStatement }: { yearStatement: YearStatement })
           {t(isPartialYear ? 'year.netToDate' : 'year.net', { year })}
         </Text>
         <Text adjustsFontSizeToFit numberOfLines={1} variant="display" color="white">
-          {formatEuros(convertToEuros(netCents), { cents: true, signed: true })}
+          {formatter.formatEuros(convertToEuros(netCents), { cents: true, signed: true })}
         </Text>
       </View>
       <View className="flex-row gap-2.5">
-        <MetricTile
-          onBrand
-          label={t('income')}
-          value={formatEuros(convertToEuros(incomeCents), { cents: true })}
-        />
-        <MetricTile
-          onBrand
-          label={t('costs')}
-          value={formatEuros(convertToEuros(costCents), { cents: true })}
-        />
+        <MetricTile onBrand label={t('income')} value={formatCents(incomeCents, formatter)} />
+        <MetricTile onBrand label={t('costs')} value={formatCents(costCents, formatter)} />
       </View>
     </GradientPanel>
   );

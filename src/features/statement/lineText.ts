@@ -12,7 +12,9 @@ function describeBill(bill: Bill, formatter: Formatter): string {
     const total = formatter.formatEuros(bill.amount, { cents: true });
     return i18n.t('statement:line.share', { total });
   }
-  return bill.consumption === null ? formatPeriod(bill, formatter) : formatQuantity(bill.consumption, bill.unit, formatter);
+  return bill.consumption === null
+    ? formatPeriod(bill, formatter)
+    : formatQuantity(bill.consumption, bill.unit, formatter);
 }
 
 /** Returns the text under a line's name, which says where its amount comes from. */

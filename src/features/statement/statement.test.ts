@@ -9,7 +9,12 @@ import { TAX_RATES } from '@test/taxFixtures';
 import { createStatement, findDefaultMonth } from './statement';
 
 const SECOND_HOME = { isMainResidence: false, cadastralIncomeEur: 900 };
-const RENT = buildEntry({ category: 'rent', amount: 950, date: '2026-01-31', recurrence: 'monthly' });
+const RENT = buildEntry({
+  category: 'rent',
+  amount: 950,
+  date: '2026-01-31',
+  recurrence: 'monthly',
+});
 
 function buildStatement({ home = {}, bills = [], entries = [], today = '2027-01-10' } = {}) {
   return createStatement({ home: buildHome(home), bills, entries, imuRules: TAX_RATES.imu, today });
@@ -22,7 +27,9 @@ function listCosts(statement, months) {
 test('a bill is spread across the turn of the year', () => {
   const bills = [buildBill({ amount: 100, periodStart: '2025-12-01', periodEnd: '2026-02-28' })];
 
-  expect(listCosts(buildStatement({ bills }), ['2025-12', '2026-01', '2026-02'])).toEqual([3445, 3444, 3111]);
+  expect(listCosts(buildStatement({ bills }), ['2025-12', '2026-01', '2026-02'])).toEqual([
+    3445, 3444, 3111,
+  ]);
 });
 
 test('a month without data is null and a bill of €0 is zero', () => {
@@ -42,7 +49,9 @@ test('a credit note is refund income and does not lower its category', () => {
 });
 
 test('only the interest of an instalment is a cost', () => {
-  const statement = buildStatement({ home: { mortgage: buildMortgage({ startDate: '2026-01-31' }) } });
+  const statement = buildStatement({
+    home: { mortgage: buildMortgage({ startDate: '2026-01-31' }) },
+  });
 
   expect(listCosts(statement, ['2026-01', '2026-02', '2026-03'])).toEqual([null, 50_000, 49_888]);
 });
@@ -51,13 +60,19 @@ test('a prepayment is not a cost and lowers later interest', () => {
   const prepayments = [{ id: 'prepayment-1', date: '2026-02-28', amount: 20_000, keeps: 'term' }];
   const mortgage = buildMortgage({ startDate: '2026-01-31', prepayments });
 
-  expect(listCosts(buildStatement({ home: { mortgage } }), ['2026-02', '2026-03'])).toEqual([50_000, 44_888]);
+  expect(listCosts(buildStatement({ home: { mortgage } }), ['2026-02', '2026-03'])).toEqual([
+    50_000, 44_888,
+  ]);
 });
 
 test('a year nets its income against its costs', () => {
   const statement = buildStatement({ bills: [buildBill()], entries: [RENT, buildEntry()] });
 
-  expect(statement.getYearStatement(2026)).toMatchObject({ incomeCents: 1_140_000, costCents: 21_000, netCents: 1_119_000 });
+  expect(statement.getYearStatement(2026)).toMatchObject({
+    incomeCents: 1_140_000,
+    costCents: 21_000,
+    netCents: 1_119_000,
+  });
 });
 
 test('the current month counts in full and no later month counts', () => {
@@ -69,7 +84,10 @@ test('the current month counts in full and no later month counts', () => {
 
   const lines = statement.getYearStatement(2027).months.flatMap((month) => month.lines);
   expect(lines.map(({ month, category }) => `${month} ${category}`)).toEqual([
-    '2027-01 rent', '2027-01 mortgage_interest', '2027-01 imu', '2027-01 gas',
+    '2027-01 rent',
+    '2027-01 mortgage_interest',
+    '2027-01 imu',
+    '2027-01 gas',
   ]);
 });
 
@@ -95,19 +113,32 @@ test.each([
   ['no data', {}, '2027-01'],
   ['an old bill', { bills: [buildBill()] }, '2026-03'],
   ['only scheduled lines this month', { entries: [RENT] }, '2026-12'],
-  ['a one-off entry this month', { entries: [RENT, buildEntry({ date: '2027-01-04' })] }, '2027-01'],
+  [
+    'a one-off entry this month',
+    { entries: [RENT, buildEntry({ date: '2027-01-04' })] },
+    '2027-01',
+  ],
 ])('finds the default month with %s', (_name, sources, expectedMonth) => {
   expect(findDefaultMonth(buildStatement(sources))).toBe(expectedMonth);
 });
 
 test('the years of 5,000 bills add up to their amounts', () => {
-  const formatDay = (dayIndex) => new Date(Date.UTC(2015, 0, 1 + dayIndex)).toISOString().slice(0, 10);
+  const formatDay = (dayIndex) =>
+    new Date(Date.UTC(2015, 0, 1 + dayIndex)).toISOString().slice(0, 10);
   const samples = fastCheck.sample(
-    fastCheck.record({ cents: fastCheck.nat(500_000), dayIndex: fastCheck.nat(3650), dayCount: fastCheck.nat(400) }),
+    fastCheck.record({
+      cents: fastCheck.nat(500_000),
+      dayIndex: fastCheck.nat(3650),
+      dayCount: fastCheck.nat(400),
+    }),
     { seed: 2026, numRuns: 5000 },
   );
   const bills = samples.map(({ cents, dayIndex, dayCount }) =>
-    buildBill({ amount: cents / 100, periodStart: formatDay(dayIndex), periodEnd: formatDay(dayIndex + dayCount) }),
+    buildBill({
+      amount: cents / 100,
+      periodStart: formatDay(dayIndex),
+      periodEnd: formatDay(dayIndex + dayCount),
+    }),
   );
 
   const { years, getYearStatement } = buildStatement({ bills });

@@ -36,7 +36,3 @@ export function summarizeLines(lines: StatementLine[]): Summary {
   const netCents = lines.length > 0 ? (incomeCents ?? 0) - (costCents ?? 0) : null;
   return { incomeTotals, costTotals, incomeCents, costCents, netCents };
 }
-
-export function convertToEuros(cents: number | null): number | null {
-  return cents === null ? null : cents / 100;
-}

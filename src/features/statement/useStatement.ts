@@ -1,14 +1,13 @@
 import { useMemo } from 'react';
 
 import type { ApiError } from '@/api';
-import { useBills } from '@/features/bills';
+import { convertToEuros, useBills } from '@/features/bills';
 import { useEntries } from '@/features/entries';
 import type { Home } from '@/features/homes';
 import { useImuRules } from '@/features/ownership';
 import { getToday } from '@/format';
 
 import { createStatement, findDefaultMonth, type Statement } from './statement';
-import { convertToEuros } from './summary';
 
 export interface StatementQuery {
   statement: Statement;
