@@ -7,6 +7,7 @@ import {
   advanceTime,
   createDeferred,
   createFakeServer,
+  pressControl,
   refuse,
   renderScreen,
   TEST_PHOTO,
@@ -21,11 +22,6 @@ function buildPage(...homes) {
 function renderDashboard(homesHandler) {
   const server = createFakeServer().on('GET /homes', homesHandler);
   return renderScreen(<DashboardScreen />, { server });
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(100);
 }
 
 async function pullToRefresh() {
