@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/features/bills';
 import { useFormatter } from '@/format';
 import { RowGroup } from '@/ui';
 
-import { AmountRow } from './AmountRow';
 import { ENTRY_CATEGORY_STYLES, isIncomeEntryCategory } from './categories';
 import type { Entry } from './collection';
 import { getEntryHref } from './hrefs';

@@ -1,4 +1,3 @@
-export { AmountRow } from './AmountRow';
 export { ENTRY_CATEGORY_STYLES, isIncomeEntryCategory } from './categories';
 export { entryCollection, useEntries, type Entry } from './collection';
 export { EditEntryScreen } from './EditEntryScreen';

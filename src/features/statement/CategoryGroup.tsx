@@ -1,7 +1,7 @@
 import orderBy from 'lodash/orderBy';
 import type { ReactElement } from 'react';
 
-import { AmountRow } from '@/features/entries';
+import { AmountRow } from '@/features/bills';
 import { useFormatter } from '@/format';
 import { RowGroup } from '@/ui';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow } from '@/features/entries';
+import { AmountRow } from '@/features/bills';
 import { useFormatter } from '@/format';
 import { Button, RowGroup } from '@/ui';
 
