@@ -14,9 +14,16 @@ from soglia.accounts.authentication import jwt_manager
 from soglia.accounts.code_delivery import CodeSender
 from soglia.accounts.sockets import register_socket_handlers
 from soglia.addresses import routes as addresses_routes
+from soglia.ai_jobs import routes as ai_jobs_routes
 from soglia.alerts import routes as alerts_routes
+from soglia.appraisal import commands as appraisal_commands
+from soglia.appraisal import routes as appraisal_routes
+from soglia.bill_reading import commands as bill_reading_commands
+from soglia.bill_reading import routes as bill_reading_routes
+from soglia.billing import routes as billing_routes
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
+from soglia.coins import routes as coins_routes
 from soglia.core import health
 from soglia.core.database import db, parse_database_url
 from soglia.core.errors import register_error_handlers
@@ -28,6 +35,7 @@ from soglia.core.realtime import configure_realtime
 from soglia.core.settings import Settings
 from soglia.expenses import routes as expenses_routes
 from soglia.homes import routes as homes_routes
+from soglia.renovation import routes as renovation_routes
 from soglia.taxes import routes as taxes_routes
 from soglia.value_watch import commands as value_watch_commands
 from soglia.value_watch.tasks import schedule_daily_check
@@ -38,12 +46,20 @@ BLUEPRINTS = (
     accounts_commands.blueprint,
     accounts_routes.blueprint,
     addresses_routes.blueprint,
+    ai_jobs_routes.blueprint,
     alerts_routes.blueprint,
+    appraisal_commands.blueprint,
+    appraisal_routes.blueprint,
+    bill_reading_commands.blueprint,
+    bill_reading_routes.blueprint,
+    billing_routes.blueprint,
     cities_routes.blueprint,
     city_import_commands.blueprint,
+    coins_routes.blueprint,
     expenses_routes.blueprint,
     health.blueprint,
     homes_routes.blueprint,
+    renovation_routes.blueprint,
     taxes_routes.blueprint,
     value_watch_commands.blueprint,
 )

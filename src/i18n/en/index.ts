@@ -1,20 +1,25 @@
 import addresses from './addresses.json';
 import alerts from './alerts.json';
+import appraisal from './appraisal.json';
 import auth from './auth.json';
 import bills from './bills.json';
+import billScan from './billScan.json';
 import charts from './charts.json';
+import coins from './coins.json';
 import common from './common.json';
 import errors from './errors.json';
 import finances from './finances.json';
 import forms from './forms.json';
 import homeForm from './homeForm.json';
 import homes from './homes.json';
+import jobs from './jobs.json';
 import legal from './legal.json';
 import lock from './lock.json';
 import mortgage from './mortgage.json';
 import offline from './offline.json';
 import portfolio from './portfolio.json';
 import profile from './profile.json';
+import renovation from './renovation.json';
 import shell from './shell.json';
 import statement from './statement.json';
 import value from './value.json';
@@ -22,21 +27,26 @@ import value from './value.json';
 export const english = {
   addresses,
   alerts,
+  appraisal,
   auth,
   bills,
+  billScan,
   charts,
+  coins,
   common,
   errors,
   finances,
   forms,
   homeForm,
   homes,
+  jobs,
   legal,
   lock,
   mortgage,
   offline,
   portfolio,
   profile,
+  renovation,
   shell,
   statement,
   value,

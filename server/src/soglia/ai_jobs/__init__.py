@@ -1,0 +1,1 @@
+"""Paid jobs: reserve, run, report progress, charge on success."""

@@ -1,0 +1,1 @@
+"""The paid appraisal of a home."""

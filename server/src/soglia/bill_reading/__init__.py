@@ -1,0 +1,1 @@
+"""Reads a bill's fields from a photo or a PDF."""

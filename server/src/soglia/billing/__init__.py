@@ -1,0 +1,1 @@
+"""Top-up packs and store purchases."""

@@ -1,0 +1,1 @@
+"""The coin ledger and its reservations."""

@@ -1,0 +1,1 @@
+"""Renovation quotes from the official price list."""
