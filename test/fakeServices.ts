@@ -6,6 +6,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeServer, failNetwork, TEST_USER } from './fakeServer';
 
 export const TEST_TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
+export const TEST_PDF = { base64: 'JVBERi0x', mimeType: 'application/pdf' };
 export const TEST_PHOTO = { base64: '/9j/4AAQ', mimeType: 'image/jpeg' };
 
 function createMemoryStorage(initialEntries = []) {
@@ -78,6 +79,7 @@ export function createFakeServices({
     httpAdapter: (config) =>
       connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),
     locationProvider: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
+    pdfPicker: { pickPdf: jest.fn(async () => ({ status: 'picked', file: TEST_PDF })) },
     photoPicker: { pickPhoto: jest.fn(async () => ({ status: 'picked', photo: TEST_PHOTO })) },
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },
     secureStore: createMemoryStorage(isSignedIn ? [[SESSION_KEY, session]] : []),

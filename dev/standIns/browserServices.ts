@@ -9,6 +9,7 @@ import { browserBiometrics } from './biometrics';
 import { browserConnectivity } from './connectivity';
 import { BrowserDatePicker } from './DatePicker';
 import { browserFileSharer } from './fileSharer';
+import { browserPdfPicker } from './pdfPicker';
 import { browserPhotoPicker } from './photoPicker';
 import { browserSecureStore, browserStorageProvider } from './storage';
 import { browserUploadEncoder } from './uploadEncoder';
@@ -26,6 +27,7 @@ export function createBrowserServices(): Services {
     haptics: { playImpact: noop, playSuccess: noop },
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
+    pdfPicker: browserPdfPicker,
     photoPicker: browserPhotoPicker,
     screenPrivacy: { setEnabled: () => Promise.resolve() },
     secureStore: browserSecureStore,

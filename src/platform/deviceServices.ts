@@ -8,6 +8,7 @@ import { createDeviceFileSharer } from './fileSharer';
 import { deviceHaptics } from './haptics';
 import { createEncryptedStorageProvider } from './keyValueStorage';
 import { deviceLocationProvider } from './locationProvider';
+import { devicePdfPicker } from './pdfPicker';
 import { devicePhotoPicker } from './photoPicker';
 import { deviceScreenPrivacy } from './screenPrivacy';
 import { deviceSecureStore } from './secureStore';
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
+    pdfPicker: devicePdfPicker,
     photoPicker: devicePhotoPicker,
     screenPrivacy: deviceScreenPrivacy,
     secureStore: deviceSecureStore,

@@ -5,6 +5,7 @@ export type { FileSharer } from './fileSharer';
 export type { Haptics } from './haptics';
 export type { KeyValueStorage, StorageProvider } from './keyValueStorage';
 export type { LocationProvider, LocationResult } from './locationProvider';
+export type { PdfPicker } from './pdfPicker';
 export type { PhotoPicker, PhotoResult, PhotoSource } from './photoPicker';
 export type { SecureStore } from './secureStore';
 export { ServicesContext, useServices, type Services } from './services';

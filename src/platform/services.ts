@@ -8,6 +8,7 @@ import type { FileSharer } from './fileSharer';
 import type { Haptics } from './haptics';
 import type { StorageProvider } from './keyValueStorage';
 import type { LocationProvider } from './locationProvider';
+import type { PdfPicker } from './pdfPicker';
 import type { PhotoPicker } from './photoPicker';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStore } from './secureStore';
@@ -25,6 +26,7 @@ export interface Services {
   haptics: Haptics;
   httpAdapter: AxiosAdapter;
   locationProvider: LocationProvider;
+  pdfPicker: PdfPicker;
   photoPicker: PhotoPicker;
   screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;
