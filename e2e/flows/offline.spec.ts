@@ -70,7 +70,7 @@ test('an offline edit survives a restart and merges with that of another phone',
     .toMatchObject({ areaM2: 95, rooms: 4 });
 });
 
-test('an edit of a home that another phone deleted is reported', async ({
+test('an offline edit of a home that another phone deleted is reported', async ({
   page,
   account,
   translate,
@@ -78,9 +78,11 @@ test('an edit of a home that another phone deleted is reported', async ({
   const { id } = await createHome(account);
   await page.goto(`/homes/${id}/edit`);
   await page.getByLabel(translate('homeForm:area.label')).waitFor();
-  await account.callApi('DELETE', `/homes/${id}`);
-
+  await page.context().setOffline(true);
   await saveArea(page, translate, '95');
+
+  await account.callApi('DELETE', `/homes/${id}`);
+  await page.context().setOffline(false);
   await page.goto('/');
 
   await expect(page.getByText(translate('errors:gone'))).toBeVisible();
