@@ -9,7 +9,7 @@ from typing import Any
 from celery.canvas import Signature
 
 from dev.sign_in_codes import SentCodeStore
-from soglia.accounts.code_delivery import Language
+from soglia.core.formatting import Language
 from soglia.core.mail import Email
 
 logger = logging.getLogger(__name__)

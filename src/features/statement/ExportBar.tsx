@@ -1,17 +1,14 @@
 import { fromByteArray } from 'base64-js';
-import kebabCase from 'lodash/kebabCase';
-import truncate from 'lodash/truncate';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { buildFileName } from '@/features/sharing';
 import { useFormatter } from '@/format';
 import { useServices } from '@/platform';
 import { ActionBar, Button, useShowToast } from '@/ui';
 
 import { buildCsv } from './csv';
 import type { YearStatement } from './statement';
-
-const MAX_ADDRESS_SLUG_LENGTH = 50;
 
 interface ExportBarProps {
   address: string;
@@ -36,13 +33,9 @@ export function ExportBar({
         formatter,
       );
       const base64 = fromByteArray(new TextEncoder().encode(csv));
-      const addressSlug = truncate(kebabCase(address), {
-        length: MAX_ADDRESS_SLUG_LENGTH,
-        omission: '',
-      });
       await fileSharer.shareFile(
         { base64, mimeType: 'text/csv' },
-        `soglia-${addressSlug}-${year}.csv`,
+        buildFileName(address, `${year}.csv`),
       );
     } catch {
       showToast({ message: t('export.failed'), tone: 'danger' });

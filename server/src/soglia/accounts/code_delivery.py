@@ -1,14 +1,13 @@
 """Delivers a sign-in code by email or SMS, in the user's language."""
 
 from dataclasses import dataclass
-from typing import Literal, Protocol, cast
+from typing import Protocol, cast
 
 from flask import current_app
 
 from soglia.accounts.identifiers import is_email
+from soglia.core.formatting import Language
 from soglia.core.mail import Email, Mailer, get_mailer
-
-Language = Literal["en", "it"]
 
 _HEADLINES: dict[Language, str] = {
     "en": "{code} is your Soglia sign-in code",

@@ -7,9 +7,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from soglia.accounts.code_delivery import Language
 from soglia.core.clock import get_current_time
 from soglia.core.database import Base
+from soglia.core.formatting import Language
 
 
 class Role(StrEnum):

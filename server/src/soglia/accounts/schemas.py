@@ -7,9 +7,9 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, model_validator
 from pydantic_core import PydanticCustomError
 
-from soglia.accounts.code_delivery import Language
 from soglia.accounts.identifiers import normalize_email, normalize_phone
 from soglia.accounts.models import Role
+from soglia.core.formatting import Language
 from soglia.core.schemas import RequestSchema, ResponseSchema, UserText
 
 

@@ -5,12 +5,13 @@ from http import HTTPStatus
 from sqlalchemy import select
 
 from soglia.accounts import codes
-from soglia.accounts.code_delivery import Language, get_code_sender
+from soglia.accounts.code_delivery import get_code_sender
 from soglia.accounts.identifiers import is_email
 from soglia.accounts.models import User
 from soglia.accounts.tasks import send_sign_in_code
 from soglia.core.database import db
 from soglia.core.errors import ApiError
+from soglia.core.formatting import Language
 from soglia.core.jobs import enqueue_job
 
 

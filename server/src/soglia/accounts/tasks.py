@@ -3,8 +3,9 @@
 from celery.schedules import crontab
 
 from soglia.accounts import codes, sessions
-from soglia.accounts.code_delivery import Language, deliver_code
+from soglia.accounts.code_delivery import deliver_code
 from soglia.core.database import commit_transaction
+from soglia.core.formatting import Language
 from soglia.core.jobs import celery
 
 

@@ -1,0 +1,2 @@
+export { buildFileName } from './fileName';
+export { useSharePdf } from './useSharePdf';
