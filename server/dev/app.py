@@ -4,9 +4,10 @@ from flask import Flask
 from flask_cors import CORS
 
 import soglia.app
-from dev import sign_in_codes, value_changes
+from dev import coins, job_failures, sign_in_codes, value_changes
 from dev.databases import get_database_url
-from dev.stand_ins import LoggingCodeSender, LoggingMailer, ThreadJobQueue
+from dev.stand_ins import LoggingCodeSender, LoggingMailer, StandInBilling, ThreadJobQueue
+from soglia.ai_engine import LocalAiEngine
 from soglia.core.headers import REQUEST_ID_HEADER
 from soglia.core.paths import SERVER_DIRECTORY
 from soglia.core.settings import Settings
@@ -23,15 +24,20 @@ def create_app(database_suffix: str = "") -> Flask:
         hourly_codes_per_client_address=10_000,
     )
     sent_codes = sign_in_codes.SentCodeStore()
+    job_queue = job_failures.FailureInjectingJobQueue(ThreadJobQueue())
     services = soglia.app.Services(
         mailer=LoggingMailer(sent_codes),
         code_sender=LoggingCodeSender(sent_codes),
-        job_queue=ThreadJobQueue(),
+        ai_engine=LocalAiEngine(),
+        billing=StandInBilling(),
+        job_queue=job_queue,
         socket_async_mode="threading",
     )
     app = soglia.app.create_app(settings, services)
     app.register_blueprint(sign_in_codes.create_blueprint(sent_codes))
     app.register_blueprint(value_changes.blueprint)
+    app.register_blueprint(coins.blueprint)
+    app.register_blueprint(job_failures.create_blueprint(job_queue))
     # Only the browser preview is subject to CORS.
     CORS(app, expose_headers=[REQUEST_ID_HEADER, "Retry-After"], max_age=3600)
     return app

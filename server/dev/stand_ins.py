@@ -1,4 +1,4 @@
-"""Services that replace SMTP, the SMS gateway and Redis in development."""
+"""Services that replace SMTP, the SMS gateway, the app stores and Redis in development."""
 
 import logging
 import re
@@ -9,6 +9,9 @@ from typing import Any
 from celery.canvas import Signature
 
 from dev.sign_in_codes import SentCodeStore
+from soglia.billing.models import Store
+from soglia.billing.schemas import PurchaseRequest
+from soglia.billing.verification import InvalidReceiptError, VerifiedPurchase
 from soglia.core.formatting import Language
 from soglia.core.mail import Email
 
@@ -32,6 +35,19 @@ class LoggingCodeSender:
     def send_code(self, phone: str, code: str, language: Language) -> None:
         logger.info("SMS to %s (%s): sign-in code %s", phone, language, code)
         self.sent_codes.record_code(phone, code)
+
+
+class StandInBilling:
+    """Accepts the receipts of the app's stand-in store: `stand-in:<productId>:<transactionId>`."""
+
+    def list_stores(self) -> list[Store]:
+        return list(Store)
+
+    def verify_receipt(self, request: PurchaseRequest) -> VerifiedPurchase:
+        match = re.fullmatch(r"stand-in:([^:]+):(.{1,200})", request.receipt)
+        if match is None:
+            raise InvalidReceiptError("expected stand-in:<productId>:<transactionId>")
+        return VerifiedPurchase(product_id=match[1], transaction_id=match[2])
 
 
 class ThreadJobQueue:

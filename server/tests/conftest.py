@@ -11,9 +11,17 @@ from sqlalchemy import event
 from dev.databases import get_database_url, prepare_database
 from soglia.accounts.models import Device, User
 from soglia.app import Services, create_app
+from soglia.coins.ledger import record_transaction
+from soglia.coins.models import CoinReason
 from soglia.core.database import Base, db
 from soglia.core.settings import Settings
-from tests.support.fakes import InlineJobQueue, OutboxCodeSender, OutboxMailer
+from tests.support.fakes import (
+    FakeAiEngine,
+    FakeBilling,
+    InlineJobQueue,
+    OutboxCodeSender,
+    OutboxMailer,
+)
 
 pytest_plugins = ["tests.support.cities"]
 
@@ -22,6 +30,8 @@ def create_fake_services():
     return Services(
         mailer=OutboxMailer(),
         code_sender=OutboxCodeSender(),
+        ai_engine=FakeAiEngine(),
+        billing=FakeBilling(),
         job_queue=InlineJobQueue(),
         socket_async_mode="threading",
     )
@@ -69,12 +79,14 @@ def anonymous_client(app):
 def create_client(app):
     """Return a factory of test clients, each signed in as a new user with id `client.user_id`."""
 
-    def create_signed_in_client(**user_fields):
+    def create_signed_in_client(coin_count=5, **user_fields):
         client = app.test_client()
         with app.app_context():
             user = User(**{"email": f"{uuid4().hex}@example.com", **user_fields})
             db.session.add(user)
             db.session.flush()
+            if coin_count:
+                record_transaction(user.id, coin_count, CoinReason.WELCOME)
             device = Device(user_id=user.id)
             db.session.add(device)
             db.session.commit()

@@ -1,9 +1,12 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "addresses",
+  "ai_jobs",
   "alerts",
   "accounts",
   "cities",
+  "coins",
+  "billing",
   "core",
   "homes",
   "expenses",
@@ -39,6 +42,30 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["addresses"],
+      }),
+      listAiJobs: build.query<ListAiJobsApiResponse, ListAiJobsApiArg>({
+        query: (queryArg) => ({
+          url: `/ai/jobs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["ai_jobs"],
+      }),
+      getAiJob: build.query<GetAiJobApiResponse, GetAiJobApiArg>({
+        query: (queryArg) => ({ url: `/ai/jobs/${queryArg.jobId}` }),
+        providesTags: ["ai_jobs"],
+      }),
+      acknowledgeAiJob: build.mutation<
+        AcknowledgeAiJobApiResponse,
+        AcknowledgeAiJobApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/jobs/${queryArg.jobId}/acknowledge`,
+          method: "POST",
+        }),
+        invalidatesTags: ["ai_jobs"],
       }),
       listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
         query: (queryArg) => ({
@@ -110,6 +137,40 @@ const injectedRtkApi = api
       listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
         query: () => ({ url: `/cities` }),
         providesTags: ["cities"],
+      }),
+      getWallet: build.query<GetWalletApiResponse, GetWalletApiArg>({
+        query: () => ({ url: `/coins` }),
+        providesTags: ["coins"],
+      }),
+      listCoinPacks: build.query<ListCoinPacksApiResponse, ListCoinPacksApiArg>(
+        {
+          query: () => ({ url: `/coins/packs` }),
+          providesTags: ["billing"],
+        },
+      ),
+      redeemPurchase: build.mutation<
+        RedeemPurchaseApiResponse,
+        RedeemPurchaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/coins/purchases`,
+          method: "POST",
+          body: queryArg.purchaseRequest,
+        }),
+        invalidatesTags: ["billing"],
+      }),
+      listCoinTransactions: build.query<
+        ListCoinTransactionsApiResponse,
+        ListCoinTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/coins/transactions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["coins"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -355,6 +416,19 @@ export type FindNearestAddressApiArg = {
   lat: number;
   lng: number;
 };
+export type ListAiJobsApiResponse = /** status 200 OK */ AiJobPage;
+export type ListAiJobsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetAiJobApiResponse = /** status 200 OK */ AiJobResponse;
+export type GetAiJobApiArg = {
+  jobId: string;
+};
+export type AcknowledgeAiJobApiResponse = unknown;
+export type AcknowledgeAiJobApiArg = {
+  jobId: string;
+};
 export type ListAlertsApiResponse = /** status 200 OK */ AlertPage;
 export type ListAlertsApiArg = {
   cursor?: string | null;
@@ -384,6 +458,21 @@ export type VerifySignInCodeApiArg = {
 };
 export type ListCitiesApiResponse = /** status 200 OK */ CityList;
 export type ListCitiesApiArg = void;
+export type GetWalletApiResponse = /** status 200 OK */ WalletResponse;
+export type GetWalletApiArg = void;
+export type ListCoinPacksApiResponse =
+  /** status 200 OK */ CoinPackListResponse;
+export type ListCoinPacksApiArg = void;
+export type RedeemPurchaseApiResponse = /** status 200 OK */ PurchaseResponse;
+export type RedeemPurchaseApiArg = {
+  purchaseRequest: PurchaseRequest;
+};
+export type ListCoinTransactionsApiResponse =
+  /** status 200 OK */ CoinTransactionPage;
+export type ListCoinTransactionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse;
 export type GetHealthApiArg = void;
 export type ListHomesApiResponse = /** status 200 OK */ HomePage;
@@ -536,6 +625,32 @@ export type ErrorResponse = {
 export type NearestAddressResponse = {
   item: AddressResponse | null;
 };
+export type PaidAction = "appraisal" | "bill" | "renovation" | "listing";
+export type JobStatus = "queued" | "running" | "succeeded" | "failed";
+export type AiJobResponse = {
+  cost: number;
+  createdAt: string;
+  errorCode: string | null;
+  expiresAt: string;
+  homeId: string;
+  id: string;
+  isAcknowledged: boolean;
+  kind: PaidAction;
+  partialResult: {
+    [key: string]: any;
+  } | null;
+  progress: number;
+  result: {
+    [key: string]: any;
+  } | null;
+  revision: number;
+  stage: string | null;
+  status: JobStatus;
+};
+export type AiJobPage = {
+  items: AiJobResponse[];
+  nextCursor: string | null;
+};
 export type ValueAlertPayload = {
   address: string;
   homeId: string;
@@ -580,6 +695,7 @@ export type TokensResponse = {
 export type Role = "user" | "moderator";
 export type UserResponse = {
   biometricLock: boolean | null;
+  coinBalance: number;
   displayName: string | null;
   email: string | null;
   id: string;
@@ -607,6 +723,57 @@ export type CityResponse = {
 };
 export type CityList = {
   items: CityResponse[];
+};
+export type CoinCostsResponse = {
+  appraisal: number;
+  bill: number;
+  listing: number;
+  renovation: number;
+};
+export type WalletResponse = {
+  available: number;
+  balance: number;
+  costs: CoinCostsResponse;
+  reserved: number;
+};
+export type CoinPackResponse = {
+  coinCount: number;
+  priceEur: number;
+  productId: string;
+};
+export type Store = "app_store" | "google_play";
+export type CoinPackListResponse = {
+  items: CoinPackResponse[];
+  stores: Store[];
+};
+export type PurchaseResponse = {
+  balance: number;
+  coinCount: number;
+};
+export type PurchaseRequest = {
+  productId: string;
+  receipt: string;
+  signature?: string | null;
+  store: Store;
+};
+export type CoinReason =
+  | "welcome"
+  | "grant"
+  | "purchase"
+  | "appraisal"
+  | "bill"
+  | "renovation"
+  | "listing";
+export type CoinTransactionResponse = {
+  balanceAfter: number;
+  createdAt: string;
+  delta: number;
+  id: string;
+  reason: CoinReason;
+};
+export type CoinTransactionPage = {
+  items: CoinTransactionResponse[];
+  nextCursor: string | null;
 };
 export type HealthResponse = {
   status: "ok";
@@ -1004,6 +1171,11 @@ export const {
   useLazySearchAddressesQuery,
   useFindNearestAddressQuery,
   useLazyFindNearestAddressQuery,
+  useListAiJobsQuery,
+  useLazyListAiJobsQuery,
+  useGetAiJobQuery,
+  useLazyGetAiJobQuery,
+  useAcknowledgeAiJobMutation,
   useListAlertsQuery,
   useLazyListAlertsQuery,
   useMarkAllAlertsReadMutation,
@@ -1016,6 +1188,13 @@ export const {
   useVerifySignInCodeMutation,
   useListCitiesQuery,
   useLazyListCitiesQuery,
+  useGetWalletQuery,
+  useLazyGetWalletQuery,
+  useListCoinPacksQuery,
+  useLazyListCoinPacksQuery,
+  useRedeemPurchaseMutation,
+  useListCoinTransactionsQuery,
+  useLazyListCoinTransactionsQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListHomesQuery,

@@ -74,7 +74,9 @@ def upgrade() -> None:
             sa.Enum("user", "moderator", name="role", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("coin_balance", sa.Integer(), server_default="0", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("coin_balance >= 0", name=op.f("ck_users_coin_balance_not_negative")),
         sa.CheckConstraint("num_nonnulls(email, phone) > 0", name=op.f("ck_users_has_identifier")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
@@ -94,6 +96,41 @@ def upgrade() -> None:
         op.f("ix_client_id_claims_user_id"), "client_id_claims", ["user_id"], unique=False
     )
     op.create_table(
+        "coin_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("delta", sa.Integer(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "welcome",
+                "grant",
+                "purchase",
+                "appraisal",
+                "bill",
+                "renovation",
+                "listing",
+                name="coinreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("balance_after", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coin_transactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coin_transactions")),
+    )
+    op.create_index(
+        op.f("ix_coin_transactions_user_id_sequence_number"),
+        "coin_transactions",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -106,6 +143,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "purchases",
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("coin_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("store", "transaction_id", name=op.f("pk_purchases")),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
         "streets",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -276,6 +331,78 @@ def upgrade() -> None:
         info={"is_city_data": True},
     )
     op.create_table(
+        "ai_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "appraisal",
+                "bill",
+                "renovation",
+                "listing",
+                name="paidaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("cost", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("request_digest", sa.Text(), nullable=False),
+        sa.Column("request", sa.JSON(), nullable=False),
+        sa.Column("file_content", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "succeeded",
+                "failed",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("stage", sa.Text(), nullable=True),
+        sa.Column("partial_result", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("result", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("is_acknowledged", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_ai_jobs_home_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ai_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ai_jobs")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_ai_jobs_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_ai_jobs_expires_at"),
+        "ai_jobs",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.create_index(op.f("ix_ai_jobs_home_id"), "ai_jobs", ["home_id"], unique=False)
+    op.create_index(
+        op.f("ix_ai_jobs_user_id_created_at_id"),
+        "ai_jobs",
+        ["user_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_acknowledged"),
+    )
+    op.create_table(
         "alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -437,6 +564,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "coin_reservations",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("coin_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["ai_jobs.id"], name=op.f("fk_coin_reservations_job_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coin_reservations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("job_id", name=op.f("pk_coin_reservations")),
+    )
+    op.create_index(
+        op.f("ix_coin_reservations_user_id"), "coin_reservations", ["user_id"], unique=False
+    )
+    op.create_table(
         "mortgage_prepayments",
         sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column(
@@ -482,6 +626,8 @@ def downgrade() -> None:
     op.drop_table("mortgage_rate_changes")
     op.drop_index(op.f("ix_mortgage_prepayments_home_id"), table_name="mortgage_prepayments")
     op.drop_table("mortgage_prepayments")
+    op.drop_index(op.f("ix_coin_reservations_user_id"), table_name="coin_reservations")
+    op.drop_table("coin_reservations")
     op.drop_index(op.f("ix_valuations_home_id_sequence_number"), table_name="valuations")
     op.drop_table("valuations")
     op.drop_table("mortgages")
@@ -492,6 +638,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
     op.drop_index(op.f("ix_alerts_home_id"), table_name="alerts")
     op.drop_table("alerts")
+    op.drop_index(
+        op.f("ix_ai_jobs_user_id_created_at_id"),
+        table_name="ai_jobs",
+        postgresql_where=sa.text("NOT is_acknowledged"),
+    )
+    op.drop_index(op.f("ix_ai_jobs_home_id"), table_name="ai_jobs")
+    op.drop_index(
+        op.f("ix_ai_jobs_expires_at"),
+        table_name="ai_jobs",
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.drop_table("ai_jobs")
     op.drop_table("quotations")
     op.drop_index(op.f("ix_homes_zone_id"), table_name="homes")
     op.drop_index(op.f("ix_homes_owner_id_created_at_id"), table_name="homes")
@@ -502,8 +660,14 @@ def downgrade() -> None:
     op.drop_table("zones")
     op.drop_index(op.f("ix_streets_city_id"), table_name="streets")
     op.drop_table("streets")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
+    op.drop_index(
+        op.f("ix_coin_transactions_user_id_sequence_number"), table_name="coin_transactions"
+    )
+    op.drop_table("coin_transactions")
     op.drop_index(op.f("ix_client_id_claims_user_id"), table_name="client_id_claims")
     op.drop_table("client_id_claims")
     op.drop_table("users")

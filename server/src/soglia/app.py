@@ -12,8 +12,10 @@ from soglia.accounts import commands as accounts_commands
 from soglia.accounts import routes as accounts_routes
 from soglia.accounts.authentication import jwt_manager
 from soglia.accounts.code_delivery import CodeSender
+from soglia.accounts.service import user_created
 from soglia.accounts.sockets import register_socket_handlers
 from soglia.addresses import routes as addresses_routes
+from soglia.ai_engine import AiEngine
 from soglia.ai_jobs import routes as ai_jobs_routes
 from soglia.alerts import routes as alerts_routes
 from soglia.appraisal import commands as appraisal_commands
@@ -21,9 +23,12 @@ from soglia.appraisal import routes as appraisal_routes
 from soglia.bill_reading import commands as bill_reading_commands
 from soglia.bill_reading import routes as bill_reading_routes
 from soglia.billing import routes as billing_routes
+from soglia.billing.verification import Billing
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
+from soglia.coins import commands as coins_commands
 from soglia.coins import routes as coins_routes
+from soglia.coins.ledger import grant_starting_coins
 from soglia.core import health
 from soglia.core.database import db, parse_database_url
 from soglia.core.errors import register_error_handlers
@@ -55,6 +60,7 @@ BLUEPRINTS = (
     billing_routes.blueprint,
     cities_routes.blueprint,
     city_import_commands.blueprint,
+    coins_commands.blueprint,
     coins_routes.blueprint,
     expenses_routes.blueprint,
     health.blueprint,
@@ -71,6 +77,8 @@ class Services:
 
     mailer: Mailer
     code_sender: CodeSender | None
+    ai_engine: AiEngine
+    billing: Billing
     job_queue: JobQueue
     socket_async_mode: Literal["gevent", "threading"]
 
@@ -92,6 +100,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     schedule_daily_check()
     configure_realtime(app, services.socket_async_mode, settings.redis_url)
     register_socket_handlers()
+    user_created.connect(grant_starting_coins)
 
     register_error_handlers(app)
     app.after_request(add_common_headers)

@@ -5,7 +5,9 @@ from flask_mail import Mail
 from pydantic import Field, ValidationError
 
 from soglia.accounts.code_delivery import SmsGatewayCodeSender
+from soglia.ai_engine import LocalAiEngine
 from soglia.app import Services, create_app
+from soglia.billing.verification import StoreBilling
 from soglia.core.jobs import CeleryJobQueue
 from soglia.core.mail import SmtpMailer
 from soglia.core.settings import Settings
@@ -40,6 +42,8 @@ def create_production_app() -> Flask:
     services = Services(
         mailer=mailer,
         code_sender=SmsGatewayCodeSender(mailer, gateway_address) if gateway_address else None,
+        ai_engine=LocalAiEngine(),
+        billing=StoreBilling({}),
         job_queue=CeleryJobQueue(),
         socket_async_mode="gevent",
     )

@@ -1,5 +1,8 @@
 """In-memory services for tests."""
 
+from soglia.billing.models import Store
+from soglia.billing.verification import VerifiedPurchase
+
 
 class OutboxMailer:
     def __init__(self):
@@ -33,3 +36,17 @@ class InlineJobQueue:
     def run_pending_jobs(self):
         while self.pending_jobs:
             self.pending_jobs.pop(0).apply(throw=True)
+
+
+class FakeBilling:
+    """Accepts every receipt, and uses it as the transaction id."""
+
+    def list_stores(self):
+        return list(Store)
+
+    def verify_receipt(self, request):
+        return VerifiedPurchase(transaction_id=request.receipt, product_id=request.product_id)
+
+
+class FakeAiEngine:
+    """Returns a fixed output for each kind of job."""

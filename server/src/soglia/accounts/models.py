@@ -21,11 +21,14 @@ class User(Base):
     """`email` (lower case) and `phone` (E.164) are stored only once verified.
 
     `biometric_lock` is the user's latest choice, or null before the first. It only decides whether
-    a new device offers the lock.
+    a new device offers the lock. Only `coins.ledger` writes `coin_balance`.
     """
 
     __tablename__ = "users"
-    __table_args__ = (CheckConstraint("num_nonnulls(email, phone) > 0", name="has_identifier"),)
+    __table_args__ = (
+        CheckConstraint("num_nonnulls(email, phone) > 0", name="has_identifier"),
+        CheckConstraint("coin_balance >= 0", name="coin_balance_not_negative"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str | None] = mapped_column(unique=True)
@@ -34,6 +37,7 @@ class User(Base):
     language: Mapped[Language] = mapped_column(Text, default="it")
     biometric_lock: Mapped[bool | None]
     role: Mapped[Role] = mapped_column(default=Role.USER)
+    coin_balance: Mapped[int] = mapped_column(default=0, server_default="0")
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property

@@ -67,6 +67,7 @@ class UserResponse(ResponseSchema):
     language: Language
     biometric_lock: bool | None
     role: Role
+    coin_balance: int
 
 
 class DeviceResponse(ResponseSchema):

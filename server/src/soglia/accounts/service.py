@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+from blinker import Signal
 from sqlalchemy import select
 
 from soglia.accounts import codes
@@ -13,6 +14,8 @@ from soglia.core.database import db
 from soglia.core.errors import ApiError
 from soglia.core.formatting import Language
 from soglia.core.jobs import enqueue_job
+
+user_created = Signal("Sent with the new `User`, inside the transaction that inserts it.")
 
 
 def is_phone_sign_in_enabled() -> bool:
@@ -43,4 +46,5 @@ def create_user(identifier: str) -> User:
     user = User(email=identifier) if is_email(identifier) else User(phone=identifier)
     db.session.add(user)
     db.session.flush()
+    user_created.send(user)
     return user
