@@ -27,6 +27,8 @@ test.each([
   ['formatNumber', [-0], '0', '0'],
   ['formatInput', [1965, 'integer'], '1965', '1965'],
   ['formatInput', [250000, 'amount'], '250,000', '250.000'],
+  ['formatInput', [148.1, 'amount'], '148.10', '148,10'],
+  ['formatInput', [1080.5, 'measure'], '1,080.5', '1.080,5'],
   ['formatInput', [null, 'amount'], '', ''],
   ['formatDate', ['2026-03-01'], '1 Mar 2026', '1 mar 2026'],
   ['formatDayAndMonth', ['2026-01-31'], '31 Jan', '31 gen'],

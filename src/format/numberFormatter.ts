@@ -28,7 +28,7 @@ export interface NumberFormatter {
   formatPercent: (ratio: Optional<number>, options?: PercentOptions) => string;
   /** `1,234.5`, with up to two decimals. */
   formatNumber: (value: Optional<number>) => string;
-  /** The text of a numeric field: empty for null, and grouped only for an amount. */
+  /** The text of a numeric field: empty for null. An amount has two decimals or none. */
   formatInput: (value: Optional<number>, kind: NumberKind) => string;
 }
 
@@ -100,7 +100,10 @@ export function createNumberFormatter(language: Language): NumberFormatter {
 
   function formatInput(value: Optional<number>, kind: NumberKind): string {
     if (value === null || value === undefined) return '';
-    const digits = formatDigits(value, 0, MAX_FRACTION_DIGITS[kind], kind === 'amount');
+    const maxDigits = MAX_FRACTION_DIGITS[kind];
+    const minDigits = kind === 'amount' && !Number.isInteger(value) ? maxDigits : 0;
+    const isGrouped = kind === 'amount' || kind === 'measure';
+    const digits = formatDigits(value, minDigits, maxDigits, isGrouped);
     return getSign(value, digits) + digits;
   }
 

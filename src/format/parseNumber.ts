@@ -1,12 +1,12 @@
-/** `amount`: money or a measure, up to two decimals. `rate`: a percentage, never grouped. */
-export type NumberKind = 'amount' | 'rate' | 'integer';
+/** `amount`: money. `measure`: an area or a quantity. `rate`: a percentage, never grouped. */
+export type NumberKind = 'amount' | 'measure' | 'rate' | 'integer';
 
 type ParseError =
   'notANumber' | 'misplacedSeparator' | 'tooManyDecimals' | 'notAnInteger' | 'tooManyDigits';
 
 type ParseResult = { ok: true; value: number | null } | { ok: false; error: ParseError };
 
-export const MAX_FRACTION_DIGITS: Record<NumberKind, number> = { amount: 2, rate: 4, integer: 0 };
+export const MAX_FRACTION_DIGITS: Record<NumberKind, number> = { amount: 2, measure: 2, rate: 4, integer: 0 };
 
 /** With four decimals, this stays within the 15 significant digits that a double preserves. */
 const MAX_INTEGER_DIGITS = 11;

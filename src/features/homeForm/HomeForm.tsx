@@ -93,7 +93,7 @@ export function HomeForm({
         <NumberField
           control={control}
           name="areaM2"
-          kind="amount"
+          kind="measure"
           unit="m²"
           label={t('area.label')}
           hint={t('area.hint')}

@@ -28,7 +28,7 @@ function buildLocation({
 export function buildFormValues(home: InitialHome, { formatInput }: Formatter): HomeFormValues {
   return {
     location: buildLocation(home),
-    areaM2: formatInput(home.areaM2, 'amount'),
+    areaM2: formatInput(home.areaM2, 'measure'),
     propertyType: home.propertyType ?? null,
     rooms: home.rooms ?? null,
     bathrooms: home.bathrooms ?? null,

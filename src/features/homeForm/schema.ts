@@ -19,7 +19,7 @@ export const homeFormSchema = z
       context.addIssue(i18n.t('homeForm:addressRequired'));
       return z.NEVER;
     }),
-    areaM2: requiredNumber({ kind: 'amount', min: 15, max: 2000 }),
+    areaM2: requiredNumber({ kind: 'measure', min: 15, max: 2000 }),
     propertyType: z.custom<PropertyType | null>(),
     rooms: z.number().nullable(),
     bathrooms: z.number().nullable(),

@@ -55,7 +55,7 @@ test('a valid number is reformatted on blur', async () => {
 
   await userEvent.type(screen.getByLabelText('Price'), '250000,5');
 
-  expect(screen.getByLabelText('Price')).toHaveDisplayValue('250,000.5');
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('250,000.50');
 });
 
 test('invalid text is kept and shown with its error', async () => {

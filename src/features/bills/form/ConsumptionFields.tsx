@@ -19,7 +19,7 @@ export function ConsumptionFields({ form: { control } }: BillFieldProps): ReactE
       <NumberField
         control={control}
         name="consumption"
-        kind="amount"
+        kind="measure"
         unit={unit}
         label={t('form.consumption')}
       />

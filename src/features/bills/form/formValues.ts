@@ -27,7 +27,7 @@ export function buildFormValues(
     isCreditNote: bill.isCreditNote ?? false,
     periodStart: bill.periodStart ?? null,
     periodEnd: bill.periodEnd ?? null,
-    consumption: formatInput(bill.consumption, 'amount'),
+    consumption: formatInput(bill.consumption, 'measure'),
     unit: bill.unit ?? CATEGORY_UNITS[category][0] ?? null,
   };
 }

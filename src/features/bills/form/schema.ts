@@ -28,7 +28,7 @@ export const billFormSchema = z
     amount: requiredNumber({ kind: 'amount', max: 10_000_000 }),
     isCreditNote: z.boolean(),
     ...periodSchema.shape,
-    consumption: optionalNumber({ kind: 'amount', max: 50_000 }),
+    consumption: optionalNumber({ kind: 'measure', max: 50_000 }),
     unit: z.string().nullable(),
   })
   .refine((period) => countDays(period) >= 1, {
