@@ -6,6 +6,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { Concealable, ConcealingOverlayContext } from './Concealable';
 export { ConfirmSheet } from './ConfirmSheet';
+export { DeleteButton } from './DeleteButton';
 export { Dock, type DockItem } from './Dock';
 export { EmptyView } from './EmptyView';
 export { ErrorView } from './ErrorView';

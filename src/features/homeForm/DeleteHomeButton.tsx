@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBills } from '@/features/bills';
 import { useEntries } from '@/features/entries';
 import { useHomeActions, type Home } from '@/features/homes';
 import { useFormatter } from '@/format';
-import { Button, ConfirmSheet, Row, RowGroup, useShowToast } from '@/ui';
+import { DeleteButton, Row, RowGroup } from '@/ui';
 
 /** Lists what is deleted with the home. The count of a list that was never fetched is missing. */
 function ChildRecordCounts({ home }: { home: Home }): ReactElement | null {
@@ -37,44 +37,21 @@ interface DeleteHomeButtonProps {
 }
 
 export function DeleteHomeButton({ home, onBeforeLeave }: DeleteHomeButtonProps): ReactElement {
-  const { t } = useTranslation(['homeForm', 'common']);
+  const { t } = useTranslation('homeForm');
   const { deleteHome } = useHomeActions();
-  const showToast = useShowToast();
-  const [isConfirming, setIsConfirming] = useState(false);
 
-  async function confirmDeletion(): Promise<void> {
-    setIsConfirming(false);
-    // Navigation comes first, or the home's open screens would render their not-found state.
+  function closeHomeScreens(): void {
     onBeforeLeave();
     router.dismissTo('/');
-    try {
-      await deleteHome(home.id);
-      showToast({ message: t('delete.done') });
-    } catch {
-      showToast({ message: t('delete.failed'), tone: 'danger' });
-    }
   }
 
   return (
-    <>
-      <Button
-        variant="dangerText"
-        icon="trash-outline"
-        label={t('delete.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        destructive
-        visible={isConfirming}
-        icon="trash-outline"
-        title={t('delete.title')}
-        message={t('delete.message', { address: home.address })}
-        confirmLabel={t('common:delete')}
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
-      >
-        <ChildRecordCounts home={home} />
-      </ConfirmSheet>
-    </>
+    <DeleteButton
+      texts={t('delete', { returnObjects: true, address: home.address })}
+      onBeforeDelete={closeHomeScreens}
+      onDelete={() => deleteHome(home.id)}
+    >
+      <ChildRecordCounts home={home} />
+    </DeleteButton>
   );
 }
