@@ -6,7 +6,12 @@ type ParseError =
 
 type ParseResult = { ok: true; value: number | null } | { ok: false; error: ParseError };
 
-export const MAX_FRACTION_DIGITS: Record<NumberKind, number> = { amount: 2, measure: 2, rate: 4, integer: 0 };
+export const MAX_FRACTION_DIGITS: Record<NumberKind, number> = {
+  amount: 2,
+  measure: 2,
+  rate: 4,
+  integer: 0,
+};
 
 /** With four decimals, this stays within the 15 significant digits that a double preserves. */
 const MAX_INTEGER_DIGITS = 11;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MortgageResponse } from '@/api';
-import { useFormatter } from '@/format';
+import { getToday, useFormatter } from '@/format';
 import { Badge, Card, ProgressBar, Text } from '@/ui';
 import { LineChart, type TimeTick } from '@/ui/charts';
 
@@ -70,6 +70,7 @@ export function BalanceCard({ mortgage, status, isWaiting }: BalanceCardProps): 
         label={t('overview.chart')}
         points={points}
         timeTicks={buildYearTicks(startDate, endDate)}
+        marker={{ time: Date.parse(getToday()), label: t('overview.today') }}
         formatValue={formatEuros}
         formatAxisValue={(value) => formatEuros(value, { compact: true })}
       />

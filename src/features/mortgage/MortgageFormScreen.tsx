@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,7 @@ import {
   ActionBar,
   Button,
   Card,
+  Notice,
   Page,
   SegmentedControl,
   useDiscardGuard,
@@ -36,11 +37,13 @@ interface MortgageFormScreenProps {
   home: Home;
   /** Omit it where the route itself replaces the form with the saved mortgage. */
   closesOnSave?: boolean;
+  onUnsavedInputChange?: (hasUnsavedInput: boolean) => void;
 }
 
 export function MortgageFormScreen({
   home,
   closesOnSave = false,
+  onUnsavedInputChange,
 }: MortgageFormScreenProps): ReactElement {
   const { t } = useTranslation('mortgage');
   const formatter = useFormatter();
@@ -67,6 +70,9 @@ export function MortgageFormScreen({
   const values = useWatch({ control });
   const paymentInputs = paymentInputsSchema.safeParse(values).data;
   const cost = paymentInputs && computeLoanCost(paymentInputs);
+  const [isAdding] = useState(!home.mortgage);
+
+  useEffect(() => onUnsavedInputChange?.(isDirty), [isDirty, onUnsavedInputChange]);
 
   function closeForm(): void {
     allowLeave();
@@ -81,6 +87,7 @@ export function MortgageFormScreen({
   function saveTerms(terms: MortgageTermsRequest): Promise<void> {
     return saveEdit(queueTerms(terms), () => {
       showToast({ message: t('form.saved'), tone: 'success' });
+      onUnsavedInputChange?.(false);
       if (closesOnSave) closeForm();
     });
   }
@@ -114,6 +121,9 @@ export function MortgageFormScreen({
       }
     >
       {!rejectedEdit && <SyncNotice />}
+      {isAdding && home.mortgage && !isSubmitting && (
+        <Notice tone="warning" message={t('form.addedElsewhere')} />
+      )}
       <PaymentPreview cost={cost} />
       <Card className="gap-2">
         <NumberField

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 
 import type { MortgageResponse } from '@/api';
 import { HomeRoute, type Home } from '@/features/homes';
@@ -11,21 +11,32 @@ export interface MortgageScreenProps {
   onRefresh: () => unknown;
 }
 
-/** Renders `Screen` for the mortgage of the `[homeId]` route parameter, or the form without one. */
-export function MortgageRoute({
-  Screen,
-}: {
+interface MortgageRouteProps {
   Screen: ComponentType<MortgageScreenProps>;
-}): ReactElement {
+}
+
+function ScreenOrForm({
+  Screen,
+  home,
+  onRefresh,
+}: MortgageRouteProps & Omit<MortgageScreenProps, 'mortgage'>): ReactElement {
+  // A form with unsaved input stays open when another device's mortgage arrives.
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+
+  return home.mortgage && !hasUnsavedInput ? (
+    <Screen home={home} mortgage={home.mortgage} onRefresh={onRefresh} />
+  ) : (
+    <MortgageFormScreen home={home} onUnsavedInputChange={setHasUnsavedInput} />
+  );
+}
+
+/** Renders `Screen` for the mortgage of the `[homeId]` route parameter, or the form without one. */
+export function MortgageRoute({ Screen }: MortgageRouteProps): ReactElement {
   return (
     <HomeRoute>
-      {(home, refetch) =>
-        home.mortgage ? (
-          <Screen key={home.id} home={home} mortgage={home.mortgage} onRefresh={refetch} />
-        ) : (
-          <MortgageFormScreen key={home.id} home={home} />
-        )
-      }
+      {(home, refetch) => (
+        <ScreenOrForm key={home.id} Screen={Screen} home={home} onRefresh={refetch} />
+      )}
     </HomeRoute>
   );
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { changeAppState } from '@test/appState';
 import { buildHome, buildMortgage } from '@test/homeFixtures';
 import {
   advanceTime,
@@ -59,6 +60,22 @@ describe('the form', () => {
     expect(screen.getByText('€171,010.95')).toBeOnTheScreen();
   });
 
+  test('keeps typed text when a mortgage arrives from another device', async () => {
+    const server = await openMortgage(null);
+    await fillFields({ 'Amount borrowed': '150000' });
+
+    server.on('GET /homes', {
+      items: [buildHome({ mortgage: buildMortgage() })],
+      nextCursor: null,
+    });
+    await changeAppState('background');
+    await changeAppState('active');
+    await advanceTime();
+
+    expect(screen.getByText(/added to this home on another device/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Amount borrowed')).toHaveDisplayValue('150000');
+  });
+
   test('refuses a number of months typed as years', async () => {
     await openMortgage(null);
     await fillFields({ ...PAYMENT_FIELDS, Term: '300' });
@@ -77,6 +94,12 @@ describe('the form', () => {
 
     expect(screen.getByText('€140,000.00')).toBeOnTheScreen();
   });
+});
+
+test('the balance chart marks today', async () => {
+  await openMortgage(buildMortgage());
+
+  expect(screen.getByText('Today')).toBeOnTheScreen();
 });
 
 describe('an event sheet', () => {

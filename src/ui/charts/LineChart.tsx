@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import inRange from 'lodash/inRange';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { ChartCursor } from './ChartCursor';
 import { ChartLegend } from './ChartLegend';
 import { createScale, findNearestIndex, getExtent, getValueTicks, type Position } from './geometry';
 import { PlotArea } from './PlotArea';
+import { TimeMarker } from './TimeMarker';
 
 const PLOT_HEIGHT = 150;
 
@@ -39,6 +41,8 @@ interface LineChartProps {
   timeTicks: readonly TimeTick[];
   /** The line of `points` is dashed before this time. */
   solidStartTime?: number;
+  /** A labelled vertical line, drawn only within the time range of `points`. */
+  marker?: TimeTick;
   formatValue: (value: number) => string;
   formatAxisValue: (value: number) => string;
 }
@@ -50,6 +54,7 @@ export function LineChart({
   extraSeries = [],
   timeTicks,
   solidStartTime,
+  marker,
   formatValue,
   formatAxisValue,
 }: LineChartProps): ReactElement {
@@ -114,6 +119,9 @@ export function LineChart({
                 color={colors.accentGraphic}
                 solidStartX={solidStartTime === undefined ? 0 : Math.max(0, scaleX(solidStartTime))}
               />
+            )}
+            {marker && inRange(marker.time, ...timeDomain) && (
+              <TimeMarker x={scaleX(marker.time)} plotWidth={plotWidth} label={marker.label} />
             )}
             {cursorPosition && currentPoint && (
               <ChartCursor
