@@ -4,6 +4,7 @@ import { SESSION_KEY } from '@/api/ApiClient';
 
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeServer, failNetwork, TEST_USER } from './fakeServer';
+import { createFakeStoreBilling } from './fakeStoreBilling';
 
 export const TEST_TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
 export const TEST_PDF = { base64: 'JVBERi0x', mimeType: 'application/pdf' };
@@ -85,6 +86,7 @@ export function createFakeServices({
     secureStore: createMemoryStorage(isSignedIn ? [[SESSION_KEY, session]] : []),
     socketFactory: createFakeSocketFactory(),
     storageProvider: { openStorage: memoize(async () => createMemoryStorage()) },
+    storeBilling: createFakeStoreBilling(),
     uploadEncoder: {
       appendFile(body, fieldName, file) {
         body.append(fieldName, JSON.stringify(file));

@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NewAlertToast } from '@/features/alerts';
+import { useResumePurchases } from '@/features/coins';
+import { JobUpdates } from '@/features/jobs';
 import { useSyncAccountLanguage } from '@/features/profile';
 import { RealtimeProvider } from '@/features/realtime';
 import { OfflineStripLayout } from '@/features/shell';
@@ -11,10 +13,12 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactElement {
   useSyncAccountLanguage();
+  useResumePurchases();
   return (
     <SyncProvider>
       <RealtimeProvider>
         <NewAlertToast />
+        <JobUpdates />
         <OfflineStripLayout>
           <Stack screenOptions={{ headerShown: false }} />
         </OfflineStripLayout>

@@ -12,6 +12,7 @@ import { browserFileSharer } from './fileSharer';
 import { browserPdfPicker } from './pdfPicker';
 import { browserPhotoPicker } from './photoPicker';
 import { browserSecureStore, browserStorageProvider } from './storage';
+import { browserStoreBilling } from './storeBilling';
 import { browserUploadEncoder } from './uploadEncoder';
 import { getServerPort } from '../ports';
 
@@ -33,6 +34,7 @@ export function createBrowserServices(): Services {
     secureStore: browserSecureStore,
     socketFactory: createSocketFactory(apiUrl),
     storageProvider: browserStorageProvider,
+    storeBilling: browserStoreBilling,
     uploadEncoder: browserUploadEncoder,
   };
 }

@@ -1,6 +1,6 @@
 import type { Middleware } from '@reduxjs/toolkit';
 
-import { alertFeedApi } from './alertFeed';
+import { pagedApi } from './pagedApi';
 import { api } from './generated';
 
 /** The queries whose responses are stored on the phone, so that they open offline. */
@@ -8,9 +8,12 @@ const PERSISTED_ENDPOINTS = {
   getAccount: { keepUnusedDataFor: Infinity },
   getTaxRates: { keepUnusedDataFor: Infinity },
   getAlertFeed: { keepUnusedDataFor: Infinity },
-} satisfies Parameters<typeof alertFeedApi.enhanceEndpoints>[0]['endpoints'];
+  getWallet: { keepUnusedDataFor: Infinity },
+  getCoinHistory: { keepUnusedDataFor: Infinity },
+  listAiJobs: { keepUnusedDataFor: Infinity },
+} satisfies Parameters<typeof pagedApi.enhanceEndpoints>[0]['endpoints'];
 
-alertFeedApi.enhanceEndpoints({ endpoints: PERSISTED_ENDPOINTS });
+pagedApi.enhanceEndpoints({ endpoints: PERSISTED_ENDPOINTS });
 
 export type ApiState = ReturnType<typeof api.reducer>;
 

@@ -14,6 +14,7 @@ import { deviceScreenPrivacy } from './screenPrivacy';
 import { deviceSecureStore } from './secureStore';
 import type { Services } from './services';
 import { createSocketFactory } from './socketFactory';
+import { createDeviceStoreBilling } from './storeBilling';
 import { deviceUploadEncoder } from './uploadEncoder';
 
 export function createDeviceServices(): Services {
@@ -35,6 +36,7 @@ export function createDeviceServices(): Services {
     secureStore: deviceSecureStore,
     socketFactory: createSocketFactory(apiUrl),
     storageProvider: createEncryptedStorageProvider(deviceSecureStore),
+    storeBilling: createDeviceStoreBilling(),
     uploadEncoder: deviceUploadEncoder,
   };
 }

@@ -9,4 +9,5 @@ export type { PdfPicker } from './pdfPicker';
 export type { PhotoPicker, PhotoResult, PhotoSource } from './photoPicker';
 export type { SecureStore } from './secureStore';
 export { ServicesContext, useServices, type Services } from './services';
+export type { PurchaseResult, StoreBilling, StorePurchase } from './storeBilling';
 export type { FileContent, UploadEncoder } from './uploadEncoder';

@@ -13,6 +13,7 @@ import type { PhotoPicker } from './photoPicker';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStore } from './secureStore';
 import type { SocketFactory } from './socketFactory';
+import type { StoreBilling } from './storeBilling';
 import type { UploadEncoder } from './uploadEncoder';
 
 /** Everything that differs between the phone, the browser preview and the tests. */
@@ -32,6 +33,7 @@ export interface Services {
   secureStore: SecureStore;
   socketFactory: SocketFactory;
   storageProvider: StorageProvider;
+  storeBilling: StoreBilling;
   uploadEncoder: UploadEncoder;
 }
 

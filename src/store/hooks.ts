@@ -9,7 +9,7 @@ import { preferencesChanged, type Preferences } from './preferencesSlice';
 import type { RootState } from './rootReducer';
 import { signOut, startSession, type VerifiedSession } from './sessionThunks';
 
-const useAppDispatch =
+export const useAppDispatch =
   useDispatch.withTypes<ThunkDispatch<RootState, ThunkServices, UnknownAction>>();
 const useAppSelector = useSelector.withTypes<RootState>();
 

@@ -1,2 +1,2 @@
-export { usePreferences, useSession } from './hooks';
+export { useAppDispatch, usePreferences, useSession } from './hooks';
 export { StoreProvider } from './StoreProvider';

@@ -1,7 +1,7 @@
 export { ActionBar } from './ActionBar';
 export { Badge } from './Badge';
 export { BottomSheet } from './BottomSheet';
-export { Button } from './Button';
+export { Button, type Action } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { Concealable, ConcealingOverlayContext } from './Concealable';
@@ -34,6 +34,7 @@ export { TextField, type TextFieldProps } from './TextField';
 export { ToastProvider, useShowToast } from './Toast';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';
 export { useBottomClearance } from './useBottomClearance';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useGoBack } from './useGoBack';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import {
-  alertFeedApi,
+  pagedApi,
   useMarkAlertReadMutation,
   useMarkAllAlertsReadMutation,
   type AlertPage,
@@ -26,7 +26,7 @@ interface AlertFeed {
 
 export function useAlertFeed(): AlertFeed {
   const { data, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } =
-    alertFeedApi.useGetAlertFeedInfiniteQuery();
+    pagedApi.useGetAlertFeedInfiniteQuery();
   return {
     alerts: data?.pages.flatMap((page) => page.items),
     unreadCount: data?.pages[0]?.unreadCount ?? 0,
@@ -55,7 +55,7 @@ export function useAlertActions(): AlertActions {
 
   function updateCachedPages(updatePage: (page: AlertPage) => void): { undo(): void } {
     return dispatch(
-      alertFeedApi.util.updateQueryData('getAlertFeed', undefined, ({ pages }) =>
+      pagedApi.util.updateQueryData('getAlertFeed', undefined, ({ pages }) =>
         pages.forEach(updatePage),
       ),
     );

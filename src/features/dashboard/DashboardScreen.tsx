@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HomesErrorView, useHomes } from '@/features/homes';
+import { JobCards } from '@/features/jobs';
 import { Card, Page } from '@/ui';
 
 import { DashboardNotices } from './DashboardNotices';
@@ -29,6 +30,7 @@ export function DashboardScreen(): ReactElement {
       <PortfolioHero homes={homes ?? []} isLoading={isLoading} />
       <View className="gap-3 px-4 pt-4">
         <DashboardNotices hasRefreshFailed={Boolean(homes && error)} onRetry={refetch} />
+        <JobCards homes={homes ?? []} />
         {renderContent()}
       </View>
     </Page>

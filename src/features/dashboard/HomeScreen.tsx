@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CoinPill } from '@/features/coins';
 import { getEditHomeHref, useHomeSummary, type Home } from '@/features/homes';
 import { IconButton, Page } from '@/ui';
 
@@ -32,12 +33,15 @@ export function HomeScreen({ home, onRefresh }: HomeScreenProps): ReactElement {
       subtitle={summary}
       parentHref="/"
       trailing={
-        <IconButton
-          icon="create-outline"
-          variant="card"
-          label={t('edit')}
-          onPress={() => router.navigate(getEditHomeHref(home.id))}
-        />
+        <>
+          <CoinPill />
+          <IconButton
+            icon="create-outline"
+            variant="card"
+            label={t('edit')}
+            onPress={() => router.navigate(getEditHomeHref(home.id))}
+          />
+        </>
       }
       pinned={<HomeSectionTabs value={id} onChange={openSection} />}
       footer={Footer && <Footer home={home} onOpenSection={openSection} />}

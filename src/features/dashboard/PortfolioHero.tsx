@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertsButton } from '@/features/alerts';
+import { CoinPill } from '@/features/coins';
 import type { Home } from '@/features/homes';
 import {
   EquityAndDebtTiles,
@@ -93,7 +94,10 @@ export function PortfolioHero({ homes, isLoading }: PortfolioHeroProps): ReactEl
       <LightStatusBar />
       <View className="h-11 flex-row items-center justify-between">
         <Wordmark />
-        <AlertsButton />
+        <View className="flex-row items-center gap-2">
+          <CoinPill />
+          <AlertsButton />
+        </View>
       </View>
       {isLoading ? (
         <View className="gap-2.5 py-0.5">

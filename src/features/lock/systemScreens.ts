@@ -6,7 +6,7 @@ import type { LockEvent } from './lockState';
 
 /** Wraps each service call that can open a system screen, which backgrounds an Android app. */
 export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEvent>): Services {
-  const { fileSharer, locationProvider, pdfPicker, photoPicker } = services;
+  const { fileSharer, locationProvider, pdfPicker, photoPicker, storeBilling } = services;
 
   async function trackCall<Result>(call: () => Promise<Result>): Promise<Result> {
     dispatch({ type: 'systemScreenOpened' });
@@ -27,5 +27,10 @@ export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEv
     },
     pdfPicker: { pickPdf: (maxBytes) => trackCall(() => pdfPicker.pickPdf(maxBytes)) },
     photoPicker: { pickPhoto: (source) => trackCall(() => photoPicker.pickPhoto(source)) },
+    storeBilling: {
+      ...storeBilling,
+      purchaseProduct: (productId, accountId) =>
+        trackCall(() => storeBilling.purchaseProduct(productId, accountId)),
+    },
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WalletRow } from '@/features/coins';
 import { Page, RowGroup, Text } from '@/ui';
 
 import { AboutGroup } from './AboutGroup';
@@ -15,6 +16,9 @@ export function ProfileScreen(): ReactElement {
   return (
     <Page title={t('title')}>
       <AccountSection />
+      <RowGroup title={t('coins')}>
+        <WalletRow />
+      </RowGroup>
       <SecurityGroup />
       <PreferencesGroup />
       <AboutGroup />

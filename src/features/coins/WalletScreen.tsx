@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { api, toApiError, useErrorMessage, useGetWalletQuery } from '@/api';
+import { ErrorView, Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+
+import { BalancePanel } from './BalancePanel';
+import { CoinHistory } from './CoinHistory';
+import { CoinPacks } from './CoinPacks';
+import { PAID_ACTION_ICONS } from './paidActions';
+
+const LISTED_KINDS = ['appraisal', 'bill', 'renovation'] as const;
+
+export function WalletScreen(): ReactElement {
+  const { t } = useTranslation('coins');
+  const dispatch = useDispatch();
+  const getErrorMessage = useErrorMessage();
+  const { data: wallet, error, isFetching, refetch } = useGetWalletQuery();
+
+  async function refreshWallet(): Promise<void> {
+    dispatch(api.util.invalidateTags(['coins']));
+    await refetch();
+  }
+
+  function renderContent(): ReactElement {
+    if (wallet) {
+      return (
+        <>
+          <BalancePanel balance={wallet.balance} reservedCount={wallet.reserved} />
+          <CoinPacks title={t('topUp.title')} variant="card" />
+          <RowGroup title={t('costs.title')} footnote={t('costs.footnote')}>
+            {LISTED_KINDS.map((kind) => (
+              <Row
+                key={kind}
+                icon={PAID_ACTION_ICONS[kind]}
+                label={t(`reason.${kind}`)}
+                detail={t(`actionDetail.${kind}`)}
+                value={t('coinCount', { count: wallet.costs[kind] })}
+              />
+            ))}
+          </RowGroup>
+          <CoinHistory />
+        </>
+      );
+    }
+    if (error) {
+      return (
+        <ErrorView
+          title={t('loadFailed')}
+          message={getErrorMessage(error)}
+          requestId={toApiError(error).requestId}
+          retrying={isFetching}
+          onRetry={refetch}
+        />
+      );
+    }
+    return (
+      <SkeletonGroup className="gap-3">
+        <Skeleton shape="card" className="h-28" />
+        <Skeleton shape="card" className="h-52" />
+        <Skeleton shape="card" className="h-52" />
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <Page title={t('title')} parentHref="/profile" onRefresh={refreshWallet}>
+      {renderContent()}
+    </Page>
+  );
+}
