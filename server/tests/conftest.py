@@ -23,7 +23,7 @@ from tests.support.fakes import (
     OutboxMailer,
 )
 
-pytest_plugins = ["tests.support.cities"]
+pytest_plugins = ["tests.support.cities", "tests.support.processes"]
 
 
 def create_fake_services():

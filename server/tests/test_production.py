@@ -46,6 +46,14 @@ def test_sms_gateway_address_requires_the_number_placeholder(monkeypatch):
         load_production_settings()
 
 
+@pytest.mark.parametrize("name", ["APP_STORE_ROOT_CERTIFICATE", "GOOGLE_PLAY_PUBLIC_KEY"])
+def test_invalid_store_key_stops_startup(monkeypatch, name):
+    monkeypatch.setenv(name, "invalid")
+
+    with pytest.raises(SystemExit, match=name):
+        load_production_settings()
+
+
 def test_production_has_no_development_route(tmp_path):
     # A second app in this process would rebind the Celery and Socket.IO singletons.
     command = [sys.executable, "-m", "flask", "--app", "soglia.wsgi", "routes"]

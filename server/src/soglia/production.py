@@ -7,13 +7,13 @@ from pydantic import Field, ValidationError
 from soglia.accounts.code_delivery import SmsGatewayCodeSender
 from soglia.ai_engine import LocalAiEngine
 from soglia.app import Services, create_app
-from soglia.billing.verification import StoreBilling
+from soglia.billing.configuration import BillingSettings, create_store_billing
 from soglia.core.jobs import CeleryJobQueue
 from soglia.core.mail import SmtpMailer
 from soglia.core.settings import Settings
 
 
-class ProductionSettings(Settings):
+class ProductionSettings(BillingSettings, Settings):
     redis_url: str
     mail_server: str
     mail_default_sender: str
@@ -43,7 +43,7 @@ def create_production_app() -> Flask:
         mailer=mailer,
         code_sender=SmsGatewayCodeSender(mailer, gateway_address) if gateway_address else None,
         ai_engine=LocalAiEngine(),
-        billing=StoreBilling({}),
+        billing=create_store_billing(settings),
         job_queue=CeleryJobQueue(),
         socket_async_mode="gevent",
     )

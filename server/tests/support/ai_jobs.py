@@ -1,6 +1,9 @@
 """Starts paid jobs and reads the wallet through the API."""
 
+from datetime import datetime
 from uuid import uuid4
+
+import time_machine
 
 
 def post_job(client, path, home, expected_cost, key=None, **fields):
@@ -29,3 +32,9 @@ def list_ledger(client):
     """Return `(reason, delta)` pairs, oldest first."""
     transactions = client.get("/coins/transactions").json["items"]
     return [(item["reason"], item["delta"]) for item in reversed(transactions)]
+
+
+def travel_from_job_start(job, seconds):
+    """Return a context manager that sets the clock to `seconds` after the job's creation."""
+    start_time = datetime.fromisoformat(job["createdAt"])
+    return time_machine.travel(start_time.timestamp() + seconds, tick=False)

@@ -6,10 +6,18 @@ from http import HTTPStatus
 from typing import Protocol, cast
 
 from flask import current_app
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
 
 from soglia.billing.models import Store
 from soglia.billing.schemas import PurchaseRequest
 from soglia.core.errors import ApiError
+
+
+class ReceiptPayload(BaseModel):
+    """A store's signed camelCase JSON. Undeclared fields are ignored."""
+
+    model_config = ConfigDict(alias_generator=to_camel)
 
 
 @dataclass(frozen=True)
