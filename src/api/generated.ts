@@ -815,6 +815,8 @@ export type MortgageResponse = {
 export type NoValuationReason = "outside_coverage" | "zone_without_quotation";
 export type PropertyType = "apartment" | "penthouse" | "house";
 export type FactorName =
+  | "market"
+  | "location"
   | "size"
   | "property_type"
   | "floor"
@@ -822,12 +824,14 @@ export type FactorName =
   | "condition"
   | "year"
   | "energy"
+  | "rooms"
   | "bathrooms"
   | "balcony"
   | "terrace"
   | "garden"
   | "cellar"
-  | "parking";
+  | "parking"
+  | "comparables";
 export type ValuationFactor = {
   deltaPct: number;
   name: FactorName;

@@ -33,8 +33,12 @@ class TableHeader:
 
     line_number: int
     delimiter: str
-    column_count: int
+    column_names: list[str]
     column_indexes: dict[str, int]
+
+    @property
+    def column_count(self) -> int:
+        return len(self.column_names)
 
 
 @dataclass(slots=True)
@@ -98,9 +102,13 @@ def read_table(path: Path, columns: Sequence[str]) -> Iterator[TableRow]:
             raise InputFileError(path, f"invalid CSV ({error})", line_number) from None
 
 
-def has_column(path: Path, column: str) -> bool:
+def read_header(path: Path, columns: Sequence[str]) -> TableHeader:
     with _open_table(path) as file:
-        return column in _find_header(path, file, [column]).column_indexes
+        return _find_header(path, file, columns)
+
+
+def has_column(path: Path, column: str) -> bool:
+    return column in read_header(path, [column]).column_indexes
 
 
 @contextmanager
@@ -115,7 +123,7 @@ def _open_table(path: Path) -> Iterator[TextIO]:
 
 def _find_header(path: Path, file: TextIO, columns: Sequence[str]) -> TableHeader:
     """Read up to the first line that has all `columns`; without one, return the closest match."""
-    closest_header = TableHeader(1, DELIMITERS[0], 0, {})
+    closest_header = TableHeader(1, DELIMITERS[0], [], {})
     for line_number, line in enumerate(islice(file, MAX_HEADER_LINE_NUMBER), start=1):
         for delimiter in DELIMITERS:
             try:
@@ -131,7 +139,7 @@ def _find_header(path: Path, file: TextIO, columns: Sequence[str]) -> TableHeade
                 if name in names:
                     column_indexes[column] = names.index(name)
             if len(column_indexes) > len(closest_header.column_indexes):
-                closest_header = TableHeader(line_number, delimiter, len(names), column_indexes)
+                closest_header = TableHeader(line_number, delimiter, cells, column_indexes)
             if len(column_indexes) == len(columns):
                 return closest_header
     return closest_header

@@ -7,8 +7,12 @@ from enum import StrEnum, auto
 from math import prod
 from typing import TypedDict
 
+RANGE_STEP_EUROS = 1000
+
 
 class FactorName(StrEnum):
+    MARKET = auto()
+    LOCATION = auto()
     SIZE = auto()
     PROPERTY_TYPE = auto()
     FLOOR = auto()
@@ -16,12 +20,14 @@ class FactorName(StrEnum):
     CONDITION = auto()
     YEAR = auto()
     ENERGY = auto()
+    ROOMS = auto()
     BATHROOMS = auto()
     BALCONY = auto()
     TERRACE = auto()
     GARDEN = auto()
     CELLAR = auto()
     PARKING = auto()
+    COMPARABLES = auto()
 
 
 class ValuationSource(StrEnum):
@@ -48,6 +54,10 @@ class Estimate:
 
 def round_to_euro(amount: Decimal) -> Decimal:
     return amount.quantize(Decimal(1), ROUND_HALF_UP)
+
+
+def round_to_thousand_euros(amount: Decimal | float) -> Decimal:
+    return Decimal(round(amount / RANGE_STEP_EUROS) * RANGE_STEP_EUROS)
 
 
 def multiply_deltas(deltas_pct: Iterable[float]) -> Decimal:

@@ -6,11 +6,16 @@ from typing import TypeVar
 
 import numpy as np
 
-from soglia.valuation.estimate import Estimate, Factor, FactorName, ValuationSource, apply_deltas
+from soglia.valuation.estimate import (
+    Estimate,
+    Factor,
+    FactorName,
+    ValuationSource,
+    apply_deltas,
+    round_to_thousand_euros,
+)
 from soglia.valuation.features import HomeFeatures, PropertyType
 from soglia.valuation.parameters import QuickEstimateParameters, RangeDeltas, load_parameters
-
-RANGE_STEP_EUROS = 1000
 
 ValueT = TypeVar("ValueT")
 
@@ -22,8 +27,8 @@ def compute_quick_estimate(features: HomeFeatures, zone_eur_m2: Decimal) -> Esti
     low_delta, high_delta = _get_range_deltas(features, parameters)
     return Estimate(
         value=value,
-        low=_compute_range_bound(value, low_delta),
-        high=_compute_range_bound(value, high_delta),
+        low=round_to_thousand_euros(apply_deltas(value, [low_delta])),
+        high=round_to_thousand_euros(apply_deltas(value, [high_delta])),
         factors=[Factor(name=name, delta_pct=delta) for name, delta in deltas.items()],
         source=ValuationSource.QUICK,
         model_version=parameters.version,
@@ -68,7 +73,3 @@ def _get_band_value(values_by_lower_bound: Mapping[int, ValueT], number: int | D
     """Return the value of the band that holds `number`. The lowest band has no lower limit."""
     reached_bounds = (bound for bound in values_by_lower_bound if bound <= number)
     return values_by_lower_bound[max(reached_bounds, default=min(values_by_lower_bound))]
-
-
-def _compute_range_bound(value: Decimal, delta_pct: float) -> Decimal:
-    return Decimal(round(apply_deltas(value, [delta_pct]) / RANGE_STEP_EUROS) * RANGE_STEP_EUROS)

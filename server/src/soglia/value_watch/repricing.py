@@ -13,7 +13,7 @@ from soglia.core.clock import get_current_date, get_current_time
 from soglia.core.database import db
 from soglia.core.realtime import invalidate_user_caches
 from soglia.homes.models import Home, Valuation
-from soglia.valuation.quick_estimate import RANGE_STEP_EUROS
+from soglia.valuation.estimate import RANGE_STEP_EUROS
 
 ALERT_THRESHOLD = Decimal("0.02")
 

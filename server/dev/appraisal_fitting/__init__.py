@@ -1,0 +1,1 @@
+"""Fits and evaluates the appraisal model. docs/appraisal.md describes the method."""
