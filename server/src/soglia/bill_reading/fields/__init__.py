@@ -1,0 +1,1 @@
+"""Finds each field of a bill in positioned text."""

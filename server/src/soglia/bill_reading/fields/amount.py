@@ -1,0 +1,186 @@
+"""Finds the amount due."""
+
+import re
+from collections.abc import Sequence
+from decimal import Decimal
+
+from soglia.bill_reading.fields.distance import MAX_DISTANCE, count_label_letters, measure_distance
+from soglia.bill_reading.fields.matching import (
+    Candidate,
+    Match,
+    is_included,
+    match_labels,
+    select_candidate,
+)
+from soglia.bill_reading.fields.money import find_money
+from soglia.bill_reading.reading import ReadField
+from soglia.bill_reading.text.page import Page
+from soglia.bill_reading.text.phrases import contains_phrase, find_phrases
+from soglia.bill_reading.text.spans import Span
+
+MIN_MARGIN = 1.0
+
+DUE_LABELS = (
+    "totale da pagare",
+    "importo da pagare",
+    "quanto devo pagare",
+    "quanto devi pagare",
+    "dovrai pagare",
+    "totale da versare",
+    "importo da versare",
+    "netto a pagare",
+    "totale da saldare",
+    "totale da addebitare",
+)
+CREDIT_LABELS = (
+    "totale a credito",
+    "importo a credito",
+    "a tuo credito",
+    "a suo credito",
+    "a vostro credito",
+    "da rimborsare",
+    "ti rimborseremo",
+    "totale rimborso",
+    "totale nota di credito",
+    "da accreditare",
+    "totale da ricevere",
+)
+SHORT_DUE_LABELS = (
+    "da pagare",
+    "da versare",
+    "devi pagare",
+    "quanto pago",
+    "totale dovuto",
+    "importo dovuto",
+    "addebiteremo",
+    "importo addebitato",
+)
+TOTAL_LABELS = (
+    "totale bolletta",
+    "totale della bolletta",
+    "totale fattura",
+    "totale della fattura",
+    "totale documento",
+    "totale avviso",
+    "totale complessivo",
+    "importo totale",
+    "importo complessivo",
+    "importo bolletta",
+    "importo della bolletta",
+    "importo fattura",
+    "importo della fattura",
+    "rata unica",
+    "unica soluzione",
+)
+INSTALMENT_LABELS = ("importo rata", "importo della rata", "totale rata")
+BARE_LABELS = ("totale", "importo")
+LABELS_BY_PRIORITY = (
+    DUE_LABELS,
+    SHORT_DUE_LABELS,
+    CREDIT_LABELS,
+    TOTAL_LABELS,
+    INSTALMENT_LABELS,
+    BARE_LABELS,
+)
+SUBTOTAL_LABELS = (TOTAL_LABELS, INSTALMENT_LABELS, BARE_LABELS)
+"""These name the amount due only if no further charge follows them."""
+
+EXTRA_CHARGES = (
+    "canone di abbonamento",
+    "canone rai",
+    "canone tv",
+    "servizi aggiuntivi",
+    "precedent",
+    "arretrat",
+)
+DISTRACTORS = (
+    *EXTRA_CHARGES,
+    "di cui",
+    "imponibile",
+    "iva esclusa",
+    "spesa annua",
+    "consumo",
+    "ancora da",
+    "risulta",
+    "insolut",
+    "scadut",
+    "residuo",
+    "rimanente",
+    "deposito cauzionale",
+    "sconto",
+    "capitale sociale",
+    "commission",
+)
+CREDIT_NOTE_TITLES = ("nota di credito", "nota di accredito")
+
+
+def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
+    """Return the signed amount under the highest-priority label that has a value."""
+    contexts = [(page, find_money(page), find_phrases(page, DISTRACTORS)) for page in pages]
+    for phrases in LABELS_BY_PRIORITY:
+        has_unread_total = False
+        for page, candidates, distractors in contexts:
+            labels = find_phrases(page, phrases)
+            matches = match_labels(page, labels, candidates, distractors)
+            if phrases is BARE_LABELS:
+                matches = [match for match in matches if _is_bare_total(page, match, candidates)]
+            if phrases in SUBTOTAL_LABELS:
+                matches = [match for match in matches if not _is_subtotal(page, match, candidates)]
+            if matches:
+                return _create_field(page, matches, is_credit=phrases is CREDIT_LABELS)
+            if phrases is DUE_LABELS:
+                has_unread_total |= any(_is_heading(page, label) for label in labels)
+        # A lower-priority total can differ from the unread one, by the TV licence for example.
+        if has_unread_total:
+            return None
+    return None
+
+
+def _create_field(
+    page: Page, matches: Sequence[Match[Decimal]], is_credit: bool
+) -> ReadField[Decimal] | None:
+    if not (candidate := select_candidate(matches, MIN_MARGIN)):
+        return None
+    titles = find_phrases(page, CREDIT_NOTE_TITLES)
+    is_refund = is_credit or any(_is_heading(page, title) for title in titles)
+    value = -abs(candidate.value) if is_refund else candidate.value
+    return ReadField(value, page.create_source(candidate.span))
+
+
+def _is_heading(page: Page, label: Span) -> bool:
+    return count_label_letters(f"{page.get_prefix(label)} {page.get_suffix(label)}") == 0
+
+
+def _is_bare_total(
+    page: Page, match: Match[Decimal], candidates: Sequence[Candidate[Decimal]]
+) -> bool:
+    """A bare label also heads columns and ends sections, so its value must be the largest."""
+    words = re.findall(r"[a-z]{2,}", page.get_line(match.label).text)
+    value = match.candidate
+    is_column = value.span.rectangle.top > match.label.rectangle.center_y and any(
+        other.span.rectangle.get_horizontal_gap(value.span.rectangle) < 0
+        and other.value != value.value
+        for other in candidates
+    )
+    return (
+        len(set(words) - {"euro", "eur"}) == 1
+        and not is_column
+        and all(abs(other.value) <= abs(value.value) for other in candidates)
+    )
+
+
+def _is_subtotal(
+    page: Page, match: Match[Decimal], candidates: Sequence[Candidate[Decimal]]
+) -> bool:
+    label = match.label
+    return any(
+        0 < charge.rectangle.center_y - label.rectangle.bottom < 8 * label.font_height
+        and not is_included(page, charge)
+        and not contains_phrase(page.get_line(charge), ["di cui"])
+        and any(
+            other is not match.candidate
+            and measure_distance(page, charge, other.span) < MAX_DISTANCE
+            for other in candidates
+        )
+        for charge in find_phrases(page, EXTRA_CHARGES)
+    )
