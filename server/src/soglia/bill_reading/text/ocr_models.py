@@ -47,7 +47,9 @@ def _load_engine(stage: Literal["Det", "Rec"]) -> Callable[[Image.Image], Any]:
         params={
             # With an explicit `model_path`, RapidOCR never calls its downloader.
             f"{stage}.model_path": str(files("rapidocr") / "models" / _MODEL_FILES[stage]),
-            **{f"Global.use_{name.lower()}": name == stage for name in _MODEL_FILES},
+            "Global.use_det": stage == "Det",
+            "Global.use_rec": stage == "Rec",
+            "Global.use_cls": False,
             "Global.log_level": "error",
             "Global.return_word_box": True,
             "Global.use_preprocess_img": False,
