@@ -33,8 +33,36 @@ export function buildValuation(overrides = {}) {
     semester: '2026-1',
     modelVersion: 'test',
     isOutdated: false,
+    askingPrice: null,
+    askingPriceLow: null,
+    askingPriceHigh: null,
+    appraisal: null,
     ...overrides,
   };
+}
+
+/** The `ValuationResponse` of a paid appraisal. */
+export function buildAppraisal({
+  id = 'appraisal-1',
+  date = '2027-01-08',
+  isInFittedArea = true,
+  ...overrides
+} = {}) {
+  return buildValuation({
+    id,
+    date,
+    source: 'ai',
+    value: 309_320,
+    factors: [
+      { name: 'location', deltaPct: 10 },
+      { name: 'floor', deltaPct: -5 },
+    ],
+    askingPrice: 334_000,
+    askingPriceLow: 275_000,
+    askingPriceHigh: 405_000,
+    appraisal: { id, date, comparableCount: 0, isInFittedArea },
+    ...overrides,
+  });
 }
 
 /** A `MortgageResponse` with a monthly payment of €948.42. */

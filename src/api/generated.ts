@@ -1,6 +1,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "addresses",
+  "appraisal",
   "ai_jobs",
   "alerts",
   "accounts",
@@ -42,6 +43,27 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["addresses"],
+      }),
+      startAppraisal: build.mutation<
+        StartAppraisalApiResponse,
+        StartAppraisalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/appraisal`,
+          method: "POST",
+          body: queryArg.jobRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["appraisal"],
+      }),
+      getAppraisalAccuracy: build.query<
+        GetAppraisalAccuracyApiResponse,
+        GetAppraisalAccuracyApiArg
+      >({
+        query: () => ({ url: `/ai/appraisal/accuracy` }),
+        providesTags: ["appraisal"],
       }),
       listAiJobs: build.query<ListAiJobsApiResponse, ListAiJobsApiArg>({
         query: (queryArg) => ({
@@ -213,6 +235,19 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["homes"],
       }),
+      listAppraisals: build.query<
+        ListAppraisalsApiResponse,
+        ListAppraisalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/appraisals`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["appraisal"],
+      }),
       listBills: build.query<ListBillsApiResponse, ListBillsApiArg>({
         query: (queryArg) => ({
           url: `/homes/${queryArg.homeId}/bills`,
@@ -343,6 +378,18 @@ const injectedRtkApi = api
         }),
         providesTags: ["homes"],
       }),
+      getAppraisalReport: build.query<
+        GetAppraisalReportApiResponse,
+        GetAppraisalReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/valuations/${queryArg.valuationId}/report`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["appraisal"],
+      }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
@@ -416,6 +463,15 @@ export type FindNearestAddressApiArg = {
   lat: number;
   lng: number;
 };
+export type StartAppraisalApiResponse =
+  /** status 202 Accepted */ AppraisalJobResponse;
+export type StartAppraisalApiArg = {
+  "Idempotency-Key": string;
+  jobRequest: JobRequest;
+};
+export type GetAppraisalAccuracyApiResponse =
+  /** status 200 OK */ AccuracyResponse;
+export type GetAppraisalAccuracyApiArg = void;
 export type ListAiJobsApiResponse = /** status 200 OK */ AiJobPage;
 export type ListAiJobsApiArg = {
   cursor?: string | null;
@@ -497,6 +553,12 @@ export type UpdateHomeApiArg = {
   homeId: string;
   updateHomeRequest: UpdateHomeRequest;
 };
+export type ListAppraisalsApiResponse = /** status 200 OK */ ValuationPage;
+export type ListAppraisalsApiArg = {
+  homeId: string;
+  cursor?: string | null;
+  limit?: number;
+};
 export type ListBillsApiResponse = /** status 200 OK */ BillPage;
 export type ListBillsApiArg = {
   homeId: string;
@@ -571,6 +633,12 @@ export type ListValuationsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type GetAppraisalReportApiResponse = unknown;
+export type GetAppraisalReportApiArg = {
+  homeId: string;
+  valuationId: string;
+  language?: "en" | "it";
+};
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 OK */ UserResponse;
@@ -626,7 +694,88 @@ export type NearestAddressResponse = {
   item: AddressResponse | null;
 };
 export type PaidAction = "appraisal" | "bill" | "renovation" | "listing";
+export type FactorName =
+  | "market"
+  | "location"
+  | "size"
+  | "property_type"
+  | "floor"
+  | "lift"
+  | "condition"
+  | "year"
+  | "energy"
+  | "rooms"
+  | "bathrooms"
+  | "balcony"
+  | "terrace"
+  | "garden"
+  | "cellar"
+  | "parking"
+  | "comparables";
+export type ValuationFactor = {
+  deltaPct: number;
+  name: FactorName;
+};
+export type PartialAppraisal = {
+  baseValue: number;
+  factors: ValuationFactor[];
+  pendingFactorNames: FactorName[];
+  zoneEurM2: number;
+};
+export type AppraisalSummary = {
+  comparableCount: number;
+  date: string;
+  id: string;
+  isInFittedArea: boolean;
+};
+export type ValuationSource = "quick" | "ai";
+export type ValuationResponse = {
+  appraisal: AppraisalSummary | null;
+  askingPrice: number | null;
+  askingPriceHigh: number | null;
+  askingPriceLow: number | null;
+  baseValue: number;
+  date: string;
+  factors: ValuationFactor[];
+  high: number;
+  homeId: string;
+  id: string;
+  isOutdated: boolean;
+  low: number;
+  modelVersion: string;
+  semester: string;
+  source: ValuationSource;
+  value: number;
+  zoneEurM2: number;
+};
 export type JobStatus = "queued" | "running" | "succeeded" | "failed";
+export type AppraisalJobResponse = {
+  cost: number;
+  createdAt: string;
+  errorCode: string | null;
+  expiresAt: string;
+  homeId: string;
+  id: string;
+  isAcknowledged: boolean;
+  kind: PaidAction;
+  partialResult: PartialAppraisal | null;
+  progress: number;
+  result: ValuationResponse | null;
+  revision: number;
+  stage: string | null;
+  status: JobStatus;
+};
+export type JobRequest = {
+  expectedCost: number;
+  homeId: string;
+};
+export type AccuracyResponse = {
+  dataYear: number;
+  listingCount: number;
+  medianErrorPct: number;
+  rangeCoveragePct: number;
+  zonePriceErrorPct: number;
+};
 export type AiJobResponse = {
   cost: number;
   createdAt: string;
@@ -814,44 +963,6 @@ export type MortgageResponse = {
 };
 export type NoValuationReason = "outside_coverage" | "zone_without_quotation";
 export type PropertyType = "apartment" | "penthouse" | "house";
-export type FactorName =
-  | "market"
-  | "location"
-  | "size"
-  | "property_type"
-  | "floor"
-  | "lift"
-  | "condition"
-  | "year"
-  | "energy"
-  | "rooms"
-  | "bathrooms"
-  | "balcony"
-  | "terrace"
-  | "garden"
-  | "cellar"
-  | "parking"
-  | "comparables";
-export type ValuationFactor = {
-  deltaPct: number;
-  name: FactorName;
-};
-export type ValuationSource = "quick" | "ai";
-export type ValuationResponse = {
-  baseValue: number;
-  date: string;
-  factors: ValuationFactor[];
-  high: number;
-  homeId: string;
-  id: string;
-  isOutdated: boolean;
-  low: number;
-  modelVersion: string;
-  semester: string;
-  source: ValuationSource;
-  value: number;
-  zoneEurM2: number;
-};
 export type ValueHistoryPoint = {
   date: string;
   isReconstructed: boolean;
@@ -987,6 +1098,10 @@ export type UpdateHomeRequest = {
   terrace?: boolean | null;
   year?: number | null;
 };
+export type ValuationPage = {
+  items: ValuationResponse[];
+  nextCursor: string | null;
+};
 export type BillCategory =
   | "electricity"
   | "gas"
@@ -1078,10 +1193,6 @@ export type MortgageTermsRequest = {
   termMonths: number;
 };
 export type PhotoSize = "display" | "thumbnail";
-export type ValuationPage = {
-  items: ValuationResponse[];
-  nextCursor: string | null;
-};
 export type AccountUpdateRequest = {
   biometricLock?: boolean;
   displayName?: string | null;
@@ -1175,6 +1286,9 @@ export const {
   useLazySearchAddressesQuery,
   useFindNearestAddressQuery,
   useLazyFindNearestAddressQuery,
+  useStartAppraisalMutation,
+  useGetAppraisalAccuracyQuery,
+  useLazyGetAppraisalAccuracyQuery,
   useListAiJobsQuery,
   useLazyListAiJobsQuery,
   useGetAiJobQuery,
@@ -1208,6 +1322,8 @@ export const {
   useGetHomeQuery,
   useLazyGetHomeQuery,
   useUpdateHomeMutation,
+  useListAppraisalsQuery,
+  useLazyListAppraisalsQuery,
   useListBillsQuery,
   useLazyListBillsQuery,
   useCreateBillMutation,
@@ -1226,6 +1342,8 @@ export const {
   useLazyGetHomePhotoQuery,
   useListValuationsQuery,
   useLazyListValuationsQuery,
+  useGetAppraisalReportQuery,
+  useLazyGetAppraisalReportQuery,
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,

@@ -429,6 +429,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "appraisals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("zone_name", sa.Text(), nullable=False),
+        sa.Column("features_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("comparable_count", sa.Integer(), nullable=False),
+        sa.Column("is_in_fitted_area", sa.Boolean(), nullable=False),
+        sa.Column("median_error_pct", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_appraisals_home_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appraisals")),
+    )
+    op.create_index(op.f("ix_appraisals_home_id"), "appraisals", ["home_id"], unique=False)
+    op.create_table(
         "bills",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("home_id", sa.Uuid(), nullable=False),
@@ -531,39 +548,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("home_id", name=op.f("pk_mortgages")),
     )
     op.create_table(
-        "valuations",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("home_id", sa.Uuid(), nullable=False),
-        sa.Column("value", sa.Numeric(precision=12, scale=2), nullable=False),
-        sa.Column("low", sa.Numeric(precision=12, scale=2), nullable=False),
-        sa.Column("high", sa.Numeric(precision=12, scale=2), nullable=False),
-        sa.Column("factors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("factor_product", sa.Numeric(), nullable=False),
-        sa.Column(
-            "source",
-            sa.Enum("quick", "ai", name="valuationsource", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.Column("area_m2", sa.Numeric(precision=6, scale=2), nullable=False),
-        sa.Column("zone_eur_m2", sa.Numeric(precision=12, scale=2), nullable=False),
-        sa.Column("semester", sa.Text(), nullable=False),
-        sa.Column("model_version", sa.Text(), nullable=False),
-        sa.Column("is_outdated", sa.Boolean(), nullable=False),
-        sa.Column("is_alert_baseline", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["home_id"], ["homes.id"], name=op.f("fk_valuations_home_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_valuations")),
-    )
-    op.create_index(
-        op.f("ix_valuations_home_id_sequence_number"),
-        "valuations",
-        ["home_id", "sequence_number"],
-        unique=False,
-    )
-    op.create_table(
         "coin_reservations",
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -619,22 +603,71 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_mortgage_rate_changes_home_id"), "mortgage_rate_changes", ["home_id"], unique=False
     )
+    op.create_table(
+        "valuations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("value", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("low", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("high", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("factors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("factor_product", sa.Numeric(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("quick", "ai", name="valuationsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("area_m2", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column("zone_eur_m2", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("semester", sa.Text(), nullable=False),
+        sa.Column("model_version", sa.Text(), nullable=False),
+        sa.Column("is_outdated", sa.Boolean(), nullable=False),
+        sa.Column("is_alert_baseline", sa.Boolean(), nullable=False),
+        sa.Column("asking_price", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("asking_price_low", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("asking_price_high", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("appraisal_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["appraisal_id"],
+            ["appraisals.id"],
+            name=op.f("fk_valuations_appraisal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_valuations_home_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_valuations")),
+    )
+    op.create_index(
+        op.f("ix_valuations_appraisal_id"), "valuations", ["appraisal_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_valuations_home_id_sequence_number"),
+        "valuations",
+        ["home_id", "sequence_number"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_valuations_home_id_sequence_number"), table_name="valuations")
+    op.drop_index(op.f("ix_valuations_appraisal_id"), table_name="valuations")
+    op.drop_table("valuations")
     op.drop_index(op.f("ix_mortgage_rate_changes_home_id"), table_name="mortgage_rate_changes")
     op.drop_table("mortgage_rate_changes")
     op.drop_index(op.f("ix_mortgage_prepayments_home_id"), table_name="mortgage_prepayments")
     op.drop_table("mortgage_prepayments")
     op.drop_index(op.f("ix_coin_reservations_user_id"), table_name="coin_reservations")
     op.drop_table("coin_reservations")
-    op.drop_index(op.f("ix_valuations_home_id_sequence_number"), table_name="valuations")
-    op.drop_table("valuations")
     op.drop_table("mortgages")
     op.drop_index(op.f("ix_entries_home_id_created_at_id"), table_name="entries")
     op.drop_table("entries")
     op.drop_index(op.f("ix_bills_home_id_created_at_id"), table_name="bills")
     op.drop_table("bills")
+    op.drop_index(op.f("ix_appraisals_home_id"), table_name="appraisals")
+    op.drop_table("appraisals")
     op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
     op.drop_index(op.f("ix_alerts_home_id"), table_name="alerts")
     op.drop_table("alerts")

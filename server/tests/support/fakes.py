@@ -1,7 +1,9 @@
 """In-memory services for tests."""
 
+from soglia.appraisal.model.records import Appraisal
 from soglia.billing.models import Store
 from soglia.billing.verification import VerifiedPurchase
+from soglia.valuation.estimate import Estimate, Factor, FactorName, ValuationSource, apply_deltas
 
 
 class OutboxMailer:
@@ -50,3 +52,26 @@ class FakeBilling:
 
 class FakeAiEngine:
     """Returns a fixed output for each kind of job."""
+
+    def __init__(self):
+        self.appraisal_deltas = {FactorName.LOCATION: 10.0, FactorName.FLOOR: -5.0}
+
+    def appraise_home(self, home):
+        deltas = self.appraisal_deltas
+        value = apply_deltas(home.base_value, deltas.values())
+        return Appraisal(
+            estimate=Estimate(
+                value=value,
+                low=apply_deltas(value, [-20]),
+                high=apply_deltas(value, [20]),
+                factors=[Factor(name=name, delta_pct=delta) for name, delta in deltas.items()],
+                source=ValuationSource.AI,
+                model_version="fake",
+            ),
+            asking_price=apply_deltas(value, [8]),
+            asking_price_low=apply_deltas(value, [-10]),
+            asking_price_high=apply_deltas(value, [30]),
+            comparable_count=0,
+            is_in_fitted_area=True,
+            median_error_pct=10.5,
+        )

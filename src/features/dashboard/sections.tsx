@@ -1,6 +1,12 @@
 import { router } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
+import {
+  AccuracyLink,
+  AppraisalBar,
+  AppraisalHistory,
+  AskingPriceCard,
+} from '@/features/appraisal';
 import { AddBillBar, FinancesSection } from '@/features/finances';
 import { getEditHomeHref, type Home } from '@/features/homes';
 import { ValueSection } from '@/features/value';
@@ -30,6 +36,13 @@ function ValueContent({ home }: SectionProps): ReactElement {
       home={home}
       isSyncPending={home.isWaiting}
       onEditDetails={() => router.navigate(getEditHomeHref(home.id))}
+      afterEstimate={<AskingPriceCard home={home} />}
+      afterFactors={
+        <>
+          {home.valuation && <AccuracyLink />}
+          <AppraisalHistory home={home} />
+        </>
+      }
     />
   );
 }
@@ -37,6 +50,6 @@ function ValueContent({ home }: SectionProps): ReactElement {
 /** In tab order; the first is the default. */
 export const SECTIONS: readonly [Section, ...Section[]] = [
   { id: 'home', Content: OverviewSection },
-  { id: 'value', Content: ValueContent },
+  { id: 'value', Content: ValueContent, Footer: AppraisalBar },
   { id: 'finances', Content: FinancesSection, Footer: AddBillBar },
 ];

@@ -16,16 +16,24 @@ interface EstimateCardProps {
 
 export function EstimateCard({ valuation, history }: EstimateCardProps): ReactElement {
   const { t } = useTranslation('value');
-  const { formatEuros } = useFormatter();
+  const { formatDayAndMonth, formatEuros } = useFormatter();
+  const { appraisal } = valuation;
 
   return (
     <Card className="gap-3">
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text role="heading" variant="footnote" color="secondary">
-            {t('estimate.title')}
+            {t(appraisal ? 'estimate.saleValue' : 'estimate.title')}
           </Text>
-          {valuation.source === 'quick' && <Badge icon="flash" label={t('estimate.quick')} />}
+          {appraisal ? (
+            <Badge
+              icon="sparkles"
+              label={t('estimate.appraisal', { date: formatDayAndMonth(appraisal.date) })}
+            />
+          ) : (
+            <Badge icon="flash" label={t('estimate.quick')} />
+          )}
         </View>
         <CountUp
           variant="display"

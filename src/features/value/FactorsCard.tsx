@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +45,12 @@ function AmountRow({
 export function FactorsCard({ valuation, valuedHome }: FactorsCardProps): ReactElement {
   const { t } = useTranslation(['value', 'homes']);
   const { formatArea, formatEuros, formatEurosPerSquareMetre } = useFormatter();
-  const factors = sortBy(valuation.factors, (factor) => -Math.abs(factor.deltaPct));
+  // An effect that displays as 0.0% also takes the neutral reason and colour.
+  const roundedFactors = valuation.factors.map(({ name, deltaPct }) => ({
+    name,
+    deltaPct: round(deltaPct, 1),
+  }));
+  const factors = sortBy(roundedFactors, (factor) => -Math.abs(factor.deltaPct));
   const maxDeltaPct = Math.max(MIN_BAR_SCALE_PCT, Math.abs(factors[0]?.deltaPct ?? 0));
   const areaM2 = valuation.baseValue / valuation.zoneEurM2;
   const zone = valuedHome?.zone;

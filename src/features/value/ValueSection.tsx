@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,12 +16,16 @@ interface ValueSectionProps {
   /** Whether `home` includes edits that the server has not yet valued. */
   isSyncPending?: boolean;
   onEditDetails: () => void;
+  afterEstimate?: ReactNode;
+  afterFactors?: ReactNode;
 }
 
 export function ValueSection({
   home,
   isSyncPending = false,
   onEditDetails,
+  afterEstimate,
+  afterFactors,
 }: ValueSectionProps): ReactElement {
   const { t } = useTranslation('value');
   const { formatSemester } = useFormatter();
@@ -36,12 +40,17 @@ export function ValueSection({
       {valuation ? (
         <>
           <EstimateCard valuation={valuation} history={home.valueHistory} />
+          {afterEstimate}
           <FactorsCard valuation={valuation} valuedHome={isSyncPending ? null : home} />
           <DetailsInvitation home={home} onEditDetails={onEditDetails} />
+          {afterFactors}
           <Notice message={t('source', { semester: formatSemester(valuation.semester) })} />
         </>
       ) : (
-        <NoValuationCard home={home} onEditDetails={onEditDetails} />
+        <>
+          <NoValuationCard home={home} onEditDetails={onEditDetails} />
+          {afterFactors}
+        </>
       )}
     </View>
   );

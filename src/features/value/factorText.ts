@@ -14,18 +14,22 @@ function describeFloor(floor: number, t: Translate): string {
 
 /** Returns the value of the feature behind factor `name`, or null if the name alone says it. */
 export function describeFeature(name: FactorName, home: LocalHome, t: Translate): string | null {
-  const { propertyType, floor, condition, year, energyClass, bathrooms } = home;
+  const { propertyType, floor, lift, condition, year, energyClass, rooms, bathrooms } = home;
   switch (name) {
     case 'property_type':
       return propertyType && t(`homes:propertyType.${propertyType}`);
     case 'floor':
       return floor === null ? null : describeFloor(floor, t);
+    case 'lift':
+      return lift === null ? null : t(lift ? 'feature.lift' : 'feature.noLift');
     case 'condition':
       return condition && t(`feature.condition.${condition}`);
     case 'year':
       return year === null ? null : t('feature.year', { year });
     case 'energy':
       return energyClass && t('feature.energy', { energyClass });
+    case 'rooms':
+      return rooms === null ? null : t('homes:roomCount', { count: rooms });
     case 'bathrooms':
       return bathrooms === null ? null : t('feature.bathrooms', { count: bathrooms });
     default:

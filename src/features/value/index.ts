@@ -1,4 +1,5 @@
 export { getChangeColor } from './changeColor';
+export { describeFeature } from './factorText';
 export { buildTimeTicks } from './history';
 export { PeriodChips } from './PeriodChips';
 export { ValueSection } from './ValueSection';

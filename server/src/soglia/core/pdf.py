@@ -3,11 +3,10 @@
 import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
-from io import BytesIO
 from typing import cast
 
 import fontpkg
-from flask import Response, send_file
+from flask import Response
 from fpdf import FPDF, FontFace, XPos, YPos
 from fpdf.fonts import TTFFont
 
@@ -95,9 +94,10 @@ class PdfReport(FPDF):
                 self.rect(left, self.y, width, _FIGURE_HEIGHT, "F", True, corner_radius=3)
             self._set_style(9, _MUTED)
             self.text(left + 5, self.y + 7, figure.label)
-            self.text(left + 5, self.y + 21.5, figure.detail)
             self._set_style(20, _NAVY, is_bold=True)
             self.text(left + 5, self.y + 15.5, figure.value)
+            self._set_style(9, _MUTED)
+            self.text(left + 5, self.y + 21.5, figure.detail)
         self.ln(_FIGURE_HEIGHT + _FIGURE_GAP)
 
     def add_table(
@@ -156,5 +156,6 @@ class PdfReport(FPDF):
 
 
 def send_pdf(report: PdfReport, file_name: str) -> Response:
-    content = BytesIO(report.output())
-    return send_file(content, "application/pdf", as_attachment=True, download_name=file_name)
+    response = Response(bytes(report.output()), mimetype="application/pdf")
+    response.headers.set("Content-Disposition", "attachment", filename=file_name)
+    return response

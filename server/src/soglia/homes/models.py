@@ -15,6 +15,7 @@ from soglia.cities.models import Zone
 from soglia.cities.semesters import Semester
 from soglia.core.clock import get_current_date, get_current_time
 from soglia.core.database import Base
+from soglia.homes.appraisal_models import AppraisalRecord
 from soglia.homes.mortgage_models import Mortgage
 from soglia.photos.models import Photo
 from soglia.valuation.estimate import Factor, ValuationSource, multiply_deltas, round_to_euro
@@ -99,7 +100,8 @@ class Valuation(Base):
     """A valuation becomes outdated when its home's location or features change.
 
     Value alerts compare with the latest `is_alert_baseline` valuation. Only the daily check writes
-    false, so an owner's edit or appraisal resets the baseline.
+    false, so an owner's edit or appraisal resets the baseline. Only a paid valuation has an
+    `appraisal` and asking prices.
     """
 
     __tablename__ = "valuations"
@@ -121,6 +123,14 @@ class Valuation(Base):
     model_version: Mapped[str]
     is_outdated: Mapped[bool] = mapped_column(default=False)
     is_alert_baseline: Mapped[bool] = mapped_column(default=True)
+    asking_price: Mapped[Decimal | None]
+    asking_price_low: Mapped[Decimal | None]
+    asking_price_high: Mapped[Decimal | None]
+    appraisal_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(AppraisalRecord.id, ondelete="CASCADE"), index=True
+    )
+
+    appraisal: Mapped[AppraisalRecord | None] = relationship(lazy="joined")
 
     @validates("factors")
     def _set_factor_product(self, _key: str, factors: list[Factor]) -> list[Factor]:

@@ -115,8 +115,18 @@ class ValuationFactor(ResponseSchema):
     delta_pct: float
 
 
+class AppraisalSummary(ResponseSchema):
+    id: UUID
+    date: datetime.date
+    comparable_count: int
+    is_in_fitted_area: bool
+
+
 class ValuationResponse(ResponseSchema):
-    """`value` is `baseValue` times every factor; `low` to `high` is the 80% range."""
+    """`value` is `baseValue` times every factor; `low` to `high` is the 80% range.
+
+    `appraisal` and the asking prices are null in a quick estimate.
+    """
 
     id: UUID
     home_id: UUID
@@ -131,6 +141,10 @@ class ValuationResponse(ResponseSchema):
     semester: str
     model_version: str
     is_outdated: bool
+    asking_price: Euros | None
+    asking_price_low: Euros | None
+    asking_price_high: Euros | None
+    appraisal: AppraisalSummary | None
 
 
 class ValuationPage(PageResponse[ValuationResponse]):

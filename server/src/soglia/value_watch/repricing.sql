@@ -13,12 +13,19 @@ WITH priced AS (
         latest.factor_product,
         latest.source,
         latest.model_version,
+        latest.appraisal_id,
         zones.median_eur_m2 <> latest.zone_eur_m2 AS has_new_price,
         round(latest.area_m2 * zones.median_eur_m2 * latest.factor_product) AS value,
         round(latest.low * zones.median_eur_m2 / (latest.zone_eur_m2 * :range_step))
             * :range_step AS low,
         round(latest.high * zones.median_eur_m2 / (latest.zone_eur_m2 * :range_step))
-            * :range_step AS high
+            * :range_step AS high,
+        round(latest.asking_price * zones.median_eur_m2 / (latest.zone_eur_m2 * :range_step))
+            * :range_step AS asking_price,
+        round(latest.asking_price_low * zones.median_eur_m2 / (latest.zone_eur_m2 * :range_step))
+            * :range_step AS asking_price_low,
+        round(latest.asking_price_high * zones.median_eur_m2 / (latest.zone_eur_m2 * :range_step))
+            * :range_step AS asking_price_high
     FROM homes
     JOIN zones ON zones.id = homes.zone_id
     CROSS JOIN LATERAL (
@@ -62,11 +69,13 @@ changed AS (
 new_valuations AS (
     INSERT INTO valuations (
         id, home_id, value, low, high, factors, factor_product, source, date,
-        area_m2, zone_eur_m2, semester, model_version, is_outdated, is_alert_baseline
+        area_m2, zone_eur_m2, semester, model_version, is_outdated, is_alert_baseline,
+        appraisal_id, asking_price, asking_price_low, asking_price_high
     )
     SELECT
         gen_random_uuid(), home_id, value, low, high, factors, factor_product, source, :current_date,
-        area_m2, zone_eur_m2, semester, model_version, false, raises_alert
+        area_m2, zone_eur_m2, semester, model_version, false, raises_alert,
+        appraisal_id, asking_price, asking_price_low, asking_price_high
     FROM changed
 ),
 

@@ -1,0 +1,15 @@
+"""The part of the AI engine that appraises a home."""
+
+from typing import Protocol, cast
+
+from flask import current_app
+
+from soglia.appraisal.model.records import Appraisal, LocatedHome
+
+
+class Appraiser(Protocol):
+    def appraise_home(self, home: LocatedHome) -> Appraisal: ...
+
+
+def get_appraiser() -> Appraiser:
+    return cast(Appraiser, current_app.extensions["services"].ai_engine)

@@ -1,0 +1,28 @@
+"""Reading a home's appraisals."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from soglia.appraisal.report import AppraisalReport
+from soglia.core.database import db
+from soglia.core.errors import NotFoundError
+from soglia.core.formatting import Language
+from soglia.core.pagination import Page, PageQuery, fetch_page
+from soglia.core.pdf import PdfReport
+from soglia.homes.models import Home, Valuation
+
+
+def list_appraisals(home: Home, query: PageQuery) -> Page[Valuation]:
+    """Return each appraisal's first valuation, newest first."""
+    statement = select(Valuation).where(
+        Valuation.home_id == home.id, Valuation.id == Valuation.appraisal_id
+    )
+    return fetch_page(statement, query, [Valuation.sequence_number], descending=True)
+
+
+def build_report(home: Home, valuation_id: UUID, language: Language) -> PdfReport:
+    valuation = db.session.get(Valuation, valuation_id)
+    if valuation is None or valuation.home_id != home.id or valuation.appraisal is None:
+        raise NotFoundError("Appraisal", valuation_id)
+    return AppraisalReport(valuation, valuation.appraisal, language).build_pdf()

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { getEditHomeHref, type Home } from '@/features/homes';
+import { usePaidAction, type Job, type PaidAction } from '@/features/jobs';
+import { useFormatter } from '@/format';
+import type { Action } from '@/ui';
+
+interface AppraisalAction {
+  action: PaidAction;
+  /** Editing the home gives a new quick estimate, free. */
+  alternative: Action;
+}
+
+export function useAppraisalAction(home: Home, onStarted?: (job: Job) => void): AppraisalAction {
+  const { t } = useTranslation('appraisal');
+  const { formatDate } = useFormatter();
+  const appraisal = home.valuation?.appraisal;
+  const alternative = {
+    label: t('progress.alternative'),
+    onPress: () => router.navigate(getEditHomeHref(home.id)),
+  };
+  const action = usePaidAction({
+    kind: 'appraisal',
+    homeId: home.id,
+    note: appraisal ? t('action.unchanged', { date: formatDate(appraisal.date) }) : undefined,
+    alternative,
+    onStarted,
+  });
+  return { action, alternative };
+}
