@@ -1,13 +1,18 @@
 """The service behind the paid jobs. Each domain declares the protocol of its own method."""
 
+from decimal import Decimal
 from typing import Protocol
 
 from soglia.appraisal.engine import Appraiser
 from soglia.appraisal.model.appraise import compute_appraisal
 from soglia.appraisal.model.records import Appraisal, LocatedHome
+from soglia.renovation.job import RenovationQuoter
+from soglia.renovation.plan import RenovationPlan
+from soglia.renovation.quote import Quote, compute_quote
+from soglia.valuation.features import HomeFeatures
 
 
-class AiEngine(Appraiser, Protocol):
+class AiEngine(Appraiser, RenovationQuoter, Protocol):
     """One method per kind of job."""
 
 
@@ -16,3 +21,8 @@ class LocalAiEngine:
 
     def appraise_home(self, home: LocatedHome) -> Appraisal:
         return compute_appraisal(home)
+
+    def quote_renovation(
+        self, plan: RenovationPlan, features: HomeFeatures, current_value: Decimal | None
+    ) -> Quote:
+        return compute_quote(plan, features, current_value)

@@ -4,6 +4,7 @@ from soglia.appraisal.model.records import Appraisal
 from soglia.billing.models import Store
 from soglia.billing.verification import VerifiedPurchase
 from soglia.valuation.estimate import Estimate, Factor, FactorName, ValuationSource, apply_deltas
+from tests.support.renovation import quote_works
 
 
 class OutboxMailer:
@@ -75,3 +76,5 @@ class FakeAiEngine:
             is_in_fitted_area=True,
             median_error_pct=10.5,
         )
+    def quote_renovation(self, plan, features, current_value):
+        return quote_works("painting")
