@@ -3,6 +3,7 @@ export const addTagTypes = [
   "addresses",
   "appraisal",
   "ai_jobs",
+  "renovation",
   "alerts",
   "accounts",
   "cities",
@@ -88,6 +89,20 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["ai_jobs"],
+      }),
+      startRenovationQuote: build.mutation<
+        StartRenovationQuoteApiResponse,
+        StartRenovationQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/renovation`,
+          method: "POST",
+          body: queryArg.renovationRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["renovation"],
       }),
       listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
         query: (queryArg) => ({
@@ -365,6 +380,41 @@ const injectedRtkApi = api
         }),
         providesTags: ["homes"],
       }),
+      listRenovationQuotes: build.query<
+        ListRenovationQuotesApiResponse,
+        ListRenovationQuotesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/renovation-quotes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["renovation"],
+      }),
+      deleteRenovationQuote: build.mutation<
+        DeleteRenovationQuoteApiResponse,
+        DeleteRenovationQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/renovation-quotes/${queryArg.quoteId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["renovation"],
+      }),
+      getRenovationQuotePdf: build.query<
+        GetRenovationQuotePdfApiResponse,
+        GetRenovationQuotePdfApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/renovation-quotes/${queryArg.quoteId}/pdf`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["renovation"],
+      }),
       listValuations: build.query<
         ListValuationsApiResponse,
         ListValuationsApiArg
@@ -484,6 +534,12 @@ export type GetAiJobApiArg = {
 export type AcknowledgeAiJobApiResponse = unknown;
 export type AcknowledgeAiJobApiArg = {
   jobId: string;
+};
+export type StartRenovationQuoteApiResponse =
+  /** status 202 Accepted */ RenovationJobResponse;
+export type StartRenovationQuoteApiArg = {
+  "Idempotency-Key": string;
+  renovationRequest: RenovationRequest;
 };
 export type ListAlertsApiResponse = /** status 200 OK */ AlertPage;
 export type ListAlertsApiArg = {
@@ -626,6 +682,23 @@ export type GetHomePhotoApiArg = {
   homeId: string;
   photoId: string;
   size?: PhotoSize;
+};
+export type ListRenovationQuotesApiResponse = /** status 200 OK */ QuotePage;
+export type ListRenovationQuotesApiArg = {
+  homeId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type DeleteRenovationQuoteApiResponse = unknown;
+export type DeleteRenovationQuoteApiArg = {
+  homeId: string;
+  quoteId: string;
+};
+export type GetRenovationQuotePdfApiResponse = unknown;
+export type GetRenovationQuotePdfApiArg = {
+  homeId: string;
+  quoteId: string;
+  language?: "en" | "it";
 };
 export type ListValuationsApiResponse = /** status 200 OK */ ValuationPage;
 export type ListValuationsApiArg = {
@@ -799,6 +872,101 @@ export type AiJobResponse = {
 export type AiJobPage = {
   items: AiJobResponse[];
   nextCursor: string | null;
+};
+export type AddedValue = {
+  amount: number;
+  currentValue: number;
+  fullRenovationGain: number;
+  renovatedShare: number;
+};
+export type TranslatedText = {
+  en: string;
+  it: string;
+};
+export type TariffUnit = "each" | "m" | "m2" | "m3" | "tonne";
+export type QuoteLine = {
+  amount: number;
+  code: string;
+  label: TranslatedText;
+  quantity: number;
+  unit: TariffUnit;
+  unitPrice: number;
+};
+export type RenovationWork =
+  | "layout"
+  | "floors"
+  | "bathrooms"
+  | "kitchen"
+  | "wiring"
+  | "heating"
+  | "windows"
+  | "doors"
+  | "painting"
+  | "false_ceilings"
+  | "air_conditioning"
+  | "entrance_door";
+export type QuoteGroup = {
+  amount: number;
+  lines: QuoteLine[];
+  name: RenovationWork | "disposal";
+  note: TranslatedText;
+};
+export type FinishLevel = "basic" | "standard" | "premium";
+export type RenovationPlan = {
+  areaM2: number;
+  bathrooms: number;
+  finish: FinishLevel;
+  includesKitchen: boolean;
+  rooms: number;
+  works: RenovationWork[];
+};
+export type VatLine = {
+  amount: number;
+  rate: number;
+  taxableAmount: number;
+};
+export type QuoteResponse = {
+  addedValue: AddedValue | null;
+  areaNote: TranslatedText;
+  createdAt: string;
+  edition: string;
+  fees: number;
+  groups: QuoteGroup[];
+  high: number;
+  homeId: string;
+  id: string;
+  low: number;
+  plan: RenovationPlan;
+  publisher: string;
+  total: number;
+  vat: VatLine[];
+  worksAmount: number;
+};
+export type RenovationJobResponse = {
+  cost: number;
+  createdAt: string;
+  errorCode: string | null;
+  expiresAt: string;
+  homeId: string;
+  id: string;
+  isAcknowledged: boolean;
+  kind: PaidAction;
+  partialResult: null;
+  progress: number;
+  result: QuoteResponse | null;
+  revision: number;
+  stage: string | null;
+  status: JobStatus;
+};
+export type RenovationRequest = {
+  areaM2: number;
+  bathrooms: number;
+  expectedCost: number;
+  finish: FinishLevel;
+  homeId: string;
+  includesKitchen: boolean;
+  rooms: number;
+  works: RenovationWork[];
 };
 export type ValueAlertPayload = {
   address: string;
@@ -1193,6 +1361,10 @@ export type MortgageTermsRequest = {
   termMonths: number;
 };
 export type PhotoSize = "display" | "thumbnail";
+export type QuotePage = {
+  items: QuoteResponse[];
+  nextCursor: string | null;
+};
 export type AccountUpdateRequest = {
   biometricLock?: boolean;
   displayName?: string | null;
@@ -1294,6 +1466,7 @@ export const {
   useGetAiJobQuery,
   useLazyGetAiJobQuery,
   useAcknowledgeAiJobMutation,
+  useStartRenovationQuoteMutation,
   useListAlertsQuery,
   useLazyListAlertsQuery,
   useMarkAllAlertsReadMutation,
@@ -1340,6 +1513,11 @@ export const {
   useSetMortgageTermsMutation,
   useGetHomePhotoQuery,
   useLazyGetHomePhotoQuery,
+  useListRenovationQuotesQuery,
+  useLazyListRenovationQuotesQuery,
+  useDeleteRenovationQuoteMutation,
+  useGetRenovationQuotePdfQuery,
+  useLazyGetRenovationQuotePdfQuery,
   useListValuationsQuery,
   useLazyListValuationsQuery,
   useGetAppraisalReportQuery,

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Dock, type DockItem } from '@/ui';
 
 export default function TabsLayout(): ReactElement {
-  const { t } = useTranslation(['homes', 'profile']);
+  const { t } = useTranslation(['homes', 'profile', 'tools']);
   const items: DockItem[] = [
     { routeName: 'index', label: t('tab'), icon: 'home-outline', activeIcon: 'home' },
+    { routeName: 'tools', label: t('tools:title'), icon: 'grid-outline', activeIcon: 'grid' },
     {
       routeName: 'profile',
       label: t('profile:title'),

@@ -548,6 +548,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("home_id", name=op.f("pk_mortgages")),
     )
     op.create_table(
+        "renovation_quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_renovation_quotes_home_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_renovation_quotes")),
+    )
+    op.create_index(
+        op.f("ix_renovation_quotes_home_id_created_at_id"),
+        "renovation_quotes",
+        ["home_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "coin_reservations",
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -661,6 +678,10 @@ def downgrade() -> None:
     op.drop_table("mortgage_prepayments")
     op.drop_index(op.f("ix_coin_reservations_user_id"), table_name="coin_reservations")
     op.drop_table("coin_reservations")
+    op.drop_index(
+        op.f("ix_renovation_quotes_home_id_created_at_id"), table_name="renovation_quotes"
+    )
+    op.drop_table("renovation_quotes")
     op.drop_table("mortgages")
     op.drop_index(op.f("ix_entries_home_id_created_at_id"), table_name="entries")
     op.drop_table("entries")

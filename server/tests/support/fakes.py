@@ -76,5 +76,6 @@ class FakeAiEngine:
             is_in_fitted_area=True,
             median_error_pct=10.5,
         )
+
     def quote_renovation(self, plan, features, current_value):
         return quote_works("painting")

@@ -9,6 +9,7 @@ import {
 } from '@/features/appraisal';
 import { AddBillBar, FinancesSection } from '@/features/finances';
 import { getEditHomeHref, type Home } from '@/features/homes';
+import { ServicesSection } from '@/features/tools';
 import { ValueSection } from '@/features/value';
 import type homesText from '@/i18n/en/homes.json';
 
@@ -52,4 +53,5 @@ export const SECTIONS: readonly [Section, ...Section[]] = [
   { id: 'home', Content: OverviewSection },
   { id: 'value', Content: ValueContent, Footer: AppraisalBar },
   { id: 'finances', Content: FinancesSection, Footer: AddBillBar },
+  { id: 'services', Content: ServicesSection },
 ];

@@ -3,5 +3,5 @@ export { entryCollection, useEntries, type Entry } from './collection';
 export { EditEntryScreen } from './EditEntryScreen';
 export { EntriesScreen } from './EntriesScreen';
 export { EntryForm } from './EntryForm';
-export { getEntriesHref, getEntryHref } from './hrefs';
+export { getEntriesHref, getEntryHref, getNewEntryHref } from './hrefs';
 export { listOccurrences } from './recurrence';

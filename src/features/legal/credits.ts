@@ -3,7 +3,7 @@ export interface Credit {
   url: string;
   license?: string;
   /** A key of `legal:sources.usage`. */
-  usage?: 'omi' | 'anncsu' | 'streetNames';
+  usage?: 'omi' | 'anncsu' | 'streetNames' | 'priceList';
 }
 
 export const DATA_CREDITS: Credit[] = [
@@ -21,6 +21,7 @@ export const DATA_CREDITS: Credit[] = [
     url: 'https://www.anncsu.gov.it',
   },
   { name: 'Roma Capitale', usage: 'streetNames', url: 'https://dati.comune.roma.it' },
+  { name: 'Regione Lazio', usage: 'priceList', url: 'https://www.regione.lazio.it' },
 ];
 
 export const DESIGN_CREDITS: Credit[] = [

@@ -7,7 +7,7 @@ import { getOwnershipHref } from '@/features/ownership';
 
 import type { LineSource } from './lines';
 
-export function getStatementHref(homeId: string, year: number): Href {
+export function getStatementHref(homeId: string, year?: number): Href {
   return { pathname: '/homes/[homeId]/statement', params: { homeId, year } };
 }
 

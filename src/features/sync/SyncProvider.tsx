@@ -4,9 +4,10 @@ import { billCollection } from '@/features/bills';
 import { entryCollection } from '@/features/entries';
 import { homeCollection, useHomes, type Home } from '@/features/homes';
 import { useImuRules } from '@/features/ownership';
+import { quoteCollection } from '@/features/renovation';
 import { CollectionsContext, useImageUri } from '@/offline';
 
-const CHILD_COLLECTIONS = [billCollection, entryCollection];
+const CHILD_COLLECTIONS = [billCollection, entryCollection, quoteCollection];
 const COLLECTIONS = [homeCollection, ...CHILD_COLLECTIONS];
 
 /** Registers the app's collections, and keeps every home cached whichever screens are opened. */

@@ -22,6 +22,7 @@ import profile from './profile.json';
 import renovation from './renovation.json';
 import shell from './shell.json';
 import statement from './statement.json';
+import tools from './tools.json';
 import value from './value.json';
 
 export const italian = {
@@ -49,5 +50,6 @@ export const italian = {
   renovation,
   shell,
   statement,
+  tools,
   value,
 };

@@ -1,0 +1,2 @@
+export { ServicesSection } from './ServicesSection';
+export { ToolsScreen } from './ToolsScreen';
