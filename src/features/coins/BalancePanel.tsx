@@ -21,7 +21,7 @@ export function BalancePanel({ balance, reservedCount }: BalancePanelProps): Rea
           {t('balance')}
         </Text>
         <CountUp
-          variant="hero"
+          variant="display"
           color="white"
           value={balance}
           format={(count) => t('coinCount', { count: Math.round(count) })}

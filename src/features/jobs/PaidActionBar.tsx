@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useGetWalletQuery } from '@/api';
 import { PAID_ACTION_ICONS } from '@/features/coins';
@@ -7,6 +8,9 @@ import { useIsOnline } from '@/offline';
 import { ActionBar, Button, type Action } from '@/ui';
 
 import type { PaidAction } from './usePaidAction';
+
+/** Below this width in points, two buttons have no room for an icon. */
+const MIN_WIDTH_FOR_ICON = 390;
 
 interface PaidActionBarProps {
   action: PaidAction;
@@ -31,6 +35,8 @@ export function PaidActionBar({
   const { t } = useTranslation('jobs');
   const isOnline = useIsOnline();
   const { data: wallet } = useGetWalletQuery();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = !secondaryAction || width / fontScale >= MIN_WIDTH_FOR_ICON;
   const notice = isOnline ? disabledReason : t('offline');
   const caption = wallet ? t('bar.caption', { count: wallet.balance }) : t('sheet.guarantee');
 
@@ -38,11 +44,11 @@ export function PaidActionBar({
     <>
       <ActionBar caption={notice ?? caption}>
         {secondaryAction && (
-          <Button variant="secondary" className="max-w-[40%]" {...secondaryAction} />
+          <Button variant="secondary" className="max-w-[43%]" {...secondaryAction} />
         )}
         <Button
           className="flex-1"
-          icon={PAID_ACTION_ICONS[action.kind]}
+          icon={hasIcon ? PAID_ACTION_ICONS[action.kind] : undefined}
           label={wallet ? t('bar.label', { label, count: wallet.costs[action.kind] }) : label}
           disabled={notice !== undefined}
           onPress={onPress}
