@@ -2,7 +2,10 @@ import { buySmallestPack } from '../support/coins';
 import { expect, test } from '../support/fixtures';
 import { API_URL } from '../support/urls';
 
-test('a top-up reaches the balance, the history and the header', async ({ page, account: _account }) => {
+test('a top-up reaches the balance, the history and the header', async ({
+  page,
+  account: _account,
+}) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Wallet, 5 coins' }).click();
   await buySmallestPack(page);

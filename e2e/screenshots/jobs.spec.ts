@@ -3,7 +3,12 @@ import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 import { API_URL } from '../support/urls';
 
-test('running, ready and failed jobs on Homes', async ({ page, account, translate, saveScreenshot }) => {
+test('running, ready and failed jobs on Homes', async ({
+  page,
+  account,
+  translate,
+  saveScreenshot,
+}) => {
   const { id: homeId } = await createHome(account);
   const items = [
     createJob({ id: 'job-1', homeId }),

@@ -1,7 +1,7 @@
 import type { Middleware } from '@reduxjs/toolkit';
 
-import { pagedApi } from './pagedApi';
 import { api } from './generated';
+import { pagedApi } from './pagedApi';
 
 /** The queries whose responses are stored on the phone, so that they open offline. */
 const PERSISTED_ENDPOINTS = {
