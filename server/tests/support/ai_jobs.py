@@ -5,6 +5,8 @@ from uuid import uuid4
 
 import time_machine
 
+from tests.support.homes import list_valuations
+
 
 def post_job(client, path, home, expected_cost, key=None, **fields):
     """Send JSON, or a multipart form if `fields` has `file`, a `(stream, file_name)` pair."""
@@ -32,6 +34,10 @@ def list_ledger(client):
     """Return `(reason, delta)` pairs, oldest first."""
     transactions = client.get("/coins/transactions").json["items"]
     return [(item["reason"], item["delta"]) for item in reversed(transactions)]
+
+
+def count_appraisals(client, home):
+    return sum(valuation["source"] == "ai" for valuation in list_valuations(client, home))
 
 
 def travel_from_job_start(job, seconds):

@@ -26,6 +26,11 @@ def wait_until(predicate, description):
         time.sleep(0.05)
 
 
+def is_port_open(port):
+    with socket.socket() as connection:
+        return connection.connect_ex(("127.0.0.1", port)) == 0
+
+
 def kill_process_group(process):
     if process.returncode is None:
         os.killpg(process.pid, signal.SIGKILL)
@@ -63,6 +68,7 @@ def redis_url(start_process, tmp_path):
         port = listener.getsockname()[1]
     arguments = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
     start_process(arguments, cwd=tmp_path)
+    wait_until(lambda: is_port_open(port), "Redis listens")
     return f"redis://127.0.0.1:{port}"
 
 
