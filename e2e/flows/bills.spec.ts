@@ -10,7 +10,7 @@ for (const timezoneId of ['Europe/Rome', 'America/New_York']) {
     test('a bill saved three times keeps its dates', async ({ page, account }) => {
       const billsPath = `/homes/${(await createHome(account)).id}/bills`;
       await page.goto(`${billsPath}/categories/gas`);
-      await page.getByRole('button', { name: 'Add a bill' }).click();
+      await page.getByRole('button', { name: 'Add manually' }).click();
       await page.getByLabel('Period start').fill('2026-03-01');
       await page.getByRole('radio', { name: '1 month' }).click();
 

@@ -11,7 +11,7 @@ test('a €90 gas bill added manually appears in the statement of its month', as
 }) => {
   const home = await createHome(account);
   await page.goto(`/homes/${home.id}?section=finances`);
-  await page.getByRole('button', { name: 'Add a bill' }).click();
+  await page.getByRole('button', { name: 'Add manually' }).click();
   await page.getByRole('radio', { name: 'Gas' }).click();
   await page.getByLabel('Amount').fill('90');
   await page.getByLabel('Period start').fill('2026-03-01');

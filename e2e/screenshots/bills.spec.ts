@@ -87,7 +87,7 @@ test('the first bill', async ({ page, account, translate, saveScreenshot }) => {
   await getButton('common:retry').click();
   await saveScreenshot('bills-09-empty');
 
-  await getButton('bills:add.action').click();
+  await getButton('billScan:addManually').click();
   await page.getByLabel(translate('bills:form.periodEnd')).fill('2026-01-31');
   await getButton('bills:form.submit').click();
   await saveScreenshot('bills-10-invalid');
@@ -98,7 +98,7 @@ test('the first bill', async ({ page, account, translate, saveScreenshot }) => {
   await getButton('bills:form.submit').click();
   await saveScreenshot('bills-11-waiting');
 
-  await getButton('bills:add.action').click();
+  await getButton('billScan:addManually').click();
   await amountField.fill('90');
   await getButton('bills:form.submit').click();
   await saveScreenshot('bills-12-duplicate');

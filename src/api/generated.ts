@@ -2,6 +2,7 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "addresses",
   "appraisal",
+  "bill_reading",
   "ai_jobs",
   "renovation",
   "alerts",
@@ -65,6 +66,20 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/ai/appraisal/accuracy` }),
         providesTags: ["appraisal"],
+      }),
+      startBillReading: build.mutation<
+        StartBillReadingApiResponse,
+        StartBillReadingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/bill`,
+          method: "POST",
+          body: queryArg.fileJobRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["bill_reading"],
       }),
       listAiJobs: build.query<ListAiJobsApiResponse, ListAiJobsApiArg>({
         query: (queryArg) => ({
@@ -522,6 +537,12 @@ export type StartAppraisalApiArg = {
 export type GetAppraisalAccuracyApiResponse =
   /** status 200 OK */ AccuracyResponse;
 export type GetAppraisalAccuracyApiArg = void;
+export type StartBillReadingApiResponse =
+  /** status 202 Accepted */ BillJobResponse;
+export type StartBillReadingApiArg = {
+  "Idempotency-Key": string;
+  fileJobRequest: FileJobRequest;
+};
 export type ListAiJobsApiResponse = /** status 200 OK */ AiJobPage;
 export type ListAiJobsApiArg = {
   cursor?: string | null;
@@ -848,6 +869,74 @@ export type AccuracyResponse = {
   medianErrorPct: number;
   rangeCoveragePct: number;
   zonePriceErrorPct: number;
+};
+export type SourceBox = {
+  height: number;
+  left: number;
+  top: number;
+  width: number;
+};
+export type FieldSource = {
+  box: SourceBox;
+  pageNumber: number;
+  text: string;
+};
+export type ReadNumber = {
+  source: FieldSource;
+  value: number;
+};
+export type BillCategory =
+  | "electricity"
+  | "gas"
+  | "water"
+  | "building"
+  | "internet"
+  | "waste"
+  | "heating";
+export type ReadCategory = {
+  source: FieldSource;
+  value: BillCategory;
+};
+export type BillPeriod = {
+  end: string;
+  start: string;
+};
+export type ReadPeriod = {
+  source: FieldSource;
+  value: BillPeriod;
+};
+export type ReadUnit = {
+  source: FieldSource;
+  value: string;
+};
+export type BillReadingResponse = {
+  amount: ReadNumber;
+  category: ReadCategory | null;
+  consumption: ReadNumber | null;
+  isCreditNote: boolean;
+  period: ReadPeriod | null;
+  unit: ReadUnit | null;
+};
+export type BillJobResponse = {
+  cost: number;
+  createdAt: string;
+  errorCode: string | null;
+  expiresAt: string;
+  homeId: string;
+  id: string;
+  isAcknowledged: boolean;
+  kind: PaidAction;
+  partialResult: null;
+  progress: number;
+  result: BillReadingResponse | null;
+  revision: number;
+  stage: string | null;
+  status: JobStatus;
+};
+export type FileJobRequest = {
+  expectedCost: number;
+  file: Blob;
+  homeId: string;
 };
 export type AiJobResponse = {
   cost: number;
@@ -1270,14 +1359,6 @@ export type ValuationPage = {
   items: ValuationResponse[];
   nextCursor: string | null;
 };
-export type BillCategory =
-  | "electricity"
-  | "gas"
-  | "water"
-  | "building"
-  | "internet"
-  | "waste"
-  | "heating";
 export type BillMethod = "scan" | "manual";
 export type BillResponse = {
   amount: number;
@@ -1461,6 +1542,7 @@ export const {
   useStartAppraisalMutation,
   useGetAppraisalAccuracyQuery,
   useLazyGetAppraisalAccuracyQuery,
+  useStartBillReadingMutation,
   useListAiJobsQuery,
   useLazyListAiJobsQuery,
   useGetAiJobQuery,

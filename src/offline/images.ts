@@ -39,7 +39,7 @@ function getImageKey(state: OfflineState, path: string): string {
   return `${selectUserId(state)}:${path}`;
 }
 
-function toDataUri({ mimeType, base64 }: FileContent): string {
+export function toDataUri({ mimeType, base64 }: FileContent): string {
   return `data:${mimeType};base64,${base64}`;
 }
 

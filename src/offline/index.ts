@@ -10,7 +10,7 @@ export {
   useWaitingEditCount,
   type RejectedEdit,
 } from './hooks';
-export { addImageCleanupListener, useImageUri } from './images';
+export { addImageCleanupListener, toDataUri, useImageUri } from './images';
 export { queueChanged } from './queueSlice';
 export { QueueStorage } from './QueueStorage';
 export { addReplayListener } from './replay';

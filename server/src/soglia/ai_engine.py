@@ -6,13 +6,16 @@ from typing import Protocol
 from soglia.appraisal.engine import Appraiser
 from soglia.appraisal.model.appraise import compute_appraisal
 from soglia.appraisal.model.records import Appraisal, LocatedHome
+from soglia.bill_reading.reader import read_bill
+from soglia.bill_reading.reading import BillReading
+from soglia.bill_reading.service import BillReader
 from soglia.renovation.job import RenovationQuoter
 from soglia.renovation.plan import RenovationPlan
 from soglia.renovation.quote import Quote, compute_quote
 from soglia.valuation.features import HomeFeatures
 
 
-class AiEngine(Appraiser, RenovationQuoter, Protocol):
+class AiEngine(Appraiser, BillReader, RenovationQuoter, Protocol):
     """One method per kind of job."""
 
 
@@ -26,3 +29,6 @@ class LocalAiEngine:
         self, plan: RenovationPlan, features: HomeFeatures, current_value: Decimal | None
     ) -> Quote:
         return compute_quote(plan, features, current_value)
+
+    def read_bill(self, content: bytes) -> BillReading:
+        return read_bill(content)

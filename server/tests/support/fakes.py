@@ -1,10 +1,24 @@
 """In-memory services for tests."""
 
+from datetime import date
+from decimal import Decimal
+
 from soglia.appraisal.model.records import Appraisal
+from soglia.bill_reading.reading import BillReading, Box, Period, ReadField, Source
 from soglia.billing.models import Store
 from soglia.billing.verification import VerifiedPurchase
+from soglia.expenses.models import BillCategory
 from soglia.valuation.estimate import Estimate, Factor, FactorName, ValuationSource, apply_deltas
 from tests.support.renovation import quote_works
+
+BILL_SOURCE = Source(1, Box(0.1, 0.2, 0.3, 0.04), "Totale da pagare 148,10 €")
+FIXED_BILL_READING = BillReading(
+    category=ReadField(BillCategory.GAS, BILL_SOURCE),
+    amount=ReadField(Decimal("148.10"), BILL_SOURCE),
+    period=ReadField(Period(date(2026, 3, 1), date(2026, 4, 30)), BILL_SOURCE),
+    consumption=ReadField(Decimal(112), BILL_SOURCE),
+    unit=ReadField("Smc", BILL_SOURCE),
+)
 
 
 class OutboxMailer:
@@ -79,3 +93,6 @@ class FakeAiEngine:
 
     def quote_renovation(self, plan, features, current_value):
         return quote_works("painting")
+
+    def read_bill(self, content):
+        return FIXED_BILL_READING

@@ -1,12 +1,12 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { BillCategory } from '@/api';
 import type { Home } from '@/features/homes';
 import { EmptyView, Page } from '@/ui';
 
-import { AddBillBar } from './AddBillBar';
 import { BillList } from './BillList';
 import { BillsFallback, BillsNotices } from './BillsStatus';
 import { CATEGORY_STYLES, parseCategory } from './categories';
@@ -14,7 +14,12 @@ import { CategoryTrends } from './CategoryTrends';
 import { useBills } from './collection';
 import { getUtilitiesHref } from './hrefs';
 
-export function CategoryScreen({ home }: { home: Home }): ReactElement {
+interface CategoryScreenProps {
+  home: Home;
+  renderFooter: (category: BillCategory) => ReactNode;
+}
+
+export function CategoryScreen({ home, renderFooter }: CategoryScreenProps): ReactElement {
   const { t } = useTranslation('bills');
   const category = parseCategory(useLocalSearchParams().category);
   const query = useBills(home.id);
@@ -29,7 +34,7 @@ export function CategoryScreen({ home }: { home: Home }): ReactElement {
     title: t(`categories.${category}`),
     subtitle: home.address,
     parentHref: getUtilitiesHref(home.id),
-    footer: <AddBillBar homeId={home.id} category={category} />,
+    footer: renderFooter(category),
   };
 
   if (!bills) {

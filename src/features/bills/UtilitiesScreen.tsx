@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BillCategory } from '@/api';
@@ -7,7 +7,6 @@ import { getHomeHref, type Home } from '@/features/homes';
 import { useFormatter } from '@/format';
 import { Card, EmptyView, Page, RowGroup } from '@/ui';
 
-import { AddBillBar } from './AddBillBar';
 import { AmountRow } from './AmountRow';
 import { BillsFallback, BillsNotices } from './BillsStatus';
 import { convertToEuros } from './billText';
@@ -87,7 +86,7 @@ function UtilitiesOverview({ homeId, bills }: { homeId: string; bills: Bill[] })
   );
 }
 
-export function UtilitiesScreen({ home }: { home: Home }): ReactElement {
+export function UtilitiesScreen({ home, footer }: { home: Home; footer: ReactNode }): ReactElement {
   const { t } = useTranslation('bills');
   const query = useBills(home.id);
   return (
@@ -95,7 +94,7 @@ export function UtilitiesScreen({ home }: { home: Home }): ReactElement {
       title={t('centre.title')}
       subtitle={home.address}
       parentHref={getHomeHref(home.id, 'finances')}
-      footer={<AddBillBar homeId={home.id} />}
+      footer={footer}
       onRefresh={query.refetch}
     >
       {query.records ? (

@@ -92,7 +92,7 @@ test('an unknown home leads back to the list', async () => {
 });
 
 test.each([
-  [/Add a bill/, '/homes/home-1/bills/new'],
+  [/Add manually/, '/homes/home-1/bills/new'],
   [/Utilities centre/, '/homes/home-1/bills'],
   [/Estimate your IMU/, '/homes/home-1/ownership'],
 ])('%s in the Finances section opens %s', async (name, expectedPath) => {

@@ -7,7 +7,8 @@ import {
   AppraisalHistory,
   AskingPriceCard,
 } from '@/features/appraisal';
-import { AddBillBar, FinancesSection } from '@/features/finances';
+import { AddBillBar } from '@/features/billScan';
+import { FinancesSection } from '@/features/finances';
 import { getEditHomeHref, type Home } from '@/features/homes';
 import { ServicesSection } from '@/features/tools';
 import { ValueSection } from '@/features/value';

@@ -1,2 +1,1 @@
-export { AddBillBar } from './AddBillBar';
 export { FinancesSection } from './FinancesSection';

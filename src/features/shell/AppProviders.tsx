@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { BillPhotoCleanup } from '@/features/billScan';
 import { LockGate, LockProvider } from '@/features/lock';
 import { StoreProvider, usePreferences } from '@/store';
 import { ThemeProvider } from '@/theme';
@@ -21,6 +22,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
       <KeyboardProvider>
         <LockProvider>
           <StoreProvider renderError={(retry) => <FailureScreen cause="storage" onRetry={retry} />}>
+            <BillPhotoCleanup />
             <PreferredThemeProvider>
               <SplashGate>
                 <LockGate>

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEmpty from 'lodash/isEmpty';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -24,21 +24,25 @@ import { NumberField } from '@/ui/form';
 
 import { CategoryField } from './CategoryField';
 import { ConsumptionFields } from './ConsumptionFields';
-import { buildFormValues, isNewDuplicate } from './formValues';
+import { buildFormValues, isNewDuplicate, type InitialBill } from './formValues';
 import { PeriodFields } from './PeriodFields';
 import { billFormSchema, type BillFields } from './schema';
 import { useSuggestedPeriod } from './useSuggestedPeriod';
 import { useBills } from '../collection';
 import { getUtilitiesHref } from '../hrefs';
 
+export type BillFieldName = 'category' | 'amount' | 'period' | 'consumption';
+
 interface BillFormProps {
   title: string;
   home: Home;
   billId: string;
-  /** Read on mount only. Without dates, the form suggests a period. */
-  initialBill: Partial<BillFields>;
-  /** Content to render under a field, such as the source of its prefilled value. */
-  fieldExtras?: Partial<Record<'category' | 'amount' | 'period' | 'consumption', ReactNode>>;
+  /** Read on mount only. */
+  initialBill: InitialBill;
+  /** Renders above the fields. */
+  header?: ReactNode;
+  /** Renders under a field, such as the source of its prefilled value. */
+  renderFieldNote?: (name: BillFieldName, isEmpty: boolean) => ReactNode;
   onSave: (fields: BillFields) => Promise<void>;
   /** Renders below the fields. `closeForm` navigates back without the discard guard. */
   renderActions?: (closeForm: () => void) => ReactNode;
@@ -49,7 +53,8 @@ export function BillForm({
   home,
   billId,
   initialBill,
-  fieldExtras = {},
+  header,
+  renderFieldNote,
   onSave,
   renderActions,
 }: BillFormProps): ReactElement {
@@ -72,8 +77,8 @@ export function BillForm({
     formState: { isDirty, errors },
   } = form;
   const { sheet: discardSheet, allowLeave } = useDiscardGuard(isDirty);
-  const hasInitialDate = Boolean(initialBill.periodStart ?? initialBill.periodEnd);
-  useSuggestedPeriod(form, bills, !hasInitialDate && status === 'editing');
+  const values = useWatch({ control });
+  useSuggestedPeriod(form, bills, initialBill.periodStart === undefined && status === 'editing');
 
   function closeForm(): void {
     allowLeave();
@@ -120,9 +125,10 @@ export function BillForm({
         </ActionBar>
       }
     >
+      {header}
       <Card padded={false} className="px-4 pt-4">
         <CategoryField form={form} />
-        {fieldExtras.category}
+        {renderFieldNote?.('category', !values.category)}
         <NumberField
           control={control}
           name="amount"
@@ -131,11 +137,12 @@ export function BillForm({
           label={t('form.amount')}
           autoFocus={initialBill.category !== undefined && initialBill.amount === undefined}
         />
-        {fieldExtras.amount}
+        {renderFieldNote?.('amount', !values.amount)}
         <PeriodFields form={form} />
-        {fieldExtras.period}
-        <ConsumptionFields form={form} />
-        {fieldExtras.consumption}
+        {renderFieldNote?.('period', !values.periodStart || !values.periodEnd)}
+        <ConsumptionFields form={form}>
+          {renderFieldNote?.('consumption', !values.consumption)}
+        </ConsumptionFields>
       </Card>
       <RowGroup>
         <Controller

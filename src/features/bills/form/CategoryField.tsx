@@ -13,18 +13,22 @@ export function CategoryField({
   form: { control, getValues, setValue },
 }: BillFieldProps): ReactElement {
   const { t } = useTranslation('bills');
-  const { field } = useController({ control, name: 'category' });
+  const { field, fieldState } = useController({ control, name: 'category' });
 
   function selectCategory(category: BillCategory): void {
     if (category === field.value) return;
+    const hasConsumption = getValues('consumption') !== '';
+    // The unit of a prefilled consumption does not derive from a category.
+    const keepsUnit = hasConsumption && field.value === null;
     field.onChange(category);
+    if (keepsUnit) return;
     // A null unit hides the consumption field, which must stay visible while it holds text.
-    const fallbackUnit = getValues('consumption') === '' ? null : getValues('unit');
+    const fallbackUnit = hasConsumption ? getValues('unit') : null;
     setValue('unit', CATEGORY_UNITS[category][0] ?? fallbackUnit);
   }
 
   return (
-    <FieldFrame label={t('form.category')}>
+    <FieldFrame label={t('form.category')} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={t('form.category')} className="flex-row flex-wrap gap-2">
         {BILL_CATEGORIES.map((category) => (
           <Chip

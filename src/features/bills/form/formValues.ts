@@ -1,4 +1,5 @@
 import isMatch from 'lodash/isMatch';
+import isNil from 'lodash/isNil';
 import pick from 'lodash/pick';
 
 import type { UpdateBillRequest } from '@/api';
@@ -17,10 +18,15 @@ const FIELD_GROUPS: (keyof BillFields)[][] = [
   ['consumption', 'unit'],
 ];
 
+/** A null field starts empty. An omitted category or period starts with a suggestion. */
+export type InitialBill = { [Name in keyof BillFields]?: BillFields[Name] | null };
+
 export function buildFormValues(
-  { category = 'electricity', ...bill }: Partial<BillFields>,
+  { category = 'electricity', ...bill }: InitialBill,
   { formatInput }: Formatter,
 ): BillFormValues {
+  // The unit of a given consumption is never guessed.
+  const usualUnit = category && isNil(bill.consumption) ? CATEGORY_UNITS[category][0] : null;
   return {
     category,
     amount: formatInput(bill.amount, 'amount'),
@@ -28,7 +34,7 @@ export function buildFormValues(
     periodStart: bill.periodStart ?? null,
     periodEnd: bill.periodEnd ?? null,
     consumption: formatInput(bill.consumption, 'measure'),
-    unit: bill.unit ?? CATEGORY_UNITS[category][0] ?? null,
+    unit: bill.unit ?? usualUnit ?? null,
   };
 }
 

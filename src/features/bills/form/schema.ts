@@ -24,7 +24,10 @@ function hasValidDates({ value }: { value: unknown }): boolean {
 
 export const billFormSchema = z
   .object({
-    category: z.enum(BILL_CATEGORIES),
+    category: z
+      .enum(BILL_CATEGORIES)
+      .nullable()
+      .pipe(z.enum(BILL_CATEGORIES, { error: () => i18n.t('bills:errors.categoryRequired') })),
     amount: requiredNumber({ kind: 'amount', max: 10_000_000 }),
     isCreditNote: z.boolean(),
     ...periodSchema.shape,
@@ -40,6 +43,10 @@ export const billFormSchema = z
     path: ['periodEnd'],
     when: hasValidDates,
     error: () => i18n.t('bills:errors.periodTooLong'),
+  })
+  .refine(({ consumption, unit }) => consumption === null || unit !== null, {
+    path: ['unit'],
+    error: () => i18n.t('bills:errors.unitRequired'),
   })
   .transform((fields) => ({ ...fields, unit: fields.consumption === null ? null : fields.unit }));
 

@@ -17,7 +17,7 @@ export function useSuggestedPeriod(
 
   useEffect(() => {
     const names = ['periodStart', 'periodEnd'] as const;
-    if (!isEnabled || names.some((name) => getFieldState(name).isTouched)) return;
+    if (!isEnabled || !category || names.some((name) => getFieldState(name).isTouched)) return;
     const period = suggestPeriod(bills ?? [], category, getToday());
     for (const name of names) resetField(name, { defaultValue: period[name] });
   }, [bills, category, isEnabled, getFieldState, resetField]);

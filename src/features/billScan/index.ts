@@ -1,0 +1,3 @@
+export { AddBillBar } from './AddBillBar';
+export { BillPhotoCleanup } from './BillPhotoCleanup';
+export { BillScanScreen } from './BillScanScreen';
