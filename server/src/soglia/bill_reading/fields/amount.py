@@ -4,18 +4,20 @@ import re
 from collections.abc import Sequence
 from decimal import Decimal
 
-from soglia.bill_reading.fields.distance import MAX_DISTANCE, count_label_letters, measure_distance
+from soglia.bill_reading.fields.distance import (
+    count_surrounding_letters,
+)
 from soglia.bill_reading.fields.matching import (
     Candidate,
     Match,
-    is_included,
     match_labels,
     select_candidate,
 )
 from soglia.bill_reading.fields.money import find_money
+from soglia.bill_reading.fields.subtotals import EXTRA_CHARGES, is_subtotal
 from soglia.bill_reading.reading import ReadField
 from soglia.bill_reading.text.page import Page
-from soglia.bill_reading.text.phrases import contains_phrase, find_phrases
+from soglia.bill_reading.text.phrases import find_phrases
 from soglia.bill_reading.text.spans import Span
 
 MIN_MARGIN = 1.0
@@ -72,6 +74,7 @@ TOTAL_LABELS = (
     "rata unica",
     "unica soluzione",
 )
+PAYMENT_SLIP_LABELS = ("di euro",)
 INSTALMENT_LABELS = ("importo rata", "importo della rata", "totale rata")
 BARE_LABELS = ("totale", "importo")
 LABELS_BY_PRIORITY = (
@@ -80,19 +83,12 @@ LABELS_BY_PRIORITY = (
     CREDIT_LABELS,
     TOTAL_LABELS,
     INSTALMENT_LABELS,
+    PAYMENT_SLIP_LABELS,
     BARE_LABELS,
 )
 SUBTOTAL_LABELS = (TOTAL_LABELS, INSTALMENT_LABELS, BARE_LABELS)
 """These name the amount due only if no further charge follows them."""
 
-EXTRA_CHARGES = (
-    "canone di abbonamento",
-    "canone rai",
-    "canone tv",
-    "servizi aggiuntivi",
-    "precedent",
-    "arretrat",
-)
 DISTRACTORS = (
     *EXTRA_CHARGES,
     "di cui",
@@ -124,8 +120,10 @@ def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
             matches = match_labels(page, labels, candidates, distractors)
             if phrases is BARE_LABELS:
                 matches = [match for match in matches if _is_bare_total(page, match, candidates)]
+            if phrases is PAYMENT_SLIP_LABELS:
+                matches = [match for match in matches if _is_payment_slip(page, match.label)]
             if phrases in SUBTOTAL_LABELS:
-                matches = [match for match in matches if not _is_subtotal(page, match, candidates)]
+                matches = [match for match in matches if not is_subtotal(page, match, candidates)]
             if matches:
                 return _create_field(page, matches, is_credit=phrases is CREDIT_LABELS)
             if phrases is DUE_LABELS:
@@ -148,7 +146,12 @@ def _create_field(
 
 
 def _is_heading(page: Page, label: Span) -> bool:
-    return count_label_letters(f"{page.get_prefix(label)} {page.get_suffix(label)}") == 0
+    return count_surrounding_letters(page, label) == 0
+
+
+def _is_payment_slip(page: Page, label: Span) -> bool:
+    """A postal slip reads "sul C/C n. 12345678 di Euro 90,00"."""
+    return any("c/c" in line.text for line in (page.get_line(label), *page.find_row(label)))
 
 
 def _is_bare_total(
@@ -166,21 +169,4 @@ def _is_bare_total(
         len(set(words) - {"euro", "eur"}) == 1
         and not is_column
         and all(abs(other.value) <= abs(value.value) for other in candidates)
-    )
-
-
-def _is_subtotal(
-    page: Page, match: Match[Decimal], candidates: Sequence[Candidate[Decimal]]
-) -> bool:
-    label = match.label
-    return any(
-        0 < charge.rectangle.center_y - label.rectangle.bottom < 8 * label.font_height
-        and not is_included(page, charge)
-        and not contains_phrase(page.get_line(charge), ["di cui"])
-        and any(
-            other is not match.candidate
-            and measure_distance(page, charge, other.span) < MAX_DISTANCE
-            for other in candidates
-        )
-        for charge in find_phrases(page, EXTRA_CHARGES)
     )

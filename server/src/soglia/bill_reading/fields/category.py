@@ -2,6 +2,7 @@
 
 from typing import NamedTuple
 
+from soglia.bill_reading.fields.distance import MIN_PROSE_LENGTH
 from soglia.bill_reading.reading import ReadField
 from soglia.bill_reading.text.page import Page
 from soglia.bill_reading.text.phrases import find_phrases
@@ -10,7 +11,6 @@ from soglia.expenses.models import BillCategory
 
 MIN_SCORE = 1.5
 MIN_SCORE_RATIO = 1.25
-MIN_PROSE_LENGTH = 65
 
 TERM_WEIGHTS: dict[BillCategory, dict[str, float]] = {
     BillCategory.ELECTRICITY: {

@@ -6,6 +6,7 @@ from dataclasses import replace
 from decimal import Decimal
 from typing import NamedTuple
 
+from soglia.bill_reading.fields.distance import MAX_DISTANCE, measure_distance
 from soglia.bill_reading.fields.matching import Candidate, Match, match_labels, select_candidate
 from soglia.bill_reading.fields.quantities import find_quantities, find_unit
 from soglia.bill_reading.reading import ReadField
@@ -14,7 +15,7 @@ from soglia.bill_reading.text.phrases import contains_phrase, find_phrases
 from soglia.bill_reading.text.spans import Span
 from soglia.expenses.models import BillCategory
 
-MIN_MARGIN = 0.25
+MIN_MARGIN = 0.3
 
 UNITS_BY_CATEGORY: dict[BillCategory | None, tuple[str, ...]] = {
     BillCategory.ELECTRICITY: ("kWh",),
@@ -64,6 +65,7 @@ DISTRACTORS = (
     "da inizio",
     "dall'inizio",
     "di cui",
+    "gia fatt",
     "lettura",
     "medio",
     "giornalier",
@@ -114,10 +116,8 @@ def _match_by_priority(page: Page) -> Iterator[list[Match[Decimal]]]:
     candidates = find_quantities(page)
     distractors = find_phrases(page, DISTRACTORS)
     for labels in _find_labels_by_priority(page):
-        yield [
-            replace(match, candidate=_find_total(match.candidate, candidates))
-            for match in match_labels(page, labels, candidates, distractors)
-        ] or _match_table_totals(page, labels, candidates)
+        table_totals = _match_table_totals(page, labels, candidates)
+        yield table_totals or match_labels(page, labels, candidates, distractors)
     yield [Match(item.span, item, 0) for item in candidates if _has_unit_price(page, item.span)]
 
 
@@ -155,12 +155,12 @@ def _match_table_totals(
     return [
         replace(match, candidate=total)
         for match in match_labels(page, labels, candidates, find_phrases(page, ANNUAL_LABELS))
-        if (total := _find_total(match.candidate, candidates)) is not match.candidate
+        if (total := _find_total(page, match.candidate, candidates)) is not match.candidate
     ]
 
 
 def _find_total(
-    first: Candidate[Decimal], candidates: Sequence[Candidate[Decimal]]
+    page: Page, first: Candidate[Decimal], candidates: Sequence[Candidate[Decimal]]
 ) -> Candidate[Decimal]:
     """Return the sum that ends the row or column starting at `first`, or else `first`."""
     origin = first.span.rectangle
@@ -180,9 +180,19 @@ def _find_total(
     for series in (row, column):
         for index, total in enumerate(series[1:3], 1):
             remainder = sum(item.value for item in series[:index])
-            if remainder and first.value + remainder == total.value:
+            if (
+                remainder
+                and first.value + remainder == total.value
+                and _has_total_label(page, total.span)
+            ):
                 return total
     return first
+
+
+def _has_total_label(page: Page, value: Span) -> bool:
+    """A sum alone is not enough: consumption plus the previous reading is the current reading."""
+    labels = find_phrases(page, ("totale", "tot"))
+    return any(measure_distance(page, label, value) < MAX_DISTANCE for label in labels)
 
 
 def _find_match_unit(page: Page, match: Match[Decimal]) -> Candidate[str] | None:

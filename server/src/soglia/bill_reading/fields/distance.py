@@ -17,22 +17,36 @@ MAX_GAP_BELOW = 8
 COST_PER_LETTER = 0.05
 COST_PER_INTERVENING_LINE = 1.2
 CAPTION_DISTANCE = 2.2
+MIN_PROSE_LENGTH = 65
 
 # Text that can stand between a label and its value without being another label.
 _FILLER = re.compile(
     rf"\(.*?\)|(?<![a-z])(?:{MONTH_PATTERN}|euro?|entro(?:il)?|scadenza|con|iva|inclusa|compresa"
     r"|importo|totale|pari|dal|del|kwh|smc)(?![a-z])"
 )
+# The end of a sentence, or a value with its unit before the next capitalized label.
+CLAUSE_BOUNDARY = re.compile(r"(?:[\w€]{3}\.|€\.|;|\d ?(?:€|kWh|Smc)(?: -)?)\s[A-Z][a-z’' ]")
 
 
 def count_label_letters(text: str) -> int:
-    """Count the letters of `text` that are in words other than filler."""
-    return sum(map(len, re.findall(r"[a-z]{3,}", _FILLER.sub(" ", text))))
+    """Count the letters of `text` that are in time bands (F1) or in words other than filler."""
+    return sum(map(len, re.findall(r"[a-z]{3,}|\bf[123]", _FILLER.sub(" ", text))))
+
+
+def count_surrounding_letters(page: Page, span: Span) -> int:
+    return count_label_letters(f"{page.get_prefix(span)} {page.get_suffix(span)}")
 
 
 def measure_distance(page: Page, label: Span, value: Span) -> float:
     if label.last.line_index == value.first.line_index:
         return _measure_inline(page, label, value)
+    distance = _measure_between_lines(page, label, value)
+    if len(page.get_line(label).text) >= MIN_PROSE_LENGTH:
+        return min(distance, 0.8 + _measure_along_text(page, label, value))
+    return distance
+
+
+def _measure_between_lines(page: Page, label: Span, value: Span) -> float:
     if label.rectangle.shares_row(value.rectangle) and value.rectangle.left > label.rectangle.right:
         distance = _measure_along_row(page, label, value)
     elif value.first.rectangle.center_y > label.rectangle.bottom:
@@ -42,15 +56,20 @@ def measure_distance(page: Page, label: Span, value: Span) -> float:
     if distance == inf or count_label_letters(page.get_prefix(value)):
         return inf
     # A label inside a sentence is weaker evidence than a label on a line of its own.
-    letter_count = count_label_letters(f"{page.get_prefix(label)} {page.get_suffix(label)}")
-    return distance + COST_PER_LETTER * max(letter_count - 10, 0)
+    return distance + COST_PER_LETTER * max(count_surrounding_letters(page, label) - 10, 0)
 
 
 def _measure_inline(page: Page, label: Span, value: Span) -> float:
     if value.last.offset < label.first.offset and value.last.line_index == label.first.line_index:
         return 1.5 if label.first.offset - value.last.offset <= 5 else inf
-    text_between = page.get_prefix(value)[label.last.offset + 1 :]
-    return COST_PER_LETTER * count_label_letters(text_between) + 0.01 * len(text_between)
+    return 0 if label.overlaps_span(value) else _measure_along_text(page, label, value)
+
+
+def _measure_along_text(page: Page, label: Span, value: Span) -> float:
+    text = page.get_text_between(label, value)
+    if text is None or CLAUSE_BOUNDARY.search(text):
+        return inf
+    return COST_PER_LETTER * count_label_letters(text.lower()) + 0.01 * len(text)
 
 
 def _measure_along_row(page: Page, label: Span, value: Span) -> float:

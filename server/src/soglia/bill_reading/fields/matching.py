@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from math import log2
 from typing import Generic
 
-from soglia.bill_reading.fields.distance import MAX_DISTANCE, measure_distance
+from soglia.bill_reading.fields.distance import CLAUSE_BOUNDARY, MAX_DISTANCE, measure_distance
 from soglia.bill_reading.reading import ValueT
 from soglia.bill_reading.text.page import Page
 from soglia.bill_reading.text.spans import Span
@@ -100,11 +100,15 @@ def _qualifies_label(page: Page, distractor: Span, label: Span, value: Span) -> 
     """Whether `distractor` changes the meaning of `label`, as "annuo" does after "consumo"."""
     if distractor.first.line_index not in (label.first.line_index, label.last.line_index):
         return False
-    if distractor.first.offset <= label.first.offset:
+    if distractor.overlaps_span(label):
         return True
+    if (text_before := page.get_text_between(distractor, label)) is not None:
+        return not CLAUSE_BOUNDARY.search(text_before + label.printed_text)
+    if CLAUSE_BOUNDARY.search(page.get_text_between(label, distractor) or ""):
+        return False
     is_after_value = (
         value.first.line_index == distractor.first.line_index
-        and label.first.offset < value.first.offset < distractor.first.offset
+        and value.first.offset < distractor.first.offset
     )
     return not is_after_value and not is_included(page, distractor)
 

@@ -57,7 +57,7 @@ def _create_candidate(page: Page, match: re.Match[str], span: Span) -> Candidate
 def _is_ambiguous(match: re.Match[str], span: Span, prefix: str) -> bool:
     euros = match["euros"]
     # OCR can lose a decimal comma, so whole euros are trusted only from a text layer.
-    if not match["cents"] and span.is_from_ocr:
+    if not match["cents"] and (span.is_from_ocr or prefix.endswith(",")):
         return True
     if len(euros) > 1 and euros.startswith("0"):
         return True

@@ -4,7 +4,11 @@ import re
 from collections.abc import Iterator, Sequence
 
 from soglia.bill_reading.fields import dates
-from soglia.bill_reading.fields.distance import MAX_DISTANCE, measure_distance
+from soglia.bill_reading.fields.distance import (
+    MAX_DISTANCE,
+    count_surrounding_letters,
+    measure_distance,
+)
 from soglia.bill_reading.fields.matching import Candidate, Match, match_labels, select_candidate
 from soglia.bill_reading.reading import Period, ReadField
 from soglia.bill_reading.text.page import Page
@@ -13,6 +17,7 @@ from soglia.bill_reading.text.spans import Span
 from soglia.expenses.models import BillCategory
 
 MIN_MARGIN = 0.25
+MAX_TITLE_LETTER_COUNT = 16
 MAX_ORDINARY_DAY_COUNT = 190
 """A longer range is usually that of the annual consumption, so it needs an explicit label."""
 
@@ -46,7 +51,7 @@ EXPLICIT_LABELS = (
 )
 GENERIC_LABELS = ("periodo", "bimestre", "trimestre", "quadrimestre", "semestre", "competenza")
 INDIRECT_LABELS = ("consumi", "consumo", "mese", "mesi", "rata", "abbonamento")
-TITLE_LABELS = ("bolletta", "fattura", "conto", "riferimento")
+TITLE_LABELS = ("bolletta", "fattura", "fornitura", "conto", "riferimento")
 YEAR_LABELS = ("anno", "annualita", "esercizio", "gestione", "stagione", "tari")
 
 OTHER_SECTIONS = (
@@ -86,15 +91,15 @@ def find_period(page: Page, category: BillCategory | None) -> ReadField[Period] 
 
 
 def _match_by_priority(page: Page, category: BillCategory | None) -> Iterator[list[Match[Period]]]:
-    candidates = _find_candidates(page)
     distractors = find_phrases(page, DISTRACTORS)
+    candidates = [
+        item
+        for item in _find_candidates(page)
+        if _is_ordinary(item.value) or not _has_distractor(page, item.span, distractors)
+    ]
     yield match_labels(page, _find_labels(page, EXPLICIT_LABELS), candidates, distractors)
 
-    ordinary_candidates = [
-        item
-        for item in candidates
-        if (item.value.end - item.value.start).days < MAX_ORDINARY_DAY_COUNT
-    ]
+    ordinary_candidates = [item for item in candidates if _is_ordinary(item.value)]
     if category not in ANNUAL_CATEGORIES:
         candidates = ordinary_candidates
     yield match_labels(page, _find_labels(page, GENERIC_LABELS), candidates, distractors)
@@ -106,6 +111,10 @@ def _match_by_priority(page: Page, category: BillCategory | None) -> Iterator[li
     # The month in the title of a phone bill is the month of issue.
     if category is not BillCategory.INTERNET:
         yield match_labels(page, _find_labels(page, TITLE_LABELS), candidates, distractors)
+
+
+def _is_ordinary(period: Period) -> bool:
+    return (period.end - period.start).days < MAX_ORDINARY_DAY_COUNT
 
 
 def _find_labels(page: Page, phrases: Sequence[str]) -> list[Span]:
@@ -126,8 +135,18 @@ def _match_unlabelled_ranges(
         Match(item.span, item, -item.penalty)
         for item in candidates
         if item.penalty < SINGLE_MONTH_PENALTY
-        and all(measure_distance(page, other, item.span) > MAX_DISTANCE for other in distractors)
+        and _is_in_title(page, item.span)
+        and not _has_distractor(page, item.span, distractors)
     ]
+
+
+def _is_in_title(page: Page, value: Span) -> bool:
+    is_short = count_surrounding_letters(page, value) <= MAX_TITLE_LETTER_COUNT
+    return is_short or _follows_label(page, value, ("causale", "oggetto"))
+
+
+def _has_distractor(page: Page, value: Span, distractors: Sequence[Span]) -> bool:
+    return any(measure_distance(page, label, value) < MAX_DISTANCE for label in distractors)
 
 
 def _find_candidates(page: Page) -> list[Candidate[Period]]:
@@ -156,7 +175,7 @@ def _search_notation(page: Page, pattern: re.Pattern[str]) -> Iterator[tuple[re.
             yield match, line.get_slice(*match.span())
     for match, span in page.search_pattern(pattern):
         # Two stacked dates with no separator are unrelated, like those of issue and payment.
-        if not re.search(r"\d\n\d", match[0]) or _follows_period_label(page, span):
+        if not re.search(r"\d\n\d", match[0]) or _follows_label(page, span, ["periodo"]):
             yield match, span
     if pattern is not dates.DAY_RANGE:
         return
@@ -173,7 +192,7 @@ def _search_notation(page: Page, pattern: re.Pattern[str]) -> Iterator[tuple[re.
                     yield match, cells.get_slice(*match.span())
 
 
-def _follows_period_label(page: Page, span: Span) -> bool:
+def _follows_label(page: Page, span: Span, phrases: Sequence[str]) -> bool:
     line = page.get_line(span)
     neighbours = filter(None, [line, page.find_line_above(line)])
-    return any(contains_phrase(neighbour, ["periodo"]) for neighbour in neighbours)
+    return any(contains_phrase(neighbour, phrases) for neighbour in neighbours)

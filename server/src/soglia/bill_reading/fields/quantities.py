@@ -15,9 +15,10 @@ _UNIT_PATTERNS = {
     "kWh": r"k ?(?:w|vv?) ?[bhmn]t?",
     "MWh": r"mwht?",
     "Smc": r"sm[ce3]|stmc|std ?m[c3]",
-    "mc": r"m\.?c|m ?3|metri ?cubi",
+    "mc": r"m\.?c|m ?3|metri ?cubi|(?<=\d )me",
 }
-_UNIT = rf"(?<![a-z/])(?P<unit>{'|'.join(_UNIT_PATTERNS.values())})(?![a-wyz/])"
+_UNIT_GROUPS = "|".join(f"(?P<{name}>{pattern})" for name, pattern in _UNIT_PATTERNS.items())
+_UNIT = rf"(?<![a-z/€])(?:{_UNIT_GROUPS})(?![a-wyz/])"
 _NUMBER = (
     r"(?<![\d/])(?<!\d[.,])(?<!\bf)(?<!m)"
     r"(?P<number>(?:[1-9]\d{0,2}\. ?\d{3}|\d{1,6})(?:[.,]\d{1,6})?)(?![.,/]?\d)"
@@ -52,7 +53,7 @@ def find_quantities(page: Page) -> list[Candidate[Decimal]]:
 def find_unit(span: Span) -> Candidate[str] | None:
     if not (match := re.search(_UNIT, span.text)):
         return None
-    unit = next(name for name, pattern in _UNIT_PATTERNS.items() if re.fullmatch(pattern, match[0]))
+    unit = next(name for name in _UNIT_PATTERNS if match[name])
     return Candidate(unit, span.get_slice(*match.span()))
 
 

@@ -15,10 +15,10 @@ from soglia.bill_reading.text.page import Page
 THREAD_COUNT = 4
 ORIENTATION_SAMPLE_SIZE = 4
 HIGH_CONFIDENCE = 0.95
-MAX_TOTAL_ASPECT_RATIO = 900
+MAX_TOTAL_ASPECT_RATIO = 650
 """Recognition time is proportional to the sum of width / height over the lines."""
 
-_DECIMAL_NUMBER = re.compile(r"\d[\d.]*[.,] ?\d\d(?![.,/]?\d)")
+_DECIMAL_NUMBER = re.compile(r"(?:[-–−] ?€? ?)?\d[\d.,]*[.,] ?\d\d(?![.,/]?\d)")
 
 
 def recognize_page(image: Image.Image, page_number: int) -> Page:
@@ -66,16 +66,21 @@ def _drop_small_print(corners: Points) -> Points:
 
 
 def _read_box(image: Image.Image, corners: Points) -> TextBox:
-    """A decimal number gets confidence 0 unless a second, wider crop has the same digits."""
+    """A decimal number gets confidence 0 unless a second, wider crop reads the same."""
     text, confidences = recognize_text(_crop_box(image, corners))
     if numbers := list(_DECIMAL_NUMBER.finditer(text)):
         wider_crop = _crop_box(image, _widen_box(corners))
         second_text, _ = recognize_text(ImageOps.grayscale(wider_crop))
+        confirmed_keys = set(map(_get_number_key, _DECIMAL_NUMBER.findall(second_text)))
         for number in numbers:
-            digits = "[., ]*".join(re.findall(r"\d", number[0]))
-            if not re.search(rf"(?<!\d)(?<!\d\.){digits}", second_text):
+            if _get_number_key(number[0]) not in confirmed_keys:
                 confidences[number.start() : number.end()] = [0] * len(number[0])
     return TextBox(text, corners, confidences)
+
+
+def _get_number_key(text: str) -> tuple[bool, str]:
+    """Return whether `text` has a sign, and its digits."""
+    return not text[0].isdigit(), re.sub(r"\D", "", text)
 
 
 def _widen_box(corners: Points) -> Points:

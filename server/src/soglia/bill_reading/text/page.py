@@ -49,6 +49,13 @@ class Page:
     def get_suffix(self, span: Span) -> str:
         return self.lines[span.last.line_index].text[span.last.offset + 1 :]
 
+    def get_text_between(self, first: Span, second: Span) -> str | None:
+        """Return the printed text up to `second`, if that follows on the same or the next line."""
+        characters = self.wrapped_lines[first.last.line_index].characters[first.last.offset + 1 :]
+        if second.first not in characters:
+            return None
+        return "".join(item.text for item in characters[: characters.index(second.first)])
+
     def find_row(self, span: Span) -> list[Span]:
         """Return the other lines at the height of `span`, from left to right."""
         own_indexes = (span.first.line_index, span.last.line_index)

@@ -1,0 +1,126 @@
+from decimal import Decimal
+
+import pytest
+
+from tests.support.bill_pages import read_text
+
+SUMMARY = """
+Totale bolletta                                                  61,20 €
+Canone di abbonamento alla televisione                           18,00 €
+Totale da pagare                                                 79,20 €
+"""
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Totale da pagare 150,25€", "150.25"),
+        ("Importo da pagare:      320,10 euro", "320.10"),
+        ("Quanto devo pagare?\n\n73,00\neuro", "73"),
+        ("Questo mese dovrai pagare\n€ 1.204,50", "1204.50"),
+        ("TOTALE\nDA PAGARE      45,10", "45.10"),
+        ("Totale da pagare entro il 10.02.2026     45,10 €", "45.10"),
+        ("Totale fattura   90 €", "90"),
+        ("sul C/C n. 12345678     di Euro     45,10", "45.10"),
+        ("Pulizia     20,00 €\nAscensore   25,10 €\nTotale      45,10 €", "45.10"),
+        (
+            "Scadenza    Totale da pagare   Canone TV\n10/02/2026  45,10 €            9,00 €",
+            "45.10",
+        ),
+    ],
+)
+def test_reads_the_amount_of_its_label(text, expected):
+    assert read_text(text).amount.value == Decimal(expected)
+
+
+@pytest.mark.parametrize(
+    "text", ["TOTALEDAPAGARE 45,10€", "T0tale da paqare  45.10 C", "Totale da pagare  45 10 €"]
+)
+def test_tolerates_ocr_errors(text):
+    assert read_text(text, confidence=0.9).amount.value == Decimal("45.10")
+
+
+@pytest.mark.parametrize("degrees", [0, 6, -6, 90, 180])
+def test_follows_rows_at_any_angle(degrees):
+    assert read_text(SUMMARY, degrees=degrees).amount.value == Decimal("79.20")
+
+
+@pytest.mark.parametrize(
+    "other_row",
+    [
+        "di cui canone TV da pagare     9,00 €",
+        "Risultano ancora da pagare     300,00 €",
+        "Spesa annua                    900,00 €",
+        "Importi relativi a bollette precedenti    5,00 €",
+    ],
+)
+def test_ignores_other_amounts(other_row):
+    assert read_text(f"Totale da pagare      45,10 €\n{other_row}").amount.value == Decimal("45.10")
+
+
+def test_reads_a_sentence_across_a_line_break():
+    text = (
+        "Gentile cliente, i pagamenti precedenti sono regolari. L'importo da pagare è\ndi 45,10 €."
+    )
+
+    assert read_text(text).amount.value == Decimal("45.10")
+
+
+def test_prefers_the_amount_due_on_a_later_page_to_a_subtotal():
+    assert read_text("Totale bolletta  61,20 €", SUMMARY).amount.source.page_number == 2
+
+
+def test_accepts_a_total_above_its_breakdown():
+    text = "Totale bolletta   45,10 €\nQuota fissa       20,00 €\nImposte           25,10 €"
+
+    assert read_text(text).amount.value == Decimal("45.10")
+
+
+def test_accepts_a_total_that_includes_the_tv_licence():
+    text = "Totale bolletta        45,10 €\nCanone TV già incluso   9,00 €"
+
+    assert read_text(text).amount.value == Decimal("45.10")
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Totale da pagare  -85,40 €",
+        "Totale da pagare  € −85,40",
+        "Totale bolletta  85,40-",
+        "Totale a credito  85,40 €",
+        "Nota di credito\nTotale documento  85,40 €",
+    ],
+)
+def test_a_refund_is_a_credit_note(text):
+    reading = read_text(text)
+
+    assert (reading.amount.value, reading.is_credit_note) == (Decimal("85.40"), True)
+
+
+def test_a_credit_carried_forward_is_not_a_refund():
+    reading = read_text("Totale da pagare    0,00 €\nCredito rimanente   36,00 €")
+
+    assert (reading.amount.value, reading.is_credit_note) == (0, False)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        SUMMARY.replace("79,20 €", ""),
+        SUMMARY.replace("Totale da pagare", " " * 16),
+        "Totale bolletta       90,00 €\nAcconti già versati  -30,00 €",
+        "Totale da pagare  58,00 €\n\n\nImporto da pagare  98,00 €",
+        "Totale da pagare\nQuota fissa   20,00 €",
+        "Totale da pagare  4510 €",
+        "Totale da pagare  l31,87 €",
+        "Totale da pagare  5 173,00 €",
+        "Totale da pagare  0,18 €/kWh",
+    ],
+)
+def test_an_uncertain_amount_is_empty(text):
+    assert read_text(text, confidence=0.9).amount is None
+
+
+def test_an_amount_with_low_confidence_is_empty():
+    assert read_text(SUMMARY, confidence=0.5).amount is None
