@@ -1,4 +1,7 @@
+from io import BytesIO
+
 import pytest
+from pypdf import PdfReader
 
 from soglia.valuation.estimate import FactorName
 from tests.support.appraisals import appraise_home, get_report
@@ -39,12 +42,13 @@ def test_report_states_the_error_of_the_model(client, valuation):
 
 
 @pytest.mark.parametrize("language", ["en", "it"])
-def test_report_has_text_for_every_factor(client, home, services, monkeypatch, language):
+def test_every_factor_fits_on_one_page(client, home, services, monkeypatch, language):
     monkeypatch.setattr(services.ai_engine, "appraisal_deltas", dict.fromkeys(FactorName, 1.0))
 
     response = get_report(client, appraise_home(client, home)["result"], language)
 
     assert read_pdf_text(response.data).count("+1") == len(FactorName)
+    assert len(PdfReader(BytesIO(response.data)).pages) == 1
 
 
 def test_outdated_report_describes_the_home_as_appraised(client, home, valuation):

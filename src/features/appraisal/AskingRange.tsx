@@ -21,7 +21,7 @@ export function AskingRange({
           className="h-2 rounded-full bg-accent-graphic opacity-30"
           style={{ flexGrow: price - low }}
         />
-        <View className="h-4 w-4 rounded-full bg-accent-graphic" />
+        <View className="h-5 w-1 rounded-full bg-accent-graphic" />
         <View
           className="h-2 rounded-full bg-accent-graphic opacity-30"
           style={{ flexGrow: high - price }}

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { english } from '@/i18n/en';
 import { serveCoins } from '@test/coinFixtures';
 import { buildAppraisal, buildHome, buildUncoveredHome } from '@test/homeFixtures';
 import {
@@ -11,8 +12,6 @@ import {
   renderApp,
   respondWithFile,
 } from '@test/index';
-
-import { english } from '@/i18n/en';
 
 const APPRAISAL_BUTTON = 'Refresh appraisal (3 coins)';
 const REPORT_ROUTE = 'GET /homes/home-1/valuations/appraisal-1/report';

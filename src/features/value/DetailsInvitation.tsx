@@ -20,7 +20,8 @@ export function DetailsInvitation({
 }: DetailsInvitationProps): ReactElement | null {
   const { t } = useTranslation(['value', 'homes']);
   const labels = listMissingDetails(home).map((detail) => t(`homes:fact.${detail}`).toLowerCase());
-  if (labels.length < MIN_MISSING_COUNT) return null;
+  // Adding details would outdate a paid appraisal.
+  if (labels.length < MIN_MISSING_COUNT || home.valuation?.appraisal) return null;
 
   return (
     <Card className="gap-3">

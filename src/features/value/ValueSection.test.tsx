@@ -77,10 +77,17 @@ describe('factors', () => {
     [{ floor: 4 }, 'floor', 5, '4th floor: +5.0%. More light and less street noise'],
     [{ floor: 0 }, 'floor', -8.2, 'Ground floor: −8.2%. Less light and less privacy'],
     [{ lift: false }, 'lift', -9.1, 'No lift: −9.1%. Stairs put many buyers off'],
+    [{ lift: true }, 'lift', 0.7, 'With a lift: +0.7%. No stairs to climb'],
+    [{ rooms: 3 }, 'rooms', -0.02, '3 rooms: 0.0%. Doesn’t move the estimate'],
     [{ condition: 'good' }, 'condition', 0, 'Good condition: 0.0%. Doesn’t move the estimate'],
-    [{ energyClass: 'G' }, 'energy', -1.4, 'Energy class G: −1.4%. Higher bills than most homes'],
-    [{ year: 2018 }, 'year', 13.9, 'Built in 2018: +13.9%. Recent buildings sell for more'],
-    [{ year: 1950 }, 'year', -2, 'Built in 1950: −2.0%. Buyers pay less for this'],
+    [
+      { energyClass: 'G' },
+      'energy',
+      -1.4,
+      'Energy class G: −1.4%. Higher bills than similar homes',
+    ],
+    [{ year: 2018 }, 'year', 13.9, 'Built in 2018: +13.9%. Buildings of this period sell for more'],
+    [{ year: 1950 }, 'year', -2, 'Built in 1950: −2.0%. Buildings of this period sell for less'],
   ])('%j is explained', async (features, name, deltaPct, expected) => {
     await renderSection(buildHomeWithFactor(features, name, deltaPct));
 

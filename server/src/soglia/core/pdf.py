@@ -22,7 +22,7 @@ _BORDER = "#DDE0E7"
 _MARGIN = 18
 _FIGURE_HEIGHT = 26
 _FIGURE_GAP = 4
-_MIN_SECTION_HEIGHT = 32
+_MIN_SECTION_HEIGHT = 25
 _FONT_FAMILY = "lato"
 
 _BRAND_MARK = b"""<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48">
@@ -114,8 +114,8 @@ class PdfReport(FPDF):
             text_align=["RIGHT" if column.is_numeric else "LEFT" for column in columns],
             borders_layout="HORIZONTAL_LINES",
             headings_style=FontFace(size_pt=8, color=_MUTED),
-            line_height=4.4,
-            padding=(1.4, 2),
+            line_height=4.2,
+            padding=(1, 2),
         ) as table:
             table.row([column.title for column in columns])
             for row in rows:
