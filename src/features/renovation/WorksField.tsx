@@ -26,7 +26,7 @@ function WorkTile({ work, isChecked, onToggle }: WorkTileProps): ReactElement {
       role="checkbox"
       aria-checked={isChecked}
       aria-label={t(`groups.${work}`)}
-      className={`min-h-11 min-w-[48%] grow flex-row items-center gap-1.5 rounded-control border py-1 pl-2.5 pr-1 ${fillClass}`}
+      className={`min-h-11 min-w-[49%] flex-row items-center gap-1.5 rounded-control border py-1 pl-2.5 pr-1 ${fillClass}`}
       onPress={onToggle}
     >
       <Icon
@@ -59,7 +59,7 @@ export function WorksField({ control, onSelectPreset }: WorksFieldProps): ReactE
         onChange={onSelectPreset}
       />
       <FieldFrame label={t('form.works')} error={fieldState.error?.message}>
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap justify-between gap-y-1.5">
           {WORKS.map((work) => (
             <WorkTile
               key={work}
