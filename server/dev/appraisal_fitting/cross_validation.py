@@ -1,5 +1,6 @@
 """Predicts each listing with models that were fitted on the other folds."""
 
+import math
 import random
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
@@ -32,8 +33,11 @@ class CrossValidation:
     def predict(self, listing: Listing) -> Prediction:
         prices = self.prices[listing.fold]
         location = prices.location.find_location(listing.home)
-        low, high = self.ranges[listing.fold].compute_multipliers(listing.home.features, location)
-        ratio = float(np.exp(compute_residual(listing, prices)))
+        residual = compute_residual(listing, prices)
+        low, high = self.ranges[listing.fold].compute_multipliers(
+            listing.home, location, listing.log_ratio - residual
+        )
+        ratio = math.exp(residual)
         return Prediction(listing, float(listing.asking_price) / ratio, low <= ratio <= high)
 
 
@@ -50,12 +54,11 @@ def cross_validate(
         *map(remove_location, listings),
     ]
     residuals = np.array([compute_residual(case, prices[case.fold]) for case in cases])
+    locations = [prices[case.fold].location.find_location(case.home) for case in cases]
     matrix = np.array(
         [
-            encode_uncertainty(
-                case.home.features, prices[case.fold].location.find_location(case.home)
-            )
-            for case in cases
+            encode_uncertainty(case.home, location, case.log_ratio - residual)
+            for case, location, residual in zip(cases, locations, residuals, strict=True)
         ]
     )
     case_folds = np.array([case.fold for case in cases])

@@ -7,8 +7,8 @@ from dataclasses import dataclass
 from decimal import Decimal
 from pathlib import Path
 
+from soglia.appraisal.engine import get_appraiser
 from soglia.appraisal.home_rows import HOME_COLUMNS, has_value, parse_features, parse_position
-from soglia.appraisal.model.appraise import compute_appraisal
 from soglia.appraisal.model.records import Appraisal, LocatedHome
 from soglia.cities.zone_lookup import ZoneIndex
 from soglia.core.tables import TableHeader, TableRow, read_table
@@ -58,7 +58,8 @@ def _appraise_row(
     zone_id = zone_index.find_zone_id(lat, lng)
     if zone_id is None or zone_id not in zone_prices:
         return None
-    return compute_appraisal(LocatedHome(features, lat, lng, zone_id, zone_prices[zone_id]))
+    home = LocatedHome(features, lat, lng, zone_id, zone_prices[zone_id])
+    return get_appraiser().appraise_home(home)
 
 
 def _list_prices(appraisal: Appraisal | None) -> list[Decimal | None]:

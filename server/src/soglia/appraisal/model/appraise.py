@@ -25,6 +25,9 @@ def compute_appraisal(home: LocatedHome, comparables: Sequence[Comparable] = ())
     model = load_model()
     location = model.prices.location.find_location(home)
     effects = compute_effects(home.features, location, model.prices)
+    low_multiplier, high_multiplier = model.ranges.compute_multipliers(
+        home, location, sum(effects.values())
+    )
     effects[FactorName.MARKET] += math.log(SALE_TO_ASKING_RATIO)
     if selected := select_comparables(home, comparables):
         effects[FactorName.COMPARABLES] = compute_comparables_effect(home, selected, model.prices)
@@ -32,7 +35,6 @@ def compute_appraisal(home: LocatedHome, comparables: Sequence[Comparable] = ())
     factors = [_build_factor(name, effect) for name, effect in effects.items()]
     value = apply_deltas(home.base_value, [factor["delta_pct"] for factor in factors])
     asking_price = float(value) / SALE_TO_ASKING_RATIO
-    low_multiplier, high_multiplier = model.ranges.compute_multipliers(home.features, location)
     return Appraisal(
         estimate=Estimate(
             value=value,
