@@ -39,7 +39,7 @@ test('form, overview, sheets and schedule', async ({
   await page.getByText(translate('mortgage:remove.action')).scrollIntoViewIfNeeded();
   await saveScreenshot('mortgage-events');
 
-  await page.getByText(translate('mortgage:balance'), { exact: true }).scrollIntoViewIfNeeded();
+  await page.getByLabel(translate('mortgage:overview.progress')).scrollIntoViewIfNeeded();
   await saveScreenshot('mortgage-overview');
 
   await pressButton('mortgage:schedule.title');

@@ -27,6 +27,7 @@ export async function renderBillFile(
       viewport: { width: 794, height: 1123 },
       deviceScaleFactor: 2,
       isMobile: false,
+      colorScheme: 'light',
     });
   await billPage.setContent(`
     <style>
