@@ -20,6 +20,7 @@ Totale da pagare                                                 79,20 €
         ("Questo mese dovrai pagare\n€ 1.204,50", "1204.50"),
         ("TOTALE\nDA PAGARE      45,10", "45.10"),
         ("Totale da pagare entro il 10.02.2026     45,10 €", "45.10"),
+        ("Importo da pagare con canone TV    45,10 €", "45.10"),
         ("Totale fattura   90 €", "90"),
         ("sul C/C n. 12345678     di Euro     45,10", "45.10"),
         ("Pulizia     20,00 €\nAscensore   25,10 €\nTotale      45,10 €", "45.10"),

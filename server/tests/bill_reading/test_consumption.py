@@ -16,6 +16,7 @@ def read_consumption(text, **options):
         ("Quanto ho consumato?\n327\nkWh", "327 kWh"),
         ("Consumi 41,125 Smc", "41.125 Smc"),
         ("Consumo fatturato    kWh 210", "210 kWh"),
+        ("Consumo totale fatturato\ndel periodo                 46 Smc", "46 Smc"),
         ("Consumo (Smc)    46", "46 Smc"),
         ("Acquedotto\nConsumo  54 m³", "54 mc"),
         ("Acquedotto\nConsumo  54 me", "54 mc"),

@@ -23,6 +23,7 @@ def read_period(*page_texts):
         ("Periodo LUG. 2024 – AG0. 2024", "2024-07-01 2024-08-31"),
         ("Bimestre GEN.2024 - FEB.2024", "2024-01-01 2024-02-29"),
         ("Periodo dicembre/gennaio 2026", "2025-12-01 2026-01-31"),
+        ("Canone TV 9,00 €\nPeriodo di fatturazione 12/2024", "2024-12-01 2024-12-31"),
         ("Periodo DIC. 2024", "2024-12-01 2024-12-31"),
         ("Periodo: III trimestre 15", "2015-07-01 2015-09-30"),
         ("TARI\n1° semestre 2026", "2026-01-01 2026-06-30"),

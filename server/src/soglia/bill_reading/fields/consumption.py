@@ -30,6 +30,8 @@ BILLED_LABELS = (
     "consumo fatturato",
     "consumi fatturati",
     "consumo totale fatturato",
+    "consumo totale fatturato nel periodo",
+    "consumo fatturato nel periodo",
     "consumi totali fatturati",
     "quanto ho consumato",
     "consumo del periodo",

@@ -9,6 +9,7 @@ from typing import Generic
 from soglia.bill_reading.fields.distance import CLAUSE_BOUNDARY, MAX_DISTANCE, measure_distance
 from soglia.bill_reading.reading import ValueT
 from soglia.bill_reading.text.page import Page
+from soglia.bill_reading.text.phrases import contains_phrase
 from soglia.bill_reading.text.spans import Span
 
 MIN_DIGIT_CONFIDENCE = 0.7
@@ -16,7 +17,7 @@ DISTRACTOR_HANDICAP = 0.7
 """How much nearer than the label a distractor must be to take a value from it."""
 
 # After one of these, a distractor describes a part of the value and does not rename it.
-_INCLUSION = re.compile(r"inclus|compres|comprensiv")
+_INCLUSION = re.compile(r"inclus|compres|comprensiv|\bcon (?:il )?canone")
 
 
 @dataclass(frozen=True)
@@ -94,6 +95,10 @@ def select_candidate(
 def is_included(page: Page, span: Span) -> bool:
     """Whether the line of `span` says that the item is already part of a total."""
     return bool(_INCLUSION.search(page.get_line(span).text))
+
+
+def is_part_of_total(page: Page, span: Span) -> bool:
+    return is_included(page, span) or contains_phrase(page.get_line(span), ["di cui"])
 
 
 def _qualifies_label(page: Page, distractor: Span, label: Span, value: Span) -> bool:

@@ -9,7 +9,13 @@ from soglia.bill_reading.fields.distance import (
     count_surrounding_letters,
     measure_distance,
 )
-from soglia.bill_reading.fields.matching import Candidate, Match, match_labels, select_candidate
+from soglia.bill_reading.fields.matching import (
+    Candidate,
+    Match,
+    is_part_of_total,
+    match_labels,
+    select_candidate,
+)
 from soglia.bill_reading.reading import Period, ReadField
 from soglia.bill_reading.text.page import Page
 from soglia.bill_reading.text.phrases import contains_phrase, find_phrases
@@ -124,7 +130,8 @@ def _find_labels(page: Page, phrases: Sequence[str]) -> list[Span]:
         for label in find_phrases(page, phrases)
         if not (above := page.find_line_above(page.get_line(label)))
         or not contains_phrase(above, OTHER_SECTIONS)
-        or contains_phrase(above, ("di cui", "inclus", "compres"))
+        or is_part_of_total(page, above)
+        or contains_phrase(label, ["fattura"])
     ]
 
 

@@ -5,9 +5,9 @@ from decimal import Decimal
 from itertools import accumulate
 
 from soglia.bill_reading.fields.distance import MAX_DISTANCE, measure_distance
-from soglia.bill_reading.fields.matching import Candidate, Match, is_included
+from soglia.bill_reading.fields.matching import Candidate, Match, is_part_of_total
 from soglia.bill_reading.text.page import Page
-from soglia.bill_reading.text.phrases import contains_phrase, find_phrases
+from soglia.bill_reading.text.phrases import find_phrases
 from soglia.bill_reading.text.spans import Span
 
 # In font heights below the total.
@@ -36,7 +36,7 @@ def is_subtotal(
 def _has_extra_charge(page: Page, label: Span, others: Sequence[Candidate[Decimal]]) -> bool:
     return any(
         0 < charge.rectangle.center_y - label.rectangle.bottom < MAX_CHARGE_GAP * label.font_height
-        and not _is_part_of_total(page, charge)
+        and not is_part_of_total(page, charge)
         and any(measure_distance(page, charge, other.span) < MAX_DISTANCE for other in others)
         for charge in find_phrases(page, EXTRA_CHARGES)
     )
@@ -59,10 +59,6 @@ def _has_further_row(
     return (
         next_value.rectangle.top - origin.bottom < MAX_ROW_GAP * next_value.font_height
         and not any(
-            _is_part_of_total(page, span) for span in (next_value, *page.find_row(next_value))
+            is_part_of_total(page, span) for span in (next_value, *page.find_row(next_value))
         )
     )
-
-
-def _is_part_of_total(page: Page, span: Span) -> bool:
-    return is_included(page, span) or contains_phrase(page.get_line(span), ["di cui"])

@@ -60,6 +60,6 @@ def _load_engine(stage: Literal["Det", "Rec"]) -> Callable[[Image.Image], Any]:
             "Rec.rec_img_shape": [3, 48, 64],
             "EngineConfig.onnxruntime.enable_cpu_mem_arena": True,
             # The caller recognizes crops in parallel, one per thread.
-            "EngineConfig.onnxruntime.intra_op_num_threads": 4 if stage == "Det" else 1,
+            "EngineConfig.onnxruntime.intra_op_num_threads": 2 if stage == "Det" else 1,
         }
     )
