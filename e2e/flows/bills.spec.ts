@@ -38,6 +38,8 @@ test('a bill added offline survives a restart and is stored once', async ({ page
   await page.getByLabel('Amount').fill('87,45');
   await page.getByRole('button', { name: 'Save bill' }).click();
   await expect(gasRow).toContainText('€87.45');
+  // The browser's history changes after the screen does, and a reload opens the current URL.
+  await expect(page).toHaveURL(billsPath);
 
   await page.reload();
   await expect(gasRow).toContainText('Waiting to sync');
