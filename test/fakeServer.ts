@@ -97,6 +97,10 @@ export function createFakeServer() {
       return requests.filter((request) => !route || matchRoute(route, request));
     },
 
+    getBodies(route) {
+      return this.getRequests(route).map(({ body }) => body);
+    },
+
     async handleRequest(config) {
       const request = parseRequest(config);
       requests.push(request);

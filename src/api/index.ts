@@ -10,6 +10,7 @@ export {
   type ApiState,
   type PersistedQuery,
 } from './persistedQueries';
+export { RequestErrorView } from './RequestErrorView';
 export {
   isSessionChange,
   selectUserId,

@@ -1,4 +1,6 @@
+export { addMonths, getMonth, getYear } from './calendar';
 export { getToday } from './dateFormatter';
 export { createFormatter, type Formatter, getCurrentFormatter, useFormatter } from './formatter';
 export { MISSING_VALUE } from './missingValue';
+export { convertToCents, convertToEuros } from './money';
 export { MAX_FRACTION_DIGITS, type NumberKind, parseNumber } from './parseNumber';

@@ -11,6 +11,7 @@ export {
   type RejectedEdit,
 } from './hooks';
 export { addImageCleanupListener, toDataUri, useImageUri } from './images';
+export { pickChangedFields } from './pickChangedFields';
 export { queueChanged } from './queueSlice';
 export { QueueStorage } from './QueueStorage';
 export { addReplayListener } from './replay';

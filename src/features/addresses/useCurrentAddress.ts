@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { api, type AddressResponse } from '@/api';
 import { useServices } from '@/platform';
 
-export type LocationFailure = 'denied' | 'unavailable' | 'nothingNearby' | 'lookupFailed';
+type LocationFailure = 'denied' | 'unavailable' | 'nothingNearby' | 'lookupFailed';
 
 interface CurrentAddressLookup {
   startLookup: () => Promise<void>;

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toApiError, useErrorMessage } from '@/api';
+import { RequestErrorView } from '@/api';
 import { useIsOnline } from '@/offline';
-import { Button, EmptyView, ErrorView, Notice, Page } from '@/ui';
+import { Button, EmptyView, Notice, Page } from '@/ui';
 
 import { AlertList } from './AlertList';
 import { AlertsSkeleton } from './AlertsSkeleton';
@@ -12,7 +12,6 @@ import { useAlertActions, useAlertFeed } from './useAlerts';
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation(['alerts', 'common']);
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const { alerts, unreadCount, error, isFetching, isFetchingNextPage, fetchNextPage, refetch } =
     useAlertFeed();
@@ -47,12 +46,10 @@ export function AlertsScreen(): ReactElement {
       );
     }
     if (!error) return <AlertsSkeleton cardCount={3} />;
-    const apiError = toApiError(error);
     return (
-      <ErrorView
+      <RequestErrorView
         title={t('loadFailed')}
-        message={getErrorMessage(apiError)}
-        requestId={apiError.requestId}
+        error={error}
         retrying={isFetching}
         onRetry={refetch}
       />

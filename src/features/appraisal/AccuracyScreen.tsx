@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toApiError, useErrorMessage, useGetAppraisalAccuracyQuery } from '@/api';
-import { ErrorView, Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { RequestErrorView, useGetAppraisalAccuracyQuery } from '@/api';
+import { Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 import { AccuracyFigures } from './AccuracyFigures';
 
@@ -20,17 +20,11 @@ const LIMIT_ROWS = [
 
 function AccuracyContent(): ReactElement {
   const { t } = useTranslation('appraisal', { keyPrefix: 'accuracy' });
-  const getErrorMessage = useErrorMessage();
   const { data: accuracy, error, isFetching, refetch } = useGetAppraisalAccuracyQuery();
 
   if (!accuracy) {
     return error ? (
-      <ErrorView
-        message={getErrorMessage(error)}
-        requestId={toApiError(error).requestId}
-        retrying={isFetching}
-        onRetry={refetch}
-      />
+      <RequestErrorView error={error} retrying={isFetching} onRetry={refetch} />
     ) : (
       <SkeletonGroup className="gap-3">
         <Skeleton shape="card" className="h-56" />

@@ -31,7 +31,7 @@ test('the sixth digit submits the code', async () => {
   await enterCode(VALID_CODE.slice(0, 5));
   await enterCode(VALID_CODE);
 
-  expect(server.getRequests('POST /auth/verify').map(({ body }) => body)).toEqual([
+  expect(server.getBodies('POST /auth/verify')).toEqual([
     { email: TEST_USER.email, code: VALID_CODE, deviceName: 'Test phone' },
   ]);
 });

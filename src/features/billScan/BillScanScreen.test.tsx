@@ -14,7 +14,7 @@ import {
 } from '@test/index';
 
 function getSavedBills(server) {
-  return server.getRequests(`POST ${BILLS_PATH}`).map(({ body }) => body);
+  return server.getBodies(`POST ${BILLS_PATH}`);
 }
 
 describe('choosing a file', () => {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/api';
+import { RequestErrorView } from '@/api';
 import { SyncNotice, useIsOnline } from '@/offline';
-import { ErrorView, Notice, Skeleton, SkeletonGroup } from '@/ui';
+import { Notice, Skeleton, SkeletonGroup } from '@/ui';
 
 import type { useBills } from './collection';
 
@@ -16,13 +16,11 @@ export function BillsFallback({
   query: { error, isFetching, refetch },
 }: StatusProps): ReactElement {
   const { t } = useTranslation('bills');
-  const getErrorMessage = useErrorMessage();
   if (error) {
     return (
-      <ErrorView
+      <RequestErrorView
         title={t('loadFailed')}
-        message={getErrorMessage(error)}
-        requestId={error.requestId}
+        error={error}
         retrying={isFetching}
         onRetry={refetch}
       />

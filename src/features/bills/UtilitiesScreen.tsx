@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { BillCategory } from '@/api';
 import { getHomeHref, type Home } from '@/features/homes';
-import { useFormatter } from '@/format';
+import { convertToEuros, useFormatter } from '@/format';
 import { Card, EmptyView, Page, RowGroup } from '@/ui';
 
 import { AmountRow } from './AmountRow';
 import { BillsFallback, BillsNotices } from './BillsStatus';
-import { convertToEuros } from './billText';
 import { BILL_CATEGORIES, CATEGORY_STYLES, type CategoryStyle } from './categories';
 import { useBills, type Bill } from './collection';
 import { getBillCategoryHref, getNewBillHref } from './hrefs';

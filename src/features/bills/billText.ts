@@ -1,10 +1,6 @@
-import type { Formatter } from '@/format';
+import { convertToEuros, getYear, type Formatter } from '@/format';
 
 import type { Period } from './spreading';
-
-export function convertToEuros(cents: number | null): number | null {
-  return cents === null ? null : cents / 100;
-}
 
 export function formatCents(cents: number | null, { formatEuros }: Formatter): string {
   return formatEuros(convertToEuros(cents), { cents: true });
@@ -25,6 +21,6 @@ export function formatPeriod(
   { formatDate, formatDayAndMonth }: Formatter,
 ): string {
   if (periodStart === periodEnd) return formatDate(periodEnd);
-  const isSameYear = periodStart.slice(0, 4) === periodEnd.slice(0, 4);
+  const isSameYear = getYear(periodStart) === getYear(periodEnd);
   return `${(isSameYear ? formatDayAndMonth : formatDate)(periodStart)} – ${formatDate(periodEnd)}`;
 }

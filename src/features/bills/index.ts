@@ -1,14 +1,13 @@
 export { AmountRow } from './AmountRow';
-export { convertToEuros, formatCents, formatPeriod, formatQuantity } from './billText';
+export { formatCents, formatPeriod, formatQuantity } from './billText';
 export { BILL_CATEGORIES, CATEGORY_STYLES } from './categories';
-export { CategoryDisc } from './CategoryDisc';
 export { CategoryScreen } from './CategoryScreen';
 export { billCollection, useBillActions, useBills, type Bill } from './collection';
 export { AddBillScreen } from './form/AddBillScreen';
 export { BillForm, type BillFieldName } from './form/BillForm';
 export { EditBillScreen } from './form/EditBillScreen';
 export type { InitialBill } from './form/formValues';
-export type { BillFields } from './form/schema';
-export { getBillCategoryHref, getBillHref, getNewBillHref, getUtilitiesHref } from './hrefs';
+export { MAX_DATE, MIN_DATE, type BillFields } from './form/schema';
+export { getBillHref, getNewBillHref, getUtilitiesHref } from './hrefs';
 export { spreadBill } from './spreading';
 export { UtilitiesScreen } from './UtilitiesScreen';

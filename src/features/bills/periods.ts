@@ -2,13 +2,14 @@ import maxBy from 'lodash/maxBy';
 import moment from 'moment';
 
 import type { BillCategory } from '@/api';
+import { getMonth } from '@/format';
 
 import type { Bill } from './collection';
 import { countDays, type Period } from './spreading';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-export function addDays(date: string, dayCount: number): string {
+function addDays(date: string, dayCount: number): string {
   return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
@@ -38,6 +39,6 @@ function getNextPeriod(period: Period): Period {
 export function suggestPeriod(bills: Bill[], category: BillCategory, today: string): Period {
   const latestBill = findLatestBill(bills, category);
   if (latestBill && latestBill.periodEnd < today) return getNextPeriod(latestBill);
-  const periodStart = `${today.slice(0, 7)}-01`;
+  const periodStart = `${getMonth(today)}-01`;
   return { periodStart, periodEnd: getPeriodEnd(periodStart, 1) };
 }

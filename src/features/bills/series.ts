@@ -3,6 +3,8 @@ import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import uniq from 'lodash/uniq';
 
+import { getYear } from '@/format';
+
 import type { Bill } from './collection';
 import { countDays, splitByMonth, spreadBill, type Period } from './spreading';
 
@@ -101,7 +103,7 @@ export function getYearChange(seriesList: MonthlySeries[], months: string[]): nu
   for (const series of seriesList) {
     for (const month of months) {
       const current = series.get(month);
-      const earlier = series.get(`${Number(month.slice(0, 4)) - 1}${month.slice(4)}`);
+      const earlier = series.get(`${getYear(month) - 1}${month.slice(4)}`);
       if (!current || !earlier) continue;
       currentTotal += current.value;
       earlierTotal += (earlier.value * current.dayCount) / earlier.dayCount;

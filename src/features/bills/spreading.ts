@@ -1,6 +1,8 @@
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 
+import { convertToCents } from '@/format';
+
 const DAY_MS = 86_400_000;
 
 /** Two `YYYY-MM-DD` dates, both included. */
@@ -38,7 +40,7 @@ export function splitByMonth({ periodStart, periodEnd }: Period): MonthDays[] {
  * go to the largest remainders, and a tie to the earlier month.
  */
 export function spreadBill(bill: Period & { amount: number }): (MonthDays & { cents: number })[] {
-  const totalCents = Math.round(bill.amount * 100);
+  const totalCents = convertToCents(bill.amount);
   const totalDayCount = countDays(bill);
   const shares = splitByMonth(bill).map(({ month, dayCount }) => ({
     month,

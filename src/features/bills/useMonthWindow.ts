@@ -1,10 +1,9 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import range from 'lodash/range';
-import moment from 'moment';
 import { useState } from 'react';
 
-import { getToday } from '@/format';
+import { addMonths, getMonth, getToday } from '@/format';
 
 import type { MonthlySeries } from './series';
 
@@ -21,8 +20,8 @@ export interface MonthWindow {
   shiftYears: (yearCount: number) => void;
 }
 
-function addMonths(month: string, monthCount: number): string {
-  return moment.utc(month).add(monthCount, 'months').format('YYYY-MM');
+function shiftMonth(month: string, monthCount: number): string {
+  return getMonth(addMonths(month, monthCount));
 }
 
 /** Twelve months that initially end with the latest billed month that has begun. */
@@ -30,15 +29,15 @@ export function useMonthWindow(seriesList: MonthlySeries[]): MonthWindow {
   const [chosenLastMonth, setChosenLastMonth] = useState<string>();
   const [selectedIndex, selectIndex] = useState<number | null>(null);
 
-  const currentMonth = getToday().slice(0, 7);
+  const currentMonth = getMonth(getToday());
   const billedMonths = seriesList.flatMap((series) => [...series.keys()]);
   const lastMonth =
     chosenLastMonth ??
     max(billedMonths.filter((month) => month <= currentMonth)) ??
     min(billedMonths) ??
     currentMonth;
-  const firstMonth = addMonths(lastMonth, 1 - MONTH_COUNT);
-  const months = range(MONTH_COUNT).map((index) => addMonths(firstMonth, index));
+  const firstMonth = shiftMonth(lastMonth, 1 - MONTH_COUNT);
+  const months = range(MONTH_COUNT).map((index) => shiftMonth(firstMonth, index));
 
   return {
     months,
@@ -47,6 +46,6 @@ export function useMonthWindow(seriesList: MonthlySeries[]): MonthWindow {
     hasEarlierData: billedMonths.some((month) => month < firstMonth),
     hasLaterData: billedMonths.some((month) => month > lastMonth),
     selectIndex,
-    shiftYears: (yearCount) => setChosenLastMonth(addMonths(lastMonth, yearCount * MONTH_COUNT)),
+    shiftYears: (yearCount) => setChosenLastMonth(shiftMonth(lastMonth, yearCount * MONTH_COUNT)),
   };
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { api, toApiError, useErrorMessage, useGetWalletQuery } from '@/api';
-import { ErrorView, Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { api, RequestErrorView, useGetWalletQuery } from '@/api';
+import { Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 import { BalancePanel } from './BalancePanel';
 import { CoinHistory } from './CoinHistory';
@@ -15,7 +15,6 @@ const LISTED_KINDS = ['appraisal', 'bill', 'renovation'] as const;
 export function WalletScreen(): ReactElement {
   const { t } = useTranslation('coins');
   const dispatch = useDispatch();
-  const getErrorMessage = useErrorMessage();
   const { data: wallet, error, isFetching, refetch } = useGetWalletQuery();
 
   async function refreshWallet(): Promise<void> {
@@ -46,10 +45,9 @@ export function WalletScreen(): ReactElement {
     }
     if (error) {
       return (
-        <ErrorView
+        <RequestErrorView
           title={t('loadFailed')}
-          message={getErrorMessage(error)}
-          requestId={toApiError(error).requestId}
+          error={error}
           retrying={isFetching}
           onRetry={refetch}
         />

@@ -2,22 +2,20 @@ import range from 'lodash/range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/api';
-import { ErrorView, Skeleton, SkeletonGroup } from '@/ui';
+import { RequestErrorView } from '@/api';
+import { Skeleton, SkeletonGroup } from '@/ui';
 
 import type { useEntries } from './collection';
 
 /** The skeleton or the error of an entry list that has never been fetched. */
 export function EntriesFallback({ query }: { query: ReturnType<typeof useEntries> }): ReactElement {
   const { t } = useTranslation('statement');
-  const getErrorMessage = useErrorMessage();
 
   if (query.error) {
     return (
-      <ErrorView
+      <RequestErrorView
         title={t('entries.loadFailed')}
-        message={getErrorMessage(query.error)}
-        requestId={query.error.requestId}
+        error={query.error}
         retrying={query.isFetching}
         onRetry={query.refetch}
       />

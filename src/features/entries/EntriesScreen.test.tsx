@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildEntry, createStatementServer } from '@test/entryFixtures';
-import { advanceTime, pressButton, pressControl, refuse, renderApp } from '@test/index';
+import { advanceTime, fillFields, pressButton, pressControl, refuse, renderApp } from '@test/index';
 
 const ENTRIES_PATH = '/homes/home-1/entries';
 const RENT = buildEntry({ category: 'rent', amount: 950, recurrence: 'monthly' });
@@ -14,19 +14,14 @@ function openEntries(entries = []) {
   return renderApp(ENTRIES_PATH, { server: createStatementServer({ entries }) });
 }
 
-async function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
-
 async function fillNewRent() {
   await pressButton('Add income or a cost');
   await pressControl('Rent received', 'radio');
-  await fillField('Amount', '1.250,50');
+  await fillFields({ Amount: '1.250,50' });
 }
 
-function getBodies(server, method) {
-  return server.getRequests(`${method} ${ENTRIES_PATH}.*`).map(({ body }) => body);
+function getEntryBodies(server, method) {
+  return server.getBodies(`${method} ${ENTRIES_PATH}.*`);
 }
 
 test('a new recurring entry is sent and listed', async () => {
@@ -36,7 +31,7 @@ test('a new recurring entry is sent and listed', async () => {
 
   await pressButton('Save');
 
-  expect(getBodies(server, 'POST')).toEqual([
+  expect(getEntryBodies(server, 'POST')).toEqual([
     {
       id: expect.any(String),
       category: 'rent',
@@ -78,7 +73,7 @@ test.each([
 ])('"%s" refuses %s', async (label, date, expectedError) => {
   await openEntries([RENT]);
   await pressButton(/Rent received/);
-  await fillField(label, date);
+  await fillFields({ [label]: date });
 
   await pressButton('Save');
 
@@ -88,11 +83,11 @@ test.each([
 test('an edit sends only the changed field', async () => {
   const { server } = await openEntries([RENT]);
   await pressButton(/Rent received/);
-  await fillField('Amount', '980');
+  await fillFields({ Amount: '980' });
 
   await pressButton('Save');
 
-  expect(getBodies(server, 'PATCH')).toEqual([{ amount: 980 }]);
+  expect(getEntryBodies(server, 'PATCH')).toEqual([{ amount: 980 }]);
 });
 
 test('stopping a recurrence ends it today', async () => {
@@ -111,7 +106,7 @@ test('removing the recurrence clears the end date', async () => {
 
   await pressButton('Save');
 
-  expect(getBodies(server, 'PATCH')).toEqual([{ recurrence: null, endDate: null }]);
+  expect(getEntryBodies(server, 'PATCH')).toEqual([{ recurrence: null, endDate: null }]);
 });
 
 test('deleting the only entry shows the empty state', async () => {
@@ -142,7 +137,7 @@ test('a rejected entry is corrected with its id and input', async () => {
   await pressButton('Fix it');
   await pressButton('Save');
 
-  const [rejectedBody, correctedBody] = getBodies(server, 'POST');
+  const [rejectedBody, correctedBody] = getEntryBodies(server, 'POST');
   expect(correctedBody).toEqual({ ...rejectedBody, amount: 1250.5 });
 });
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_DATE, MIN_DATE } from '@/features/bills';
 import type { Home } from '@/features/homes';
 import { getToday, useFormatter } from '@/format';
 import { useIsOnline } from '@/offline';
@@ -24,7 +25,7 @@ import type { Entry, EntryFields } from './collection';
 import { DeleteEntryButton } from './DeleteEntryButton';
 import { getEntriesHref } from './hrefs';
 import { isRecurrenceActive, RECURRENCES } from './recurrence';
-import { buildFormValues, entryFormSchema, MAX_DATE, MIN_DATE } from './schema';
+import { buildFormValues, entryFormSchema } from './schema';
 import { useEntryDraft } from './useEntryDraft';
 
 /** Edits `entry`, or adds one if it is omitted. */

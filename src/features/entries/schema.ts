@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_DATE, MIN_DATE } from '@/features/bills';
 import { getToday, type Formatter } from '@/format';
 import { i18n } from '@/i18n';
 import { optionalDate, optionalText, requiredDate, requiredNumber } from '@/ui/form';
@@ -7,9 +8,6 @@ import { optionalDate, optionalText, requiredDate, requiredNumber } from '@/ui/f
 import { ENTRY_CATEGORIES } from './categories';
 import type { EntryFields } from './collection';
 import { RECURRENCES } from './recurrence';
-
-export const MIN_DATE = '2000-01-01';
-export const MAX_DATE = '2099-12-31';
 
 export const entryFormSchema = z
   .object({

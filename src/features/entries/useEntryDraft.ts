@@ -1,9 +1,8 @@
 import isEmpty from 'lodash/isEmpty';
-import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
-import { useEditToCorrect, useRejectedEdits } from '@/offline';
+import { pickChangedFields, useEditToCorrect, useRejectedEdits } from '@/offline';
 
 import { useEntryActions, type Entry, type EntryFields } from './collection';
 
@@ -24,10 +23,7 @@ export function useEntryDraft(homeId: string, entry: Entry | undefined): EntryDr
 
   async function saveFields(fields: EntryFields): Promise<void> {
     if (originalEntry) {
-      const changes = pickBy(
-        fields,
-        (value, name) => value !== originalEntry[name as keyof EntryFields],
-      );
+      const changes = pickChangedFields(originalEntry, fields);
       if (!isEmpty(changes)) await update(entryId, changes);
     } else {
       await create({ id: entryId, ...fields });

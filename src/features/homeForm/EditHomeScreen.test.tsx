@@ -20,7 +20,7 @@ async function openForm(fields = {}) {
 }
 
 function getPatches(server) {
-  return server.getRequests('PATCH /homes/:id').map(({ body }) => body);
+  return server.getBodies('PATCH /homes/:id');
 }
 
 test('only the changed fields are sent, and a cleared detail is null', async () => {

@@ -1,8 +1,7 @@
-import pickBy from 'lodash/pickBy';
-
 import type { UpdateHomeRequest, ZoneSummary } from '@/api';
 import type { PickedAddress } from '@/features/addresses';
 import type { Formatter } from '@/format';
+import { pickChangedFields } from '@/offline';
 
 import type { HomeFields, HomeFormValues } from './schema';
 
@@ -52,7 +51,7 @@ export function buildFormValues(home: InitialHome, { formatInput }: Formatter): 
  * so that concurrent edits cannot pair one address with another's coordinates.
  */
 export function getChangedFields(original: HomeFields, fields: HomeFields): UpdateHomeRequest {
-  const changes = pickBy(fields, (value, name) => value !== original[name as keyof HomeFields]);
+  const changes = pickChangedFields(original, fields);
   const { address, lat, lng } = fields;
   const hasMoved = 'address' in changes || 'lat' in changes || 'lng' in changes;
   return hasMoved ? { ...changes, address, lat, lng } : changes;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toApiError, useErrorMessage } from '@/api';
-import { ErrorView } from '@/ui';
+import { RequestErrorView } from '@/api';
 
 interface HomesErrorViewProps {
   error: unknown;
@@ -12,14 +11,5 @@ interface HomesErrorViewProps {
 
 export function HomesErrorView({ error, ...retryProps }: HomesErrorViewProps): ReactElement {
   const { t } = useTranslation('homes');
-  const getErrorMessage = useErrorMessage();
-  const apiError = toApiError(error);
-  return (
-    <ErrorView
-      title={t('loadFailed')}
-      message={getErrorMessage(apiError)}
-      requestId={apiError.requestId}
-      {...retryProps}
-    />
-  );
+  return <RequestErrorView title={t('loadFailed')} error={error} {...retryProps} />;
 }

@@ -2,14 +2,13 @@ import type { Href } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, useAcknowledgeAiJobMutation, useErrorMessage } from '@/api';
+import { api, RequestErrorView, useAcknowledgeAiJobMutation, useErrorMessage } from '@/api';
 import { useIsOnline } from '@/offline';
 import { useAppDispatch } from '@/store';
 import {
   ActionBar,
   Button,
   EmptyView,
-  ErrorView,
   Notice,
   Page,
   Skeleton,
@@ -122,14 +121,7 @@ export function JobPage({
       );
     }
     if (error) {
-      return (
-        <ErrorView
-          message={getErrorMessage(error)}
-          requestId={error.requestId}
-          retrying={isFetching}
-          onRetry={refetch}
-        />
-      );
+      return <RequestErrorView error={error} retrying={isFetching} onRetry={refetch} />;
     }
     return (
       <SkeletonGroup className="gap-3">

@@ -6,4 +6,3 @@ export { JobUpdates } from './JobUpdates';
 export { PaidActionBar } from './PaidActionBar';
 export { useJob } from './useJob';
 export { usePaidAction, type PaidAction } from './usePaidAction';
-export type { JobInput } from './useStartJob';

@@ -78,7 +78,7 @@ describe('the cost sheet', () => {
   test('sends the input with the confirmed cost and opens the job', async () => {
     const { server, getPathname } = await openSheet();
     await pressButton('Use 3 coins');
-    expect(server.getRequests(START_ROUTE).map(({ body }) => body)).toEqual([
+    expect(server.getBodies(START_ROUTE)).toEqual([
       { homeId: 'home-1', expectedCost: 3, roomCount: 2 },
     ]);
     expect(getPathname()).toBe(JOB_PATH);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MortgageResponse } from '@/api';
-import { getToday, useFormatter } from '@/format';
+import { getToday, getYear, useFormatter } from '@/format';
 import { Badge, Card, ProgressBar, Text } from '@/ui';
 import { LineChart, type TimeTick } from '@/ui/charts';
 
@@ -14,7 +14,7 @@ const MAX_TICK_COUNT = 6;
 const TICK_STEPS_YEARS = [1, 2, 5];
 
 function buildYearTicks(startDate: string, endDate: string): TimeTick[] {
-  const years = range(Number(startDate.slice(0, 4)) + 1, Number(endDate.slice(0, 4)) + 1);
+  const years = range(getYear(startDate) + 1, getYear(endDate) + 1);
   const step = TICK_STEPS_YEARS.find((size) => years.length <= size * MAX_TICK_COUNT) ?? 10;
   return years
     .filter((year) => year % step === 0)

@@ -1,7 +1,7 @@
+import { addMonths } from '@/format';
 import { buildMortgage } from '@test/homeFixtures';
 
 import { getDebt, getEquity, getLoanStatus } from './loanStatus';
-import { addMonths } from './schedule';
 
 const { startDate: START_DATE } = buildMortgage();
 

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 
+import { addMonths } from '@/format';
 import { buildMortgage } from '@test/homeFixtures';
 
-import { addMonths, buildSchedule, computeLoanCost } from './schedule';
+import { buildSchedule, computeLoanCost } from './schedule';
 
 describe('published figures', () => {
   test.each([

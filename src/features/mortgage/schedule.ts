@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
-import moment from 'moment';
 
 import type { MortgageResponse, MortgageTermsRequest } from '@/api';
+import { addMonths } from '@/format';
 
 /** One payment to the lender. Amounts are unrounded euros; `balance` is the debt after it. */
 export interface ScheduleEntry {
@@ -25,11 +25,6 @@ const MIN_BALANCE = 0.005;
 
 function getMonthlyRate(annualRatePct: number): number {
   return annualRatePct / 1200;
-}
-
-/** A day that the resulting month lacks becomes its last day. */
-export function addMonths(date: string, monthCount: number): string {
-  return moment.utc(date).add(monthCount, 'months').format('YYYY-MM-DD');
 }
 
 /** Returns the constant monthly payment that repays `principal` in `monthCount` months. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { changeAppState } from '@test/appState';
@@ -7,6 +7,7 @@ import {
   advanceTime,
   createFakeServer,
   failNetwork,
+  fillFields,
   pressButton,
   pressControl,
   refuse,
@@ -25,13 +26,6 @@ async function openMortgage(mortgage) {
   act(() => router.push('/homes/home-1/mortgage'));
   await advanceTime();
   return server;
-}
-
-async function fillFields(textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  }
-  await advanceTime();
 }
 
 describe('the form', () => {

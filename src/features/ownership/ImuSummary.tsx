@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getToday, MISSING_VALUE, useFormatter } from '@/format';
+import { getToday, getYear, MISSING_VALUE, useFormatter } from '@/format';
 import { Text } from '@/ui';
 
 import { estimateImu, type TaxedHome } from './imu';
@@ -19,7 +19,7 @@ export function ImuSummary({ home, withSources = false }: ImuSummaryProps): Reac
   const { t } = useTranslation('finances');
   const { formatEuros, formatNumber } = useFormatter();
   const rules = useImuRules();
-  const year = Number(getToday().slice(0, 4));
+  const year = getYear(getToday());
   const estimate = estimateImu(home, year, rules);
 
   function getFigure(): string {

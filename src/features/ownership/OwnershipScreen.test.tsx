@@ -58,7 +58,7 @@ test.each([
   await typeText(label, text);
   await pressButton('Save');
 
-  expect(server.getRequests('PATCH /homes/home-1').map(({ body }) => body)).toEqual([expectedBody]);
+  expect(server.getBodies('PATCH /homes/home-1')).toEqual([expectedBody]);
 });
 
 test('a share above 100% is refused beside its field', async () => {

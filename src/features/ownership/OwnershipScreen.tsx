@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEmpty from 'lodash/isEmpty';
-import pickBy from 'lodash/pickBy';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getHomeHref, useHomeActions, type Home } from '@/features/homes';
 import { useFormatter } from '@/format';
-import { useEditToCorrect, useRejectedEdits } from '@/offline';
+import { pickChangedFields, useEditToCorrect, useRejectedEdits } from '@/offline';
 import { ActionBar, Button, Page, useDiscardGuard, useGoBack, useShowToast } from '@/ui';
 
 import { ImuFields, PurchaseFields } from './OwnershipFields';
@@ -36,10 +35,7 @@ export function OwnershipScreen({ home }: { home: Home }): ReactElement {
   const { sheet: discardSheet, allowLeave } = useDiscardGuard(isDirty);
 
   async function saveOwnership(ownership: Ownership): Promise<void> {
-    const changes = pickBy(
-      ownership,
-      (value, name) => value !== originalHome[name as keyof Ownership],
-    );
+    const changes = pickChangedFields(originalHome, ownership);
     try {
       if (!isEmpty(changes)) await updateHome(home.id, changes);
       if (rejectedEdit) await discardRejectedEdit(rejectedEdit.id);

@@ -6,6 +6,7 @@ import moment from 'moment';
 
 import type { ImuRules, MunicipalImuRate } from '@/api';
 import type { Home } from '@/features/homes';
+import { convertToCents } from '@/format';
 
 export type TaxedHome = Pick<
   Home,
@@ -28,7 +29,7 @@ interface DueImu {
   rateSource: string;
 }
 
-export type ImuEstimate =
+type ImuEstimate =
   DueImu | { status: 'exempt' | 'incomplete' | 'notOwned' | 'noLocalRate' | 'rulesUnavailable' };
 
 /** The month of purchase is the buyer's unless the seller owned the home for more of its days. */
@@ -49,8 +50,8 @@ function findRate(rules: ImuRules, year: number, cityId?: string): MunicipalImuR
   return findLast(rates, (rate) => rate.year <= year) ?? rates[0];
 }
 
-function splitByMonth(amount: number, months: string[]): Record<string, number> {
-  const cents = Math.round(amount * 100);
+function splitAmountEvenly(amount: number, months: string[]): Record<string, number> {
+  const cents = convertToCents(amount);
   return Object.fromEntries(
     months.map((month, index) => {
       const remainderCent = index < cents % months.length ? 1 : 0;
@@ -86,7 +87,7 @@ export function estimateImu(
   return {
     status: 'due',
     amount,
-    amountsByMonth: splitByMonth(amount, months),
+    amountsByMonth: splitAmountEvenly(amount, months),
     ratePct,
     rateYear: rate.year,
     rateSource: rate.source,

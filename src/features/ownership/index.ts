@@ -1,5 +1,5 @@
 export { getOwnershipHref } from './hrefs';
-export { estimateImu, type ImuEstimate } from './imu';
+export { estimateImu } from './imu';
 export { OwnershipCard } from './OwnershipCard';
 export { OwnershipScreen } from './OwnershipScreen';
 export { useImuRules } from './useImuRules';

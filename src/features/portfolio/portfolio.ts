@@ -6,6 +6,7 @@ import moment from 'moment';
 
 import type { Home } from '@/features/homes';
 import { getDebt, getEquity } from '@/features/mortgage';
+import { convertToCents } from '@/format';
 
 const TREND_SAMPLE_COUNT = 11;
 const TREND_INTERVAL_MONTHS = 6;
@@ -27,7 +28,7 @@ export interface Portfolio {
 /** Sums in integer cents. Returns null if `amounts` is empty or has an unknown amount. */
 export function sumEuros(amounts: (number | null | undefined)[]): number | null {
   if (amounts.length === 0 || !amounts.every((amount) => typeof amount === 'number')) return null;
-  return sumBy(amounts, (amount) => Math.round(amount * 100)) / 100;
+  return sumBy(amounts, convertToCents) / 100;
 }
 
 export function findValueOn(home: Home, date: string): number | undefined {

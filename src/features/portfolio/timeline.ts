@@ -1,7 +1,7 @@
 import rangeRight from 'lodash/rangeRight';
-import moment from 'moment';
 
 import type { Home } from '@/features/homes';
+import { addMonths } from '@/format';
 
 import { findValueOn, findKnownDebt, isDebtKnown, sumEuros } from './portfolio';
 
@@ -39,7 +39,7 @@ export function sampleTimeline(
 ): TimelinePoint[] {
   const intervalMonths = yearCount === 1 ? 1 : 6;
   return rangeRight(intervalMonths, yearCount * 12 + 1, intervalMonths).flatMap((monthCount) => {
-    const date = moment.utc(today).subtract(monthCount, 'months').format('YYYY-MM-DD');
+    const date = addMonths(today, -monthCount);
     const ownedHomes = homes.filter((home) => wasOwnedOn(home, date));
     const valuedHomes = ownedHomes.filter((home) => home.valuation !== null);
     const debtHomes = ownedHomes.filter(isDebtKnown);

@@ -2,8 +2,8 @@ import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage, useListDevicesQuery } from '@/api';
-import { ErrorView, Notice, Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { RequestErrorView, useErrorMessage, useListDevicesQuery } from '@/api';
+import { Notice, Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 import { CurrentDeviceRow, OtherDeviceRow } from './DeviceRows';
 
@@ -21,9 +21,7 @@ export function DevicesScreen(): ReactElement {
           <Skeleton shape="card" className="h-40" />
         </SkeletonGroup>
       )}
-      {!data && error && (
-        <ErrorView message={getErrorMessage(error)} retrying={isFetching} onRetry={refetch} />
-      )}
+      {!data && error && <RequestErrorView error={error} retrying={isFetching} onRetry={refetch} />}
       {data && error && (
         <Notice
           tone="warning"

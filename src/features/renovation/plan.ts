@@ -50,7 +50,7 @@ export const planSchema = z
     const unmetWork = REQUIRED_SPACES.find(
       ([work, space]) => plan.works.includes(work) && !plan[space],
     )?.[0];
-    const errorKey = weighSpaces(plan) === 0 ? 'noSpace' : unmetWork;
+    const errorKey = computeRelativeArea(plan) === 0 ? 'noSpace' : unmetWork;
     if (!errorKey) return;
     const message = i18n.t(`renovation:errors.${errorKey}`);
     context.addIssue({ code: 'custom', path: ['works'], message });
@@ -59,7 +59,7 @@ export const planSchema = z
 export type PlanControl = Control<z.input<typeof planSchema>, unknown, RenovationPlan>;
 
 /** Returns the relative area of `spaces`, with a bathroom as 1. */
-function weighSpaces({ rooms, bathrooms, includesKitchen }: Spaces): number {
+function computeRelativeArea({ rooms, bathrooms, includesKitchen }: Spaces): number {
   return 3 * rooms + (includesKitchen ? 2 : 0) + bathrooms;
 }
 
@@ -81,6 +81,6 @@ export function getPresetSpaces(home: Home, preset: Preset): Spaces {
 
 /** Returns the part of the home's gross area that `spaces` take up. */
 export function estimateArea(home: Home, spaces: Spaces): number {
-  const share = weighSpaces(spaces) / weighSpaces(getHomeSpaces(home, spaces));
+  const share = computeRelativeArea(spaces) / computeRelativeArea(getHomeSpaces(home, spaces));
   return share >= 1 ? home.areaM2 : Math.max(Math.round(home.areaM2 * share), MIN_AREA_M2);
 }

@@ -3,8 +3,7 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { convertToEuros } from '@/features/bills';
-import { useFormatter } from '@/format';
+import { convertToEuros, useFormatter } from '@/format';
 import { BottomSheet, RowGroup, Text, Touchable } from '@/ui';
 
 import { MonthDetail } from './MonthDetail';

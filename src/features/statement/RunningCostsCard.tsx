@@ -7,12 +7,11 @@ import { View } from 'react-native';
 import { getUtilitiesHref } from '@/features/bills';
 import { getEntriesHref } from '@/features/entries';
 import type { Home } from '@/features/homes';
-import { useFormatter } from '@/format';
+import { getYear, useFormatter } from '@/format';
 import { Card, Row, RowGroup, SectionHeading } from '@/ui';
 
 import { CostChart } from './CostChart';
 import { getStatementHref } from './hrefs';
-import { getYear } from './lines';
 import { MonthDetail } from './MonthDetail';
 import { findDefaultMonth, isStatementEmpty } from './statement';
 import { StatementBoundary } from './StatementBoundary';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/api';
-import { EmptyView, ErrorView, Notice, Skeleton, SkeletonGroup } from '@/ui';
+import { RequestErrorView } from '@/api';
+import { EmptyView, Notice, Skeleton, SkeletonGroup } from '@/ui';
 
 import { isStatementEmpty } from './statement';
 import type { StatementQuery } from './useStatement';
@@ -13,7 +13,6 @@ export function StatementBoundary({
   children,
 }: PropsWithChildren<{ query: StatementQuery }>): ReactElement {
   const { t } = useTranslation(['statement', 'common']);
-  const getErrorMessage = useErrorMessage();
   const { statement, isComplete, isFetching, error, refetch } = query;
 
   if (!isComplete && !error) {
@@ -40,10 +39,9 @@ export function StatementBoundary({
     );
   }
   return error ? (
-    <ErrorView
+    <RequestErrorView
       title={t('loadFailed')}
-      message={getErrorMessage(error)}
-      requestId={error.requestId}
+      error={error}
       retrying={isFetching}
       onRetry={refetch}
       className="pb-4"

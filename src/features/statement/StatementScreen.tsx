@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getNewBillHref } from '@/features/bills';
 import { getHomeHref, type Home } from '@/features/homes';
+import { getYear } from '@/format';
 import { ActionBar, Button, Notice, Page } from '@/ui';
 
 import { CategoryGroup } from './CategoryGroup';
 import { ExportBar } from './ExportBar';
-import { getYear } from './lines';
 import { MissingImuNotice } from './MissingImuNotice';
 import { MonthTable } from './MonthTable';
 import { findDefaultMonth } from './statement';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { convertToEuros, formatCents } from '@/features/bills';
-import { useFormatter } from '@/format';
+import { formatCents } from '@/features/bills';
+import { convertToEuros, useFormatter } from '@/format';
 import { GradientPanel, MetricTile, Text } from '@/ui';
 
 import type { YearStatement } from './statement';

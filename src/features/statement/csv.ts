@@ -1,11 +1,11 @@
 import { unparse } from 'papaparse';
 
 import { formatPeriod } from '@/features/bills';
-import type { Formatter } from '@/format';
+import { getYear, type Formatter } from '@/format';
 import { i18n } from '@/i18n';
 
 import { getCategoryName, isIncomeCategory } from './categories';
-import { getYear, type LineSource, type StatementLine } from './lines';
+import type { LineSource, StatementLine } from './lines';
 import { describeSource } from './lineText';
 
 const BYTE_ORDER_MARK = '\ufeff';

@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 
 import { formatPeriod, formatQuantity, type Bill } from '@/features/bills';
-import type { Formatter } from '@/format';
+import { getMonth, type Formatter } from '@/format';
 import { i18n } from '@/i18n';
 
 import { getCategoryName } from './categories';
-import { getMonth, type LineSource } from './lines';
+import type { LineSource } from './lines';
 
 function describeBill(bill: Bill, formatter: Formatter): string {
   if (getMonth(bill.periodStart) !== getMonth(bill.periodEnd)) {

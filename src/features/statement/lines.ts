@@ -4,6 +4,7 @@ import { listOccurrences, type Entry } from '@/features/entries';
 import type { Home } from '@/features/homes';
 import { buildSchedule } from '@/features/mortgage';
 import { estimateImu } from '@/features/ownership';
+import { convertToCents, getMonth, getYear } from '@/format';
 
 import type { StatementCategory } from './categories';
 
@@ -21,19 +22,6 @@ export interface StatementLine {
   /** A non-negative integer; `category` decides whether it is income or a cost. */
   cents: number;
   source: LineSource;
-}
-
-function convertToCents(euros: number): number {
-  return Math.round(euros * 100);
-}
-
-/** Returns the year of a `YYYY-MM` month or a `YYYY-MM-DD` date. */
-export function getYear(date: string): number {
-  return Number(date.slice(0, 4));
-}
-
-export function getMonth(date: string): string {
-  return date.slice(0, 7);
 }
 
 export function listBillLines(bill: Bill, year: number): StatementLine[] {

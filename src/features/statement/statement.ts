@@ -8,10 +8,9 @@ import type { ImuRules } from '@/api';
 import type { Bill } from '@/features/bills';
 import type { Entry } from '@/features/entries';
 import type { Home } from '@/features/homes';
+import { getMonth, getYear } from '@/format';
 
 import {
-  getMonth,
-  getYear,
   listBillLines,
   listEntryLines,
   listImuLines,

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import type { ApiError } from '@/api';
-import { convertToEuros, useBills } from '@/features/bills';
+import { useBills } from '@/features/bills';
 import { useEntries } from '@/features/entries';
 import type { Home } from '@/features/homes';
 import { useImuRules } from '@/features/ownership';
-import { getToday } from '@/format';
+import { convertToEuros, getToday } from '@/format';
 
 import { createStatement, findDefaultMonth, type Statement } from './statement';
 

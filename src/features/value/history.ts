@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 
 import type { ValueHistoryPoint } from '@/api';
-import type { Formatter } from '@/format';
+import { getYear, type Formatter } from '@/format';
 import type { TimeTick } from '@/ui/charts';
 
 /**
@@ -24,7 +24,7 @@ export function selectPeriod(
 }
 
 function getMonthIndex(date: string): number {
-  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+  return getYear(date) * 12 + Number(date.slice(5, 7)) - 1;
 }
 
 /** Returns a tick every 6, 12 or 24 months between two `YYYY-MM-DD` dates, by their distance. */

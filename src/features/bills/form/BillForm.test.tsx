@@ -1,23 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBill } from '@test/billFixtures';
 import { BILLS_PATH, renderBillsRoute } from '@test/billRoutes';
-import { advanceTime, pressButton, pressControl, refuse } from '@test/index';
+import { fillFields, pressButton, pressControl, refuse } from '@test/index';
 
 const CREATE_ROUTE = `POST ${BILLS_PATH}`;
 const UPDATE_ROUTE = `PATCH ${BILLS_PATH}/:id`;
 const MARCH_BILL = buildBill({ id: 'march', consumption: 68, unit: 'Smc' });
-
-async function fillFields(textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-    await advanceTime();
-  }
-}
-
-function getBodies(server, route) {
-  return server.getRequests(route).map(({ body }) => body);
-}
 
 test('a new bill takes its period and unit from the chosen category', async () => {
   const { server } = await renderBillsRoute('/new', [MARCH_BILL]);
@@ -26,7 +15,7 @@ test('a new bill takes its period and unit from the chosen category', async () =
   await fillFields({ Amount: '87,45', 'Consumption (optional)': '61' });
   await pressButton('Save bill');
 
-  expect(getBodies(server, CREATE_ROUTE)).toMatchObject([
+  expect(server.getBodies(CREATE_ROUTE)).toMatchObject([
     {
       category: 'gas',
       amount: 87.45,
@@ -46,7 +35,7 @@ test('a chosen period survives a change of category', async () => {
   await pressControl('Gas', 'radio');
   await pressButton('Save bill');
 
-  expect(getBodies(server, CREATE_ROUTE)).toMatchObject([
+  expect(server.getBodies(CREATE_ROUTE)).toMatchObject([
     { periodStart: '2026-01-15', periodEnd: '2026-03-14' },
   ]);
 });
@@ -79,7 +68,7 @@ test.each([
   await pressButton('Save bill');
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
-  expect(getBodies(server, CREATE_ROUTE)).toEqual([]);
+  expect(server.getBodies(CREATE_ROUTE)).toEqual([]);
 });
 
 test('a reversed period is reported while the amount is still empty', async () => {
@@ -103,10 +92,10 @@ test('a duplicate is saved only after confirmation', async () => {
   await fillFields({ Amount: '90', 'Period start': '2026-03-01', 'Period end': '2026-03-31' });
 
   await pressButton('Save bill');
-  expect(getBodies(server, CREATE_ROUTE)).toHaveLength(0);
+  expect(server.getBodies(CREATE_ROUTE)).toHaveLength(0);
 
   await pressButton('Save anyway');
-  expect(getBodies(server, CREATE_ROUTE)).toHaveLength(1);
+  expect(server.getBodies(CREATE_ROUTE)).toHaveLength(1);
 });
 
 test('a credit note that cancels a bill is not its duplicate', async () => {
@@ -116,7 +105,7 @@ test('a credit note that cancels a bill is not its duplicate', async () => {
   await pressControl(/credit note/, 'switch');
   await pressButton('Save bill');
 
-  expect(getBodies(server, CREATE_ROUTE)).toMatchObject([{ amount: 90, isCreditNote: true }]);
+  expect(server.getBodies(CREATE_ROUTE)).toMatchObject([{ amount: 90, isCreditNote: true }]);
 });
 
 test.each([
@@ -130,7 +119,7 @@ test.each([
   await fillFields(textByLabel);
   await pressButton('Save bill');
 
-  expect(getBodies(server, UPDATE_ROUTE)).toEqual(expectedPatches);
+  expect(server.getBodies(UPDATE_ROUTE)).toEqual(expectedPatches);
   expect(screen).toHavePathname(BILLS_PATH);
 });
 
