@@ -5,6 +5,7 @@ import moment from 'moment';
 import { refuseUpdates, saveArea } from '../support/edits';
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
+import { waitForStoredTexts } from '../support/storage';
 import { API_URL } from '../support/urls';
 
 test('a home that was never opened is complete after a restart with no connection', async ({
@@ -23,12 +24,8 @@ test('a home that was never opened is complete after a restart with no connectio
   await account.callApi('PUT', `/homes/${id}/mortgage`, terms);
   await account.callApi('POST', `/homes/${id}/bills`, { id: randomUUID(), ...bill });
   await account.callApi('POST', `/homes/${id}/entries`, { id: randomUUID(), ...entry });
-  const responses = ['bills', 'entries'].map((name) =>
-    page.waitForResponse(`${API_URL}/homes/${id}/${name}`),
-  );
   await page.goto('/profile');
-  await Promise.all(responses);
-  await page.waitForLoadState('networkidle');
+  await waitForStoredTexts(page, ['data:image/jpeg', 'periodStart', entry.label]);
 
   // The browser's offline mode would also block the app's own bundle.
   await page.route(`${API_URL}/**`, (route) => route.abort());
