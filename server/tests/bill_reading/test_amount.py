@@ -125,3 +125,35 @@ def test_an_uncertain_amount_is_empty(text):
 
 def test_an_amount_with_low_confidence_is_empty():
     assert read_text(SUMMARY, confidence=0.5).amount is None
+
+
+@pytest.mark.parametrize("leader", ["." * 60, ". " * 30, "_" * 60, "…" * 20, "-" * 60])
+def test_reads_across_a_leader(leader):
+    assert read_text(f"Totale da pagare {leader} 45,10 €").amount.value == Decimal("45.10")
+
+
+def test_reads_a_total_under_a_sentence():
+    text = "Ciao Marta, il totale della tua bolletta è\n                45,10 €"
+
+    assert read_text(text).amount.value == Decimal("45.10")
+
+
+@pytest.mark.parametrize("label", ["Importo rata", "Importo da pagare"])
+def test_an_instalment_of_a_plan_is_not_the_amount(label):
+    assert read_text(f"1° rata\n{label}  50,00 €", f"2° rata\n{label}  50,00 €").amount is None
+
+
+def test_reads_the_sum_of_an_instalment_plan():
+    text = "Prima rata         50,00 €\nSeconda rata       50,00 €\nTotale da pagare  100,00 €"
+
+    assert read_text(text).amount.value == 100
+
+
+def test_ignores_the_value_of_the_previous_cell():
+    text = "Bollo       Totale documento\n        2,00                  45,10"
+
+    assert read_text(text).amount.value == Decimal("45.10")
+
+
+def test_an_unexplained_zero_beside_charges_is_empty():
+    assert read_text("Quota fissa       20,00 €\nTotale da pagare   0,00 €").amount is None

@@ -1,4 +1,5 @@
 from dataclasses import replace
+from decimal import Decimal
 from io import BytesIO
 from unittest.mock import Mock
 
@@ -136,3 +137,10 @@ def test_an_unusable_file_is_refused_without_a_job(client, post_bill, content, s
     assert (response.status_code, response.json["code"]) == (status, code)
     assert client.get("/ai/jobs").json["items"] == []
     assert get_wallet(client)["available"] == 5
+
+
+def test_consumption_is_rounded_to_two_decimals(client, post_bill, read_bill_mock):
+    consumption = replace(FIXED_BILL_READING.consumption, value=Decimal("41.125"))
+    read_bill_mock.return_value = replace(FIXED_BILL_READING, consumption=consumption)
+
+    assert get_job(client, post_bill().json)["result"]["consumption"]["value"] == 41.13

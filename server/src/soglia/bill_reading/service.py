@@ -1,5 +1,7 @@
 """The paid job that reads an uploaded bill. It stores no bill: the user confirms one first."""
 
+from dataclasses import replace
+from decimal import ROUND_HALF_UP, Decimal
 from http import HTTPStatus
 from typing import Protocol, cast
 from uuid import UUID
@@ -35,7 +37,15 @@ def run_bill_reading(context: JobContext[JobRequest]) -> BillReadingResponse:
         raise JobFailedError(error.code) from error
     if reading.amount is None:
         raise JobFailedError("no_amount")
-    return BillReadingResponse.model_validate(reading)
+    return BillReadingResponse.model_validate(_round_consumption(reading))
+
+
+def _round_consumption(reading: BillReading) -> BillReading:
+    """A saved bill's consumption has two decimals, and gas bills print up to six."""
+    if reading.consumption is None:
+        return reading
+    value = reading.consumption.value.quantize(Decimal("0.01"), ROUND_HALF_UP)
+    return replace(reading, consumption=replace(reading.consumption, value=value))
 
 
 BILL_JOB = define_job(PaidAction.BILL, JobRequest, run_bill_reading)

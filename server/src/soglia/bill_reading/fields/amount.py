@@ -7,6 +7,11 @@ from decimal import Decimal
 from soglia.bill_reading.fields.distance import (
     count_surrounding_letters,
 )
+from soglia.bill_reading.fields.instalments import (
+    SINGLE_PAYMENT_LABELS,
+    has_instalment_plan,
+    is_instalment,
+)
 from soglia.bill_reading.fields.matching import (
     Candidate,
     Match,
@@ -21,6 +26,8 @@ from soglia.bill_reading.text.phrases import find_phrases
 from soglia.bill_reading.text.spans import Span
 
 MIN_MARGIN = 1.0
+MIN_STANDALONE_SCORE = -3.0
+"""Below this score, a value is too far from its label to be taken on position alone."""
 
 DUE_LABELS = (
     "totale da pagare",
@@ -50,29 +57,34 @@ CREDIT_LABELS = (
 SHORT_DUE_LABELS = (
     "da pagare",
     "da versare",
+    "da saldare",
+    "da corrispondere",
     "devi pagare",
+    "devi versare",
+    "quanto pagare",
+    "quanto e quando pagare",
     "quanto pago",
     "totale dovuto",
     "importo dovuto",
+    "somma dovuta",
+    "saldo dovuto",
     "addebiteremo",
     "importo addebitato",
 )
 TOTAL_LABELS = (
-    "totale bolletta",
-    "totale della bolletta",
-    "totale fattura",
-    "totale della fattura",
+    *(
+        f"{noun} {determiner}{document}"
+        for noun in ("totale", "importo")
+        for determiner in ("", "della ", "della tua ", "della presente ", "di questa ")
+        for document in ("bolletta", "fattura")
+    ),
     "totale documento",
     "totale avviso",
     "totale complessivo",
     "importo totale",
     "importo complessivo",
-    "importo bolletta",
-    "importo della bolletta",
-    "importo fattura",
-    "importo della fattura",
-    "rata unica",
-    "unica soluzione",
+    "totale generale",
+    *SINGLE_PAYMENT_LABELS,
 )
 PAYMENT_SLIP_LABELS = ("di euro",)
 INSTALMENT_LABELS = ("importo rata", "importo della rata", "totale rata")
@@ -106,18 +118,27 @@ DISTRACTORS = (
     "sconto",
     "capitale sociale",
     "commission",
+    "spese di incasso",
 )
 CREDIT_NOTE_TITLES = ("nota di credito", "nota di accredito")
+ZERO_AMOUNT_REASONS = ("credito", "nulla", "niente", "nessun importo", "compensa", "gia pagat")
 
 
 def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
     """Return the signed amount under the highest-priority label that has a value."""
     contexts = [(page, find_money(page), find_phrases(page, DISTRACTORS)) for page in pages]
+    has_plan = has_instalment_plan(pages)
     for phrases in LABELS_BY_PRIORITY:
         has_unread_total = False
         for page, candidates, distractors in contexts:
             labels = find_phrases(page, phrases)
             matches = match_labels(page, labels, candidates, distractors)
+            if phrases is DUE_LABELS and not matches:
+                has_unread_total |= any(_is_heading(page, label) for label in labels)
+            if has_plan:
+                matches = [match for match in matches if not is_instalment(page, match, candidates)]
+            if phrases is INSTALMENT_LABELS and (has_plan or len(labels) > 1):
+                continue
             if phrases is BARE_LABELS:
                 matches = [match for match in matches if _is_bare_total(page, match, candidates)]
             if phrases is PAYMENT_SLIP_LABELS:
@@ -125,9 +146,7 @@ def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
             if phrases in SUBTOTAL_LABELS:
                 matches = [match for match in matches if not is_subtotal(page, match, candidates)]
             if matches:
-                return _create_field(page, matches, is_credit=phrases is CREDIT_LABELS)
-            if phrases is DUE_LABELS:
-                has_unread_total |= any(_is_heading(page, label) for label in labels)
+                return _create_field(page, matches, candidates, is_credit=phrases is CREDIT_LABELS)
         # A lower-priority total can differ from the unread one, by the TV licence for example.
         if has_unread_total:
             return None
@@ -135,14 +154,35 @@ def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
 
 
 def _create_field(
-    page: Page, matches: Sequence[Match[Decimal]], is_credit: bool
+    page: Page,
+    matches: Sequence[Match[Decimal]],
+    candidates: Sequence[Candidate[Decimal]],
+    is_credit: bool,
 ) -> ReadField[Decimal] | None:
-    if not (candidate := select_candidate(matches, MIN_MARGIN)):
+    candidate = select_candidate(matches, MIN_MARGIN)
+    if not candidate or not any(
+        _is_plausible(page, match, candidates) for match in matches if match.candidate is candidate
+    ):
         return None
     titles = find_phrases(page, CREDIT_NOTE_TITLES)
     is_refund = is_credit or any(_is_heading(page, title) for title in titles)
     value = -abs(candidate.value) if is_refund else candidate.value
     return ReadField(value, page.create_source(candidate.span))
+
+
+def _is_plausible(
+    page: Page, match: Match[Decimal], candidates: Sequence[Candidate[Decimal]]
+) -> bool:
+    """Zero beside charges needs a reason, and a distant value must be repeated or the largest."""
+    value = match.candidate.value
+    other_values = [item.value for item in candidates if item is not match.candidate]
+    if value == 0 and any(other_values):
+        return min(other_values) < 0 or bool(find_phrases(page, ZERO_AMOUNT_REASONS))
+    return (
+        match.score >= MIN_STANDALONE_SCORE
+        or value in other_values
+        or all(other <= abs(value) for other in other_values)
+    )
 
 
 def _is_heading(page: Page, label: Span) -> bool:

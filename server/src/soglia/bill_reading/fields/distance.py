@@ -14,10 +14,13 @@ from soglia.bill_reading.text.spans import Span
 
 MAX_DISTANCE = 4.0
 MAX_GAP_BELOW = 8
+MAX_PANEL_INDENT = 15
 COST_PER_LETTER = 0.05
 COST_PER_INTERVENING_LINE = 1.2
 CAPTION_DISTANCE = 2.2
 MIN_PROSE_LENGTH = 65
+MAX_CELL_OVERLAP = 1.0
+"""OCR pads its boxes, so the texts of two adjacent cells can overlap by this much."""
 
 # Text that can stand between a label and its value without being another label.
 _FILLER = re.compile(
@@ -86,16 +89,24 @@ def _measure_downward(page: Page, label: Span, value: Span) -> float:
     column = enclose_rectangles([label.rectangle, page.get_line(label).rectangle])
     gap = max(value.rectangle.top - label.rectangle.bottom, 0) / label.font_height
     indent = column.get_horizontal_gap(page.get_line(value).rectangle) / label.font_height
-    if gap > MAX_GAP_BELOW:
+    previous_cell_right = column.left + MAX_CELL_OVERLAP * label.font_height
+    value_line = page.get_line(value).rectangle
+    is_in_previous_cell = value_line.right < previous_cell_right and (
+        (value_line.left + value_line.right) / 2 < column.left
+    )
+    if gap > MAX_GAP_BELOW or is_in_previous_cell:
         return inf
     distance = 0.8 + 0.3 * gap
     if indent > 0.5:
         # A panel can have its title at the top left and its value at the bottom right.
-        is_in_panel = gap < 3 and indent < 15 and value.rectangle.left > column.left
-        if not is_in_panel or _has_heading(page, label, value):
+        if (
+            gap >= 3
+            or not _is_in_cell(page, label, value, indent)
+            or _has_heading(page, label, value)
+        ):
             return inf
         distance += 1.5
-    if _has_row_label(page, label, value, min_right=column.left):
+    if _has_row_label(page, label, value, min_right=previous_cell_right):
         return inf
     intervening_count = sum(
         label.rectangle.bottom < line.rectangle.center_y < value.rectangle.top
@@ -104,6 +115,16 @@ def _measure_downward(page: Page, label: Span, value: Span) -> float:
         for line in page.lines
     )
     return distance + COST_PER_INTERVENING_LINE * intervening_count
+
+
+def _is_in_cell(page: Page, label: Span, value: Span, indent: float) -> bool:
+    """The cell of `label` ends at the next caption on its row, or else at `MAX_PANEL_INDENT`."""
+    next_caption = page.find_line_after(label)
+    if next_caption is None or not count_label_letters(next_caption.text):
+        return indent < MAX_PANEL_INDENT
+    margin = (next_caption.rectangle.left - value.rectangle.right) / label.font_height
+    is_right_aligned = margin < 2
+    return margin > -MAX_CELL_OVERLAP and (is_right_aligned or indent < MAX_PANEL_INDENT)
 
 
 def _measure_caption(page: Page, label: Span, value: Span) -> float:

@@ -18,8 +18,8 @@ class Character(NamedTuple):
     confidence: float
     rectangle: Rectangle
     page_rectangle: Rectangle
-    line_index: int
-    offset: int
+    line_index: int = 0
+    offset: int = 0
 
 
 @dataclass(frozen=True, eq=False)
