@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { Concealable, useIsConcealed } from './Concealable';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { SectionHeading } from './SectionHeading';
+import { SheetModal } from './SheetModal';
 import type { Tone } from './tones';
 import { useBottomOffset } from './useBottomClearance';
 import { useSheetAnimation } from './useSheetAnimation';
@@ -54,10 +55,7 @@ export function BottomSheet({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <SheetModal
       aria-label={isConcealed ? undefined : title}
       visible={isMounted}
       onRequestClose={isConcealed ? () => BackHandler.exitApp() : onClose}
@@ -109,6 +107,6 @@ export function BottomSheet({
           </Concealable>
         </ThemeVariables>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetModal>
   );
 }
