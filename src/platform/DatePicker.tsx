@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { AppState, Keyboard, Platform } from 'react-native';
 
 interface CalendarSheet {
   isVisible: boolean;
@@ -19,6 +19,8 @@ export interface DatePickerProps {
   min?: string;
   max?: string;
   appearance: { locale: string; themeVariant: 'light' | 'dark'; accentColor: string };
+  /** True while the lock covers the field. */
+  isConcealed: boolean;
   onChange: (date: string) => void;
   /** Renders the current value, as a button if `onPress` is given. */
   renderValue: (onPress?: () => void) => ReactElement;
@@ -36,6 +38,7 @@ export function DeviceDatePicker({
   min,
   max,
   appearance,
+  isConcealed,
   onChange,
   renderValue,
   renderSheet,
@@ -46,6 +49,15 @@ export function DeviceDatePicker({
     minimumDate: min ? moment(min).startOf('day').toDate() : undefined,
     maximumDate: max ? moment(max).endOf('day').toDate() : undefined,
   };
+
+  // Android's dialog is a window above the lock. A stopped activity cannot dismiss it.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isConcealed) return;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void DateTimePickerAndroid.dismiss('date');
+    });
+    return () => subscription.remove();
+  }, [isConcealed]);
 
   function confirmDate(date: Date): void {
     setIsVisible(false);

@@ -6,16 +6,18 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { DeviceDatePicker } from '@/platform/DatePicker';
+import { changeAppState } from '@test/appState';
 import { pressButton, renderScreen } from '@test/index';
 
 import { Button } from '../Button';
+import { ConcealingOverlayContext } from '../Concealable';
 import { DateField } from './DateField';
 import { requiredDate } from './schemas';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 const resolver = zodResolver(z.object({ date: requiredDate() }));
@@ -62,6 +64,28 @@ test('on Android the system dialog sets the date', async () => {
 
   expect(onSubmit).toHaveBeenCalledWith('2020-03-01');
 });
+
+test.each([
+  { lockState: 'locked', overlay: <></>, dismissalCount: 1 },
+  { lockState: 'unlocked', overlay: null, dismissalCount: 0 },
+])(
+  'on Android a return to the $lockState app dismisses the dialog $dismissalCount times',
+  async ({ overlay, dismissalCount }) => {
+    DateTimePickerAndroid.dismiss.mockClear();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await renderScreen(
+      <ConcealingOverlayContext value={overlay}>
+        <DateForm date={null} />
+      </ConcealingOverlayContext>,
+      { services: { DatePicker: DeviceDatePicker } },
+    );
+    await pressButton('Start');
+
+    await changeAppState('background', 'active').finally(() => platform.restore());
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledTimes(dismissalCount);
+  },
+);
 
 test('the calendar opens on `max` when today is later', async () => {
   const onSubmit = await renderForm();

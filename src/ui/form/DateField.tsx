@@ -10,6 +10,7 @@ import { useTheme } from '@/theme';
 
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { useIsConcealed } from '../Concealable';
 import { FieldFrame } from '../FieldFrame';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -44,6 +45,7 @@ export function DateField<Values extends FieldValues, Output>({
   const { DatePicker } = useServices();
   const { colors, scheme } = useTheme();
   const { formatDate } = useFormatter();
+  const isConcealed = useIsConcealed();
   const locale = useLanguage();
   const { field, fieldState } = useController({ control, name });
   const value: string | null = field.value || null;
@@ -93,6 +95,7 @@ export function DateField<Values extends FieldValues, Output>({
             min={effectiveMin}
             max={max}
             appearance={{ locale, themeVariant: scheme, accentColor: colors.accentGraphic }}
+            isConcealed={isConcealed}
             onChange={changeValue}
             renderValue={renderValue}
             renderSheet={({ isVisible, calendar, onConfirm, onClose }) => (
