@@ -15,7 +15,7 @@ import { deviceSecureStore } from './secureStore';
 import type { Services } from './services';
 import { createSocketFactory } from './socketFactory';
 import { createDeviceStoreBilling } from './storeBilling';
-import { deviceUploadEncoder } from './uploadEncoder';
+import { createDeviceUploadEncoder } from './uploadEncoder';
 
 export function createDeviceServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -37,6 +37,6 @@ export function createDeviceServices(): Services {
     socketFactory: createSocketFactory(apiUrl),
     storageProvider: createEncryptedStorageProvider(deviceSecureStore),
     storeBilling: createDeviceStoreBilling(),
-    uploadEncoder: deviceUploadEncoder,
+    uploadEncoder: createDeviceUploadEncoder(),
   };
 }

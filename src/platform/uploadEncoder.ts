@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as generateUuid } from 'uuid';
 
 /** A file in memory, in a form that encrypted storage can hold. */
@@ -13,12 +13,19 @@ export interface UploadEncoder {
 }
 
 /** React Native's FormData reads a file part from a URI; it cannot hold bytes. */
-export const deviceUploadEncoder: UploadEncoder = {
-  appendFile(body, fieldName, { base64, mimeType }) {
-    const temporaryFile = new File(Paths.cache, `upload-${generateUuid()}`);
-    temporaryFile.write(base64, { encoding: 'base64' });
-    const filePart = { uri: temporaryFile.uri, name: fieldName, type: mimeType };
-    body.append(fieldName, filePart as unknown as Blob);
-    return () => temporaryFile.delete();
-  },
-};
+export function createDeviceUploadEncoder(): UploadEncoder {
+  const uploadDirectory = new Directory(Paths.cache, 'uploads');
+  // A process that is terminated during an upload leaves an unencrypted copy.
+  if (uploadDirectory.exists) uploadDirectory.delete();
+
+  return {
+    appendFile(body, fieldName, { base64, mimeType }) {
+      uploadDirectory.create({ idempotent: true });
+      const temporaryFile = new File(uploadDirectory, generateUuid());
+      temporaryFile.write(base64, { encoding: 'base64' });
+      const filePart = { uri: temporaryFile.uri, name: fieldName, type: mimeType };
+      body.append(fieldName, filePart as unknown as Blob);
+      return () => temporaryFile.delete();
+    },
+  };
+}
