@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ServicesContext, type Services } from '@/platform';
 
-const routeContext = require.context('../app');
+import { routeContext } from './routeContext';
 
 export function AppRoot({ services }: { services: Services }): ReactElement {
   return (

@@ -39,7 +39,9 @@ export function SheetModal({ visible, children, ...props }: ModalProps): ReactEl
       {...props}
     >
       <ParentModalRegistration />
-      <SetNestedModalCountContext value={setNestedModalCount}>{children}</SetNestedModalCountContext>
+      <SetNestedModalCountContext value={setNestedModalCount}>
+        {children}
+      </SetNestedModalCountContext>
     </Modal>
   );
 }

@@ -1,0 +1,2 @@
+/** The route modules of `app/`. Metro resolves `require.context` at build time. */
+export const routeContext = require.context('../app');
