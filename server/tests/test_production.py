@@ -30,6 +30,33 @@ def test_missing_setting_stops_startup(monkeypatch, name):
         load_production_settings()
 
 
+def test_startup_error_names_only_the_missing_setting(monkeypatch):
+    monkeypatch.delenv("DATABASE_URL")
+
+    with pytest.raises(SystemExit, match=r": DATABASE_URL \(field required\)\.$"):
+        load_production_settings()
+
+
+def test_operator_commands_need_no_mail_or_redis_settings(monkeypatch, tmp_path):
+    for name in ("MAIL_SERVER", "MAIL_DEFAULT_SENDER", "REDIS_URL"):
+        monkeypatch.delenv(name)
+    command = [sys.executable, "-m", "flask", "--app", "soglia.wsgi", "set-role", "--help"]
+
+    assert "EMAIL" in subprocess.check_output(command, cwd=tmp_path, text=True)
+
+
+def test_mail_defaults_match_flask_mail():
+    settings = load_production_settings()
+
+    assert (settings.mail_port, settings.mail_use_tls, settings.mail_use_ssl) == (25, False, False)
+
+
+def test_mail_password_enables_tls_by_default(monkeypatch):
+    monkeypatch.setenv("MAIL_PASSWORD", "password")
+
+    assert load_production_settings().mail_use_tls
+
+
 def test_short_secret_key_stops_startup_without_being_printed(monkeypatch):
     monkeypatch.setenv("SECRET_KEY", "colosseo")
 

@@ -13,30 +13,40 @@ from soglia.core.mail import SmtpMailer
 from soglia.core.settings import Settings
 
 
-class ProductionSettings(BillingSettings, Settings):
-    redis_url: str
-    mail_server: str
-    mail_default_sender: str
-    mail_port: int = 587
-    mail_use_tls: bool = True
+class CommandSettings(BillingSettings, Settings):
+    """The settings of operator commands, which send no mail and queue no job."""
+
+    mail_port: int = 25
     mail_use_ssl: bool = False
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)
+    # Off as in Flask-Mail, unless that would send `mail_password` unencrypted.
+    mail_use_tls: bool = Field(default_factory=lambda fields: bool(fields.get("mail_password")))
     sms_gateway_address: str | None = Field(default=None, pattern=r"^\S*\{number\}\S*@\S+$")
 
 
-def load_production_settings() -> ProductionSettings:
+class ServerSettings(CommandSettings):
+    """The settings of gunicorn and Celery."""
+
+    redis_url: str
+    mail_server: str
+    mail_default_sender: str
+
+
+def load_production_settings(*, is_command: bool = False) -> CommandSettings:
     try:
-        return ProductionSettings()
+        return CommandSettings() if is_command else ServerSettings()
     except ValidationError as error:
         details = "; ".join(
-            f"{str(item['loc'][0]).upper()} ({item['msg'].lower()})" for item in error.errors()
+            f"{str(item['loc'][0]).upper()} ({item['msg'].lower()})"
+            for item in error.errors()
+            if item["type"] != "default_factory_not_called"
         )
         raise SystemExit(f"Set these environment variables: {details}.") from None
 
 
-def create_production_app() -> Flask:
-    settings = load_production_settings()
+def create_production_app(*, is_command: bool = False) -> Flask:
+    settings = load_production_settings(is_command=is_command)
     mailer = SmtpMailer()
     gateway_address = settings.sms_gateway_address
     services = Services(

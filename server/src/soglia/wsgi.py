@@ -1,5 +1,8 @@
 """Production entry point: `gunicorn soglia.wsgi:app` and `flask --app soglia.wsgi`."""
 
+import os
+
 from soglia.production import create_production_app
 
-app = create_production_app()
+# The `flask` executable sets this variable before it imports the app.
+app = create_production_app(is_command="FLASK_RUN_FROM_CLI" in os.environ)
