@@ -57,9 +57,12 @@ def start_process(app):
         processes.append(subprocess.Popen(arguments, start_new_session=True, **options))
         return processes[-1]
 
+    # pytest runs teardown on KeyboardInterrupt, but not on SIGTERM's default action.
+    previous_handler = signal.signal(signal.SIGTERM, signal.default_int_handler)
     yield start_process_group
     for process in reversed(processes):
         kill_process_group(process)
+    signal.signal(signal.SIGTERM, previous_handler)
 
 
 @pytest.fixture
