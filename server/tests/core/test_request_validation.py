@@ -1,5 +1,7 @@
 import pytest
 
+from soglia.core.pagination import encode_cursor
+
 
 def test_form_encoded_body_is_415(anonymous_client):
     response = anonymous_client.post("/auth/code", data={"email": "giulia@example.com"})
@@ -7,8 +9,9 @@ def test_form_encoded_body_is_415(anonymous_client):
     assert (response.status_code, response.json["code"]) == (415, "unsupported_media_type")
 
 
-def test_malformed_json_is_400(anonymous_client):
-    response = anonymous_client.post("/auth/code", data="{", content_type="application/json")
+@pytest.mark.parametrize("body", ["{", "[" * 100_000], ids=["truncated", "deeply_nested"])
+def test_malformed_json_is_400(anonymous_client, body):
+    response = anonymous_client.post("/auth/code", data=body, content_type="application/json")
 
     assert (response.status_code, response.json["code"]) == (400, "bad_request")
 
@@ -18,6 +21,13 @@ def test_body_that_is_not_an_object_is_422(anonymous_client, body):
     response = anonymous_client.post("/auth/code", data=body, content_type="application/json")
 
     assert (response.status_code, response.json["code"]) == (422, "validation_failed")
+
+
+@pytest.mark.parametrize(("key", "expected_status"), [(2**63 - 1, 200), (2**63, 422)])
+def test_cursor_key_is_limited_to_bigint(client, key, expected_status):
+    response = client.get("/coins/transactions", query_string={"cursor": encode_cursor([key])})
+
+    assert response.status_code == expected_status
 
 
 def test_oversized_body_is_413(anonymous_client):

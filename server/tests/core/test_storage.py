@@ -30,7 +30,8 @@ def test_committed_file_is_served():
     save_file(FILE_KEY, BytesIO(b"content"))
     commit_transaction()
 
-    assert send_stored_file(FILE_KEY, "text/plain").get_data() == b"content"
+    with send_stored_file(FILE_KEY, "text/plain") as response:
+        assert b"".join(response.iter_encoded()) == b"content"
 
 
 def test_rollback_deletes_a_new_file(tmp_path):

@@ -3,6 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from soglia.core.database import db
 from tests.support.homes import create_home
 from tests.support.images import create_image_file
 
@@ -26,6 +27,36 @@ def test_a_cover_is_served_with_a_smaller_thumbnail(client, home):
     thumbnail = Image.open(BytesIO(client.get(home["coverThumbnailUrl"]).data))
 
     assert thumbnail.width < photo.width == 1200
+
+
+def test_a_cover_is_streamed_without_buffering(app, client, home):
+    with app.test_request_context(home["coverPhotoUrl"], environ_base=client.environ_base):
+        response = app.full_dispatch_request()
+
+    with response:
+        assert response.is_streamed
+
+
+def test_a_cover_supports_range_requests(client, home):
+    with client.get(home["coverPhotoUrl"], headers={"Range": "bytes=0-1"}) as response:
+        assert (response.status_code, response.data) == (206, b"\xff\xd8")
+
+
+def test_an_upload_holds_no_database_connection_while_it_arrives(client, home):
+    connection_counts = set()
+
+    class RecordingStream(BytesIO):
+        def readinto(self, buffer):
+            connection_counts.add(db.engine.pool.checkedout())
+            return super().readinto(buffer)
+
+    client.put(
+        f"/homes/{home['id']}/cover",
+        input_stream=RecordingStream(b"--boundary--"),
+        content_type="multipart/form-data; boundary=boundary",
+    )
+
+    assert connection_counts == {0}
 
 
 def test_another_user_cannot_read_a_cover(create_client, home):

@@ -17,7 +17,8 @@ def request_context(app):
 
 
 def store_and_download(image_file, size=PhotoSize.DISPLAY):
-    return send_photo(store_photo(image_file).id, size).get_data()
+    with send_photo(store_photo(image_file).id, size) as response:
+        return b"".join(response.iter_encoded())
 
 
 def store_and_open(image_file, size=PhotoSize.DISPLAY):

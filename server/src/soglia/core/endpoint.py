@@ -11,7 +11,7 @@ import spectree
 from flask import Response, request
 from flask_jwt_extended import get_current_user, verify_jwt_in_request
 from pydantic import BaseModel, ValidationError
-from werkzeug.exceptions import UnsupportedMediaType
+from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from soglia.core.database import commit_transaction
 from soglia.core.errors import ApiError, InvalidFieldsError
@@ -57,20 +57,21 @@ def endpoint(
             before=_raise_validation_error,
         )
         @wraps(view)
-        def call_view(**arguments: object) -> tuple[BaseModel | Response | str, int]:
+        def call_view(**arguments: object) -> Response | tuple[BaseModel | str, int]:
             result = view(**arguments)
             commit_transaction()
+            if isinstance(result, Response):
+                return result
             return ("", HTTPStatus.NO_CONTENT) if result is None else (result, status)
 
         @wraps(call_view)
         def handle_request(**path_parameters: object) -> Response:
             _check_access(access)
             request.max_content_length = max_body_bytes
-            if "form" in annotations and request.mimetype != "multipart/form-data":
-                raise UnsupportedMediaType("Content-Type must be multipart/form-data")
+            if "form" in annotations:
+                _prepare_upload()
             if "json" in annotations:
-                # Raises 415 or 400; spectree would treat either body as an empty object.
-                request.get_json()
+                _check_json_body()
             response: Response = call_view(**path_parameters)
             return response
 
@@ -79,18 +80,11 @@ def endpoint(
     return decorate_view
 
 
-class _PreparedResponse(spectree.Response):
-    """Documents its schemas without validating the body, which was validated when prepared."""
-
-    def find_model(self, code: int) -> None:
-        return None
-
-
 def _describe_response(
     return_type: type, status: HTTPStatus, prepared_schema: type[BaseModel] | None
 ) -> spectree.Response:
     if prepared_schema is not None:
-        return _PreparedResponse(HTTP_200=prepared_schema, HTTP_422=ErrorResponse)
+        return spectree.Response(HTTP_200=prepared_schema, HTTP_422=ErrorResponse)
     if return_type is NoneType:
         return spectree.Response("HTTP_204", HTTP_422=ErrorResponse)
     if return_type is Response:
@@ -104,6 +98,21 @@ def _check_access(access: Access) -> None:
     verify_jwt_in_request(refresh=access is Access.REFRESH_TOKEN)
     if access is Access.MODERATOR and not get_current_user().is_moderator:
         raise ApiError(HTTPStatus.FORBIDDEN, "forbidden", "The moderator role is required")
+
+
+def _prepare_upload() -> None:
+    if request.mimetype != "multipart/form-data":
+        raise UnsupportedMediaType("Content-Type must be multipart/form-data")
+    # Releases the connection of the access check, so that slow uploads cannot exhaust the pool.
+    commit_transaction()
+
+
+def _check_json_body() -> None:
+    """Raise 415 or 400; spectree would treat either body as an empty object."""
+    try:
+        request.get_json()
+    except RecursionError:
+        raise BadRequest("The JSON body is nested too deeply") from None
 
 
 def _raise_validation_error(

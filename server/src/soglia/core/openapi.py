@@ -2,7 +2,10 @@
 
 from typing import Any
 
+from flask import Response
+from spectree import Response as ResponseSchemas
 from spectree import SpecTree
+from spectree.plugins.flask_plugin import FlaskPlugin
 
 SECURITY_SCHEME_NAME = "bearerToken"
 
@@ -11,8 +14,24 @@ _ERROR_RESPONSE = {
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
 }
 
+
+class _StreamingFlaskPlugin(FlaskPlugin):
+    """Passes a Flask `Response` through; the base class would read its body into memory."""
+
+    def validate_response(
+        self,
+        resp: object,
+        resp_model: ResponseSchemas | None,
+        skip_validation: bool,
+        force_resp_serialize: bool,
+    ) -> object:
+        if isinstance(resp, Response):
+            return resp, None
+        return super().validate_response(resp, resp_model, skip_validation, force_resp_serialize)
+
+
 api_specification = SpecTree(
-    "flask",
+    backend=_StreamingFlaskPlugin,
     mode="strict",
     title="Soglia API",
     version="1",

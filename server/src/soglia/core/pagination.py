@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
@@ -15,6 +15,8 @@ from soglia.core.errors import InvalidFieldsError
 from soglia.core.schemas import RequestSchema, ResponseSchema
 
 ItemT = TypeVar("ItemT")
+
+_BigInteger = Annotated[int, Field(ge=-(2**63), lt=2**63)]
 
 
 class PageQuery(RequestSchema):
@@ -43,7 +45,7 @@ def decode_cursor(cursor: str, key_types: Sequence[type]) -> list[Any]:
     try:
         key_values = from_json(urlsafe_b64decode(cursor))
         return [
-            TypeAdapter(key_type).validate_python(key_value)
+            TypeAdapter(_BigInteger if key_type is int else key_type).validate_python(key_value)
             for key_type, key_value in zip(key_types, key_values, strict=True)
         ]
     except (TypeError, ValueError) as error:

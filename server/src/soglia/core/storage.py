@@ -39,11 +39,7 @@ def save_file(key: str, content: IO[bytes]) -> None:
 
 
 def send_stored_file(key: str, mimetype: str) -> Response:
-    response = send_from_directory(_get_storage_directory(), key, mimetype=mimetype)
-    # spectree rebuilds each response from its buffered body and never closes the original.
-    with response:
-        response.make_sequence()
-    return response
+    return send_from_directory(_get_storage_directory(), key, mimetype=mimetype)
 
 
 def delete_file(key: str) -> None:
