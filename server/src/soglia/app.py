@@ -24,6 +24,7 @@ from soglia.bill_reading import commands as bill_reading_commands
 from soglia.bill_reading import routes as bill_reading_routes
 from soglia.billing import routes as billing_routes
 from soglia.billing.verification import Billing
+from soglia.buyers import routes as buyers_routes
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
 from soglia.coins import commands as coins_commands
@@ -40,6 +41,10 @@ from soglia.core.realtime import configure_realtime
 from soglia.core.settings import Settings
 from soglia.expenses import routes as expenses_routes
 from soglia.homes import routes as homes_routes
+from soglia.listing_drafts import routes as listing_drafts_routes
+from soglia.listings import routes as listings_routes
+from soglia.maps import routes as maps_routes
+from soglia.market import routes as market_routes
 from soglia.renovation import routes as renovation_routes
 from soglia.taxes import routes as taxes_routes
 from soglia.value_watch import commands as value_watch_commands
@@ -58,6 +63,7 @@ BLUEPRINTS = (
     bill_reading_commands.blueprint,
     bill_reading_routes.blueprint,
     billing_routes.blueprint,
+    buyers_routes.blueprint,
     cities_routes.blueprint,
     city_import_commands.blueprint,
     coins_commands.blueprint,
@@ -65,6 +71,10 @@ BLUEPRINTS = (
     expenses_routes.blueprint,
     health.blueprint,
     homes_routes.blueprint,
+    listing_drafts_routes.blueprint,
+    listings_routes.blueprint,
+    maps_routes.blueprint,
+    market_routes.blueprint,
     renovation_routes.blueprint,
     taxes_routes.blueprint,
     value_watch_commands.blueprint,

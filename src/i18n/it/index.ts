@@ -4,6 +4,7 @@ import appraisal from './appraisal.json';
 import auth from './auth.json';
 import bills from './bills.json';
 import billScan from './billScan.json';
+import buyer from './buyer.json';
 import charts from './charts.json';
 import coins from './coins.json';
 import common from './common.json';
@@ -14,12 +15,16 @@ import homeForm from './homeForm.json';
 import homes from './homes.json';
 import jobs from './jobs.json';
 import legal from './legal.json';
+import listing from './listing.json';
 import lock from './lock.json';
+import map from './map.json';
+import market from './market.json';
 import mortgage from './mortgage.json';
 import offline from './offline.json';
 import portfolio from './portfolio.json';
 import profile from './profile.json';
 import renovation from './renovation.json';
+import selling from './selling.json';
 import shell from './shell.json';
 import statement from './statement.json';
 import tools from './tools.json';
@@ -32,6 +37,7 @@ export const italian = {
   auth,
   bills,
   billScan,
+  buyer,
   charts,
   coins,
   common,
@@ -42,12 +48,16 @@ export const italian = {
   homes,
   jobs,
   legal,
+  listing,
   lock,
+  map,
+  market,
   mortgage,
   offline,
   portfolio,
   profile,
   renovation,
+  selling,
   shell,
   statement,
   tools,

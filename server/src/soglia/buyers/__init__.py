@@ -1,0 +1,1 @@
+"""Favourites, saved searches and the scanner that alerts them."""

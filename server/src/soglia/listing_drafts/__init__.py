@@ -1,0 +1,1 @@
+"""The paid draft of a listing's text."""

@@ -1,0 +1,1 @@
+"""A seller's listings and their public view."""

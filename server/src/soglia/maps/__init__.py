@@ -1,0 +1,1 @@
+"""A city's map tiles, glyphs and styles."""

@@ -1,0 +1,1 @@
+"""Searching, scoring and mapping the active listings."""
