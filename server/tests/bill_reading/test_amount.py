@@ -1,7 +1,9 @@
 from decimal import Decimal
 
 import pytest
+from fpdf import FPDF
 
+from soglia.bill_reading.reader import read_bill
 from tests.support.bill_pages import read_text
 
 SUMMARY = """
@@ -157,3 +159,21 @@ def test_ignores_the_value_of_the_previous_cell():
 
 def test_an_unexplained_zero_beside_charges_is_empty():
     assert read_text("Quota fissa       20,00 €\nTotale da pagare   0,00 €").amount is None
+
+
+@pytest.mark.parametrize("comparison", ["supera", "è superiore a", "è di almeno", "non eccede i"])
+def test_threshold_in_the_terms_is_not_the_amount(comparison):
+    text = f"Totale fattura   90,00 €\n\n\nRateizza se l'importo da pagare {comparison} 50,00 €."
+
+    assert read_text(text).amount.value == Decimal("90.00")
+
+
+def test_small_print_does_not_outrank_a_prominent_total():
+    pdf = FPDF(unit="pt")
+    pdf.add_page()
+    pdf.set_font("Helvetica", size=18)
+    pdf.text(60, 100, "Totale 129,59 euro")
+    pdf.set_font("Helvetica", size=7)
+    pdf.text(60, 300, "Importo totale per 12 mesi 82,80 euro, IVA inclusa.")
+
+    assert read_bill(bytes(pdf.output())).amount.value == Decimal("129.59")

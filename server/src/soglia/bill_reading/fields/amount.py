@@ -20,12 +20,14 @@ from soglia.bill_reading.fields.matching import (
 )
 from soglia.bill_reading.fields.money import find_money
 from soglia.bill_reading.fields.subtotals import EXTRA_CHARGES, is_subtotal
+from soglia.bill_reading.fields.thresholds import is_threshold
 from soglia.bill_reading.reading import ReadField
 from soglia.bill_reading.text.page import Page
 from soglia.bill_reading.text.phrases import find_phrases
 from soglia.bill_reading.text.spans import Span
 
 MIN_MARGIN = 1.0
+MAX_FONT_HEIGHT_RATIO = 1.6
 MIN_STANDALONE_SCORE = -3.0
 """Below this score, a value is too far from its label to be taken on position alone."""
 
@@ -126,7 +128,7 @@ ZERO_AMOUNT_REASONS = ("credito", "nulla", "niente", "nessun importo", "compensa
 
 def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
     """Return the signed amount under the highest-priority label that has a value."""
-    contexts = [(page, find_money(page), find_phrases(page, DISTRACTORS)) for page in pages]
+    contexts = [(page, _find_charges(page), find_phrases(page, DISTRACTORS)) for page in pages]
     has_plan = has_instalment_plan(pages)
     for phrases in LABELS_BY_PRIORITY:
         has_unread_total = False
@@ -145,12 +147,17 @@ def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
                 matches = [match for match in matches if _is_payment_slip(page, match.label)]
             if phrases in SUBTOTAL_LABELS:
                 matches = [match for match in matches if not is_subtotal(page, match, candidates)]
+            matches = [match for match in matches if not _is_small_print(page, match, candidates)]
             if matches:
                 return _create_field(page, matches, candidates, is_credit=phrases is CREDIT_LABELS)
         # A lower-priority total can differ from the unread one, by the TV licence for example.
         if has_unread_total:
             return None
     return None
+
+
+def _find_charges(page: Page) -> list[Candidate[Decimal]]:
+    return [amount for amount in find_money(page) if not is_threshold(page, amount.span)]
 
 
 def _create_field(
@@ -182,6 +189,19 @@ def _is_plausible(
         match.score >= MIN_STANDALONE_SCORE
         or value in other_values
         or all(other <= abs(value) for other in other_values)
+    )
+
+
+def _is_small_print(
+    page: Page, match: Match[Decimal], candidates: Sequence[Candidate[Decimal]]
+) -> bool:
+    """Whether `match` is part of a sentence, while another value is set in much larger type."""
+    most_prominent = max(candidates, key=lambda candidate: candidate.span.font_height)
+    height_ratio = most_prominent.span.font_height / match.candidate.span.font_height
+    return (
+        most_prominent.value != match.candidate.value
+        and height_ratio > MAX_FONT_HEIGHT_RATIO
+        and not _is_heading(page, match.label)
     )
 
 
