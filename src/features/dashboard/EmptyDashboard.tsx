@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyView, Row, RowGroup } from '@/ui';
+import { Button, Card, EmptyView, Row, RowGroup } from '@/ui';
 import { HousesIllustration } from '@/ui/illustrations';
 
 const BENEFITS = [
@@ -21,8 +21,17 @@ export function EmptyDashboard(): ReactElement {
           title={t('empty.title')}
           message={t('empty.message')}
           action={{ label: t('empty.action'), onPress: () => router.navigate('/homes/new') }}
-          className="-mb-1"
-        />
+          className="-mb-3"
+        >
+          <Button
+            variant="text"
+            size="medium"
+            icon="map-outline"
+            label={t('empty.explore')}
+            className="-mt-2"
+            onPress={() => router.navigate('/market?view=map')}
+          />
+        </EmptyView>
       </Card>
       <RowGroup>
         {BENEFITS.map(({ id, icon }) => (

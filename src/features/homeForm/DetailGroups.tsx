@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Condition, PropertyType } from '@/api';
+import { EnergyClassField } from '@/features/homes';
 import { Card, IconDisc, SectionHeading, Text, type IconName } from '@/ui';
 import { ChoiceField, NumberField, StepperField, YesNoField } from '@/ui/form';
 
 import { AmenitiesField } from './AmenitiesField';
-import { EnergyClassField } from './EnergyClassField';
 import type { HomeControlProps } from './schema';
 
 const PROPERTY_TYPES: PropertyType[] = ['apartment', 'penthouse', 'house'];
@@ -120,7 +120,7 @@ export function EnergyGroup({ control }: HomeControlProps): ReactElement {
   const { t } = useTranslation(['homeForm', 'homes']);
   return (
     <GroupCard title={t('group.energy')} icon="leaf-outline">
-      <EnergyClassField control={control} />
+      <EnergyClassField control={control} name="energyClass" />
       <NumberField
         control={control}
         name="energyPerformanceIndex"

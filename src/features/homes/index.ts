@@ -2,6 +2,7 @@ export { homeCollection, useHomeActions, useHomes } from './collection';
 export { CoverImage } from './CoverImage';
 export { CoverPicker } from './CoverPicker';
 export { CoverPrompt } from './CoverPrompt';
+export { EnergyClassField } from './EnergyClassField';
 export type { Home } from './home';
 export { HomeRoute } from './HomeRoute';
 export { HomesErrorView } from './HomesErrorView';

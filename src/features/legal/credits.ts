@@ -3,7 +3,15 @@ export interface Credit {
   url: string;
   license?: string;
   /** A key of `legal:sources.usage`. */
-  usage?: 'omi' | 'anncsu' | 'streetNames' | 'priceList';
+  usage?:
+    | 'omi'
+    | 'anncsu'
+    | 'streetNames'
+    | 'priceList'
+    | 'openStreetMap'
+    | 'tileSchema'
+    | 'schools'
+    | 'health';
 }
 
 export const DATA_CREDITS: Credit[] = [
@@ -22,6 +30,30 @@ export const DATA_CREDITS: Credit[] = [
   },
   { name: 'Roma Capitale', usage: 'streetNames', url: 'https://dati.comune.roma.it' },
   { name: 'Regione Lazio', usage: 'priceList', url: 'https://www.regione.lazio.it' },
+  {
+    name: '© OpenStreetMap contributors',
+    usage: 'openStreetMap',
+    license: 'ODbL 1.0',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  {
+    name: '© OpenMapTiles',
+    usage: 'tileSchema',
+    license: 'CC BY 4.0',
+    url: 'https://openmaptiles.org',
+  },
+  {
+    name: 'Ministero dell’Istruzione e del Merito',
+    usage: 'schools',
+    license: 'IODL 2.0',
+    url: 'https://dati.istruzione.it',
+  },
+  {
+    name: 'Ministero della Salute',
+    usage: 'health',
+    license: 'IODL 2.0',
+    url: 'https://www.dati.salute.gov.it',
+  },
 ];
 
 export const DESIGN_CREDITS: Credit[] = [
@@ -43,6 +75,11 @@ export const SOFTWARE_CREDITS: Credit[] = [
     name: 'React Native MMKV',
     license: 'MIT',
     url: 'https://github.com/mrousavy/react-native-mmkv',
+  },
+  {
+    name: 'MapLibre React Native',
+    license: 'MIT',
+    url: 'https://github.com/maplibre/maplibre-react-native',
   },
   { name: 'Socket.IO', license: 'MIT', url: 'https://github.com/socketio/socket.io' },
   { name: 'i18next', license: 'MIT', url: 'https://github.com/i18next/i18next' },

@@ -1,5 +1,6 @@
 export { ChoiceField } from './ChoiceField';
 export { DateField } from './DateField';
+export type { FieldProps } from './fieldProps';
 export { NumberField } from './NumberField';
 export {
   optionalDate,

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { EnergyClass } from '@/api';
 import type { ColorName } from '@/theme';
 import { FieldFrame, Text, Touchable } from '@/ui';
-
-import type { HomeControlProps } from './schema';
+import type { FieldProps } from '@/ui/form';
 
 interface ClassOption {
   energyClass: EnergyClass;
@@ -65,15 +64,19 @@ function ClassTile({
   );
 }
 
-export function EnergyClassField({ control }: HomeControlProps): ReactElement {
+export function EnergyClassField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: Pick<FieldProps<Values, Output>, 'control' | 'name'>): ReactElement {
   const { t } = useTranslation(['homeForm', 'homes']);
   const {
     field: { value, onChange },
-  } = useController({ control, name: 'energyClass' });
+    fieldState: { error },
+  } = useController({ control, name });
   const label = t('homes:fact.energyClass');
 
   return (
-    <FieldFrame label={label} hint={t('energy.classHint')}>
+    <FieldFrame label={label} hint={t('energy.classHint')} error={error?.message}>
       <View role="radiogroup" aria-label={label} className="mb-1 gap-1.5">
         {OPTION_ROWS.map((options, rowIndex) => (
           <View key={rowIndex} className="flex-row gap-1.5">
