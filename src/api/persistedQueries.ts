@@ -6,6 +6,7 @@ import { pagedApi } from './pagedApi';
 /** The queries whose responses are stored on the phone, so that they open offline. */
 const PERSISTED_ENDPOINTS = {
   getAccount: { keepUnusedDataFor: Infinity },
+  listCities: { keepUnusedDataFor: Infinity },
   getTaxRates: { keepUnusedDataFor: Infinity },
   getAlertFeed: { keepUnusedDataFor: Infinity },
   getWallet: { keepUnusedDataFor: Infinity },

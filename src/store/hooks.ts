@@ -35,6 +35,7 @@ export function useSession(): SessionState & SessionActions {
 interface PreferenceActions {
   setLanguage(language: Preferences['language']): void;
   setTheme(theme: Preferences['theme']): void;
+  setCityId(cityId: string): void;
 }
 
 export function usePreferences(): Preferences & PreferenceActions {
@@ -43,5 +44,6 @@ export function usePreferences(): Preferences & PreferenceActions {
     ...useAppSelector((state) => state.preferences),
     setLanguage: (language) => dispatch(preferencesChanged({ language })),
     setTheme: (theme) => dispatch(preferencesChanged({ theme })),
+    setCityId: (cityId) => dispatch(preferencesChanged({ cityId })),
   };
 }

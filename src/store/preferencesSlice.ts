@@ -7,6 +7,8 @@ import type { SchemePreference } from '@/theme';
 export interface Preferences {
   language: Language | 'system';
   theme: SchemePreference;
+  /** The city of the market; absent until the user picks one. */
+  cityId?: string;
 }
 
 const initialState: Preferences = { language: 'system', theme: 'system' };

@@ -36,6 +36,7 @@ export type { Tone } from './tones';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useBottomClearance } from './useBottomClearance';
+export { useDebouncedValue } from './useDebouncedValue';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useGoBack } from './useGoBack';
 export { useRefreshControl } from './useRefreshControl';

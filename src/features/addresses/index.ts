@@ -1,2 +1,3 @@
 export { AddressPicker } from './AddressPicker';
 export type { PickedAddress } from './pickedAddress';
+export { useAddressSearch } from './useAddressSearch';

@@ -1,10 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
 
 import { useSearchAddressesQuery, type AddressResponse } from '@/api';
 import { useIsOnline } from '@/offline';
+import { useDebouncedValue } from '@/ui';
 
-const DEBOUNCE_MS = 200;
 const MIN_QUERY_LENGTH = 3;
 
 export type FailedAddressSearch =
@@ -15,22 +14,13 @@ export type FailedAddressSearch =
 type AddressSearchResult =
   { status: 'idle' } | { status: 'found'; suggestions: AddressResponse[] } | FailedAddressSearch;
 
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
-  return debouncedText;
-}
-
 /** While `isLoading`, `result` is that of the previous query. */
 export function useAddressSearch(text: string): {
   result: AddressSearchResult;
   isLoading: boolean;
 } {
   const query = text.trim();
-  const debouncedQuery = useDebouncedText(query);
+  const debouncedQuery = useDebouncedValue(query);
   const isOnline = useIsOnline();
   const isTooShort = Math.min(query.length, debouncedQuery.length) < MIN_QUERY_LENGTH;
   const { data, error, isFetching, refetch } = useSearchAddressesQuery(

@@ -1,6 +1,7 @@
 export { ChoiceField } from './ChoiceField';
 export { DateField } from './DateField';
 export type { FieldProps } from './fieldProps';
+export { MultiChoiceField } from './MultiChoiceField';
 export { NumberField } from './NumberField';
 export {
   optionalDate,

@@ -1,0 +1,1 @@
+export { useCityZones, useCurrentCity } from './useCurrentCity';
