@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize';
 import { SESSION_KEY } from '@/api/ApiClient';
 
 import { FakeDatePicker } from './FakeDatePicker';
+import { createFakeMapSurface } from './fakeMapSurface';
 import { createFakeServer, failNetwork, TEST_USER } from './fakeServer';
 import { createFakeStoreBilling } from './fakeStoreBilling';
 
@@ -80,6 +81,8 @@ export function createFakeServices({
     httpAdapter: (config) =>
       connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),
     locationProvider: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
+    MapSurface: createFakeMapSurface(),
+    offlineMaps: { downloadRegion: jest.fn(async () => {}) },
     pdfPicker: { pickPdf: jest.fn(async () => ({ status: 'picked', file: TEST_PDF })) },
     photoPicker: { pickPhoto: jest.fn(async () => ({ status: 'picked', photo: TEST_PHOTO })) },
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },

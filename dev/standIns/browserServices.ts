@@ -1,5 +1,6 @@
 import { getAdapter } from 'axios';
 import noop from 'lodash/noop';
+import { lazy } from 'react';
 
 import type { Services } from '@/platform';
 import { deviceLocationProvider } from '@/platform/locationProvider';
@@ -16,6 +17,11 @@ import { browserStoreBilling } from './storeBilling';
 import { browserUploadEncoder } from './uploadEncoder';
 import { getServerPort } from '../ports';
 
+const LazyMapSurface = lazy(async () => {
+  const { BrowserMapSurface } = await import('./MapSurface');
+  return { default: BrowserMapSurface };
+});
+
 export function createBrowserServices(): Services {
   const apiUrl = `http://${location.hostname}:${getServerPort(Number(location.port))}`;
   return {
@@ -28,6 +34,8 @@ export function createBrowserServices(): Services {
     haptics: { playImpact: noop, playSuccess: noop },
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
+    MapSurface: LazyMapSurface,
+    offlineMaps: { downloadRegion: () => Promise.resolve() },
     pdfPicker: browserPdfPicker,
     photoPicker: browserPhotoPicker,
     screenPrivacy: { setEnabled: () => Promise.resolve() },

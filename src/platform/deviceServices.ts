@@ -1,5 +1,6 @@
 import { getAdapter } from 'axios';
 import { modelName } from 'expo-device';
+import { lazy } from 'react';
 
 import { deviceBiometrics } from './biometrics';
 import { createDeviceConnectivity } from './connectivity';
@@ -8,6 +9,7 @@ import { createDeviceFileSharer } from './fileSharer';
 import { deviceHaptics } from './haptics';
 import { createEncryptedStorageProvider } from './keyValueStorage';
 import { deviceLocationProvider } from './locationProvider';
+import { deviceOfflineMaps } from './offlineMaps';
 import { devicePdfPicker } from './pdfPicker';
 import { devicePhotoPicker } from './photoPicker';
 import { deviceScreenPrivacy } from './screenPrivacy';
@@ -16,6 +18,12 @@ import type { Services } from './services';
 import { createSocketFactory } from './socketFactory';
 import { createDeviceStoreBilling } from './storeBilling';
 import { createDeviceUploadEncoder } from './uploadEncoder';
+
+/** Loaded on first render, which keeps MapLibre out of the app's startup. */
+const DeviceMapSurface = lazy(async () => {
+  const { MapLibreSurface } = await import('./MapLibreSurface');
+  return { default: MapLibreSurface };
+});
 
 export function createDeviceServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -30,6 +38,8 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,
+    MapSurface: DeviceMapSurface,
+    offlineMaps: deviceOfflineMaps,
     pdfPicker: devicePdfPicker,
     photoPicker: devicePhotoPicker,
     screenPrivacy: deviceScreenPrivacy,

@@ -8,6 +8,8 @@ import type { FileSharer } from './fileSharer';
 import type { Haptics } from './haptics';
 import type { StorageProvider } from './keyValueStorage';
 import type { LocationProvider } from './locationProvider';
+import type { MapSurfaceProps } from './mapSurface';
+import type { OfflineMaps } from './offlineMaps';
 import type { PdfPicker } from './pdfPicker';
 import type { PhotoPicker } from './photoPicker';
 import type { ScreenPrivacy } from './screenPrivacy';
@@ -27,6 +29,8 @@ export interface Services {
   haptics: Haptics;
   httpAdapter: AxiosAdapter;
   locationProvider: LocationProvider;
+  MapSurface: ComponentType<MapSurfaceProps>;
+  offlineMaps: OfflineMaps;
   pdfPicker: PdfPicker;
   photoPicker: PhotoPicker;
   screenPrivacy: ScreenPrivacy;
