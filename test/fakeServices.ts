@@ -84,7 +84,10 @@ export function createFakeServices({
     MapSurface: createFakeMapSurface(),
     offlineMaps: { downloadRegion: jest.fn(async () => {}) },
     pdfPicker: { pickPdf: jest.fn(async () => ({ status: 'picked', file: TEST_PDF })) },
-    photoPicker: { pickPhoto: jest.fn(async () => ({ status: 'picked', photo: TEST_PHOTO })) },
+    photoPicker: {
+      pickPhoto: jest.fn(async () => ({ status: 'picked', photo: TEST_PHOTO })),
+      pickPhotos: jest.fn(async () => [TEST_PHOTO]),
+    },
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },
     secureStore: createMemoryStorage(isSignedIn ? [[SESSION_KEY, session]] : []),
     socketFactory: createFakeSocketFactory(),

@@ -1,6 +1,11 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { Map as GlMap, Marker as GlMarker, type AddLayerObject, type MapMouseEvent } from 'maplibre-gl';
+import {
+  Map as GlMap,
+  Marker as GlMarker,
+  type AddLayerObject,
+  type MapMouseEvent,
+} from 'maplibre-gl';
 import {
   useEffect,
   useEffectEvent,

@@ -77,7 +77,9 @@ export function MapLibreSurface({
       onDidFailLoadingMap={() => onLoadError()}
     >
       <Camera ref={cameraRef} initialViewState={initialView} minZoom={minZoom} maxZoom={maxZoom} />
-      {overlays?.map((overlay) => <Overlay key={overlay.id} {...overlay} />)}
+      {overlays?.map((overlay) => (
+        <Overlay key={overlay.id} {...overlay} />
+      ))}
       {markers?.map((marker) => (
         <Marker
           key={marker.id}

@@ -5,7 +5,16 @@ export type { FileSharer } from './fileSharer';
 export type { Haptics } from './haptics';
 export type { KeyValueStorage, StorageProvider } from './keyValueStorage';
 export type { LocationProvider, LocationResult } from './locationProvider';
-export type { LngLat, MapBounds, MapCamera, MapHandle, MapMarker, MapOverlay, MapSurfaceProps, MapViewport } from './mapSurface';
+export type {
+  LngLat,
+  MapBounds,
+  MapCamera,
+  MapHandle,
+  MapMarker,
+  MapOverlay,
+  MapSurfaceProps,
+  MapViewport,
+} from './mapSurface';
 export type { PdfPicker } from './pdfPicker';
 export type { PhotoPicker, PhotoResult, PhotoSource } from './photoPicker';
 export type { SecureStore } from './secureStore';

@@ -17,7 +17,9 @@ export interface MapViewport extends MapCamera {
   bounds: MapBounds;
 }
 
-type MapLayer = (Omit<FillLayerSpecification, 'source'> | Omit<LineLayerSpecification, 'source'>) & {
+type MapLayer = (
+  Omit<FillLayerSpecification, 'source'> | Omit<LineLayerSpecification, 'source'>
+) & {
   /** The style layer under which this one is drawn. By default it is drawn on top. */
   beforeId?: string;
 };

@@ -17,6 +17,8 @@ export type PhotoResult =
 export interface PhotoPicker {
   /** Returns an upright JPEG, whatever the source format, and leaves no copy on disk. */
   pickPhoto(source: PhotoSource): Promise<PhotoResult>;
+  /** As `pickPhoto`, for up to `limit` gallery photos in selection order. Empty if cancelled. */
+  pickPhotos(limit: number): Promise<FileContent[]>;
 }
 
 const MAX_WIDTH_PIXELS = 1600;
@@ -45,6 +47,24 @@ export const devicePhotoPicker: PhotoPicker = {
       return { status: 'picked', photo: await convertToJpeg(asset) };
     } finally {
       new File(asset.uri).delete();
+    }
+  },
+
+  async pickPhotos(limit) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit: limit,
+    });
+    if (!assets) return [];
+    try {
+      const photos: FileContent[] = [];
+      // Sequential, because each conversion holds a full-size bitmap in memory.
+      for (const asset of assets.slice(0, limit)) photos.push(await convertToJpeg(asset));
+      return photos;
+    } finally {
+      assets.forEach((asset) => new File(asset.uri).delete());
     }
   },
 };

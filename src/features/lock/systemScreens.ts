@@ -26,7 +26,10 @@ export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEv
       getCurrentLocation: () => trackCall(() => locationProvider.getCurrentLocation()),
     },
     pdfPicker: { pickPdf: (maxBytes) => trackCall(() => pdfPicker.pickPdf(maxBytes)) },
-    photoPicker: { pickPhoto: (source) => trackCall(() => photoPicker.pickPhoto(source)) },
+    photoPicker: {
+      pickPhoto: (source) => trackCall(() => photoPicker.pickPhoto(source)),
+      pickPhotos: (limit) => trackCall(() => photoPicker.pickPhotos(limit)),
+    },
     storeBilling: {
       ...storeBilling,
       purchaseProduct: (productId, accountId) =>

@@ -9,8 +9,10 @@ import { Button, Icon, Text } from '@/ui';
 import { MapAttribution } from './MapAttribution';
 import { getStyleUrl, MAX_ZOOM, MIN_ZOOM } from './mapStyle';
 
-interface CityMapProps
-  extends Omit<MapSurfaceProps, 'label' | 'styleUrl' | 'minZoom' | 'maxZoom' | 'onLoadError'> {
+interface CityMapProps extends Omit<
+  MapSurfaceProps,
+  'label' | 'styleUrl' | 'minZoom' | 'maxZoom' | 'onLoadError'
+> {
   cityId: string;
   /** The accessible name; "Map" by default. */
   label?: string;
@@ -40,7 +42,12 @@ export function CityMap({
         <Text variant="label" color="secondary" className="text-center">
           {t('loadFailed')}
         </Text>
-        <Button variant="tinted" size="small" label={t('retry')} onPress={() => setHasFailed(false)} />
+        <Button
+          variant="tinted"
+          size="small"
+          label={t('retry')}
+          onPress={() => setHasFailed(false)}
+        />
       </View>
     );
   }

@@ -41,7 +41,12 @@ function ApproximateArea({ latitude }: { latitude: number }): ReactElement {
 }
 
 /** A small, non-interactive map of one location. */
-export function LocationMap({ cityId, latitude, longitude, isExact }: LocationMapProps): ReactElement {
+export function LocationMap({
+  cityId,
+  latitude,
+  longitude,
+  isExact,
+}: LocationMapProps): ReactElement {
   const { t } = useTranslation('map');
   const position: LngLat = [longitude, latitude];
   const content = isExact ? <LocationPin /> : <ApproximateArea latitude={latitude} />;
