@@ -5,6 +5,7 @@ export const TEST_USER = {
   email: 'giulia@example.com',
   phone: null,
   role: 'user',
+  passportStatus: 'none',
 };
 
 const SERVER_HEADERS = { 'soglia-request-id': 'a1b2c3d4e5f6' };

@@ -13,6 +13,7 @@ export const addTagTypes = [
   "core",
   "homes",
   "expenses",
+  "listings",
   "taxes",
 ] as const;
 const injectedRtkApi = api
@@ -455,6 +456,143 @@ const injectedRtkApi = api
         }),
         providesTags: ["appraisal"],
       }),
+      createListing: build.mutation<
+        CreateListingApiResponse,
+        CreateListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings`,
+          method: "POST",
+          body: queryArg.createListingRequest,
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      deleteListing: build.mutation<
+        DeleteListingApiResponse,
+        DeleteListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      updateListing: build.mutation<
+        UpdateListingApiResponse,
+        UpdateListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}`,
+          method: "PATCH",
+          body: queryArg.updateListingRequest,
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      removeFloorPlan: build.mutation<
+        RemoveFloorPlanApiResponse,
+        RemoveFloorPlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}/floor-plan`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      replaceFloorPlan: build.mutation<
+        ReplaceFloorPlanApiResponse,
+        ReplaceFloorPlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}/floor-plan`,
+          method: "PUT",
+          body: queryArg.photoUploadForm,
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      pauseListing: build.mutation<PauseListingApiResponse, PauseListingApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/listings/${queryArg.listingId}/pause`,
+            method: "POST",
+          }),
+          invalidatesTags: ["listings"],
+        },
+      ),
+      addListingPhoto: build.mutation<
+        AddListingPhotoApiResponse,
+        AddListingPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}/photos`,
+          method: "POST",
+          body: queryArg.photoUploadForm,
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      addHomeCoverToListing: build.mutation<
+        AddHomeCoverToListingApiResponse,
+        AddHomeCoverToListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}/photos/home-cover`,
+          method: "POST",
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      reorderListingPhotos: build.mutation<
+        ReorderListingPhotosApiResponse,
+        ReorderListingPhotosApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}/photos/order`,
+          method: "PUT",
+          body: queryArg.photoOrderRequest,
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      removeListingPhoto: build.mutation<
+        RemoveListingPhotoApiResponse,
+        RemoveListingPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}/photos/${queryArg.photoId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      getListingPhoto: build.query<
+        GetListingPhotoApiResponse,
+        GetListingPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}/photos/${queryArg.photoId}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ["listings"],
+      }),
+      publishListing: build.mutation<
+        PublishListingApiResponse,
+        PublishListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}/publish`,
+          method: "POST",
+        }),
+        invalidatesTags: ["listings"],
+      }),
+      markListingSold: build.mutation<
+        MarkListingSoldApiResponse,
+        MarkListingSoldApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${queryArg.listingId}/sold`,
+          method: "POST",
+          body: queryArg.markSoldRequest,
+        }),
+        invalidatesTags: ["listings"],
+      }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
@@ -495,6 +633,25 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["accounts"],
       }),
+      listOwnListings: build.query<
+        ListOwnListingsApiResponse,
+        ListOwnListingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/listings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["listings"],
+      }),
+      getOwnListing: build.query<GetOwnListingApiResponse, GetOwnListingApiArg>(
+        {
+          query: (queryArg) => ({ url: `/me/listings/${queryArg.listingId}` }),
+          providesTags: ["listings"],
+        },
+      ),
       getTaxRates: build.query<GetTaxRatesApiResponse, GetTaxRatesApiArg>({
         query: () => ({ url: `/tax-rates` }),
         providesTags: ["taxes"],
@@ -733,6 +890,69 @@ export type GetAppraisalReportApiArg = {
   valuationId: string;
   language?: "en" | "it";
 };
+export type CreateListingApiResponse = /** status 201 Created */ SellerListing;
+export type CreateListingApiArg = {
+  createListingRequest: CreateListingRequest;
+};
+export type DeleteListingApiResponse = unknown;
+export type DeleteListingApiArg = {
+  listingId: string;
+};
+export type UpdateListingApiResponse = /** status 200 OK */ SellerListing;
+export type UpdateListingApiArg = {
+  listingId: string;
+  updateListingRequest: UpdateListingRequest;
+};
+export type RemoveFloorPlanApiResponse = /** status 200 OK */ SellerListing;
+export type RemoveFloorPlanApiArg = {
+  listingId: string;
+};
+export type ReplaceFloorPlanApiResponse = /** status 200 OK */ SellerListing;
+export type ReplaceFloorPlanApiArg = {
+  listingId: string;
+  photoUploadForm: PhotoUploadForm;
+};
+export type PauseListingApiResponse = /** status 200 OK */ SellerListing;
+export type PauseListingApiArg = {
+  listingId: string;
+};
+export type AddListingPhotoApiResponse =
+  /** status 201 Created */ SellerListing;
+export type AddListingPhotoApiArg = {
+  listingId: string;
+  photoUploadForm: PhotoUploadForm;
+};
+export type AddHomeCoverToListingApiResponse =
+  /** status 201 Created */ SellerListing;
+export type AddHomeCoverToListingApiArg = {
+  listingId: string;
+};
+export type ReorderListingPhotosApiResponse =
+  /** status 200 OK */ SellerListing;
+export type ReorderListingPhotosApiArg = {
+  listingId: string;
+  photoOrderRequest: PhotoOrderRequest;
+};
+export type RemoveListingPhotoApiResponse = /** status 200 OK */ SellerListing;
+export type RemoveListingPhotoApiArg = {
+  listingId: string;
+  photoId: string;
+};
+export type GetListingPhotoApiResponse = unknown;
+export type GetListingPhotoApiArg = {
+  listingId: string;
+  photoId: string;
+  size?: PhotoSize;
+};
+export type PublishListingApiResponse = /** status 200 OK */ SellerListing;
+export type PublishListingApiArg = {
+  listingId: string;
+};
+export type MarkListingSoldApiResponse = /** status 200 OK */ SellerListing;
+export type MarkListingSoldApiArg = {
+  listingId: string;
+  markSoldRequest: MarkSoldRequest;
+};
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 OK */ UserResponse;
@@ -748,6 +968,15 @@ export type SignOutDeviceApiArg = {
 export type AddIdentifierApiResponse = /** status 200 OK */ UserResponse;
 export type AddIdentifierApiArg = {
   identifierCodeRequest: IdentifierCodeRequest;
+};
+export type ListOwnListingsApiResponse = /** status 200 OK */ SellerListingPage;
+export type ListOwnListingsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetOwnListingApiResponse = /** status 200 OK */ SellerListing;
+export type GetOwnListingApiArg = {
+  listingId: string;
 };
 export type GetTaxRatesApiResponse = /** status 200 OK */ TaxRates;
 export type GetTaxRatesApiArg = void;
@@ -1098,6 +1327,7 @@ export type TokensResponse = {
   accessToken: string;
   refreshToken: string;
 };
+export type PassportStatus = "none" | "pending" | "verified" | "rejected";
 export type Role = "user" | "moderator";
 export type UserResponse = {
   biometricLock: boolean | null;
@@ -1106,6 +1336,7 @@ export type UserResponse = {
   email: string | null;
   id: string;
   language: "en" | "it";
+  passportStatus: PassportStatus;
   phone: string | null;
   role: Role;
 };
@@ -1446,6 +1677,98 @@ export type QuotePage = {
   items: QuoteResponse[];
   nextCursor: string | null;
 };
+export type BargainReason =
+  "needs_renovation" | "basement" | "ground_floor" | "high_floor_without_lift";
+export type ListingPhoto = {
+  id: string;
+  thumbnailUrl: string;
+  url: string;
+};
+export type PublicationRequirement =
+  "zone" | "text" | "energy_class" | "energy_performance_index";
+export type ListingPricePoint = {
+  priceEur: number;
+  publishedAt: string;
+};
+export type RecentPriceCut = {
+  cutAt: string;
+  previousPriceEur: number;
+};
+export type ListingStatus =
+  "draft" | "active" | "paused" | "held" | "sold" | "withdrawn";
+export type SellerListing = {
+  address: string | null;
+  areaM2: number;
+  balcony: boolean | null;
+  bargainReason: BargainReason | null;
+  bathrooms: number | null;
+  cellar: boolean | null;
+  condition: Condition | null;
+  contactCount: number;
+  coverPhoto: ListingPhoto | null;
+  createdAt: string;
+  energyClass: EnergyClass | null;
+  energyPerformanceIndex: number | null;
+  envelopePerformanceIndex: number | null;
+  floor: number | null;
+  floorPlan: ListingPhoto | null;
+  garden: boolean | null;
+  grossYieldPct: number | null;
+  homeId: string | null;
+  id: string;
+  isBargain: boolean;
+  isEnergyExempt: boolean;
+  isSellerVerified: boolean;
+  lat: number;
+  lift: boolean | null;
+  lng: number;
+  missingRequirements: PublicationRequirement[];
+  parking: boolean | null;
+  photoCount: number;
+  photos: ListingPhoto[];
+  priceEur: number;
+  priceEurM2: number;
+  priceHistory: ListingPricePoint[];
+  propertyType: PropertyType | null;
+  publishedAt: string | null;
+  recentPriceCut: RecentPriceCut | null;
+  rooms: number | null;
+  saveCount: number;
+  showsExactLocation: boolean;
+  soldAt: string | null;
+  soldPriceEur: number | null;
+  status: ListingStatus;
+  terrace: boolean | null;
+  text: string;
+  viewCount: number;
+  year: number | null;
+  zone: ZoneSummary;
+  zoneDifferencePct: number | null;
+  zoneId: string;
+  zoneName: string;
+};
+export type CreateListingRequest = {
+  envelopePerformanceIndex?: number | null;
+  homeId: string;
+  id?: string;
+  isEnergyExempt?: boolean;
+  priceEur: number;
+  showsExactLocation?: boolean;
+  text?: string;
+};
+export type UpdateListingRequest = {
+  envelopePerformanceIndex?: number | null;
+  isEnergyExempt?: boolean;
+  priceEur?: number;
+  showsExactLocation?: boolean;
+  text?: string;
+};
+export type PhotoOrderRequest = {
+  photoIds: string[];
+};
+export type MarkSoldRequest = {
+  soldPriceEur: number;
+};
 export type AccountUpdateRequest = {
   biometricLock?: boolean;
   displayName?: string | null;
@@ -1465,6 +1788,10 @@ export type IdentifierCodeRequest = {
   code: string;
   email?: string | null;
   phone?: string | null;
+};
+export type SellerListingPage = {
+  items: SellerListing[];
+  nextCursor: string | null;
 };
 export type MunicipalImuRate = {
   cityId: string;
@@ -1604,6 +1931,20 @@ export const {
   useLazyListValuationsQuery,
   useGetAppraisalReportQuery,
   useLazyGetAppraisalReportQuery,
+  useCreateListingMutation,
+  useDeleteListingMutation,
+  useUpdateListingMutation,
+  useRemoveFloorPlanMutation,
+  useReplaceFloorPlanMutation,
+  usePauseListingMutation,
+  useAddListingPhotoMutation,
+  useAddHomeCoverToListingMutation,
+  useReorderListingPhotosMutation,
+  useRemoveListingPhotoMutation,
+  useGetListingPhotoQuery,
+  useLazyGetListingPhotoQuery,
+  usePublishListingMutation,
+  useMarkListingSoldMutation,
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
@@ -1611,6 +1952,10 @@ export const {
   useLazyListDevicesQuery,
   useSignOutDeviceMutation,
   useAddIdentifierMutation,
+  useListOwnListingsQuery,
+  useLazyListOwnListingsQuery,
+  useGetOwnListingQuery,
+  useLazyGetOwnListingQuery,
   useGetTaxRatesQuery,
   useLazyGetTaxRatesQuery,
   useListZonesQuery,

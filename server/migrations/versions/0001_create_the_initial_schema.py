@@ -74,6 +74,20 @@ def upgrade() -> None:
             sa.Enum("user", "moderator", name="role", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column(
+            "passport_status",
+            sa.Enum(
+                "none",
+                "pending",
+                "verified",
+                "rejected",
+                name="passportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            server_default="none",
+            nullable=False,
+        ),
         sa.Column("coin_balance", sa.Integer(), server_default="0", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("coin_balance >= 0", name=op.f("ck_users_coin_balance_not_negative")),
@@ -536,6 +550,146 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "active",
+                "paused",
+                "held",
+                "sold",
+                "withdrawn",
+                name="listingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_eur", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("shows_exact_location", sa.Boolean(), nullable=False),
+        sa.Column("is_energy_exempt", sa.Boolean(), nullable=False),
+        sa.Column("envelope_performance_index", sa.Double(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("x_meters", sa.Double(), nullable=False),
+        sa.Column("y_meters", sa.Double(), nullable=False),
+        sa.Column("zone_id", sa.Text(), nullable=False),
+        sa.Column("area_m2", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column(
+            "property_type",
+            sa.Enum(
+                "apartment", "penthouse", "house", name="propertytype", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("rooms", sa.Integer(), nullable=True),
+        sa.Column("bathrooms", sa.Integer(), nullable=True),
+        sa.Column("floor", sa.Integer(), nullable=True),
+        sa.Column("lift", sa.Boolean(), nullable=True),
+        sa.Column("year", sa.Integer(), nullable=True),
+        sa.Column(
+            "condition",
+            sa.Enum(
+                "to_renovate",
+                "good",
+                "renovated",
+                "new",
+                name="condition",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "energy_class",
+            sa.Enum(
+                "A4",
+                "A3",
+                "A2",
+                "A1",
+                "A",
+                "B",
+                "C",
+                "D",
+                "E",
+                "F",
+                "G",
+                name="energyclass",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("energy_performance_index", sa.Double(), nullable=True),
+        sa.Column("balcony", sa.Boolean(), nullable=True),
+        sa.Column("terrace", sa.Boolean(), nullable=True),
+        sa.Column("garden", sa.Boolean(), nullable=True),
+        sa.Column("cellar", sa.Boolean(), nullable=True),
+        sa.Column("parking", sa.Boolean(), nullable=True),
+        sa.Column("estimate_eur", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_price_cut_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("price_before_cut_eur", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("sold_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sold_price_eur", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("view_count", sa.Integer(), nullable=False),
+        sa.Column("save_count", sa.Integer(), nullable=False),
+        sa.Column("contact_count", sa.Integer(), nullable=False),
+        sa.Column("floor_plan_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_listings_home_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["seller_id"], ["users.id"], name=op.f("fk_listings_seller_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["zone_id"], ["zones.id"], name=op.f("fk_listings_zone_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+    )
+    op.create_index(op.f("ix_listings_home_id"), "listings", ["home_id"], unique=False)
+    op.create_index(
+        "ix_listings_newest",
+        "listings",
+        ["published_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_listings_point",
+        "listings",
+        [sa.literal_column("point(x_meters, y_meters)")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(
+        "ix_listings_price",
+        "listings",
+        ["price_eur", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_listings_seller_id_created_at_id"),
+        "listings",
+        ["seller_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_listings_zone_id"), "listings", ["zone_id"], unique=False)
+    op.create_index(
+        "uq_listings_open_home_id",
+        "listings",
+        ["home_id"],
+        unique=True,
+        postgresql_where=sa.text("(status NOT IN ('sold', 'withdrawn'))"),
+    )
+    op.create_table(
         "mortgages",
         sa.Column("home_id", sa.Uuid(), nullable=False),
         sa.Column("principal", sa.Numeric(precision=12, scale=2), nullable=False),
@@ -580,6 +734,41 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_coin_reservations_user_id"), "coin_reservations", ["user_id"], unique=False
+    )
+    op.create_table(
+        "listing_prices",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("price_eur", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_listing_prices_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listing_prices")),
+    )
+    op.create_index(
+        op.f("ix_listing_prices_listing_id"), "listing_prices", ["listing_id"], unique=False
+    )
+    op.create_table(
+        "listing_views",
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("viewer_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_listing_views_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["viewer_id"], ["users.id"], name=op.f("fk_listing_views_viewer_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("listing_id", "viewer_id", name=op.f("pk_listing_views")),
+    )
+    op.create_index(
+        op.f("ix_listing_views_viewer_id"), "listing_views", ["viewer_id"], unique=False
     )
     op.create_table(
         "mortgage_prepayments",
@@ -676,6 +865,10 @@ def downgrade() -> None:
     op.drop_table("mortgage_rate_changes")
     op.drop_index(op.f("ix_mortgage_prepayments_home_id"), table_name="mortgage_prepayments")
     op.drop_table("mortgage_prepayments")
+    op.drop_index(op.f("ix_listing_views_viewer_id"), table_name="listing_views")
+    op.drop_table("listing_views")
+    op.drop_index(op.f("ix_listing_prices_listing_id"), table_name="listing_prices")
+    op.drop_table("listing_prices")
     op.drop_index(op.f("ix_coin_reservations_user_id"), table_name="coin_reservations")
     op.drop_table("coin_reservations")
     op.drop_index(
@@ -683,6 +876,22 @@ def downgrade() -> None:
     )
     op.drop_table("renovation_quotes")
     op.drop_table("mortgages")
+    op.drop_index(
+        "uq_listings_open_home_id",
+        table_name="listings",
+        postgresql_where=sa.text("(status NOT IN ('sold', 'withdrawn'))"),
+    )
+    op.drop_index(op.f("ix_listings_zone_id"), table_name="listings")
+    op.drop_index(op.f("ix_listings_seller_id_created_at_id"), table_name="listings")
+    op.drop_index(
+        "ix_listings_price", table_name="listings", postgresql_where=sa.text("status = 'active'")
+    )
+    op.drop_index("ix_listings_point", table_name="listings", postgresql_using="gist")
+    op.drop_index(
+        "ix_listings_newest", table_name="listings", postgresql_where=sa.text("status = 'active'")
+    )
+    op.drop_index(op.f("ix_listings_home_id"), table_name="listings")
+    op.drop_table("listings")
     op.drop_index(op.f("ix_entries_home_id_created_at_id"), table_name="entries")
     op.drop_table("entries")
     op.drop_index(op.f("ix_bills_home_id_created_at_id"), table_name="bills")

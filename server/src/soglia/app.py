@@ -41,8 +41,10 @@ from soglia.core.realtime import configure_realtime
 from soglia.core.settings import Settings
 from soglia.expenses import routes as expenses_routes
 from soglia.homes import routes as homes_routes
+from soglia.homes.service import home_changed, home_deleting
 from soglia.listing_drafts import routes as listing_drafts_routes
 from soglia.listings import routes as listings_routes
+from soglia.listings.home_sync import update_open_listing, withdraw_listings
 from soglia.maps import routes as maps_routes
 from soglia.market import routes as market_routes
 from soglia.renovation import routes as renovation_routes
@@ -111,6 +113,8 @@ def create_app(settings: Settings, services: Services) -> Flask:
     configure_realtime(app, services.socket_async_mode, settings.redis_url)
     register_socket_handlers()
     user_created.connect(grant_starting_coins)
+    home_changed.connect(update_open_listing)
+    home_deleting.connect(withdraw_listings)
 
     register_error_handlers(app)
     app.after_request(add_common_headers)

@@ -17,6 +17,13 @@ class Role(StrEnum):
     MODERATOR = auto()
 
 
+class PassportStatus(StrEnum):
+    NONE = auto()
+    PENDING = auto()
+    VERIFIED = auto()
+    REJECTED = auto()
+
+
 class User(Base):
     """`email` (lower case) and `phone` (E.164) are stored only once verified.
 
@@ -37,12 +44,19 @@ class User(Base):
     language: Mapped[Language] = mapped_column(Text, default="it")
     biometric_lock: Mapped[bool | None]
     role: Mapped[Role] = mapped_column(default=Role.USER)
+    passport_status: Mapped[PassportStatus] = mapped_column(
+        default=PassportStatus.NONE, server_default=PassportStatus.NONE.value
+    )
     coin_balance: Mapped[int] = mapped_column(default=0, server_default="0")
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property
     def is_moderator(self) -> bool:
         return self.role is Role.MODERATOR
+
+    @property
+    def is_verified(self) -> bool:
+        return self.passport_status is PassportStatus.VERIFIED
 
 
 class Device(Base):

@@ -8,7 +8,7 @@ from pydantic import AfterValidator, Field, model_validator
 from pydantic_core import PydanticCustomError
 
 from soglia.accounts.identifiers import normalize_email, normalize_phone
-from soglia.accounts.models import Role
+from soglia.accounts.models import PassportStatus, Role
 from soglia.core.formatting import Language
 from soglia.core.schemas import RequestSchema, ResponseSchema, UserText
 
@@ -67,6 +67,7 @@ class UserResponse(ResponseSchema):
     language: Language
     biometric_lock: bool | None
     role: Role
+    passport_status: PassportStatus
     coin_balance: int
 
 

@@ -38,6 +38,11 @@ def save_file(key: str, content: IO[bytes]) -> None:
     db.session.info.setdefault(_UNCOMMITTED_PATHS_KEY, []).append(path)
 
 
+def copy_file(source_key: str, key: str) -> None:
+    with _get_path(source_key).open("rb") as content:
+        save_file(key, content)
+
+
 def send_stored_file(key: str, mimetype: str) -> Response:
     return send_from_directory(_get_storage_directory(), key, mimetype=mimetype)
 

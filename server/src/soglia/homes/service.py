@@ -3,6 +3,7 @@
 from typing import IO
 from uuid import UUID
 
+from blinker import Signal
 from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -19,6 +20,9 @@ from soglia.homes.mortgages import update_events
 from soglia.homes.schemas import CreateHomeRequest, UpdateHomeRequest
 from soglia.homes.valuations import mark_valuations_outdated, record_quick_estimate
 from soglia.photos.service import delete_photo, store_photo
+
+home_changed = Signal("Sent with an edited or revalued `Home`, under its row lock.")
+home_deleting = Signal("Sent with a `Home` before its deletion, under its row lock.")
 
 
 def list_homes(owner_id: UUID, query: PageQuery) -> Page[Home]:
@@ -77,10 +81,12 @@ def update_home(home: Home, request: UpdateHomeRequest) -> None:
     if has_moved or home.features != previous_features:
         mark_valuations_outdated(home)
         record_quick_estimate(home)
+    home_changed.send(home)
 
 
 def delete_home(home: Home) -> None:
     """Foreign keys cascade to the home's child rows."""
+    home_deleting.send(home)
     remove_cover(home)
     db.session.delete(home)
     invalidate_user_caches([home.owner_id], "homes", "alerts")

@@ -8,7 +8,7 @@ from flask import Response
 from sqlalchemy import delete
 
 from soglia.core.database import db
-from soglia.core.storage import delete_file, save_file, send_stored_file
+from soglia.core.storage import copy_file, delete_file, save_file, send_stored_file
 from soglia.photos.images import ImageTooLargeError, decode_image, encode_jpeg
 from soglia.photos.models import Photo, PhotoSize
 
@@ -29,6 +29,16 @@ def store_photo(content: IO[bytes]) -> Photo:
     db.session.flush()
     for size, max_side_pixels in MAX_SIDE_PIXELS.items():
         save_file(_get_file_key(photo.id, size), encode_jpeg(image, max_side_pixels))
+    return photo
+
+
+def copy_photo(source_id: UUID) -> Photo:
+    source = db.session.get_one(Photo, source_id)
+    photo = Photo(width=source.width, height=source.height)
+    db.session.add(photo)
+    db.session.flush()
+    for size in PhotoSize:
+        copy_file(_get_file_key(source_id, size), _get_file_key(photo.id, size))
     return photo
 
 

@@ -1,0 +1,70 @@
+"""Keeps listings consistent with their home. Callers hold the home's row lock."""
+
+from dataclasses import asdict
+
+from sqlalchemy import select
+
+from soglia.core.database import db
+from soglia.core.realtime import invalidate_user_caches
+from soglia.homes.models import Home
+from soglia.listings import publication
+from soglia.listings.location import compute_cell_center, extract_street_name, project_point
+from soglia.listings.models import IS_OPEN, Listing, ListingStatus
+from soglia.listings.photos import remove_all_photos
+
+
+def find_open_listing(home: Home) -> Listing | None:
+    return db.session.scalar(select(Listing).where(Listing.home_id == home.id, IS_OPEN))
+
+
+def copy_home_facts(home: Home, listing: Listing) -> None:
+    """A home outside every zone leaves the listing at its previous point, made approximate."""
+    for field_name, value in asdict(home.features).items():
+        setattr(listing, field_name, value)
+    listing.energy_performance_index = home.energy_performance_index
+    listing.estimate_eur = home.valuation.value if home.valuation else None
+    if home.zone is not None and home.lat is not None and home.lng is not None:
+        listing.zone, listing.zone_id = home.zone, home.zone.id
+        listing.address = home.address
+        _set_point(listing, home.lat, home.lng)
+    if home.zone is None or not listing.shows_exact_location:
+        _hide_exact_location(listing)
+
+
+def update_open_listing(home: Home) -> None:
+    """Apply a change of `home`. A submitted listing that loses a requirement is paused."""
+    listing = find_open_listing(home)
+    if listing is None:
+        return
+    copy_home_facts(home, listing)
+    if listing.status in publication.SUBMITTED_STATUSES:
+        if publication.list_missing_requirements(listing):
+            publication.pause_listing(listing)
+        else:
+            publication.publish_listing(listing)
+    invalidate_user_caches([home.owner_id], "listings", "market")
+
+
+def withdraw_listings(home: Home) -> None:
+    """Keep the row of each listing that was ever published, without its text, photos or address."""
+    for listing in db.session.scalars(select(Listing).where(Listing.home_id == home.id)).all():
+        remove_all_photos(listing)
+        if listing.published_at is None:
+            db.session.delete(listing)
+        else:
+            listing.status = ListingStatus.WITHDRAWN
+            listing.text = ""
+            listing.estimate_eur = listing.sold_price_eur = None
+            listing.shows_exact_location = False
+            _hide_exact_location(listing)
+        invalidate_user_caches([home.owner_id], "listings", "market")
+
+
+def _hide_exact_location(listing: Listing) -> None:
+    listing.address = extract_street_name(listing.address or "")
+    _set_point(listing, *compute_cell_center(listing.lat, listing.lng))
+
+
+def _set_point(listing: Listing, lat: float, lng: float) -> None:
+    listing.lat, listing.lng = lat, lng
+    listing.x_meters, listing.y_meters = project_point(lat, lng)

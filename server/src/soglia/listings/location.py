@@ -1,0 +1,42 @@
+"""The public location of a listing, and the projection that spatial queries use."""
+
+import math
+import re
+from typing import NamedTuple
+
+from soglia.cities.zone_lookup import METERS_PER_LATITUDE_DEGREE
+
+CELL_SIZE_METERS = 200
+
+# The middle of Italy. A fixed scale keeps the projection affine, which preserves containment.
+_REFERENCE_LATITUDE = 41.9
+_METERS_PER_LONGITUDE_DEGREE = METERS_PER_LATITUDE_DEGREE * math.cos(
+    math.radians(_REFERENCE_LATITUDE)
+)
+_NUMBER_LABEL_PATTERN = re.compile(r"\s(?:n|no|nr|num|numero|civ|civico)\W*$", re.IGNORECASE)
+
+
+class ProjectedPoint(NamedTuple):
+    x_meters: float
+    y_meters: float
+
+
+def project_point(lat: float, lng: float) -> ProjectedPoint:
+    return ProjectedPoint(lng * _METERS_PER_LONGITUDE_DEGREE, lat * METERS_PER_LATITUDE_DEGREE)
+
+
+def compute_cell_center(lat: float, lng: float) -> tuple[float, float]:
+    """Return the `(lat, lng)` of the centre of the fixed grid cell that contains the point."""
+    x_meters, y_meters = (
+        (meters // CELL_SIZE_METERS + 0.5) * CELL_SIZE_METERS for meters in project_point(lat, lng)
+    )
+    return (
+        round(y_meters / METERS_PER_LATITUDE_DEGREE, 6),
+        round(x_meters / _METERS_PER_LONGITUDE_DEGREE, 6),
+    )
+
+
+def extract_street_name(address: str) -> str | None:
+    """Return the text before the first digit or comma of `address`, if it has two words or more."""
+    words = _NUMBER_LABEL_PATTERN.sub("", re.split(r"[\d,]", address)[0]).split()
+    return " ".join(words) if len(words) > 1 else None

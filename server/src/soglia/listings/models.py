@@ -1,0 +1,132 @@
+"""Listings, their published prices and their viewers."""
+
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Numeric, Uuid, func
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from soglia.accounts.models import User
+from soglia.cities.models import Zone
+from soglia.core.clock import get_current_time
+from soglia.core.database import Base
+from soglia.homes.models import Home
+from soglia.valuation.features import Condition, EnergyClass, PropertyType
+
+
+class ListingStatus(StrEnum):
+    """A held listing awaits a moderator's review. A withdrawn listing's home was deleted."""
+
+    DRAFT = auto()
+    ACTIVE = auto()
+    PAUSED = auto()
+    HELD = auto()
+    SOLD = auto()
+    WITHDRAWN = auto()
+
+
+CLOSED_STATUSES = (ListingStatus.SOLD, ListingStatus.WITHDRAWN)
+PUBLIC_STATUSES = (ListingStatus.ACTIVE, ListingStatus.SOLD)
+
+
+class Listing(Base):
+    """The columns from `address` to `estimate_eur` follow the home until the listing is closed.
+
+    `address` and the coordinates are the public ones: unless `shows_exact_location`, they are the
+    street name and the centre of a grid cell. `estimate_eur` is for ranking and is never sent.
+    `published_at` is the first publication. `photo_ids` is ordered, with the cover first.
+    """
+
+    __tablename__ = "listings"
+    __table_args__ = (Index(None, "seller_id", "created_at", "id"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    seller_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    home_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Home.id, ondelete="SET NULL"), index=True
+    )
+    status: Mapped[ListingStatus] = mapped_column(default=ListingStatus.DRAFT)
+    price_eur: Mapped[Decimal]
+    shows_exact_location: Mapped[bool] = mapped_column(default=False)
+    is_energy_exempt: Mapped[bool] = mapped_column(default=False)
+    envelope_performance_index: Mapped[float | None]
+
+    address: Mapped[str | None]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    x_meters: Mapped[float]
+    y_meters: Mapped[float]
+    zone_id: Mapped[str] = mapped_column(ForeignKey(Zone.id), index=True)
+    area_m2: Mapped[Decimal] = mapped_column(Numeric(6, 2))
+    property_type: Mapped[PropertyType | None]
+    rooms: Mapped[int | None]
+    bathrooms: Mapped[int | None]
+    floor: Mapped[int | None]
+    lift: Mapped[bool | None]
+    year: Mapped[int | None]
+    condition: Mapped[Condition | None]
+    energy_class: Mapped[EnergyClass | None]
+    energy_performance_index: Mapped[float | None]
+    balcony: Mapped[bool | None]
+    terrace: Mapped[bool | None]
+    garden: Mapped[bool | None]
+    cellar: Mapped[bool | None]
+    parking: Mapped[bool | None]
+    estimate_eur: Mapped[Decimal | None]
+
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    published_at: Mapped[datetime | None]
+    last_price_cut_at: Mapped[datetime | None]
+    price_before_cut_eur: Mapped[Decimal | None]
+    sold_at: Mapped[datetime | None]
+    sold_price_eur: Mapped[Decimal | None]
+    view_count: Mapped[int] = mapped_column(default=0)
+    save_count: Mapped[int] = mapped_column(default=0)
+    contact_count: Mapped[int] = mapped_column(default=0)
+    floor_plan_id: Mapped[UUID | None]
+    photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    text: Mapped[str]
+
+    seller: Mapped[User] = relationship(lazy="selectin")
+    zone: Mapped[Zone] = relationship(lazy="selectin")
+    home: Mapped[Home | None] = relationship()
+    price_history: Mapped[list["ListingPrice"]] = relationship(
+        order_by=lambda: ListingPrice.id, cascade="all, delete-orphan", passive_deletes=True
+    )
+
+
+IS_ACTIVE = Listing.status == ListingStatus.ACTIVE
+IS_OPEN = Listing.status.not_in(CLOSED_STATUSES)
+PROJECTED_POINT = func.point(Listing.x_meters, Listing.y_meters)
+
+Index("uq_listings_open_home_id", Listing.home_id, unique=True, postgresql_where=IS_OPEN)
+Index("ix_listings_point", PROJECTED_POINT, postgresql_using="gist")
+Index("ix_listings_newest", Listing.published_at, Listing.id, postgresql_where=IS_ACTIVE)
+Index("ix_listings_price", Listing.price_eur, Listing.id, postgresql_where=IS_ACTIVE)
+
+
+class ListingPrice(Base):
+    """A price that buyers saw, from `published_at` until the listing's next row."""
+
+    __tablename__ = "listing_prices"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    listing_id: Mapped[UUID] = mapped_column(ForeignKey(Listing.id, ondelete="CASCADE"), index=True)
+    price_eur: Mapped[Decimal]
+    published_at: Mapped[datetime]
+
+
+class ListingView(Base):
+    """Makes `Listing.view_count` count each viewer once."""
+
+    __tablename__ = "listing_views"
+
+    listing_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Listing.id, ondelete="CASCADE"), primary_key=True
+    )
+    viewer_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
+    )

@@ -1,0 +1,96 @@
+"""The status transitions of an open listing. Callers hold its home's row lock."""
+
+from decimal import Decimal
+from http import HTTPStatus
+
+from blinker import Signal
+from pydantic.alias_generators import to_camel
+
+from soglia.core.clock import get_current_time
+from soglia.core.errors import ApiError
+from soglia.listings import pricing
+from soglia.listings.models import Listing, ListingPrice, ListingStatus
+from soglia.listings.schemas import PublicationRequirement
+
+SUBMITTED_STATUSES = (ListingStatus.ACTIVE, ListingStatus.HELD)
+
+listing_published = Signal("Sent with a `Listing` that becomes active, inside the transaction.")
+listing_price_cut = Signal("Sent with an active `Listing` after a cut, inside the transaction.")
+
+
+class ListingStatusError(ApiError):
+    def __init__(self, listing: Listing) -> None:
+        super().__init__(
+            HTTPStatus.CONFLICT,
+            "listing_status_conflict",
+            f"Status {listing.status} of listing {listing.id} does not allow this operation",
+        )
+
+
+def list_missing_requirements(listing: Listing) -> list[PublicationRequirement]:
+    is_exempt = listing.is_energy_exempt
+    is_met_by_requirement = {
+        PublicationRequirement.ZONE: listing.home is not None and listing.home.zone is not None,
+        PublicationRequirement.TEXT: bool(listing.text),
+        PublicationRequirement.ENERGY_CLASS: is_exempt or listing.energy_class is not None,
+        PublicationRequirement.ENERGY_PERFORMANCE_INDEX: (
+            is_exempt or listing.energy_performance_index is not None
+        ),
+    }
+    return [requirement for requirement, is_met in is_met_by_requirement.items() if not is_met]
+
+
+def publish_listing(listing: Listing) -> None:
+    """Make `listing` active at its current price, or held if that price needs a review."""
+    if missing_requirements := list_missing_requirements(listing):
+        raise ApiError(
+            HTTPStatus.UNPROCESSABLE_ENTITY,
+            "listing_incomplete",
+            f"A published listing requires: {', '.join(missing_requirements)}",
+            fields={to_camel(requirement): "missing" for requirement in missing_requirements},
+        )
+    if pricing.needs_price_review(listing):
+        listing.status = ListingStatus.HELD
+        return
+
+    was_active = listing.status is ListingStatus.ACTIVE
+    listing.status = ListingStatus.ACTIVE
+    listing.published_at = listing.published_at or get_current_time()
+    is_cut = _record_price(listing)
+    if not was_active:
+        listing_published.send(listing)
+    if is_cut:
+        listing_price_cut.send(listing)
+
+
+def pause_listing(listing: Listing) -> None:
+    if listing.status is ListingStatus.DRAFT:
+        raise ListingStatusError(listing)
+    listing.status = ListingStatus.PAUSED
+
+
+def mark_listing_sold(listing: Listing, sold_price_eur: Decimal) -> None:
+    """A sold listing is public, so it reverts to the last price that buyers saw."""
+    if listing.published_at is None:
+        raise ListingStatusError(listing)
+    listing.status = ListingStatus.SOLD
+    listing.price_eur = listing.price_history[-1].price_eur
+    listing.sold_price_eur = sold_price_eur
+    listing.sold_at = get_current_time()
+
+
+def _record_price(listing: Listing) -> bool:
+    """Append a changed price to the history, and return whether it is a price cut."""
+    history, price_eur, now = listing.price_history, listing.price_eur, get_current_time()
+    if history and history[-1].price_eur == price_eur:
+        return False
+    lowest_price_eur = pricing.find_lowest_recent_price(history, now) if history else price_eur
+    history.append(ListingPrice(price_eur=price_eur, published_at=now))
+
+    if pricing.is_price_cut(price_eur, lowest_price_eur):
+        listing.price_before_cut_eur, listing.last_price_cut_at = lowest_price_eur, now
+        return True
+    price_before_cut_eur = listing.price_before_cut_eur
+    if price_before_cut_eur and not pricing.is_price_cut(price_eur, price_before_cut_eur):
+        listing.price_before_cut_eur = listing.last_price_cut_at = None
+    return False

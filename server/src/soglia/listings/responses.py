@@ -1,0 +1,19 @@
+"""Builds the seller's representation of a listing."""
+
+from soglia.listings.models import Listing
+from soglia.listings.public_responses import build_listing_detail
+from soglia.listings.publication import list_missing_requirements
+from soglia.listings.schemas import SellerListing
+
+
+def build_seller_listing(listing: Listing) -> SellerListing:
+    return SellerListing(
+        **dict(build_listing_detail(listing)),
+        home_id=listing.home_id,
+        missing_requirements=list_missing_requirements(listing),
+        sold_price_eur=listing.sold_price_eur,
+        view_count=listing.view_count,
+        save_count=listing.save_count,
+        contact_count=listing.contact_count,
+        created_at=listing.created_at,
+    )
