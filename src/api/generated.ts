@@ -14,6 +14,7 @@ export const addTagTypes = [
   "homes",
   "expenses",
   "listings",
+  "maps",
   "taxes",
 ] as const;
 const injectedRtkApi = api
@@ -593,6 +594,33 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["listings"],
       }),
+      getMapGlyphs: build.query<GetMapGlyphsApiResponse, GetMapGlyphsApiArg>({
+        query: (queryArg) => ({
+          url: `/maps/glyphs/${queryArg.fontName}/${queryArg.first}-${queryArg.last}.pbf`,
+        }),
+        providesTags: ["maps"],
+      }),
+      getMapFeatures: build.query<
+        GetMapFeaturesApiResponse,
+        GetMapFeaturesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/maps/${queryArg.cityId}/features.json`,
+        }),
+        providesTags: ["maps"],
+      }),
+      getMapStyle: build.query<GetMapStyleApiResponse, GetMapStyleApiArg>({
+        query: (queryArg) => ({
+          url: `/maps/${queryArg.cityId}/styles/${queryArg.scheme}.json`,
+        }),
+        providesTags: ["maps"],
+      }),
+      getMapTile: build.query<GetMapTileApiResponse, GetMapTileApiArg>({
+        query: (queryArg) => ({
+          url: `/maps/${queryArg.cityId}/tiles/${queryArg.zoom}/${queryArg.x}/${queryArg.y}.pbf`,
+        }),
+        providesTags: ["maps"],
+      }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
@@ -952,6 +980,28 @@ export type MarkListingSoldApiResponse = /** status 200 OK */ SellerListing;
 export type MarkListingSoldApiArg = {
   listingId: string;
   markSoldRequest: MarkSoldRequest;
+};
+export type GetMapGlyphsApiResponse = unknown;
+export type GetMapGlyphsApiArg = {
+  fontName: string;
+  first: number;
+  last: number;
+};
+export type GetMapFeaturesApiResponse = unknown;
+export type GetMapFeaturesApiArg = {
+  cityId: string;
+};
+export type GetMapStyleApiResponse = unknown;
+export type GetMapStyleApiArg = {
+  cityId: string;
+  scheme: string;
+};
+export type GetMapTileApiResponse = unknown;
+export type GetMapTileApiArg = {
+  cityId: string;
+  zoom: number;
+  x: number;
+  y: number;
 };
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
@@ -1351,10 +1401,20 @@ export type VerifyCodeRequest = {
   email?: string | null;
   phone?: string | null;
 };
+export type CityBounds = {
+  east: number;
+  north: number;
+  south: number;
+  west: number;
+};
 export type CityResponse = {
+  bounds: CityBounds;
+  centerLat: number;
+  centerLng: number;
   hasApproximateOutlines: boolean;
   id: string;
   localName: string;
+  mapAttribution: string | null;
   name: string;
   semester: string;
 };
@@ -1945,6 +2005,14 @@ export const {
   useLazyGetListingPhotoQuery,
   usePublishListingMutation,
   useMarkListingSoldMutation,
+  useGetMapGlyphsQuery,
+  useLazyGetMapGlyphsQuery,
+  useGetMapFeaturesQuery,
+  useLazyGetMapFeaturesQuery,
+  useGetMapStyleQuery,
+  useLazyGetMapStyleQuery,
+  useGetMapTileQuery,
+  useLazyGetMapTileQuery,
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,

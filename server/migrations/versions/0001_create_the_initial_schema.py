@@ -15,6 +15,10 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("local_name", sa.Text(), nullable=False),
         sa.Column("semester", sa.Text(), nullable=False),
+        sa.Column("center_lat", sa.Double(), nullable=False),
+        sa.Column("center_lng", sa.Double(), nullable=False),
+        sa.Column("bounds", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("map_attribution", sa.Text(), nullable=True),
         sa.Column("has_approximate_outlines", sa.Boolean(), nullable=False),
         sa.Column("source_digest", sa.Text(), nullable=False),
         sa.Column("revision", sa.Uuid(), nullable=False),
@@ -95,6 +99,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "basemaps",
+        sa.Column("city_id", sa.Text(), nullable=False),
+        sa.Column(
+            "tile_coverage",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("features", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["city_id"], ["cities.id"], name=op.f("fk_basemaps_city_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("city_id", name=op.f("pk_basemaps")),
+        info={"is_city_data": True},
     )
     op.create_table(
         "client_id_claims",
@@ -333,6 +352,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_homes_zone_id"), "homes", ["zone_id"], unique=False)
+    op.create_table(
+        "map_tiles",
+        sa.Column("city_id", sa.Text(), nullable=False),
+        sa.Column("zoom", sa.Integer(), nullable=False),
+        sa.Column("x", sa.Integer(), nullable=False),
+        sa.Column("y", sa.Integer(), nullable=False),
+        sa.Column("gzipped_data", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["city_id"], ["basemaps.city_id"], name=op.f("fk_map_tiles_city_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("city_id", "zoom", "x", "y", name=op.f("pk_map_tiles")),
+        info={"is_city_data": True},
+    )
     op.create_table(
         "quotations",
         sa.Column("zone_id", sa.Text(), nullable=False),
@@ -914,6 +946,7 @@ def downgrade() -> None:
     )
     op.drop_table("ai_jobs")
     op.drop_table("quotations")
+    op.drop_table("map_tiles")
     op.drop_index(op.f("ix_homes_zone_id"), table_name="homes")
     op.drop_index(op.f("ix_homes_owner_id_created_at_id"), table_name="homes")
     op.drop_table("homes")
@@ -933,6 +966,7 @@ def downgrade() -> None:
     op.drop_table("coin_transactions")
     op.drop_index(op.f("ix_client_id_claims_user_id"), table_name="client_id_claims")
     op.drop_table("client_id_claims")
+    op.drop_table("basemaps")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_identifier"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_client_address_created_at"), table_name="sign_in_codes")

@@ -11,14 +11,31 @@ def get_zones_by_code(client, query="city=Rome"):
     return {zone["code"]: zone for zone in client.get(f"/zones?{query}").json["items"]}
 
 
-def test_cities_say_whether_their_outlines_are_approximate(anonymous_client):
+@pytest.fixture
+def rome(anonymous_client):
+    return next(
+        city for city in anonymous_client.get("/cities").json["items"] if city["id"] == "H501"
+    )
+
+
+def test_cities_say_whether_their_outlines_are_approximate(rome):
     assert {
         "id": "H501",
         "name": "Rome",
         "localName": "Roma",
         "semester": "2026-1",
         "hasApproximateOutlines": True,
-    } in anonymous_client.get("/cities").json["items"]
+    }.items() <= rome.items()
+
+
+def test_a_city_is_centered_downtown(rome):
+    assert (rome["centerLat"], rome["centerLng"]) == pytest.approx((41.89, 12.49), abs=0.02)
+
+
+def test_the_bounds_of_a_city_enclose_its_zones(rome):
+    expected_bounds = {"west": 12.23, "south": 41.65, "east": 12.86, "north": 42.14}
+
+    assert rome["bounds"] == pytest.approx(expected_bounds, abs=0.07)
 
 
 @pytest.mark.parametrize("city", ["Rome", "roma", " ROME ", "H501"])

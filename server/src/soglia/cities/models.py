@@ -27,6 +27,10 @@ class City(Base):
     name: Mapped[str]
     local_name: Mapped[str]
     semester: Mapped[Semester]
+    center_lat: Mapped[float]
+    center_lng: Mapped[float]
+    bounds: Mapped[dict[str, float]] = mapped_column(JSONB)
+    map_attribution: Mapped[str | None]
     has_approximate_outlines: Mapped[bool] = mapped_column(default=False)
     source_digest: Mapped[str]
     revision: Mapped[UUID] = mapped_column(default=uuid4)

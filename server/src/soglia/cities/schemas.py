@@ -19,11 +19,24 @@ class MultiPolygon(ResponseSchema):
     coordinates: list[list[list[Position]]]
 
 
+class CityBounds(ResponseSchema):
+    west: float
+    south: float
+    east: float
+    north: float
+
+
 class CityResponse(ResponseSchema):
+    """`bounds` encloses the zones. `mapAttribution` is null for a city with no basemap."""
+
     id: str
     name: str
     local_name: str
     semester: Semester
+    center_lat: float
+    center_lng: float
+    bounds: CityBounds
+    map_attribution: str | None
     has_approximate_outlines: bool
 
 

@@ -18,7 +18,9 @@ def list_cities() -> Sequence[City]:
 def get_city(name_or_id: str) -> City:
     """Accept the English name, the local name or the cadastral code, in any case."""
     identifiers = [func.lower(column) for column in (City.id, City.name, City.local_name)]
-    city = db.session.scalar(select(City).where(func.lower(name_or_id).in_(identifiers)))
+    statement = select(City).where(func.lower(name_or_id).in_(identifiers))
+    # PostgreSQL rejects a parameter that contains NUL.
+    city = None if "\0" in name_or_id else db.session.scalar(statement)
     if city is None:
         raise NotFoundError("City", name_or_id)
     return city

@@ -2,14 +2,14 @@
 
 from pathlib import Path
 
-from pydantic import BaseModel, Field, ValidationError
+from pydantic import BaseModel, Field
 
 from soglia.city_import.address_tables import read_address_directory
-from soglia.city_import.files import compute_digest, find_files
+from soglia.city_import.basemap import read_basemap_directory
+from soglia.city_import.files import compute_digest, find_files, read_json_file
 from soglia.city_import.omi import read_omi_directory
 from soglia.city_import.omi_tables import CADASTRAL_CODE_PATTERN
 from soglia.city_import.records import CityRecord, ProgressReporter
-from soglia.core.tables import InputFileError
 
 MANIFEST_FILE_NAME = "city.json"
 
@@ -18,10 +18,11 @@ class CityManifest(BaseModel, str_strip_whitespace=True, str_min_length=1):
     name: str
     local_name: str
     cadastral_code: str = Field(pattern=f"(?i)^{CADASTRAL_CODE_PATTERN}$")
+    map_attribution: str | None = None
 
 
 def read_city_directory(directory: Path, report_progress: ProgressReporter) -> CityRecord:
-    manifest = _read_manifest(directory / MANIFEST_FILE_NAME)
+    manifest = read_json_file(directory / MANIFEST_FILE_NAME, CityManifest)
     cadastral_code = manifest.cadastral_code.upper()
     report_progress(f"Reading {manifest.name} ({cadastral_code}) from {directory}")
     semesters, zones = read_omi_directory(directory / "omi", cadastral_code)
@@ -32,6 +33,7 @@ def read_city_directory(directory: Path, report_progress: ProgressReporter) -> C
         semesters=semesters,
         zones=zones,
         addresses=read_address_directory(directory / "addresses", cadastral_code, report_progress),
+        basemap=read_basemap_directory(directory / "basemap", manifest.map_attribution),
         source_digest=compute_directory_digest(directory),
     )
 
@@ -43,15 +45,6 @@ def compute_directory_digest(directory: Path) -> str:
             directory / MANIFEST_FILE_NAME,
             *find_files(directory / "omi", "*"),
             *find_files(directory / "addresses", "*"),
+            *find_files(directory / "basemap", "*"),
         ]
     )
-
-
-def _read_manifest(path: Path) -> CityManifest:
-    try:
-        return CityManifest.model_validate_json(path.read_text(encoding="utf-8-sig"))
-    except (OSError, UnicodeDecodeError) as error:
-        raise InputFileError(path, f"cannot read the file ({error})") from None
-    except ValidationError as error:
-        reasons = [": ".join([*map(str, item["loc"]), item["msg"]]) for item in error.errors()]
-        raise InputFileError(path, "; ".join(reasons)) from None

@@ -8,6 +8,7 @@ from shapely.geometry.base import BaseGeometry
 
 from soglia.addresses.loading import AddressRow
 from soglia.cities.semesters import Semester
+from soglia.maps.loading import BasemapSource
 
 ProgressReporter = Callable[[str], object]
 
@@ -52,6 +53,7 @@ class CityRecord:
     zones: Sequence[ZoneRecord]
     addresses: AddressSource | None
     source_digest: str
+    basemap: BasemapSource | None = None
     has_approximate_outlines: bool = False
 
     @property

@@ -1,8 +1,10 @@
 """Writes a city to the database, inside the caller's transaction."""
 
 from decimal import Decimal
+from statistics import median_low
 from uuid import uuid4
 
+import shapely
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import undefer
 
@@ -12,23 +14,14 @@ from soglia.cities.semesters import subtract_one_year
 from soglia.city_import.geometry import find_center, simplify_outlines
 from soglia.city_import.records import CityRecord, PriceRange, ProgressReporter
 from soglia.core.database import db
+from soglia.maps.loading import replace_city_basemap
 
 
 def store_city(city: CityRecord, report_progress: ProgressReporter) -> None:
-    """Make `city` current. Earlier semesters and addresses that it omits are kept."""
+    """Make `city` current. Earlier semesters and optional data that it omits are kept."""
     # Serializes concurrent imports of one city.
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(city.cadastral_code))))
-    db.session.merge(
-        City(
-            id=city.cadastral_code,
-            name=city.name,
-            local_name=city.local_name,
-            semester=city.current_semester,
-            has_approximate_outlines=city.has_approximate_outlines,
-            source_digest=city.source_digest,
-            revision=uuid4(),
-        )
-    )
+    db.session.merge(_build_city(city))
     report_progress(f"Storing {len(city.zones)} zones and {len(city.semesters)} semesters")
     _delete_superseded_quotations(city)
     _store_zones(city)
@@ -39,6 +32,27 @@ def store_city(city: CityRecord, report_progress: ProgressReporter) -> None:
             city.cadastral_code, city.addresses.rows, city.addresses.display_names
         )
         report_progress(f"Stored {address_count:,} addresses")
+    if city.basemap is not None:
+        tile_count = replace_city_basemap(city.cadastral_code, city.basemap)
+        report_progress(f"Stored a basemap with {tile_count:,} tiles")
+
+
+def _build_city(city: CityRecord) -> City:
+    outlines = [zone.outline for zone in city.zones]
+    west, south, east, north = shapely.total_bounds(outlines).round(5).tolist()
+    return City(
+        id=city.cadastral_code,
+        name=city.name,
+        local_name=city.local_name,
+        semester=city.current_semester,
+        # Zones are smallest downtown, so their median lies there, unlike the middle of the bounds.
+        center_lat=round(median_low(outline.centroid.y for outline in outlines), 5),
+        center_lng=round(median_low(outline.centroid.x for outline in outlines), 5),
+        bounds={"west": west, "south": south, "east": east, "north": north},
+        has_approximate_outlines=city.has_approximate_outlines,
+        source_digest=city.source_digest,
+        revision=uuid4(),
+    )
 
 
 def _delete_superseded_quotations(city: CityRecord) -> None:
