@@ -14,6 +14,7 @@ export const addTagTypes = [
   "homes",
   "expenses",
   "listings",
+  "market",
   "maps",
   "taxes",
 ] as const;
@@ -468,6 +469,49 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["listings"],
       }),
+      countListings: build.query<CountListingsApiResponse, CountListingsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/listings/count`,
+            method: "POST",
+            body: queryArg.searchFilters,
+          }),
+          providesTags: ["market"],
+        },
+      ),
+      listListingPins: build.query<
+        ListListingPinsApiResponse,
+        ListListingPinsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/pins`,
+          method: "POST",
+          body: queryArg.pinsRequest,
+        }),
+        providesTags: ["market"],
+      }),
+      countQuickPicks: build.query<
+        CountQuickPicksApiResponse,
+        CountQuickPicksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/quick-picks`,
+          method: "POST",
+          body: queryArg.searchFilters,
+        }),
+        providesTags: ["market"],
+      }),
+      searchListings: build.query<
+        SearchListingsApiResponse,
+        SearchListingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/search`,
+          method: "POST",
+          body: queryArg.searchRequest,
+        }),
+        providesTags: ["market"],
+      }),
       deleteListing: build.mutation<
         DeleteListingApiResponse,
         DeleteListingApiArg
@@ -477,6 +521,10 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["listings"],
+      }),
+      getListing: build.query<GetListingApiResponse, GetListingApiArg>({
+        query: (queryArg) => ({ url: `/listings/${queryArg.listingId}` }),
+        providesTags: ["market"],
       }),
       updateListing: build.mutation<
         UpdateListingApiResponse,
@@ -509,6 +557,13 @@ const injectedRtkApi = api
           body: queryArg.photoUploadForm,
         }),
         invalidatesTags: ["listings"],
+      }),
+      getListingMatch: build.query<
+        GetListingMatchApiResponse,
+        GetListingMatchApiArg
+      >({
+        query: (queryArg) => ({ url: `/listings/${queryArg.listingId}/match` }),
+        providesTags: ["market"],
       }),
       pauseListing: build.mutation<PauseListingApiResponse, PauseListingApiArg>(
         {
@@ -620,6 +675,31 @@ const injectedRtkApi = api
           url: `/maps/${queryArg.cityId}/tiles/${queryArg.zoom}/${queryArg.x}/${queryArg.y}.pbf`,
         }),
         providesTags: ["maps"],
+      }),
+      deleteMatchProfile: build.mutation<
+        DeleteMatchProfileApiResponse,
+        DeleteMatchProfileApiArg
+      >({
+        query: () => ({ url: `/match-profile`, method: "DELETE" }),
+        invalidatesTags: ["market"],
+      }),
+      getMatchProfile: build.query<
+        GetMatchProfileApiResponse,
+        GetMatchProfileApiArg
+      >({
+        query: () => ({ url: `/match-profile` }),
+        providesTags: ["market"],
+      }),
+      setMatchProfile: build.mutation<
+        SetMatchProfileApiResponse,
+        SetMatchProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/match-profile`,
+          method: "PUT",
+          body: queryArg.matchProfileRequest,
+        }),
+        invalidatesTags: ["market"],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
@@ -922,8 +1002,28 @@ export type CreateListingApiResponse = /** status 201 Created */ SellerListing;
 export type CreateListingApiArg = {
   createListingRequest: CreateListingRequest;
 };
+export type CountListingsApiResponse = /** status 200 OK */ ListingCount;
+export type CountListingsApiArg = {
+  searchFilters: SearchFilters;
+};
+export type ListListingPinsApiResponse = /** status 200 OK */ ListingPinList;
+export type ListListingPinsApiArg = {
+  pinsRequest: PinsRequest;
+};
+export type CountQuickPicksApiResponse = /** status 200 OK */ QuickPickCounts;
+export type CountQuickPicksApiArg = {
+  searchFilters: SearchFilters;
+};
+export type SearchListingsApiResponse = /** status 200 OK */ MarketListingPage;
+export type SearchListingsApiArg = {
+  searchRequest: SearchRequest;
+};
 export type DeleteListingApiResponse = unknown;
 export type DeleteListingApiArg = {
+  listingId: string;
+};
+export type GetListingApiResponse = /** status 200 OK */ MarketListingDetail;
+export type GetListingApiArg = {
   listingId: string;
 };
 export type UpdateListingApiResponse = /** status 200 OK */ SellerListing;
@@ -939,6 +1039,10 @@ export type ReplaceFloorPlanApiResponse = /** status 200 OK */ SellerListing;
 export type ReplaceFloorPlanApiArg = {
   listingId: string;
   photoUploadForm: PhotoUploadForm;
+};
+export type GetListingMatchApiResponse = /** status 200 OK */ MatchResult;
+export type GetListingMatchApiArg = {
+  listingId: string;
 };
 export type PauseListingApiResponse = /** status 200 OK */ SellerListing;
 export type PauseListingApiArg = {
@@ -1002,6 +1106,16 @@ export type GetMapTileApiArg = {
   zoom: number;
   x: number;
   y: number;
+};
+export type DeleteMatchProfileApiResponse = unknown;
+export type DeleteMatchProfileApiArg = void;
+export type GetMatchProfileApiResponse =
+  /** status 200 OK */ MatchProfileResult;
+export type GetMatchProfileApiArg = void;
+export type SetMatchProfileApiResponse =
+  /** status 200 OK */ MatchProfileResult;
+export type SetMatchProfileApiArg = {
+  matchProfileRequest: MatchProfileRequest;
 };
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
@@ -1816,6 +1930,244 @@ export type CreateListingRequest = {
   showsExactLocation?: boolean;
   text?: string;
 };
+export type ListingCount = {
+  total: number;
+};
+export type Amenity =
+  "lift" | "balcony" | "terrace" | "garden" | "cellar" | "parking";
+export type DrawnArea = {
+  coordinates: number[][][];
+  type: "Polygon";
+};
+export type Viewport = {
+  east: number;
+  north: number;
+  south: number;
+  west: number;
+};
+export type SearchFilters = {
+  amenities?: Amenity[] | null;
+  cityId?: string | null;
+  conditions?: Condition[] | null;
+  drawnArea?: DrawnArea | null;
+  hasEnergyCertificate?: boolean | null;
+  hasExactLocation?: boolean | null;
+  hasFloorPlan?: boolean | null;
+  hasPhotos?: boolean | null;
+  hasRecentPriceCut?: boolean | null;
+  hasVerifiedSeller?: boolean | null;
+  isBargain?: boolean | null;
+  isBelowZone?: boolean | null;
+  isInRisingZone?: boolean | null;
+  maxAreaM2?: number | null;
+  maxPriceEur?: number | null;
+  maxPriceEurM2?: number | null;
+  minAreaM2?: number | null;
+  minBathrooms?: number | null;
+  minEnergyClass?: EnergyClass | null;
+  minFloor?: number | null;
+  minGrossYieldPct?: number | null;
+  minPriceEur?: number | null;
+  minRooms?: number | null;
+  propertyTypes?: PropertyType[] | null;
+  street?: string | null;
+  viewport?: Viewport | null;
+  zoneIds?: string[] | null;
+};
+export type ListingPin = {
+  bounds: Viewport;
+  count: number;
+  id: string;
+  lat: number;
+  listingId: string | null;
+  lng: number;
+  priceEur: number;
+};
+export type ListingPinList = {
+  items: ListingPin[];
+  total: number;
+};
+export type PinsRequest = {
+  amenities?: Amenity[] | null;
+  cityId?: string | null;
+  conditions?: Condition[] | null;
+  drawnArea?: DrawnArea | null;
+  hasEnergyCertificate?: boolean | null;
+  hasExactLocation?: boolean | null;
+  hasFloorPlan?: boolean | null;
+  hasPhotos?: boolean | null;
+  hasRecentPriceCut?: boolean | null;
+  hasVerifiedSeller?: boolean | null;
+  isBargain?: boolean | null;
+  isBelowZone?: boolean | null;
+  isInRisingZone?: boolean | null;
+  maxAreaM2?: number | null;
+  maxPriceEur?: number | null;
+  maxPriceEurM2?: number | null;
+  minAreaM2?: number | null;
+  minBathrooms?: number | null;
+  minEnergyClass?: EnergyClass | null;
+  minFloor?: number | null;
+  minGrossYieldPct?: number | null;
+  minPriceEur?: number | null;
+  minRooms?: number | null;
+  propertyTypes?: PropertyType[] | null;
+  street?: string | null;
+  viewport: Viewport;
+  zoneIds?: string[] | null;
+};
+export type QuickPickCounts = {
+  bargainCount: number;
+  belowZoneCount: number;
+  recentPriceCutCount: number;
+  risingZoneCount: number;
+  risingZoneMinGrowthPct: number;
+};
+export type MarketListing = {
+  address: string | null;
+  areaM2: number;
+  balcony: boolean | null;
+  bargainReason: BargainReason | null;
+  bathrooms: number | null;
+  cellar: boolean | null;
+  condition: Condition | null;
+  coverPhoto: ListingPhoto | null;
+  energyClass: EnergyClass | null;
+  energyPerformanceIndex: number | null;
+  envelopePerformanceIndex: number | null;
+  floor: number | null;
+  garden: boolean | null;
+  grossYieldPct: number | null;
+  id: string;
+  isBargain: boolean;
+  isEnergyExempt: boolean;
+  isSellerVerified: boolean;
+  lat: number;
+  lift: boolean | null;
+  lng: number;
+  matchScore: number | null;
+  parking: boolean | null;
+  photoCount: number;
+  priceEur: number;
+  priceEurM2: number;
+  propertyType: PropertyType | null;
+  publishedAt: string | null;
+  recentPriceCut: RecentPriceCut | null;
+  rooms: number | null;
+  showsExactLocation: boolean;
+  soldAt: string | null;
+  status: ListingStatus;
+  terrace: boolean | null;
+  year: number | null;
+  zoneDifferencePct: number | null;
+  zoneId: string;
+  zoneName: string;
+};
+export type MarketListingPage = {
+  items: MarketListing[];
+  nextCursor: string | null;
+  total: number;
+};
+export type ListingSort =
+  | "newest"
+  | "match"
+  | "price_ascending"
+  | "price_descending"
+  | "price_per_m2"
+  | "zone_discount"
+  | "gross_yield";
+export type SearchRequest = {
+  amenities?: Amenity[] | null;
+  cityId?: string | null;
+  conditions?: Condition[] | null;
+  cursor?: string | null;
+  drawnArea?: DrawnArea | null;
+  hasEnergyCertificate?: boolean | null;
+  hasExactLocation?: boolean | null;
+  hasFloorPlan?: boolean | null;
+  hasPhotos?: boolean | null;
+  hasRecentPriceCut?: boolean | null;
+  hasVerifiedSeller?: boolean | null;
+  isBargain?: boolean | null;
+  isBelowZone?: boolean | null;
+  isInRisingZone?: boolean | null;
+  limit?: number;
+  maxAreaM2?: number | null;
+  maxPriceEur?: number | null;
+  maxPriceEurM2?: number | null;
+  minAreaM2?: number | null;
+  minBathrooms?: number | null;
+  minEnergyClass?: EnergyClass | null;
+  minFloor?: number | null;
+  minGrossYieldPct?: number | null;
+  minPriceEur?: number | null;
+  minRooms?: number | null;
+  propertyTypes?: PropertyType[] | null;
+  sort?: ListingSort;
+  street?: string | null;
+  viewport?: Viewport | null;
+  zoneIds?: string[] | null;
+};
+export type CriterionName = "budget" | "area" | "location" | "needs";
+export type MatchCriterion = {
+  isMet: boolean;
+  maxPoints: number;
+  name: CriterionName;
+  points: number;
+};
+export type Match = {
+  criteria: MatchCriterion[];
+  metNeeds: Amenity[];
+  score: number;
+  unmetNeeds: Amenity[];
+};
+export type MarketListingDetail = {
+  address: string | null;
+  areaM2: number;
+  balcony: boolean | null;
+  bargainReason: BargainReason | null;
+  bathrooms: number | null;
+  cellar: boolean | null;
+  condition: Condition | null;
+  coverPhoto: ListingPhoto | null;
+  energyClass: EnergyClass | null;
+  energyPerformanceIndex: number | null;
+  envelopePerformanceIndex: number | null;
+  floor: number | null;
+  floorPlan: ListingPhoto | null;
+  garden: boolean | null;
+  grossYieldPct: number | null;
+  id: string;
+  isBargain: boolean;
+  isEnergyExempt: boolean;
+  isOwn: boolean;
+  isSellerVerified: boolean;
+  lat: number;
+  lift: boolean | null;
+  lng: number;
+  match: Match | null;
+  matchScore: number | null;
+  parking: boolean | null;
+  photoCount: number;
+  photos: ListingPhoto[];
+  priceEur: number;
+  priceEurM2: number;
+  priceHistory: ListingPricePoint[];
+  propertyType: PropertyType | null;
+  publishedAt: string | null;
+  recentPriceCut: RecentPriceCut | null;
+  rooms: number | null;
+  showsExactLocation: boolean;
+  soldAt: string | null;
+  status: ListingStatus;
+  terrace: boolean | null;
+  text: string;
+  year: number | null;
+  zone: ZoneSummary;
+  zoneDifferencePct: number | null;
+  zoneId: string;
+  zoneName: string;
+};
 export type UpdateListingRequest = {
   envelopePerformanceIndex?: number | null;
   isEnergyExempt?: boolean;
@@ -1823,11 +2175,31 @@ export type UpdateListingRequest = {
   showsExactLocation?: boolean;
   text?: string;
 };
+export type MatchResult = {
+  match: Match | null;
+};
 export type PhotoOrderRequest = {
   photoIds: string[];
 };
 export type MarkSoldRequest = {
   soldPriceEur: number;
+};
+export type MatchProfileResponse = {
+  budgetMax: number | null;
+  drawnArea: DrawnArea | null;
+  minAreaM2: number | null;
+  needs: Amenity[];
+  zoneIds: string[];
+};
+export type MatchProfileResult = {
+  profile: MatchProfileResponse | null;
+};
+export type MatchProfileRequest = {
+  budgetMax?: number | null;
+  drawnArea?: DrawnArea | null;
+  minAreaM2?: number | null;
+  needs?: Amenity[];
+  zoneIds?: string[];
 };
 export type AccountUpdateRequest = {
   biometricLock?: boolean;
@@ -1992,10 +2364,22 @@ export const {
   useGetAppraisalReportQuery,
   useLazyGetAppraisalReportQuery,
   useCreateListingMutation,
+  useCountListingsQuery,
+  useLazyCountListingsQuery,
+  useListListingPinsQuery,
+  useLazyListListingPinsQuery,
+  useCountQuickPicksQuery,
+  useLazyCountQuickPicksQuery,
+  useSearchListingsQuery,
+  useLazySearchListingsQuery,
   useDeleteListingMutation,
+  useGetListingQuery,
+  useLazyGetListingQuery,
   useUpdateListingMutation,
   useRemoveFloorPlanMutation,
   useReplaceFloorPlanMutation,
+  useGetListingMatchQuery,
+  useLazyGetListingMatchQuery,
   usePauseListingMutation,
   useAddListingPhotoMutation,
   useAddHomeCoverToListingMutation,
@@ -2013,6 +2397,10 @@ export const {
   useLazyGetMapStyleQuery,
   useGetMapTileQuery,
   useLazyGetMapTileQuery,
+  useDeleteMatchProfileMutation,
+  useGetMatchProfileQuery,
+  useLazyGetMatchProfileQuery,
+  useSetMatchProfileMutation,
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,

@@ -177,6 +177,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
+        "match_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("budget_max", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("min_area_m2", sa.Numeric(precision=6, scale=2), nullable=True),
+        sa.Column("zone_ids", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("drawn_area", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("polygons", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("needs", sa.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_match_profiles_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_match_profiles")),
+    )
+    op.create_table(
         "purchases",
         sa.Column(
             "store",
@@ -685,6 +699,17 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["zone_id"], ["zones.id"], name=op.f("fk_listings_zone_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
     )
+    op.create_index(
+        "ix_listings_address_words",
+        "listings",
+        [
+            sa.literal_column(
+                "to_tsvector('simple', translate(lower(address), 'àèéìòù’.', 'aeeiou  '))"
+            )
+        ],
+        unique=False,
+        postgresql_using="gin",
+    )
     op.create_index(op.f("ix_listings_home_id"), "listings", ["home_id"], unique=False)
     op.create_index(
         "ix_listings_newest",
@@ -923,6 +948,7 @@ def downgrade() -> None:
         "ix_listings_newest", table_name="listings", postgresql_where=sa.text("status = 'active'")
     )
     op.drop_index(op.f("ix_listings_home_id"), table_name="listings")
+    op.drop_index("ix_listings_address_words", table_name="listings", postgresql_using="gin")
     op.drop_table("listings")
     op.drop_index(op.f("ix_entries_home_id_created_at_id"), table_name="entries")
     op.drop_table("entries")
@@ -958,6 +984,7 @@ def downgrade() -> None:
     op.drop_table("streets")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
+    op.drop_table("match_profiles")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(

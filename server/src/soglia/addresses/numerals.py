@@ -52,3 +52,9 @@ _NUMERAL_VALUES = {
 def parse_numeral(word: str) -> int | None:
     """Return the number that the normalized `word` spells, or None."""
     return int(word) if word.isdigit() else _NUMERAL_VALUES.get(word)
+
+
+def list_numeral_spellings(word: str) -> list[str]:
+    """Return the words that spell the same number as `word`; none if it is not a number."""
+    value = parse_numeral(word)
+    return [spelling for spelling, other_value in _NUMERAL_VALUES.items() if other_value == value]

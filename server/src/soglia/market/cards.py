@@ -1,0 +1,54 @@
+"""Public listings with the reader's match score."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import null, select
+from sqlalchemy.orm import joinedload
+
+from soglia.core.database import db
+from soglia.core.errors import NotFoundError
+from soglia.listings.models import PUBLIC_STATUSES, Listing
+from soglia.listings.public_responses import build_listing_card, build_listing_detail
+from soglia.market.match import build_match_score, explain_match
+from soglia.market.match_schemas import Match
+from soglia.market.profiles import find_profile
+from soglia.market.schemas import MarketListing, MarketListingDetail
+
+
+def list_market_listings(user_id: UUID, listing_ids: Sequence[UUID]) -> list[MarketListing]:
+    """Return the cards in the order of `listing_ids`, whatever their status."""
+    profile = find_profile(user_id)
+    rows = db.session.execute(
+        select(Listing, build_match_score(profile) if profile else null())
+        .where(Listing.id.in_(listing_ids))
+        .options(joinedload(Listing.zone), joinedload(Listing.seller))
+    )
+    card_by_id = {
+        listing.id: MarketListing(**dict(build_listing_card(listing)), match_score=score)
+        for listing, score in rows
+    }
+    return [card_by_id[listing_id] for listing_id in listing_ids if listing_id in card_by_id]
+
+
+def get_visible_listing(user_id: UUID, listing_id: UUID) -> Listing:
+    """Return an active or sold listing, or any listing of the user's own."""
+    listing = db.session.get(Listing, listing_id)
+    if listing is None or (listing.status not in PUBLIC_STATUSES and listing.seller_id != user_id):
+        raise NotFoundError("Listing", listing_id)
+    return listing
+
+
+def find_match(user_id: UUID, listing: Listing) -> Match | None:
+    profile = find_profile(user_id)
+    return explain_match(profile, listing) if profile else None
+
+
+def build_market_detail(user_id: UUID, listing: Listing) -> MarketListingDetail:
+    match = find_match(user_id, listing)
+    return MarketListingDetail(
+        **dict(build_listing_detail(listing)),
+        match_score=match.score if match else None,
+        match=match,
+        is_own=listing.seller_id == user_id,
+    )
