@@ -8,8 +8,8 @@ from soglia.appraisal.model.accuracy import get_accuracy
 from soglia.appraisal.model.appraise import compute_appraisal
 from soglia.appraisal.model.records import Comparable
 from soglia.valuation.features import EnergyClass, HomeFeatures, PropertyType
-from tests.support.listings import require_listings
 from tests.support.located_homes import MILAN_FLAT, PIGNETO_FLAT, SPAGNA_FLAT, change_features
+from tests.support.real_listings import require_listings
 
 
 def compute_deltas(home, comparables=()):

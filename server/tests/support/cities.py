@@ -10,6 +10,7 @@ from soglia.cities.models import City, Zone
 from soglia.city_import.storing import store_city
 from soglia.core.database import commit_transaction, db
 from soglia.homes.models import Home
+from soglia.listings.models import Listing
 
 
 @pytest.hookimpl(trylast=True)
@@ -51,6 +52,7 @@ def import_city(app):
         initial_ids = db.session.scalars(select(City.id)).all()
     yield lambda directory: run_import_command(app, directory)
     with app.app_context():
+        db.session.execute(delete(Listing))
         db.session.execute(delete(Home))
         for city_id in db.session.scalars(select(City.id).where(City.id.not_in(initial_ids))).all():
             replace_city_addresses(city_id, [])

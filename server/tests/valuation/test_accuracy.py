@@ -2,7 +2,7 @@ import pytest
 
 from benchmarks.quick_estimate import measure_accuracy
 from dev.appraisal_fitting.scenarios import remove_details
-from tests.support.listings import require_listings
+from tests.support.real_listings import require_listings
 
 
 @pytest.fixture(scope="module")

@@ -17,6 +17,7 @@ from soglia.core.realtime import invalidate_user_caches
 from soglia.homes.appraisal_models import AppraisalRecord
 from soglia.homes.models import Home, Valuation
 from soglia.homes.schemas import ValuationFactor, ValuationResponse
+from soglia.listings.home_sync import copy_zones_and_estimates
 from soglia.valuation.estimate import Factor, round_to_euro
 
 
@@ -36,6 +37,7 @@ def _run_appraisal(context: JobContext[JobRequest]) -> ValuationResponse:
     if home.zone is None or _build_model_input(home) != model_input:
         raise JobFailedError("home_changed")
     valuation = _record_appraisal(context.job_id, home, home.zone, appraisal)
+    copy_zones_and_estimates([home.id])
     invalidate_user_caches([home.owner_id], "homes", "appraisal")
     return ValuationResponse.model_validate(valuation)
 

@@ -21,7 +21,7 @@ from soglia.homes.schemas import CreateHomeRequest, UpdateHomeRequest
 from soglia.homes.valuations import mark_valuations_outdated, record_quick_estimate
 from soglia.photos.service import delete_photo, store_photo
 
-home_changed = Signal("Sent with an edited or revalued `Home`, under its row lock.")
+home_changed = Signal("Sent with an edited `Home`, under its row lock.")
 home_deleting = Signal("Sent with a `Home` before its deletion, under its row lock.")
 
 

@@ -1,14 +1,16 @@
 """Keeps listings consistent with their home. Callers hold the home's row lock."""
 
+from collections.abc import Sequence
 from dataclasses import asdict
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from soglia.core.database import db
 from soglia.core.realtime import invalidate_user_caches
-from soglia.homes.models import Home
+from soglia.homes.models import Home, Valuation
 from soglia.listings import publication
-from soglia.listings.location import compute_cell_center, extract_street_name, project_point
+from soglia.listings.location import hide_exact_location, set_public_point
 from soglia.listings.models import IS_OPEN, Listing, ListingStatus
 from soglia.listings.photos import remove_all_photos
 
@@ -26,9 +28,9 @@ def copy_home_facts(home: Home, listing: Listing) -> None:
     if home.zone is not None and home.lat is not None and home.lng is not None:
         listing.zone, listing.zone_id = home.zone, home.zone.id
         listing.address = home.address
-        _set_point(listing, home.lat, home.lng)
+        set_public_point(listing, home.lat, home.lng)
     if home.zone is None or not listing.shows_exact_location:
-        _hide_exact_location(listing)
+        hide_exact_location(listing)
 
 
 def update_open_listing(home: Home) -> None:
@@ -45,6 +47,24 @@ def update_open_listing(home: Home) -> None:
     invalidate_user_caches([home.owner_id], "listings", "market")
 
 
+def copy_zones_and_estimates(home_ids: Sequence[UUID]) -> None:
+    """Update the open listings of homes that were revalued without an edit."""
+    latest_value = (
+        select(Valuation.value)
+        .where(Valuation.home_id == Listing.home_id, ~Valuation.is_outdated)
+        .order_by(Valuation.sequence_number.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    db.session.execute(
+        update(Listing)
+        .where(
+            IS_OPEN, Listing.home_id == Home.id, Home.id.in_(home_ids), Home.zone_id.is_not(None)
+        )
+        .values(zone_id=Home.zone_id, estimate_eur=latest_value)
+    )
+
+
 def withdraw_listings(home: Home) -> None:
     """Keep the row of each listing that was ever published, without its text, photos or address."""
     for listing in db.session.scalars(select(Listing).where(Listing.home_id == home.id)).all():
@@ -55,16 +75,5 @@ def withdraw_listings(home: Home) -> None:
             listing.status = ListingStatus.WITHDRAWN
             listing.text = ""
             listing.estimate_eur = listing.sold_price_eur = None
-            listing.shows_exact_location = False
-            _hide_exact_location(listing)
+            hide_exact_location(listing)
         invalidate_user_caches([home.owner_id], "listings", "market")
-
-
-def _hide_exact_location(listing: Listing) -> None:
-    listing.address = extract_street_name(listing.address or "")
-    _set_point(listing, *compute_cell_center(listing.lat, listing.lng))
-
-
-def _set_point(listing: Listing, lat: float, lng: float) -> None:
-    listing.lat, listing.lng = lat, lng
-    listing.x_meters, listing.y_meters = project_point(lat, lng)

@@ -5,6 +5,7 @@ import re
 from typing import NamedTuple
 
 from soglia.cities.zone_lookup import METERS_PER_LATITUDE_DEGREE
+from soglia.listings.models import Listing
 
 CELL_SIZE_METERS = 200
 
@@ -40,3 +41,14 @@ def extract_street_name(address: str) -> str | None:
     """Return the text before the first digit or comma of `address`, if it has two words or more."""
     words = _NUMBER_LABEL_PATTERN.sub("", re.split(r"[\d,]", address)[0]).split()
     return " ".join(words) if len(words) > 1 else None
+
+
+def set_public_point(listing: Listing, lat: float, lng: float) -> None:
+    listing.lat, listing.lng = lat, lng
+    listing.x_meters, listing.y_meters = project_point(lat, lng)
+
+
+def hide_exact_location(listing: Listing) -> None:
+    listing.shows_exact_location = False
+    listing.address = extract_street_name(listing.address or "")
+    set_public_point(listing, *compute_cell_center(listing.lat, listing.lng))

@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 from soglia.core.clock import get_current_time
 from soglia.core.errors import ApiError
 from soglia.listings import pricing
+from soglia.listings.location import hide_exact_location
 from soglia.listings.models import Listing, ListingPrice, ListingStatus
 from soglia.listings.schemas import PublicationRequirement
 
@@ -70,13 +71,14 @@ def pause_listing(listing: Listing) -> None:
 
 
 def mark_listing_sold(listing: Listing, sold_price_eur: Decimal) -> None:
-    """A sold listing is public, so it reverts to the last price that buyers saw."""
+    """A sold listing stays public, at its last published price and an approximate location."""
     if listing.published_at is None:
         raise ListingStatusError(listing)
     listing.status = ListingStatus.SOLD
     listing.price_eur = listing.price_history[-1].price_eur
     listing.sold_price_eur = sold_price_eur
     listing.sold_at = get_current_time()
+    hide_exact_location(listing)
 
 
 def _record_price(listing: Listing) -> bool:

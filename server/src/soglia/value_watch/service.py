@@ -8,6 +8,7 @@ from sqlalchemy import Select
 
 from soglia.core.database import commit_transaction, db
 from soglia.homes.models import Home
+from soglia.listings.home_sync import copy_zones_and_estimates
 from soglia.value_watch import first_estimates, repricing, zone_assignment
 
 BATCH_SIZE = 5000
@@ -34,7 +35,7 @@ def revalue_homes() -> RevaluationSummary:
 
 
 def _lock_batches(candidates: Select[UUID]) -> Iterator[Sequence[UUID]]:
-    """Yield batches of home ids under their row locks, and commit after each.
+    """Yield batches of home ids under their row locks; after each, update listings and commit.
 
     Owners' edits take the same locks. Locking in id order prevents deadlocks between runs. The
     caller's statements take a new snapshot, so they see what a lock's previous holder committed.
@@ -45,6 +46,7 @@ def _lock_batches(candidates: Select[UUID]) -> Iterator[Sequence[UUID]]:
     home_ids = db.session.scalars(statement).all()
     while home_ids:
         yield home_ids
+        copy_zones_and_estimates(home_ids)
         commit_transaction()
         home_ids = db.session.scalars(statement.where(Home.id > home_ids[-1])).all()
     commit_transaction()
