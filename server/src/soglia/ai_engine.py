@@ -9,13 +9,18 @@ from soglia.appraisal.model.records import Appraisal, LocatedHome
 from soglia.bill_reading.reader import read_bill
 from soglia.bill_reading.reading import BillReading
 from soglia.bill_reading.service import BillReader
+from soglia.core.formatting import Language
+from soglia.listing_drafts.facts import DraftFacts
+from soglia.listing_drafts.job import ListingWriter
+from soglia.listing_drafts.schemas import DraftTone, ListingDraftResponse
+from soglia.listing_drafts.writer import write_draft
 from soglia.renovation.job import RenovationQuoter
 from soglia.renovation.plan import RenovationPlan
 from soglia.renovation.quote import Quote, compute_quote
 from soglia.valuation.features import HomeFeatures
 
 
-class AiEngine(Appraiser, BillReader, RenovationQuoter, Protocol):
+class AiEngine(Appraiser, BillReader, ListingWriter, RenovationQuoter, Protocol):
     """One method per kind of job."""
 
 
@@ -32,3 +37,8 @@ class LocalAiEngine:
 
     def read_bill(self, content: bytes) -> BillReading:
         return read_bill(content)
+
+    def draft_listing(
+        self, facts: DraftFacts, language: Language, tone: DraftTone, seed: int
+    ) -> ListingDraftResponse:
+        return write_draft(facts, language, tone, seed)

@@ -8,6 +8,7 @@ from soglia.bill_reading.reading import BillReading, Box, Period, ReadField, Sou
 from soglia.billing.models import Store
 from soglia.billing.verification import VerifiedPurchase
 from soglia.expenses.models import BillCategory
+from soglia.listing_drafts.schemas import ListingDraftResponse
 from soglia.valuation.estimate import Estimate, Factor, FactorName, ValuationSource, apply_deltas
 from tests.support.renovation import quote_works
 
@@ -96,3 +97,6 @@ class FakeAiEngine:
 
     def read_bill(self, content):
         return FIXED_BILL_READING
+
+    def draft_listing(self, facts, language, tone, seed):
+        return ListingDraftResponse(title="Title", description="Text", language=language, tone=tone)
