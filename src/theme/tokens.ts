@@ -85,6 +85,17 @@ export const zoneShades = [
 ] as const;
 export const unpricedZoneShade = '#E4E4E0';
 
+/** The energy certificate's scale, best class first. Each colour is a background for black text. */
+export const energyClassColors = {
+  A: '#22A861',
+  B: '#5DBB46',
+  C: '#B5D334',
+  D: '#F7DF1E',
+  E: '#F9B233',
+  F: '#F58233',
+  G: '#F0564A',
+} as const;
+
 /** Categorical series colours; each has 3:1 contrast on the card of both schemes. */
 export const chartPalette = [
   '#3B82F6',

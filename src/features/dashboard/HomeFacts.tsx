@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getEditHomeHref, type Home } from '@/features/homes';
+import { getEditHomeHref, useFloorName, type Home } from '@/features/homes';
 import { MISSING_VALUE, useFormatter } from '@/format';
 import { Badge, Button, Card, Icon, SectionHeading, Text, type IconName } from '@/ui';
 
@@ -27,18 +27,14 @@ type FactName = (typeof FACTS)[number]['name'];
 function useFactValues(home: Home): Record<FactName, string | null> {
   const { t } = useTranslation(['homes', 'common']);
   const { formatArea, formatNumber } = useFormatter();
-
-  function formatFloor(floor: number): string {
-    if (floor < 0) return t('floor.basement');
-    return floor === 0 ? t('floor.ground') : t('floor.numbered', { count: floor, ordinal: true });
-  }
+  const getFloorName = useFloorName();
 
   return {
     area: formatArea(home.areaM2),
     propertyType: home.propertyType && t(`propertyType.${home.propertyType}`),
     rooms: formatNumber(home.rooms),
     bathrooms: formatNumber(home.bathrooms),
-    floor: home.floor === null ? null : formatFloor(home.floor),
+    floor: home.floor === null ? null : getFloorName(home.floor),
     lift: home.lift === null ? null : t(home.lift ? 'common:yes' : 'common:no'),
     condition: home.condition && t(`condition.${home.condition}`),
     year: home.year === null ? null : String(home.year),

@@ -8,4 +8,5 @@ export { HomeRoute } from './HomeRoute';
 export { HomesErrorView } from './HomesErrorView';
 export { getEditHomeHref, getHomeHref } from './hrefs';
 export { PhotoSourceSheet } from './PhotoSourceSheet';
+export { useFloorName } from './useFloorName';
 export { useHomeSummary } from './useHomeSummary';

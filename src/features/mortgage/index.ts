@@ -1,8 +1,10 @@
 export { EquityCard } from './EquityCard';
+export { formatRate } from './formatRate';
 export { getMortgageHref } from './hrefs';
 export { getDebt, getEquity } from './loanStatus';
 export { MortgageFormScreen } from './MortgageFormScreen';
 export { MortgageRoute } from './MortgageRoute';
 export { MortgageScreen } from './MortgageScreen';
-export { buildSchedule } from './schedule';
+export { PaymentPreview } from './PaymentPreview';
+export { buildSchedule, computeLoanCost } from './schedule';
 export { ScheduleScreen } from './ScheduleScreen';
