@@ -1,12 +1,12 @@
-import type { ListingCard, ListingDetail, ListingPhoto } from '@/api';
+import type { ListingPhoto, MarketListing, MarketListingDetail } from '@/api';
 
 export function buildListingPhoto(id: string): ListingPhoto {
   return { id, url: `/listing-photos/${id}`, thumbnailUrl: `/listing-photos/${id}/thumbnail` };
 }
 
 /** A bargain: 75 m² in Pigneto, 15% below the zone's €3,700/m². */
-export function buildListingCard<Fields extends object>(fields?: Fields) {
-  const card: ListingCard = {
+export function buildListingCard(fields = {}): MarketListing {
+  return {
     id: 'listing-1',
     status: 'active',
     priceEur: 236_000,
@@ -44,12 +44,11 @@ export function buildListingCard<Fields extends object>(fields?: Fields) {
     photoCount: 2,
     publishedAt: '2026-03-01T10:00:00Z',
     soldAt: null,
-  };
-  return { ...card, matchScore: null, ...fields };
+matchScore: null, ...fields };
 }
 
-export function buildListingDetail<Fields extends object>(fields?: Fields) {
-  const detail: ListingDetail = {
+export function buildListingDetail(fields = {}): MarketListingDetail {
+  return {
     ...buildListingCard(),
     text: 'Three rooms with a balcony, near the metro.',
     photos: [buildListingPhoto('photo-1'), buildListingPhoto('photo-2')],
@@ -72,6 +71,5 @@ export function buildListingDetail<Fields extends object>(fields?: Fields) {
       semester: '2026-1',
       updatedAt: '2026-03-01T10:00:00Z',
     },
-  };
-  return { ...detail, matchScore: null, match: null, ownHomeId: null, ...fields };
+match: null, isOwn: false, ...fields };
 }

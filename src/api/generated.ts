@@ -4,6 +4,7 @@ export const addTagTypes = [
   "appraisal",
   "bill_reading",
   "ai_jobs",
+  "listing_drafts",
   "renovation",
   "alerts",
   "accounts",
@@ -107,6 +108,20 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["ai_jobs"],
+      }),
+      startListingDraft: build.mutation<
+        StartListingDraftApiResponse,
+        StartListingDraftApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/listing`,
+          method: "POST",
+          body: queryArg.listingDraftRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["listing_drafts"],
       }),
       startRenovationQuote: build.mutation<
         StartRenovationQuoteApiResponse,
@@ -821,6 +836,12 @@ export type AcknowledgeAiJobApiResponse = unknown;
 export type AcknowledgeAiJobApiArg = {
   jobId: string;
 };
+export type StartListingDraftApiResponse =
+  /** status 202 Accepted */ ListingDraftJobResponse;
+export type StartListingDraftApiArg = {
+  "Idempotency-Key": string;
+  listingDraftRequest: ListingDraftRequest;
+};
 export type StartRenovationQuoteApiResponse =
   /** status 202 Accepted */ RenovationJobResponse;
 export type StartRenovationQuoteApiArg = {
@@ -1354,6 +1375,34 @@ export type AiJobResponse = {
 export type AiJobPage = {
   items: AiJobResponse[];
   nextCursor: string | null;
+};
+export type DraftTone = "professional" | "warm" | "concise";
+export type ListingDraftResponse = {
+  description: string;
+  language: "en" | "it";
+  tone: DraftTone;
+};
+export type ListingDraftJobResponse = {
+  cost: number;
+  createdAt: string;
+  errorCode: string | null;
+  expiresAt: string;
+  homeId: string;
+  id: string;
+  isAcknowledged: boolean;
+  kind: PaidAction;
+  partialResult: null;
+  progress: number;
+  result: ListingDraftResponse | null;
+  revision: number;
+  stage: string | null;
+  status: JobStatus;
+};
+export type ListingDraftRequest = {
+  expectedCost: number;
+  homeId: string;
+  language: "en" | "it";
+  tone: DraftTone;
 };
 export type AddedValue = {
   amount: number;
@@ -2307,6 +2356,7 @@ export const {
   useGetAiJobQuery,
   useLazyGetAiJobQuery,
   useAcknowledgeAiJobMutation,
+  useStartListingDraftMutation,
   useStartRenovationQuoteMutation,
   useListAlertsQuery,
   useLazyListAlertsQuery,

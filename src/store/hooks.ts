@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { SessionState } from '@/api';
 import type { ThunkServices } from '@/offline';
 
-import { preferencesChanged, type Preferences } from './preferencesSlice';
+import { preferencesChanged, type LoanAssumptions, type Preferences } from './preferencesSlice';
 import type { RootState } from './rootReducer';
 import { signOut, startSession, type VerifiedSession } from './sessionThunks';
 
@@ -36,6 +36,7 @@ interface PreferenceActions {
   setLanguage(language: Preferences['language']): void;
   setTheme(theme: Preferences['theme']): void;
   setCityId(cityId: string): void;
+  setLoanAssumptions(loanAssumptions: LoanAssumptions): void;
 }
 
 export function usePreferences(): Preferences & PreferenceActions {
@@ -45,5 +46,6 @@ export function usePreferences(): Preferences & PreferenceActions {
     setLanguage: (language) => dispatch(preferencesChanged({ language })),
     setTheme: (theme) => dispatch(preferencesChanged({ theme })),
     setCityId: (cityId) => dispatch(preferencesChanged({ cityId })),
+    setLoanAssumptions: (loanAssumptions) => dispatch(preferencesChanged({ loanAssumptions })),
   };
 }

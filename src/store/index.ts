@@ -1,2 +1,3 @@
 export { useAppDispatch, usePreferences, useSession } from './hooks';
+export type { LoanAssumptions } from './preferencesSlice';
 export { StoreProvider } from './StoreProvider';

@@ -191,6 +191,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_match_profiles")),
     )
     op.create_table(
+        "points_of_interest",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("city_id", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "metro_station",
+                "rail_station",
+                "park_or_playground",
+                "preschool",
+                "primary_school",
+                "middle_school",
+                "market",
+                "supermarket",
+                "pharmacy",
+                name="pointcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("outline_wkb", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["city_id"], ["cities.id"], name=op.f("fk_points_of_interest_city_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points_of_interest")),
+        info={"is_city_data": True},
+    )
+    op.create_index(
+        op.f("ix_points_of_interest_city_id"), "points_of_interest", ["city_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_points_of_interest_lat_lng"), "points_of_interest", ["lat", "lng"], unique=False
+    )
+    op.create_table(
         "purchases",
         sa.Column(
             "store",
@@ -984,6 +1023,9 @@ def downgrade() -> None:
     op.drop_table("streets")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
+    op.drop_index(op.f("ix_points_of_interest_lat_lng"), table_name="points_of_interest")
+    op.drop_index(op.f("ix_points_of_interest_city_id"), table_name="points_of_interest")
+    op.drop_table("points_of_interest")
     op.drop_table("match_profiles")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")

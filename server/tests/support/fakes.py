@@ -99,4 +99,4 @@ class FakeAiEngine:
         return FIXED_BILL_READING
 
     def draft_listing(self, facts, language, tone, seed):
-        return ListingDraftResponse(title="Title", description="Text", language=language, tone=tone)
+        return ListingDraftResponse(description="Text", language=language, tone=tone)

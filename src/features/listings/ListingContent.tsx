@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ListingDetail } from '@/api';
 
-import type { Listing } from './listing';
+import type { Listing, ListingDetail } from './listing';
 import { DescriptionCard } from './sections/DescriptionCard';
 import { EnergyCard } from './sections/EnergyCard';
 import { FeaturesCard } from './sections/FeaturesCard';

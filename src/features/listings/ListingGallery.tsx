@@ -3,11 +3,10 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { ListingDetail } from '@/api';
 import { Touchable } from '@/ui';
 
 import { PhotoBadge } from './badges';
-import type { Listing } from './listing';
+import type { Listing, ListingDetail } from './listing';
 import { ListingCover, ListingImage } from './ListingImage';
 import { PhotoPager } from './PhotoPager';
 import { PhotoViewer } from './PhotoViewer';

@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 
 from soglia.homes.models import Home
-from soglia.listings.public_location import get_cell_center
+from soglia.listings.location import compute_cell_center
 from soglia.points_of_interest.models import PointCategory
 from soglia.points_of_interest.service import NearbyPoint, NearbyPoints, find_nearby_points
 from soglia.valuation.features import HomeFeatures
@@ -56,7 +56,7 @@ def collect_facts(home: Home) -> DraftFacts:
     """Distances start at the public point, so all homes of one cell get the same places."""
     nearby_points: NearbyPoints = {}
     if home.lat is not None and home.lng is not None:
-        lat, lng = get_cell_center(home.lat, home.lng)
+        lat, lng = compute_cell_center(home.lat, home.lng)
         nearby_points = find_nearby_points(lat, lng, _DESTINATION_RADIUS_M)
     zone_name = home.zone.name if home.zone else None
     return DraftFacts(home.features, zone_name, select_places(nearby_points))

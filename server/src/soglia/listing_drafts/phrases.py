@@ -57,7 +57,6 @@ class PhraseBuilder:
             "outdoor": self._join_items(self._get_phrase("amenity", name) for name in outdoor),
             "storage": self._join_items(self._get_phrase("amenity", name) for name in storage),
             "amenities": self._join_items(amenities),
-            "highlight": amenities[0] if amenities else None,
             "condition": self._get_phrase("condition", features.condition),
             "energy_class": features.energy_class,
         }

@@ -17,6 +17,6 @@ blueprint = Blueprint("listing_drafts", __name__)
 @blueprint.post("/ai/listing")
 @endpoint(Access.USER, HTTPStatus.ACCEPTED)
 def start_listing_draft(headers: JobHeaders, json: ListingDraftRequest) -> ListingDraftJobResponse:
-    """Start a paid draft of a listing's title and description. It changes no listing."""
+    """Start a paid draft of a listing's text. It changes no listing."""
     job = start_job(LISTING_DRAFT_JOB, get_authenticated_user().id, headers, json)
     return ListingDraftJobResponse.from_job(job)

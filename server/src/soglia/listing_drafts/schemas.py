@@ -21,7 +21,6 @@ class ListingDraftRequest(JobRequest):
 class ListingDraftResponse(ResponseSchema):
     """A blank line separates the paragraphs of `description`."""
 
-    title: str
     description: str
     language: Language
     tone: DraftTone

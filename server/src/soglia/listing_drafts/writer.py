@@ -25,13 +25,12 @@ def write_draft(
     phrases = PhraseBuilder(facts, language).build_phrases()
     random = Random(seed)  # noqa: S311 (selects wording, not a secret)
 
-    title = _write_sentence(templates["title"], phrases, random)
     paragraphs = []
     for topics in _PARAGRAPHS:
         sentences = [_write_sentence(templates.get(topic, []), phrases, random) for topic in topics]
         paragraphs.append(templates["separator"].join(filter(None, sentences)))
     description = "\n\n".join(filter(None, paragraphs))
-    return ListingDraftResponse(title=title, description=description, language=language, tone=tone)
+    return ListingDraftResponse(description=description, language=language, tone=tone)
 
 
 def _write_sentence(templates: Sequence[str], phrases: Mapping[str, str], random: Random) -> str:

@@ -6,10 +6,10 @@ from dataclasses import dataclass
 import shapely
 from sqlalchemy import select
 
+from soglia.cities.zone_lookup import METERS_PER_LATITUDE_DEGREE
 from soglia.core.database import db
 from soglia.points_of_interest.models import PointCategory, PointOfInterest
 
-_METRES_PER_DEGREE = 111_200
 _MAX_PARK_RADIUS_M = 1500
 """How far a park's outline is assumed to extend from its point."""
 
@@ -28,8 +28,8 @@ NearbyPoints = dict[PointCategory, list[NearbyPoint]]
 
 def find_nearby_points(lat: float, lng: float, radius_m: float) -> NearbyPoints:
     """Return the points within `radius_m` by category, nearest first."""
-    lng_scale = _METRES_PER_DEGREE * math.cos(math.radians(lat))
-    lat_margin = (radius_m + _MAX_PARK_RADIUS_M) / _METRES_PER_DEGREE
+    lng_scale = METERS_PER_LATITUDE_DEGREE * math.cos(math.radians(lat))
+    lat_margin = (radius_m + _MAX_PARK_RADIUS_M) / METERS_PER_LATITUDE_DEGREE
     lng_margin = (radius_m + _MAX_PARK_RADIUS_M) / lng_scale
     statement = select(PointOfInterest).where(
         PointOfInterest.lat.between(lat - lat_margin, lat + lat_margin),
@@ -38,7 +38,7 @@ def find_nearby_points(lat: float, lng: float, radius_m: float) -> NearbyPoints:
 
     def measure_distance(geometry: shapely.Geometry) -> float:
         projected = shapely.transform(
-            geometry, lambda points: (points - (lng, lat)) * (lng_scale, _METRES_PER_DEGREE)
+            geometry, lambda points: (points - (lng, lat)) * (lng_scale, METERS_PER_LATITUDE_DEGREE)
         )
         return float(shapely.distance(projected, shapely.Point(0, 0)))
 

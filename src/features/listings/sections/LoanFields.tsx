@@ -5,18 +5,13 @@ import { View } from 'react-native';
 
 import { formatRate } from '@/features/mortgage';
 import { useFormatter } from '@/format';
+import type { LoanAssumptions } from '@/store';
 import { FieldFrame, IconButton, SegmentedControl, Text } from '@/ui';
 
 const DOWN_PAYMENT_OPTIONS = [10, 20, 30, 40, 50].map((value) => ({ value, label: `${value}%` }));
 const TERM_OPTIONS = [10, 15, 20, 25, 30].map((value) => ({ value, label: String(value) }));
 const RATE_STEP_PCT = 0.1;
 const MAX_RATE_PCT = 15;
-
-export interface LoanAssumptions {
-  downPaymentPct: number;
-  termYears: number;
-  annualRatePct: number;
-}
 
 interface LoanFieldsProps {
   loan: LoanAssumptions;

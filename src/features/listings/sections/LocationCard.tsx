@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ListingDetail } from '@/api';
 import { LocationMap } from '@/features/map';
 import { Card, Text } from '@/ui';
+
+import type { ListingDetail } from '../listing';
 
 export function LocationCard({ listing }: { listing: ListingDetail }): ReactElement {
   const { t } = useTranslation('listing');

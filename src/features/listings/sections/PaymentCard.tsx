@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { computeLoanCost, formatRate, PaymentPreview } from '@/features/mortgage';
 import { useFormatter } from '@/format';
+import { usePreferences, type LoanAssumptions } from '@/store';
 import { BottomSheet, Button, Card, Icon, Text } from '@/ui';
 
-import { LoanFields, type LoanAssumptions } from './LoanFields';
+import { LoanFields } from './LoanFields';
 
 const EXAMPLE_LOAN: LoanAssumptions = { downPaymentPct: 20, termYears: 25, annualRatePct: 3 };
 
@@ -24,7 +25,7 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
 export function PaymentCard({ priceEur }: { priceEur: number }): ReactElement {
   const { t } = useTranslation(['listing', 'common']);
   const formatter = useFormatter();
-  const [loan, setLoan] = useState(EXAMPLE_LOAN);
+  const { loanAssumptions: loan = EXAMPLE_LOAN, setLoanAssumptions } = usePreferences();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { downPaymentPct, termYears, annualRatePct } = loan;
   const downPayment = (priceEur * downPaymentPct) / 100;
@@ -56,7 +57,7 @@ export function PaymentCard({ priceEur }: { priceEur: number }): ReactElement {
       >
         <View className="gap-4">
           <PaymentPreview cost={cost} />
-          <LoanFields loan={loan} onChange={setLoan} />
+          <LoanFields loan={loan} onChange={setLoanAssumptions} />
           <Text variant="caption" color="muted">
             {t('payment.disclaimer')}
           </Text>

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ListingDetail } from '@/api';
 import { useFormatter } from '@/format';
 import { shadows, useTheme } from '@/theme';
 import { Card, Notice, Text } from '@/ui';
 
+import type { ListingDetail } from '../listing';
 import { useListingText } from '../useListingText';
 
 /** The coloured band is the zone's range. The track extends to a price outside it. */
