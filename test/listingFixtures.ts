@@ -44,7 +44,9 @@ export function buildListingCard(fields = {}): MarketListing {
     photoCount: 2,
     publishedAt: '2026-03-01T10:00:00Z',
     soldAt: null,
-matchScore: null, ...fields };
+    matchScore: null,
+    ...fields,
+  };
 }
 
 export function buildListingDetail(fields = {}): MarketListingDetail {
@@ -71,5 +73,8 @@ export function buildListingDetail(fields = {}): MarketListingDetail {
       semester: '2026-1',
       updatedAt: '2026-03-01T10:00:00Z',
     },
-match: null, isOwn: false, ...fields };
+    match: null,
+    isOwn: false,
+    ...fields,
+  };
 }

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-
 import type { Listing, ListingDetail } from './listing';
 import { DescriptionCard } from './sections/DescriptionCard';
 import { EnergyCard } from './sections/EnergyCard';

@@ -4,7 +4,8 @@ import type { MarketListing, MarketListingDetail } from '@/api';
 export type Listing = Omit<MarketListing, 'matchScore'> & { matchScore?: number | null };
 
 /** The fields that a buyer's and the seller's responses share. */
-export type ListingDetail = Listing & Pick<MarketListingDetail, 'text' | 'zone' | 'photos' | 'floorPlan' | 'priceHistory'>;
+export type ListingDetail = Listing &
+  Pick<MarketListingDetail, 'text' | 'zone' | 'photos' | 'floorPlan' | 'priceHistory'>;
 
 /** In descending order of appeal. */
 const AMENITIES = ['garden', 'terrace', 'balcony', 'parking', 'cellar'] as const;

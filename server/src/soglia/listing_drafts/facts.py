@@ -28,7 +28,8 @@ _DESTINATION_CATEGORIES = (*STATION_CATEGORIES, PointCategory.PARK_OR_PLAYGROUND
 
 # Public registers mix proper names with addresses, abbreviations and administrative descriptions.
 _NAME_WORD = r"(?:[A-Za-z]+['’])?[A-Z][a-zà-ù]+"
-_PROPER_NAME = re.compile(rf"{_NAME_WORD}(?: (?:{_NAME_WORD}|e|d[ai]|de(?:i|l|ll[aeo]|gli)?)){{0,4}}")
+_CONNECTIVE = r"e|d[aei]|de(?:i|l|ll[aeo]|gli)"
+_PROPER_NAME = re.compile(rf"{_NAME_WORD}(?: (?:{_NAME_WORD}|{_CONNECTIVE})){{0,4}}")
 _REGISTER_WORD = re.compile(
     r"\b(?:Via|Viale|Piazza|Piazzale|Largo|Scuola|Istituto|Plesso|Succursale|Infanzia|Materna"
     r"|Primaria|Media|Comunale|Paritaria|Asilo|Area|Giochi|Attrezzato|Pubblico|Cani)\b"

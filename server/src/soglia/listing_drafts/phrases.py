@@ -44,6 +44,7 @@ class PhraseBuilder:
         a_home = sized_home or self._get_phrase("home", property_type)
         rooms = self._count_items("rooms", features.rooms)
         bathrooms = self._count_items("bathrooms", features.bathrooms)
+        has_layout = rooms and not sized_home
         outdoor = [name for name in _OUTDOOR_AMENITIES if getattr(features, name)]
         storage = [name for name in _STORAGE_AMENITIES if getattr(features, name)]
         amenities = [_drop_article(self._get_phrase("amenity", name)) for name in outdoor + storage]
@@ -51,9 +52,10 @@ class PhraseBuilder:
             "a_home": a_home,
             "home": _drop_article(a_home),
             "area": f"{self._formatter.format_number(features.area_m2)}\N{NO-BREAK SPACE}m²",
-            "zone": self._facts.zone_name,
-            # Without a bathroom count, the layout would only repeat the name of a sized home.
-            "layout": self._join_items([rooms, bathrooms]) if bathrooms or not sized_home else None,
+            "zone": (self._facts.zone_name or "").replace(":", " \N{EN DASH}"),
+            # The name of a sized home already states its room count.
+            "layout": self._join_items([rooms, bathrooms]) if has_layout else None,
+            "bathrooms": None if has_layout else bathrooms,
             "outdoor": self._join_items(self._get_phrase("amenity", name) for name in outdoor),
             "storage": self._join_items(self._get_phrase("amenity", name) for name in storage),
             "amenities": self._join_items(amenities),

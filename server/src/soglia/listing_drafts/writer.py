@@ -23,7 +23,7 @@ def write_draft(
     """`seed` selects among the equivalent templates of each sentence."""
     templates = load_wording(language)["tones"][tone]
     phrases = PhraseBuilder(facts, language).build_phrases()
-    random = Random(seed)  # noqa: S311 (selects wording, not a secret)
+    random = Random(seed)
 
     paragraphs = []
     for topics in _PARAGRAPHS:
