@@ -1,4 +1,10 @@
-import { api, type AlertPage, type CoinTransactionPage } from './generated';
+import {
+  api,
+  type AlertPage,
+  type CoinTransactionPage,
+  type MarketListingPage,
+  type SearchRequest,
+} from './generated';
 
 type Cursor = string | null;
 
@@ -14,6 +20,15 @@ export const pagedApi = api.injectEndpoints({
       query: ({ pageParam: cursor }) => ({ url: '/alerts', params: { cursor } }),
       infiniteQueryOptions,
       providesTags: ['alerts'],
+    }),
+    getListingFeed: build.infiniteQuery<MarketListingPage, SearchRequest, Cursor>({
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: '/listings/search',
+        method: 'POST',
+        body: { ...queryArg, cursor },
+      }),
+      infiniteQueryOptions,
+      providesTags: ['market'],
     }),
     getCoinHistory: build.infiniteQuery<CoinTransactionPage, void, Cursor>({
       query: ({ pageParam: cursor }) => ({ url: '/coins/transactions', params: { cursor } }),

@@ -25,6 +25,9 @@ export function useCurrentCity(): CurrentCity {
 /** Returns the current city's zones without polygons; empty until they are loaded. */
 export function useCityZones(): ZoneResponse[] {
   const { city } = useCurrentCity();
-  const { currentData } = useListZonesQuery(city ? { city: city.name } : skipToken, QUERY_OPTIONS);
+  const { currentData } = useListZonesQuery(
+    city ? { city: city.name, includePolygons: false } : skipToken,
+    QUERY_OPTIONS,
+  );
   return currentData?.items ?? [];
 }

@@ -1,0 +1,3 @@
+export { getMatchProfileHref } from './hrefs';
+export { MatchProfileScreen } from './MatchProfileScreen';
+export { MatchSheet } from './MatchSheet';
