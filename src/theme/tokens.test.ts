@@ -1,4 +1,4 @@
-import { chartPalette, colorsByScheme, unpricedZoneShade, zoneShades } from './tokens';
+import { chartPalette, colorsByScheme, zoneColorsByScheme } from './tokens';
 
 function computeLuminance(hexColor) {
   const [red, green, blue] = hexColor
@@ -53,7 +53,7 @@ describe.each(Object.entries(colorsByScheme))('%s scheme', (_scheme, colors) => 
   });
 });
 
-test.each([...zoneShades, unpricedZoneShade])(
+test.each([...zoneColorsByScheme.light.shades, zoneColorsByScheme.light.unpriced])(
   'a navy pin on zone shade %s has 3:1 contrast',
   (shade) => {
     expect(computeContrast(colorsByScheme.light.brandNavy, shade)).toBeGreaterThanOrEqual(3);

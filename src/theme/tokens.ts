@@ -83,7 +83,14 @@ export const zoneShades = [
   '#618FEC',
   '#3A6CDC',
 ] as const;
-export const unpricedZoneShade = '#E4E4E0';
+
+export const zoneColorsByScheme = {
+  light: { shades: zoneShades, unpriced: '#E4E4E0' },
+  dark: {
+    shades: ['#131A2A', '#162544', '#1A3263', '#204286', '#2955AE', '#3A6CDC'],
+    unpriced: '#242424',
+  },
+} as const;
 
 /** The energy certificate's scale, best class first. Each colour is a background for black text. */
 export const energyClassColors = {

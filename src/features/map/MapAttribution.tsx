@@ -17,6 +17,7 @@ export function MapAttribution({ cityId, bottom }: MapAttributionProps): ReactEl
   const city = cityList?.items.find(({ id }) => id === cityId);
   const credits = compact([
     city?.hasApproximateOutlines && t('approximateOutlines'),
+    city?.mapAttribution,
     t('zoneAttribution'),
   ]);
 

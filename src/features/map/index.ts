@@ -9,3 +9,4 @@ export {
   type ScreenPoint,
   type ViewSize,
 } from './projection';
+export { useOfflineMap } from './useOfflineMap';
