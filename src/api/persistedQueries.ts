@@ -9,6 +9,7 @@ const PERSISTED_ENDPOINTS = {
   listCities: { keepUnusedDataFor: Infinity },
   getTaxRates: { keepUnusedDataFor: Infinity },
   getAlertFeed: { keepUnusedDataFor: Infinity },
+  listOwnListings: { keepUnusedDataFor: Infinity },
   getWallet: { keepUnusedDataFor: Infinity },
   getCoinHistory: { keepUnusedDataFor: Infinity },
   listAiJobs: { keepUnusedDataFor: Infinity },

@@ -10,7 +10,7 @@ import { CoinHistory } from './CoinHistory';
 import { CoinPacks } from './CoinPacks';
 import { PAID_ACTION_ICONS } from './paidActions';
 
-const LISTED_KINDS = ['appraisal', 'bill', 'renovation'] as const;
+const LISTED_KINDS = ['appraisal', 'bill', 'renovation', 'listing'] as const;
 
 export function WalletScreen(): ReactElement {
   const { t } = useTranslation('coins');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoverPicker, useHomeActions } from '@/features/homes';
+import { SaleEntry } from '@/features/selling';
 import { useFormatter } from '@/format';
 import { useImageUri } from '@/offline';
 import { MetricTile } from '@/ui';
@@ -34,6 +35,7 @@ export function OverviewSection({ home, onOpenSection }: SectionProps): ReactEle
           onPress={() => onOpenSection('value')}
         />
       </HomeMetrics>
+      <SaleEntry home={home} />
       <HomeFacts home={home} />
       {home.zone && <ZoneCard zone={home.zone} />}
     </>

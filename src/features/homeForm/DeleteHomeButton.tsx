@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useBills } from '@/features/bills';
 import { useEntries } from '@/features/entries';
 import { useHomeActions, type Home } from '@/features/homes';
+import { WithdrawalNotice } from '@/features/selling';
 import { useFormatter } from '@/format';
 import { DeleteButton, Row, RowGroup } from '@/ui';
 
@@ -51,6 +52,7 @@ export function DeleteHomeButton({ home, onBeforeLeave }: DeleteHomeButtonProps)
       onBeforeDelete={closeHomeScreens}
       onDelete={() => deleteHome(home.id)}
     >
+      <WithdrawalNotice homeId={home.id} />
       <ChildRecordCounts home={home} />
     </DeleteButton>
   );

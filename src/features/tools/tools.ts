@@ -6,6 +6,7 @@ import { getHomeHref } from '@/features/homes';
 import { getMortgageHref } from '@/features/mortgage';
 import { getOwnershipHref } from '@/features/ownership';
 import { getQuotesHref } from '@/features/renovation';
+import { getSaleHref } from '@/features/selling';
 import { getStatementHref } from '@/features/statement';
 import type toolsText from '@/i18n/en/tools.json';
 import type { IconName } from '@/ui';
@@ -33,4 +34,5 @@ export const TOOLS: readonly Tool[] = [
   { id: 'imu', icon: 'calculator', getHref: getOwnershipHref },
   { id: 'statement', icon: 'bar-chart', getHref: getStatementHref },
   { id: 'utilities', icon: 'flash', getHref: getUtilitiesHref },
+  { id: 'listing', icon: 'megaphone', getHref: getSaleHref },
 ];

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Home } from '@/features/homes';
+import { useFormatter } from '@/format';
+import { Row, RowGroup } from '@/ui';
+
+import { getEditorHref, getSaleHref } from './hrefs';
+import { getAskingPrice } from './pricing';
+import { StatusBadge } from './StatusBadge';
+import { useHomeListing } from './useOwnListings';
+
+/** Links to the home's listing, or offers one if the home is in a covered zone. */
+export function SaleEntry({ home }: { home: Home }): ReactElement | null {
+  const { t } = useTranslation('selling');
+  const { formatEuros } = useFormatter();
+  const { listing } = useHomeListing(home.id);
+  if (!listing && !home.zone) return null;
+  return (
+    <RowGroup>
+      {listing ? (
+        <Row
+          icon="megaphone"
+          label={t('entry.listing')}
+          detail={formatEuros(listing.soldPriceEur ?? getAskingPrice(listing))}
+          trailing={<StatusBadge status={listing.status} />}
+          onPress={() => router.push(getSaleHref(home.id))}
+        />
+      ) : (
+        <Row
+          icon="megaphone"
+          label={t('entry.title')}
+          detail={t('entry.detail')}
+          onPress={() => router.push(getEditorHref(home.id))}
+        />
+      )}
+    </RowGroup>
+  );
+}

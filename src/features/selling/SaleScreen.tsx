@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getHomeHref, type Home } from '@/features/homes';
+import { ActionBar, Button, DeleteButton, EmptyView, Notice, Page, useGoBack } from '@/ui';
+
+import { getEditorHref } from './hrefs';
+import { ListingsFallback } from './ListingsFallback';
+import { SaleActions } from './SaleActions';
+import { SaleCard } from './SaleCard';
+import { STATUS_STYLES } from './StatusBadge';
+import { useListingActions } from './useListingActions';
+import { useHomeListing } from './useOwnListings';
+
+export function SaleScreen({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation('selling');
+  const { listing, ...query } = useHomeListing(home.id);
+  const { deleteDraft } = useListingActions();
+  const headerProps = { title: t('entry.listing'), parentHref: getHomeHref(home.id) };
+  const goBack = useGoBack(headerProps.parentHref);
+
+  function openEditor(): void {
+    router.push(getEditorHref(home.id));
+  }
+
+  if (!listing) {
+    return (
+      <Page {...headerProps}>
+        {query.listings ? (
+          <EmptyView
+            icon="megaphone"
+            title={t('intro.title')}
+            message={t('intro.message')}
+            action={{ label: t('entry.title'), onPress: openEditor }}
+          />
+        ) : (
+          <ListingsFallback {...query} />
+        )}
+      </Page>
+    );
+  }
+
+  const { status } = listing;
+  const isSold = status === 'sold';
+  const editLabel = t(status === 'draft' ? 'list.continueDraft' : 'manage.edit');
+  return (
+    <Page
+      {...headerProps}
+      onRefresh={query.refetch}
+      footer={
+        <ActionBar>
+          <Button
+            className="flex-1"
+            variant={isSold ? 'secondary' : 'primary'}
+            label={isSold ? t('manage.listAgain') : editLabel}
+            onPress={openEditor}
+          />
+        </ActionBar>
+      }
+    >
+      {(status === 'held' || status === 'paused' || isSold) && (
+        <Notice {...STATUS_STYLES[status]} message={t(`statusDetail.${status}`)} />
+      )}
+      <SaleCard home={home} listing={listing} />
+      {status !== 'draft' && !isSold && <SaleActions home={home} listing={listing} />}
+      {listing.publishedAt === null && (
+        <DeleteButton
+          texts={t('delete', { returnObjects: true })}
+          onBeforeDelete={goBack}
+          onDelete={() => deleteDraft(listing.id)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { EnergyClass } from '@/api';
+import type { Formatter } from '@/format';
+import { optionalNumber, optionalText } from '@/ui/form';
+
+import { getAskingPrice, PRICE_RULES } from '../pricing';
+import type { SaleProps } from '../SaleCard';
+
+const energyIndexSchema = optionalNumber({ kind: 'rate', max: 2000 });
+
+/** What a draft may store. `listMissingFields` adds what a publication requires. */
+export const listingSchema = z.object({
+  text: optionalText({ maxLength: 5000 }).transform((text) => text ?? ''),
+  priceEur: optionalNumber(PRICE_RULES).transform((priceEur) => priceEur ?? undefined),
+  energyClass: z.custom<EnergyClass | null>(),
+  energyPerformanceIndex: energyIndexSchema,
+  envelopePerformanceIndex: energyIndexSchema,
+  isEnergyExempt: z.boolean(),
+  showsExactLocation: z.boolean(),
+});
+
+export type ListingValues = z.input<typeof listingSchema>;
+export type ListingFields = z.output<typeof listingSchema>;
+export type ListingControl = Control<ListingValues, unknown, ListingFields>;
+
+export function buildFormValues(
+  { home, listing }: SaleProps,
+  { formatInput }: Formatter,
+): ListingValues {
+  return {
+    text: listing.text,
+    priceEur: formatInput(getAskingPrice(listing), PRICE_RULES.kind),
+    energyClass: home.energyClass,
+    energyPerformanceIndex: formatInput(home.energyPerformanceIndex, 'rate'),
+    envelopePerformanceIndex: formatInput(listing.envelopePerformanceIndex, 'rate'),
+    isEnergyExempt: listing.isEnergyExempt,
+    showsExactLocation: listing.showsExactLocation,
+  };
+}

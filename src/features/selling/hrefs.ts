@@ -1,0 +1,10 @@
+import type { Href } from 'expo-router';
+
+/** The status and actions of the home's listing. */
+export function getSaleHref(homeId: string): Href {
+  return `/homes/${homeId}/listing`;
+}
+
+export function getEditorHref(homeId: string): Href {
+  return `/homes/${homeId}/listing/edit`;
+}

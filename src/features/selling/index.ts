@@ -1,0 +1,6 @@
+export { EditorScreen } from './editor/EditorScreen';
+export { getSaleHref } from './hrefs';
+export { SaleEntry } from './SaleEntry';
+export { SaleScreen } from './SaleScreen';
+export { SellerListings } from './SellerListings';
+export { WithdrawalNotice } from './WithdrawalNotice';
