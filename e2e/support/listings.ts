@@ -7,6 +7,8 @@ interface ListingOptions {
   /** Defaults to the zone's median price for the home's area, times `zonePriceRatio`. */
   priceEur?: number;
   zonePriceRatio?: number;
+  /** Adds four demo pictures and a floor plan. */
+  hasPhotos?: boolean;
   text?: string;
   showsExactLocation?: boolean;
   envelopePerformanceIndex?: number;
@@ -15,7 +17,7 @@ interface ListingOptions {
 /** Adds a home and publishes it through the API. Returns the seller's view of the listing. */
 export async function createPublishedListing(
   account: Account,
-  { home: homeFields, zonePriceRatio = 1, ...fields }: ListingOptions = {},
+  { home: homeFields, zonePriceRatio = 1, hasPhotos, ...fields }: ListingOptions = {},
 ) {
   const home = await createHome(account, {
     rooms: 3,
@@ -29,5 +31,6 @@ export async function createPublishedListing(
     text: 'Trilocale luminoso con cucina abitabile, in una strada tranquilla vicina ai mezzi.',
     ...fields,
   });
+  if (hasPhotos) await account.callApi('POST', `/dev/listings/${id}/pictures`);
   return account.callApi('POST', `/listings/${id}/publish`);
 }

@@ -9,7 +9,9 @@ from werkzeug.serving import is_running_from_reloader
 from dev.app import create_app
 from dev.cities import load_development_cities
 from dev.databases import get_database_url, prepare_database
+from dev.demo.buyer import BUYER_EMAIL, load_demo_buyer
 from dev.demo.loading import DEMO_EMAIL, load_demo_account
+from dev.demo.market import SELLER_EMAILS, load_demo_market
 from soglia.core.realtime import socketio
 
 
@@ -31,7 +33,10 @@ def run_server(host: str, port: int, end_to_end: bool) -> None:
             load_development_cities()
             if not end_to_end:
                 load_demo_account()
-                click.echo(f"Demo account: sign in as {DEMO_EMAIL}; the code is printed here")
+                load_demo_market()
+                load_demo_buyer()
+                emails = f"{DEMO_EMAIL}, {BUYER_EMAIL} or {SELLER_EMAILS[0]}"
+                click.echo(f"Demo accounts: sign in as {emails}; the code is printed here")
     socketio.run(app, host, port, use_reloader=not end_to_end, allow_unsafe_werkzeug=True)
 
 

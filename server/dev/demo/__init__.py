@@ -1,1 +1,1 @@
-"""The demo account of the development server. Its figures are invented."""
+"""The demo accounts and market of the development server. Their figures are invented."""

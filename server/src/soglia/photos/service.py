@@ -28,7 +28,7 @@ def store_photo(content: IO[bytes]) -> Photo:
     db.session.add(photo)
     db.session.flush()
     for size, max_side_pixels in MAX_SIDE_PIXELS.items():
-        save_file(_get_file_key(photo.id, size), encode_jpeg(image, max_side_pixels))
+        save_file(get_file_key(photo.id, size), encode_jpeg(image, max_side_pixels))
     return photo
 
 
@@ -38,13 +38,13 @@ def copy_photo(source_id: UUID) -> Photo:
     db.session.add(photo)
     db.session.flush()
     for size in PhotoSize:
-        copy_file(_get_file_key(source_id, size), _get_file_key(photo.id, size))
+        copy_file(get_file_key(source_id, size), get_file_key(photo.id, size))
     return photo
 
 
 def send_photo(photo_id: UUID, size: PhotoSize) -> Response:
     """Respond with an immutable file, so the route's URL must contain `photo_id`."""
-    response = send_stored_file(_get_file_key(photo_id, size), "image/jpeg")
+    response = send_stored_file(get_file_key(photo_id, size), "image/jpeg")
     response.headers["Cache-Control"] = "private, max-age=31536000, immutable"
     return response
 
@@ -52,8 +52,8 @@ def send_photo(photo_id: UUID, size: PhotoSize) -> Response:
 def delete_photo(photo_id: UUID) -> None:
     db.session.execute(delete(Photo).where(Photo.id == photo_id))
     for size in PhotoSize:
-        delete_file(_get_file_key(photo_id, size))
+        delete_file(get_file_key(photo_id, size))
 
 
-def _get_file_key(photo_id: UUID, size: PhotoSize) -> str:
+def get_file_key(photo_id: UUID, size: PhotoSize) -> str:
     return f"photos/{photo_id.hex[:2]}/{photo_id}-{size}.jpg"
