@@ -7,13 +7,23 @@ from pathlib import Path
 import shapely
 
 from dev.sample_rome.outlines import compute_outlines
+from dev.sample_rome.schematic_map import build_schematic_basemap
 from soglia.city_import.address_tables import read_plain_addresses
 from soglia.city_import.files import compute_digest, find_files
-from soglia.city_import.records import AddressSource, CityRecord, PriceRange, ZoneRecord
+from soglia.city_import.points_of_interest import read_point_table
+from soglia.city_import.records import (
+    AddressSource,
+    CityRecord,
+    PointOfInterestSource,
+    PriceRange,
+    ZoneRecord,
+)
 
 SAMPLE_DIRECTORY = Path(__file__).parent
 ZONES_PATH = SAMPLE_DIRECTORY / "zones.csv"
 ADDRESSES_PATH = SAMPLE_DIRECTORY / "addresses.csv"
+POINTS_OF_INTEREST_PATH = SAMPLE_DIRECTORY / "points_of_interest.csv"
+WAYPOINTS_PATH = SAMPLE_DIRECTORY / "waypoints.csv"
 
 ZONE_COLUMNS = (
     "code",
@@ -50,6 +60,7 @@ def read_sample_rome() -> CityRecord:
         )
         for row, outline in zip(rows, outlines, strict=True)
     ]
+    points = read_point_table(POINTS_OF_INTEREST_PATH)
     return CityRecord(
         cadastral_code="H501",
         name="Rome",
@@ -57,6 +68,8 @@ def read_sample_rome() -> CityRecord:
         semesters=semesters,
         zones=zones,
         addresses=AddressSource(read_plain_addresses(ADDRESSES_PATH), display_names={}),
+        basemap=build_schematic_basemap(WAYPOINTS_PATH, points),
+        points_of_interest=PointOfInterestSource(points, green_areas=[]),
         source_digest=compute_sample_digest(),
         has_approximate_outlines=True,
     )

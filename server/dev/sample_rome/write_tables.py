@@ -10,13 +10,24 @@ import click
 import shapely
 
 from dev.sample_rome.outlines import KILOMETERS_PER_DEGREE
-from dev.sample_rome.reading import ADDRESSES_PATH, ZONE_COLUMNS, ZONES_PATH, read_sample_rome
+from dev.sample_rome.reading import (
+    ADDRESSES_PATH,
+    POINTS_OF_INTEREST_PATH,
+    WAYPOINTS_PATH,
+    ZONE_COLUMNS,
+    ZONES_PATH,
+    read_sample_rome,
+)
 from soglia.addresses.display_names import clean_display_name, derive_display_name
 from soglia.addresses.loading import AddressRow
 from soglia.city_import.address_tables import PLAIN_COLUMNS
 from soglia.city_import.city_directory import read_city_directory
 from soglia.city_import.geometry import find_center
+from soglia.city_import.points_of_interest import POINT_COLUMNS
 from soglia.city_import.records import AddressSource, CityRecord, ZoneRecord
+from soglia.core.tables import read_table
+from soglia.points_of_interest.loading import PointOfInterestRow
+from soglia.points_of_interest.models import PointCategory
 
 STREETS_PER_ZONE = 2
 ENTRANCES_PER_STREET = 4
@@ -47,12 +58,26 @@ EXAMPLE_ENTRANCES = {
 @click.argument("directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
 def write_tables(directory: Path) -> None:
     rome = read_city_directory(directory, click.echo)
-    if rome.addresses is None:
-        raise click.ClickException(f"{directory} has no addresses")
+    if rome.addresses is None or rome.points_of_interest is None:
+        raise click.ClickException(f"{directory} lacks addresses or points of interest")
     zones = sorted(rome.zones, key=lambda zone: zone.code)
     zone_rows = [_build_zone_row(zone, rome.semesters) for zone in zones]
     _write_table(ZONES_PATH, [*ZONE_COLUMNS, *rome.semesters], zone_rows)
     _write_table(ADDRESSES_PATH, PLAIN_COLUMNS, sorted(_select_addresses(rome, rome.addresses)))
+    points = _select_points(rome.points_of_interest.rows)
+    _write_table(POINTS_OF_INTEREST_PATH, POINT_COLUMNS, points)
+
+
+def _select_points(points: Sequence[PointOfInterestRow]) -> list[PointOfInterestRow]:
+    """Return the metro stations, and one point for each park that the sample draws."""
+    drawn_names = {row.get_text("name") for row in read_table(WAYPOINTS_PATH, ["kind", "name"])}
+    selected = {
+        (point.category, point.name): point
+        for point in points
+        if point.category == PointCategory.METRO_STATION
+        or (point.category == PointCategory.PARK_OR_PLAYGROUND and point.name in drawn_names)
+    }
+    return sorted(selected.values())
 
 
 def _build_zone_row(zone: ZoneRecord, semesters: Sequence[str]) -> list[object]:

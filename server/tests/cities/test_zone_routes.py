@@ -32,10 +32,15 @@ def test_a_city_is_centered_downtown(rome):
     assert (rome["centerLat"], rome["centerLng"]) == pytest.approx((41.89, 12.49), abs=0.02)
 
 
-def test_the_bounds_of_a_city_enclose_its_zones(rome):
-    expected_bounds = {"west": 12.23, "south": 41.65, "east": 12.86, "north": 42.14}
+def test_the_bounds_of_a_city_enclose_its_zones(rome, anonymous_client):
+    zones = anonymous_client.get("/zones?city=Rome").json["items"]
+    expected_bounds = shapely.total_bounds(
+        [shapely.geometry.shape(zone["polygon"]) for zone in zones]
+    )
 
-    assert rome["bounds"] == pytest.approx(expected_bounds, abs=0.07)
+    bounds = [rome["bounds"][edge] for edge in ("west", "south", "east", "north")]
+
+    assert bounds == pytest.approx(expected_bounds, abs=0.001)
 
 
 @pytest.mark.parametrize("city", ["Rome", "roma", " ROME ", "H501"])

@@ -20,3 +20,12 @@ def read_stored_city(app, anonymous_client, get_zone):
         get_zone("B1")["history"],
         list_stored_addresses(app),
     )
+
+
+@pytest.fixture
+def list_features(anonymous_client):
+    def list_features_of_kind(kind):
+        features = anonymous_client.get(f"/maps/{CITY_CODE}/features.json").json["features"]
+        return [feature for feature in features if feature["properties"]["kind"] == kind]
+
+    return list_features_of_kind

@@ -18,15 +18,6 @@ def tiled_city(city_directory, import_city):
     assert import_city(city_directory).exit_code == 0
 
 
-@pytest.fixture
-def list_features(anonymous_client):
-    def list_features_of_kind(kind):
-        features = anonymous_client.get(f"{MAP_URL}/features.json").json["features"]
-        return [feature for feature in features if feature["properties"]["kind"] == kind]
-
-    return list_features_of_kind
-
-
 def test_a_tile_is_served_at_its_xyz_address(tiled_city, anonymous_client):
     assert anonymous_client.get(TILE_URL).data == TILE_CONTENT
 

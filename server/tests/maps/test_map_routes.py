@@ -1,5 +1,7 @@
 import pytest
 
+from soglia.maps.features import FeatureKind
+
 pytestmark = pytest.mark.usefixtures("sample_rome")
 
 STYLE_URL = "/maps/H501/styles/light.json"
@@ -54,3 +56,9 @@ def test_every_glyph_range_of_an_offline_pack_is_served(anonymous_client):
     }
 
     assert [anonymous_client.get(url).status_code for url in urls] == [200] * 512
+
+
+def test_the_sample_has_every_kind_of_feature(anonymous_client):
+    features = anonymous_client.get("/maps/H501/features.json").json["features"]
+
+    assert {feature["properties"]["kind"] for feature in features} == set(FeatureKind)

@@ -8,7 +8,7 @@ from pathlib import Path
 from soglia.addresses.house_numbers import parse_house_number
 from soglia.addresses.loading import AddressRow
 from soglia.city_import.files import find_files
-from soglia.city_import.geometry import LATITUDE_LIMITS, LONGITUDE_LIMITS
+from soglia.city_import.geometry import parse_position
 from soglia.city_import.records import AddressSource, ProgressReporter
 from soglia.core.tables import InputFileError, TableRow, has_column, read_table
 
@@ -72,7 +72,7 @@ def _read_addresses(
 
 def read_plain_addresses(path: Path) -> Iterator[AddressRow]:
     for row in read_table(path, PLAIN_COLUMNS):
-        position = _parse_position(row, "lat", "lng")
+        position = parse_position(row, "lat", "lng")
         yield AddressRow(row.get_text("street"), _get_house_number(row, "house_number"), *position)
 
 
@@ -85,7 +85,7 @@ def _read_anncsu_export(
             continue
         if row.get_optional_text("CIVICO") and row.get_optional_text("COORD_X_COMUNE"):
             house_number = _get_house_number(row, "CIVICO") + _format_suffix(row)
-            position = _parse_position(row, "COORD_Y_COMUNE", "COORD_X_COMUNE")
+            position = parse_position(row, "COORD_Y_COMUNE", "COORD_X_COMUNE")
             yield AddressRow(row.get_text("ODONIMO"), house_number, *position)
         else:
             skipped_count += 1
@@ -110,10 +110,3 @@ def _format_suffix(row: TableRow) -> str:
     """A numeric suffix needs a slash: number 12 with suffix 1 is 12/1, not 121."""
     suffix = row.get_optional_text("ESPONENTE")
     return f"/{suffix}" if suffix[:1].isdigit() else suffix
-
-
-def _parse_position(row: TableRow, lat_column: str, lng_column: str) -> tuple[float, float]:
-    return (
-        float(row.get_number(lat_column, *LATITUDE_LIMITS)),
-        float(row.get_number(lng_column, *LONGITUDE_LIMITS)),
-    )

@@ -9,6 +9,7 @@ from soglia.city_import.basemap import read_basemap_directory
 from soglia.city_import.files import compute_digest, find_files, read_json_file
 from soglia.city_import.omi import read_omi_directory
 from soglia.city_import.omi_tables import CADASTRAL_CODE_PATTERN
+from soglia.city_import.points_of_interest import read_points_of_interest
 from soglia.city_import.records import CityRecord, ProgressReporter
 
 MANIFEST_FILE_NAME = "city.json"
@@ -34,6 +35,7 @@ def read_city_directory(directory: Path, report_progress: ProgressReporter) -> C
         zones=zones,
         addresses=read_address_directory(directory / "addresses", cadastral_code, report_progress),
         basemap=read_basemap_directory(directory / "basemap", manifest.map_attribution),
+        points_of_interest=read_points_of_interest(directory),
         source_digest=compute_directory_digest(directory),
     )
 
@@ -46,5 +48,6 @@ def compute_directory_digest(directory: Path) -> str:
             *find_files(directory / "omi", "*"),
             *find_files(directory / "addresses", "*"),
             *find_files(directory / "basemap", "*"),
+            *find_files(directory / "poi", "*"),
         ]
     )

@@ -16,7 +16,7 @@ blueprint = Blueprint("city_import_commands", __name__, cli_group=None)
 @blueprint.cli.command("import-city")
 @click.argument("directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
 def import_city(directory: Path) -> None:
-    """Load the zones, quotations and addresses in DIRECTORY, in one transaction."""
+    """Load the city in DIRECTORY, in one transaction."""
     try:
         city = read_city_directory(directory, click.echo)
         store_city(city, click.echo)

@@ -1,10 +1,12 @@
-"""Derives a zone's centre and its outline for maps."""
+"""Parses positions, and derives a zone's centre and its outline for maps."""
 
 from collections.abc import Sequence
 from typing import Any
 
 import shapely
 from shapely.geometry.base import BaseGeometry
+
+from soglia.core.tables import TableRow
 
 # The extent of Italy.
 LATITUDE_LIMITS = (35, 48)
@@ -15,6 +17,13 @@ VERTEX_SNAP_DISTANCE_DEGREES = 0.00008
 MAX_SLIVER_WIDTH_DEGREES = 0.0009
 SIMPLIFICATION_TOLERANCE_DEGREES = 0.0002
 COORDINATE_DECIMAL_PLACES = 5
+
+
+def parse_position(row: TableRow, lat_column: str, lng_column: str) -> tuple[float, float]:
+    return (
+        float(row.get_number(lat_column, *LATITUDE_LIMITS)),
+        float(row.get_number(lng_column, *LONGITUDE_LIMITS)),
+    )
 
 
 def find_center(outline: BaseGeometry) -> shapely.Point:

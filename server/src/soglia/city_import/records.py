@@ -9,6 +9,7 @@ from shapely.geometry.base import BaseGeometry
 from soglia.addresses.loading import AddressRow
 from soglia.cities.semesters import Semester
 from soglia.maps.loading import BasemapSource
+from soglia.points_of_interest.loading import PointOfInterestRow
 
 ProgressReporter = Callable[[str], object]
 
@@ -45,6 +46,12 @@ class AddressSource:
 
 
 @dataclass(frozen=True)
+class PointOfInterestSource:
+    rows: Sequence[PointOfInterestRow]
+    green_areas: Sequence[BaseGeometry]
+
+
+@dataclass(frozen=True)
 class CityRecord:
     cadastral_code: str
     name: str
@@ -52,8 +59,9 @@ class CityRecord:
     semesters: Sequence[Semester]
     zones: Sequence[ZoneRecord]
     addresses: AddressSource | None
+    basemap: BasemapSource | None
+    points_of_interest: PointOfInterestSource | None
     source_digest: str
-    basemap: BasemapSource | None = None
     has_approximate_outlines: bool = False
 
     @property

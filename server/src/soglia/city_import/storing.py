@@ -15,6 +15,7 @@ from soglia.city_import.geometry import find_center, simplify_outlines
 from soglia.city_import.records import CityRecord, PriceRange, ProgressReporter
 from soglia.core.database import db
 from soglia.maps.loading import replace_city_basemap
+from soglia.points_of_interest.loading import replace_city_points_of_interest
 
 
 def store_city(city: CityRecord, report_progress: ProgressReporter) -> None:
@@ -26,6 +27,10 @@ def store_city(city: CityRecord, report_progress: ProgressReporter) -> None:
     _delete_superseded_quotations(city)
     _store_zones(city)
     _insert_quotations(city)
+    _store_optional_data(city, report_progress)
+
+
+def _store_optional_data(city: CityRecord, report_progress: ProgressReporter) -> None:
     if city.addresses is not None:
         report_progress("Storing addresses")
         address_count = replace_city_addresses(
@@ -35,6 +40,11 @@ def store_city(city: CityRecord, report_progress: ProgressReporter) -> None:
     if city.basemap is not None:
         tile_count = replace_city_basemap(city.cadastral_code, city.basemap)
         report_progress(f"Stored a basemap with {tile_count:,} tiles")
+    if (points := city.points_of_interest) is not None:
+        point_count = replace_city_points_of_interest(
+            city.cadastral_code, points.rows, points.green_areas
+        )
+        report_progress(f"Stored {point_count:,} points of interest")
 
 
 def _build_city(city: CityRecord) -> City:

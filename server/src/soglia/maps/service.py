@@ -14,6 +14,7 @@ from soglia.core.prepared_json import PreparedJson, prepare_json
 from soglia.maps.features import Feature, FeatureKind, build_feature
 from soglia.maps.models import Basemap, MapTile
 from soglia.maps.schemas import FeatureCollection
+from soglia.points_of_interest.models import PointCategory, PointOfInterest
 
 PLACE_SEPARATOR = re.compile(" – |, |: ")
 
@@ -36,7 +37,22 @@ def get_feature_collection(city: City) -> PreparedJson:
 @lru_cache(maxsize=16)
 def _prepare_feature_collection(city_id: str, _revision: UUID) -> PreparedJson:
     imported = db.session.scalar(select(Basemap.features).filter_by(city_id=city_id)) or []
-    return prepare_json(FeatureCollection(features=[*imported, *_list_neighbourhoods(city_id)]))
+    features = [*imported, *_list_metro_stations(city_id), *_list_neighbourhoods(city_id)]
+    return prepare_json(FeatureCollection(features=features))
+
+
+def _list_metro_stations(city_id: str) -> list[Feature]:
+    stations = db.session.scalars(
+        select(PointOfInterest)
+        .filter_by(city_id=city_id, category=PointCategory.METRO_STATION)
+        .order_by(PointOfInterest.id)
+    )
+    return [
+        build_feature(
+            FeatureKind.METRO_STATION, shapely.Point(station.lng, station.lat), name=station.name
+        )
+        for station in stations
+    ]
 
 
 def _list_neighbourhoods(city_id: str) -> list[Feature]:

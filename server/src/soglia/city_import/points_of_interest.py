@@ -1,0 +1,40 @@
+"""Reads a city's points of interest, and the green areas that give its parks their outlines."""
+
+from pathlib import Path
+
+from soglia.city_import.files import find_files
+from soglia.city_import.geojson import read_features
+from soglia.city_import.geometry import parse_position
+from soglia.city_import.records import PointOfInterestSource
+from soglia.core.tables import InputFileError, read_table
+from soglia.points_of_interest.loading import PointOfInterestRow
+from soglia.points_of_interest.models import PointCategory
+
+POINT_COLUMNS = ("category", "name", "detail", "lat", "lng")
+
+
+def read_points_of_interest(city_directory: Path) -> PointOfInterestSource | None:
+    """Return None if `city_directory` has no `poi/points_of_interest.csv`."""
+    paths = find_files(city_directory / "poi", "points_of_interest.csv")
+    if not paths:
+        return None
+    green_areas = read_features(city_directory / "basemap", "green_areas.geojson", "Polygon")
+    return PointOfInterestSource(
+        rows=[point for path in paths for point in read_point_table(path)],
+        green_areas=[geometry for geometry, _properties in green_areas],
+    )
+
+
+def read_point_table(path: Path) -> list[PointOfInterestRow]:
+    points = [
+        PointOfInterestRow(
+            row.get_text("category").lower(),
+            row.get_optional_text("name"),
+            row.get_optional_text("detail"),
+            *parse_position(row, "lat", "lng"),
+        )
+        for row in read_table(path, POINT_COLUMNS)
+    ]
+    if {point.category for point in points}.isdisjoint(PointCategory):
+        raise InputFileError(path, f"no row has a category among {', '.join(PointCategory)}")
+    return points

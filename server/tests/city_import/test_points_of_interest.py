@@ -1,0 +1,31 @@
+import pytest
+
+
+@pytest.fixture
+def import_points(city_directory, import_city):
+    def import_rows(*rows):
+        (city_directory / "poi").mkdir()
+        table = "\n".join(["category;name;detail;lat;lng", *rows])
+        (city_directory / "poi" / "points_of_interest.csv").write_text(table)
+        return import_city(city_directory)
+
+    return import_rows
+
+
+def test_metro_stations_are_on_the_map(import_points, list_features):
+    import_points("metro_station;Duomo;M1;45,464;9,19", "pharmacy;;;45,46;9,18")
+
+    [station] = list_features("metro_station")
+
+    assert station["properties"]["name"] == "Duomo"
+    assert station["geometry"]["coordinates"] == [9.19, 45.464]
+
+
+def test_swapped_coordinates_are_rejected(import_points):
+    result = import_points("metro_station;Duomo;M1;9,19;45,464")
+
+    assert "points_of_interest.csv, line 2: lat" in result.output
+
+
+def test_a_table_of_unknown_categories_is_rejected(import_points):
+    assert "no row has a category among" in import_points("subway;Duomo;;45,464;9,19").output
