@@ -1198,8 +1198,26 @@ export type ErrorResponse = {
   };
   message: string;
 };
+export type ZoneSummary = {
+  centerLat: number;
+  centerLng: number;
+  city: string;
+  cityId: string;
+  code: string;
+  description: string | null;
+  growth12mPct: number | null;
+  id: string;
+  maxEurM2: number | null;
+  medianEurM2: number | null;
+  minEurM2: number | null;
+  monthlyRentEurM2: number | null;
+  name: string;
+  semester: string;
+  updatedAt: string;
+};
 export type NearestAddressResponse = {
   item: AddressResponse | null;
+  zone: ZoneSummary | null;
 };
 export type PaidAction = "appraisal" | "bill" | "renovation" | "listing";
 export type FactorName =
@@ -1678,23 +1696,6 @@ export type ValueHistoryPoint = {
   date: string;
   isReconstructed: boolean;
   value: number;
-};
-export type ZoneSummary = {
-  centerLat: number;
-  centerLng: number;
-  city: string;
-  cityId: string;
-  code: string;
-  description: string | null;
-  growth12mPct: number | null;
-  id: string;
-  maxEurM2: number | null;
-  medianEurM2: number | null;
-  minEurM2: number | null;
-  monthlyRentEurM2: number | null;
-  name: string;
-  semester: string;
-  updatedAt: string;
 };
 export type HomeResponse = {
   address: string;

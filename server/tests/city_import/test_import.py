@@ -159,3 +159,14 @@ def test_addresses_take_their_given_or_derived_display_name(app, city_directory,
         ("Via della Libertà", 1, "", 40.005, 15.005),
         ("Via della Libertà", 4, "A", 40.00512, 15.00534),
     ]
+
+
+def test_the_city_with_the_most_zones_is_listed_first(
+    sample_rome, city_directory, import_city, anonymous_client
+):
+    replace_text(city_directory / "city.json", "Testville", "Aosta")
+    import_city(city_directory)
+
+    cities = anonymous_client.get("/cities").json["items"]
+
+    assert [city["name"] for city in cities] == ["Rome", "Aosta"]

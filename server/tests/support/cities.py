@@ -11,6 +11,7 @@ from soglia.city_import.storing import store_city
 from soglia.core.database import commit_transaction, db
 from soglia.homes.models import Home
 from soglia.listings.models import Listing
+from soglia.points_of_interest.loading import replace_city_points_of_interest
 
 
 @pytest.hookimpl(trylast=True)
@@ -56,6 +57,7 @@ def import_city(app):
         db.session.execute(delete(Home))
         for city_id in db.session.scalars(select(City.id).where(City.id.not_in(initial_ids))).all():
             replace_city_addresses(city_id, [])
+            replace_city_points_of_interest(city_id, [])
             db.session.execute(delete(Zone).where(Zone.city_id == city_id))
             db.session.execute(delete(City).where(City.id == city_id))
         commit_transaction()

@@ -9,6 +9,7 @@ from soglia.addresses.schemas import (
     NearestAddressQuery,
     NearestAddressResponse,
 )
+from soglia.cities.zone_lookup import find_zone
 from soglia.core.endpoint import Access, endpoint
 
 blueprint = Blueprint("addresses", __name__)
@@ -25,4 +26,7 @@ def search_addresses(query: AddressSearchQuery) -> AddressSearchResponse:
 @endpoint(Access.USER)
 def find_nearest_address(query: NearestAddressQuery) -> NearestAddressResponse:
     """Return the entrance closest to a point; `item` is null if none is within 150 m."""
-    return NearestAddressResponse(item=service.find_nearest_address(query.lat, query.lng))
+    return NearestAddressResponse(
+        item=service.find_nearest_address(query.lat, query.lng),
+        zone=find_zone(query.lat, query.lng),
+    )

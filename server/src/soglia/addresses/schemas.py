@@ -4,6 +4,7 @@ from enum import StrEnum, auto
 
 from pydantic import Field
 
+from soglia.cities.schemas import ZoneSummary
 from soglia.core.schemas import Euros, RequestSchema, ResponseSchema, UserText
 
 
@@ -49,4 +50,7 @@ class AddressSearchResponse(ResponseSchema):
 
 
 class NearestAddressResponse(ResponseSchema):
+    """`zone` is the zone of the requested point, with or without an entrance nearby."""
+
     item: AddressResponse | None
+    zone: ZoneSummary | None

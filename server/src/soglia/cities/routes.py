@@ -13,7 +13,7 @@ blueprint = Blueprint("cities", __name__)
 @blueprint.get("/cities")
 @endpoint(Access.PUBLIC)
 def list_cities() -> CityList:
-    """List the cities that have price data."""
+    """List the cities that have price data, those with the most zones first."""
     return CityList(items=service.list_cities())
 
 

@@ -12,7 +12,8 @@ from soglia.core.errors import NotFoundError
 
 
 def list_cities() -> Sequence[City]:
-    return db.session.scalars(select(City).order_by(City.name)).all()
+    zone_count = select(func.count()).where(Zone.city_id == City.id).scalar_subquery()
+    return db.session.scalars(select(City).order_by(zone_count.desc(), City.name)).all()
 
 
 def get_city(name_or_id: str) -> City:
