@@ -19,13 +19,14 @@ export interface CollectionActions<CreateInput, Changes> {
 
 interface ActionOptions {
   collectionPath: string;
+  localFields?: string[];
   subresources?: Record<string, string[]>;
   getRecordName(state: OfflineState, edit: Edit): string | undefined;
 }
 
 export function createCollectionActions(
   dispatch: OfflineDispatch,
-  { collectionPath, subresources = {}, getRecordName }: ActionOptions,
+  { collectionPath, localFields, subresources = {}, getRecordName }: ActionOptions,
 ): CollectionActions<StoredRecord, object> {
   function enqueueChange(recordId: string, change: Change, file?: FileContent): Promise<void> {
     const queuedAt = new Date().toISOString();
@@ -42,7 +43,7 @@ export function createCollectionActions(
   }
 
   return {
-    create: (input) => enqueueChange(input.id, { kind: 'create', input }),
+    create: (input) => enqueueChange(input.id, { kind: 'create', input, localFields }),
     update: (id, input) => enqueueChange(id, { kind: 'update', input }),
     remove: (id) => enqueueChange(id, { kind: 'remove' }),
     put: (id, name, input) =>

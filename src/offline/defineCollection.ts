@@ -20,6 +20,8 @@ interface CollectionDefinition<Item, CreateInput, Changes, ParentId> extends Ove
 > {
   /** The path that lists (GET) and creates (POST) records. A record is at `<path>/<id>`. */
   getPath(parentId: ParentId): string;
+  /** The fields of a create's input that only `buildRecord` reads. They are not sent. */
+  localFields?: (keyof CreateInput & string)[];
   /** Maps a URL segment under a record to the record's fields that show its content. */
   subresources?: Record<string, (keyof Item & string)[]>;
   /** Names `record`, or its subresource, in the notice of a rejected or stalled edit. */
@@ -125,8 +127,8 @@ export function defineCollection<
     const collectionPath = definition.getPath(parentId);
     const dispatch = useOfflineDispatch();
     return useMemo(() => {
-      const { subresources } = definition;
-      return createCollectionActions(dispatch, { collectionPath, subresources, getRecordName });
+      const { localFields, subresources } = definition;
+      return createCollectionActions(dispatch, { collectionPath, localFields, subresources, getRecordName });
     }, [dispatch, collectionPath]);
   }
 

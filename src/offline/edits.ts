@@ -1,3 +1,5 @@
+import omit from 'lodash/omit';
+
 import type { ApiError, ApiRequest } from '@/api';
 
 export interface StoredRecord {
@@ -11,7 +13,8 @@ export interface Subresource {
 }
 
 export type Change =
-  | { kind: 'create' | 'update'; input: object }
+  | { kind: 'create'; input: object; localFields?: string[] }
+  | { kind: 'update'; input: object }
   | { kind: 'remove' }
   | { kind: 'put'; subresource: Subresource; input: object }
   | { kind: 'upload' | 'clear'; subresource: Subresource };
@@ -57,7 +60,7 @@ export function buildRequest(edit: Edit): ApiRequest {
   const recordPath = getRecordPath(edit);
   switch (edit.kind) {
     case 'create':
-      return { method: 'POST', url: edit.collectionPath, body: edit.input };
+      return { method: 'POST', url: edit.collectionPath, body: omit(edit.input, edit.localFields ?? []) };
     case 'update':
       return { method: 'PATCH', url: recordPath, body: edit.input };
     case 'remove':
