@@ -11,6 +11,7 @@ export { Dock, type DockItem } from './Dock';
 export { EmptyView } from './EmptyView';
 export { ErrorView } from './ErrorView';
 export { FieldFrame } from './FieldFrame';
+export { FormSheet } from './FormSheet';
 export { FullScreenModal } from './FullScreenModal';
 export { GradientPanel } from './GradientPanel';
 export { Icon, type IconName } from './Icon';

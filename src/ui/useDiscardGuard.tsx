@@ -1,10 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 interface DiscardGuard {
   /** The confirmation; render it anywhere in the screen. */
@@ -15,7 +14,6 @@ interface DiscardGuard {
 
 /** While `isDirty`, confirms any navigation that removes the screen, including system back. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeaveAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -39,13 +37,8 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
       isLeaveAllowedRef.current = true;
     },
     sheet: (
-      <ConfirmSheet
-        destructive
+      <DiscardSheet
         visible={blockedAction !== null}
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
         onConfirm={discardChanges}
         onCancel={() => setBlockedAction(null)}
       />
