@@ -1,0 +1,3 @@
+export { FavouriteButton } from './FavouriteButton';
+export { FavouriteNote } from './FavouriteNote';
+export { favouriteCollection } from './useFavourites';
