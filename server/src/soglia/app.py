@@ -25,6 +25,8 @@ from soglia.bill_reading import routes as bill_reading_routes
 from soglia.billing import routes as billing_routes
 from soglia.billing.verification import Billing
 from soglia.buyers import routes as buyers_routes
+from soglia.buyers.tasks import request_price_cut_scan, request_publication_scan
+from soglia.listings.publication import listing_price_cut, listing_published
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
 from soglia.coins import commands as coins_commands
@@ -115,6 +117,8 @@ def create_app(settings: Settings, services: Services) -> Flask:
     user_created.connect(grant_starting_coins)
     home_changed.connect(update_open_listing)
     home_deleting.connect(withdraw_listings)
+    listing_published.connect(request_publication_scan)
+    listing_price_cut.connect(request_price_cut_scan)
 
     register_error_handlers(app)
     app.after_request(add_common_headers)

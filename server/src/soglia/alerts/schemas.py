@@ -7,6 +7,7 @@ from uuid import UUID
 from soglia.alerts.models import AlertKind
 from soglia.core.pagination import PageResponse
 from soglia.core.schemas import Euros, ResponseSchema
+from soglia.listings.followed import FollowedListing
 
 
 class _AlertFields(ResponseSchema):
@@ -35,8 +36,33 @@ class ValueAlert(_AlertFields):
     payload: ValueAlertPayload
 
 
-AlertResponse = ValueAlert
-"""The union of one schema for each `AlertKind`, discriminated by `kind`."""
+class ListingAlertPayload(ResponseSchema):
+    """The facts when the alert was raised.
+
+    Only a price cut has `previousPriceEur`, a search `searchName` and a bargain `matchScore`.
+    """
+
+    listing_id: UUID
+    price_eur: Euros
+    previous_price_eur: Euros | None
+    search_name: str | None = None
+    match_score: int | None = None
+
+
+class StoredListingAlert(_AlertFields):
+    kind: Literal[AlertKind.SEARCH, AlertKind.BARGAIN, AlertKind.FAVOURITE]
+    payload: ListingAlertPayload
+
+
+class ListingAlert(StoredListingAlert):
+    """`listing` is current. `bargainRank` counts from 1 among the user's bargains still on sale."""
+
+    listing: FollowedListing
+    bargain_rank: int | None
+
+
+AlertResponse = ValueAlert | ListingAlert
+"""Discriminated by `kind`."""
 
 
 class AlertPage(PageResponse[AlertResponse]):

@@ -5,16 +5,23 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 
-from soglia.alerts.models import Alert
+from soglia.alerts.models import Alert, AlertKind
+from soglia.alerts.schemas import AlertResponse, ListingAlert, StoredListingAlert, ValueAlert
 from soglia.core.database import db
 from soglia.core.errors import NotFoundError
 from soglia.core.pagination import Page, PageQuery, fetch_page
 from soglia.core.realtime import emit_user_event, invalidate_user_caches
+from soglia.listings.followed import build_followed_listing
+from soglia.listings.models import IS_ACTIVE, Listing
 
 
-def list_alerts(user_id: UUID, query: PageQuery) -> Page[Alert]:
+def list_alerts(user_id: UUID, query: PageQuery) -> Page[AlertResponse]:
     statement = select(Alert).filter_by(user_id=user_id)
-    return fetch_page(statement, query, [Alert.created_at, Alert.id], descending=True)
+    page = fetch_page(statement, query, [Alert.created_at, Alert.id], descending=True)
+    has_bargains = any(alert.kind is AlertKind.BARGAIN for alert in page.items)
+    ranks = _rank_bargains(user_id) if has_bargains else {}
+    items = [_build_alert_response(alert, ranks.get(alert.id)) for alert in page.items]
+    return Page(items, page.next_cursor)
 
 
 def count_unread_alerts(user_id: UUID) -> int:
@@ -38,3 +45,24 @@ def announce_new_alerts(user_ids: Collection[UUID]) -> None:
     """Call this in the transaction that inserts alerts for `user_ids`."""
     invalidate_user_caches(user_ids, "alerts")
     emit_user_event(user_ids, "alertRaised", {})
+
+
+def _rank_bargains(user_id: UUID) -> dict[UUID, int]:
+    """Rank by the discount to each home's own estimate, which is private: only the rank is sent."""
+    rank = func.dense_rank().over(order_by=[Listing.price_eur / Listing.estimate_eur, Listing.id])
+    statement = (
+        select(Alert.id, rank)
+        .join(Alert.listing)
+        .where(Alert.user_id == user_id, Alert.kind == AlertKind.BARGAIN, IS_ACTIVE)
+    )
+    return dict(db.session.execute(statement).all())
+
+
+def _build_alert_response(alert: Alert, bargain_rank: int | None) -> AlertResponse:
+    if alert.listing is None:
+        return ValueAlert.model_validate(alert)
+    return ListingAlert(
+        **dict(StoredListingAlert.model_validate(alert)),
+        listing=build_followed_listing(alert.listing),
+        bargain_rank=bargain_rank,
+    )
