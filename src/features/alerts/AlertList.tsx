@@ -50,7 +50,7 @@ export function AlertList({
       )}
       renderItem={({ item }) => (
         <View className="pb-3">
-          <ValueAlertCard alert={item} onRead={onRead} />
+          {item.kind === 'value' && <ValueAlertCard alert={item} onRead={onRead} />}
         </View>
       )}
       ListFooterComponent={

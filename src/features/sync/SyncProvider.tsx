@@ -2,26 +2,30 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { billCollection } from '@/features/bills';
 import { entryCollection } from '@/features/entries';
+import { favouriteCollection } from '@/features/favourites';
 import { homeCollection, useHomes, type Home } from '@/features/homes';
 import { useImuRules } from '@/features/ownership';
 import { quoteCollection } from '@/features/renovation';
+import { savedSearchCollection } from '@/features/savedSearches';
 import { CollectionsContext, useImageUri } from '@/offline';
 
 const CHILD_COLLECTIONS = [billCollection, entryCollection, quoteCollection];
-const COLLECTIONS = [homeCollection, ...CHILD_COLLECTIONS];
+const COLLECTIONS = [homeCollection, favouriteCollection, savedSearchCollection, ...CHILD_COLLECTIONS];
 
-/** Registers the app's collections, and keeps every home cached whichever screens are opened. */
+/** Registers the app's collections, and keeps them cached whichever screens are opened. */
 export function SyncProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <CollectionsContext value={COLLECTIONS}>
       {children}
-      <HomesPrefetcher />
+      <CollectionsPrefetcher />
     </CollectionsContext>
   );
 }
 
-function HomesPrefetcher(): ReactNode {
+function CollectionsPrefetcher(): ReactNode {
   useImuRules();
+  favouriteCollection.useRecords();
+  savedSearchCollection.useRecords();
   return useHomes().records?.map((home) => <HomePrefetcher key={home.id} home={home} />);
 }
 

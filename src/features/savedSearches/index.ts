@@ -1,0 +1,3 @@
+export { savedSearchCollection } from './savedSearchCollection';
+export { SavedSearchesScreen } from './SavedSearchesScreen';
+export { SaveSearchButton } from './SaveSearchButton';
