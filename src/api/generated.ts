@@ -11,6 +11,7 @@ export const addTagTypes = [
   "cities",
   "coins",
   "billing",
+  "buyers",
   "core",
   "homes",
   "expenses",
@@ -241,6 +242,51 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["coins"],
+      }),
+      listFavourites: build.query<
+        ListFavouritesApiResponse,
+        ListFavouritesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/favourites`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["buyers"],
+      }),
+      createFavourite: build.mutation<
+        CreateFavouriteApiResponse,
+        CreateFavouriteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/favourites`,
+          method: "POST",
+          body: queryArg.createFavouriteRequest,
+        }),
+        invalidatesTags: ["buyers"],
+      }),
+      deleteFavourite: build.mutation<
+        DeleteFavouriteApiResponse,
+        DeleteFavouriteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/favourites/${queryArg.listingId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["buyers"],
+      }),
+      updateFavourite: build.mutation<
+        UpdateFavouriteApiResponse,
+        UpdateFavouriteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/favourites/${queryArg.listingId}`,
+          method: "PATCH",
+          body: queryArg.updateFavouriteRequest,
+        }),
+        invalidatesTags: ["buyers"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -775,6 +821,51 @@ const injectedRtkApi = api
           providesTags: ["listings"],
         },
       ),
+      listSavedSearches: build.query<
+        ListSavedSearchesApiResponse,
+        ListSavedSearchesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["buyers"],
+      }),
+      createSavedSearch: build.mutation<
+        CreateSavedSearchApiResponse,
+        CreateSavedSearchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches`,
+          method: "POST",
+          body: queryArg.createSavedSearchRequest,
+        }),
+        invalidatesTags: ["buyers"],
+      }),
+      deleteSavedSearch: build.mutation<
+        DeleteSavedSearchApiResponse,
+        DeleteSavedSearchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches/${queryArg.searchId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["buyers"],
+      }),
+      updateSavedSearch: build.mutation<
+        UpdateSavedSearchApiResponse,
+        UpdateSavedSearchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches/${queryArg.searchId}`,
+          method: "PATCH",
+          body: queryArg.updateSavedSearchRequest,
+        }),
+        invalidatesTags: ["buyers"],
+      }),
       getTaxRates: build.query<GetTaxRatesApiResponse, GetTaxRatesApiArg>({
         query: () => ({ url: `/tax-rates` }),
         providesTags: ["taxes"],
@@ -891,6 +982,25 @@ export type ListCoinTransactionsApiResponse =
 export type ListCoinTransactionsApiArg = {
   cursor?: string | null;
   limit?: number;
+};
+export type ListFavouritesApiResponse = /** status 200 OK */ FavouritePage;
+export type ListFavouritesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateFavouriteApiResponse =
+  /** status 201 Created */ FavouriteResponse;
+export type CreateFavouriteApiArg = {
+  createFavouriteRequest: CreateFavouriteRequest;
+};
+export type DeleteFavouriteApiResponse = unknown;
+export type DeleteFavouriteApiArg = {
+  listingId: string;
+};
+export type UpdateFavouriteApiResponse = /** status 200 OK */ FavouriteResponse;
+export type UpdateFavouriteApiArg = {
+  listingId: string;
+  updateFavouriteRequest: UpdateFavouriteRequest;
 };
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse;
 export type GetHealthApiArg = void;
@@ -1162,6 +1272,26 @@ export type ListOwnListingsApiArg = {
 export type GetOwnListingApiResponse = /** status 200 OK */ SellerListing;
 export type GetOwnListingApiArg = {
   listingId: string;
+};
+export type ListSavedSearchesApiResponse = /** status 200 OK */ SavedSearchPage;
+export type ListSavedSearchesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateSavedSearchApiResponse =
+  /** status 201 Created */ SavedSearchResponse;
+export type CreateSavedSearchApiArg = {
+  createSavedSearchRequest: CreateSavedSearchRequest;
+};
+export type DeleteSavedSearchApiResponse = unknown;
+export type DeleteSavedSearchApiArg = {
+  searchId: string;
+};
+export type UpdateSavedSearchApiResponse =
+  /** status 200 OK */ SavedSearchResponse;
+export type UpdateSavedSearchApiArg = {
+  searchId: string;
+  updateSavedSearchRequest: UpdateSavedSearchRequest;
 };
 export type GetTaxRatesApiResponse = /** status 200 OK */ TaxRates;
 export type GetTaxRatesApiArg = void;
@@ -1536,8 +1666,87 @@ export type ValueAlert = {
   read: boolean;
   userId: string;
 };
+export type BargainReason =
+  "needs_renovation" | "basement" | "ground_floor" | "high_floor_without_lift";
+export type Condition = "to_renovate" | "good" | "renovated" | "new";
+export type ListingPhoto = {
+  id: string;
+  thumbnailUrl: string;
+  url: string;
+};
+export type EnergyClass =
+  "A4" | "A3" | "A2" | "A1" | "A" | "B" | "C" | "D" | "E" | "F" | "G";
+export type PropertyType = "apartment" | "penthouse" | "house";
+export type RecentPriceCut = {
+  cutAt: string;
+  previousPriceEur: number;
+};
+export type ListingStatus =
+  "draft" | "active" | "paused" | "held" | "sold" | "withdrawn";
+export type ListingCard = {
+  address: string | null;
+  areaM2: number;
+  balcony: boolean | null;
+  bargainReason: BargainReason | null;
+  bathrooms: number | null;
+  cellar: boolean | null;
+  condition: Condition | null;
+  coverPhoto: ListingPhoto | null;
+  energyClass: EnergyClass | null;
+  energyPerformanceIndex: number | null;
+  envelopePerformanceIndex: number | null;
+  floor: number | null;
+  garden: boolean | null;
+  grossYieldPct: number | null;
+  id: string;
+  isBargain: boolean;
+  isEnergyExempt: boolean;
+  isSellerVerified: boolean;
+  lat: number;
+  lift: boolean | null;
+  lng: number;
+  parking: boolean | null;
+  photoCount: number;
+  priceEur: number;
+  priceEurM2: number;
+  propertyType: PropertyType | null;
+  publishedAt: string | null;
+  recentPriceCut: RecentPriceCut | null;
+  rooms: number | null;
+  showsExactLocation: boolean;
+  soldAt: string | null;
+  status: ListingStatus;
+  terrace: boolean | null;
+  year: number | null;
+  zoneDifferencePct: number | null;
+  zoneId: string;
+  zoneName: string;
+};
+export type UnavailableListing = {
+  areaM2: number;
+  id: string;
+  status: "paused" | "withdrawn";
+  zoneName: string;
+};
+export type ListingAlertPayload = {
+  listingId: string;
+  matchScore: number | null;
+  previousPriceEur: number | null;
+  priceEur: number;
+  searchName: string | null;
+};
+export type ListingAlert = {
+  bargainRank: number | null;
+  createdAt: string;
+  id: string;
+  kind: "search" | "bargain" | "favourite";
+  listing: ListingCard | UnavailableListing;
+  payload: ListingAlertPayload;
+  read: boolean;
+  userId: string;
+};
 export type AlertPage = {
-  items: ValueAlert[];
+  items: (ValueAlert | ListingAlert)[];
   nextCursor: string | null;
   unreadCount: number;
 };
@@ -1653,6 +1862,22 @@ export type CoinTransactionPage = {
   items: CoinTransactionResponse[];
   nextCursor: string | null;
 };
+export type FavouriteResponse = {
+  createdAt: string;
+  id: string;
+  listing: ListingCard | UnavailableListing;
+  note: string | null;
+};
+export type FavouritePage = {
+  items: FavouriteResponse[];
+  nextCursor: string | null;
+};
+export type CreateFavouriteRequest = {
+  id: string;
+};
+export type UpdateFavouriteRequest = {
+  note: string | null;
+};
 export type HealthResponse = {
   status: "ok";
 };
@@ -1667,9 +1892,6 @@ export type CadastralCategory =
   | "A/8"
   | "A/9"
   | "A/11";
-export type Condition = "to_renovate" | "good" | "renovated" | "new";
-export type EnergyClass =
-  "A4" | "A3" | "A2" | "A1" | "A" | "B" | "C" | "D" | "E" | "F" | "G";
 export type PrepaymentKeeps = "term" | "payment";
 export type PrepaymentResponse = {
   amount: number;
@@ -1691,7 +1913,6 @@ export type MortgageResponse = {
   termMonths: number;
 };
 export type NoValuationReason = "outside_coverage" | "zone_without_quotation";
-export type PropertyType = "apartment" | "penthouse" | "house";
 export type ValueHistoryPoint = {
   date: string;
   isReconstructed: boolean;
@@ -1901,25 +2122,12 @@ export type QuotePage = {
   items: QuoteResponse[];
   nextCursor: string | null;
 };
-export type BargainReason =
-  "needs_renovation" | "basement" | "ground_floor" | "high_floor_without_lift";
-export type ListingPhoto = {
-  id: string;
-  thumbnailUrl: string;
-  url: string;
-};
 export type PublicationRequirement =
   "zone" | "text" | "energy_class" | "energy_performance_index";
 export type ListingPricePoint = {
   priceEur: number;
   publishedAt: string;
 };
-export type RecentPriceCut = {
-  cutAt: string;
-  previousPriceEur: number;
-};
-export type ListingStatus =
-  "draft" | "active" | "paused" | "held" | "sold" | "withdrawn";
 export type SellerListing = {
   address: string | null;
   areaM2: number;
@@ -2275,6 +2483,56 @@ export type SellerListingPage = {
   items: SellerListing[];
   nextCursor: string | null;
 };
+export type SavedFilters = {
+  amenities?: Amenity[] | null;
+  cityId?: string | null;
+  conditions?: Condition[] | null;
+  drawnArea?: DrawnArea | null;
+  hasEnergyCertificate?: boolean | null;
+  hasExactLocation?: boolean | null;
+  hasFloorPlan?: boolean | null;
+  hasPhotos?: boolean | null;
+  hasRecentPriceCut?: boolean | null;
+  hasVerifiedSeller?: boolean | null;
+  isBargain?: boolean | null;
+  isBelowZone?: boolean | null;
+  isInRisingZone?: boolean | null;
+  maxAreaM2?: number | null;
+  maxPriceEur?: number | null;
+  maxPriceEurM2?: number | null;
+  minAreaM2?: number | null;
+  minBathrooms?: number | null;
+  minEnergyClass?: EnergyClass | null;
+  minFloor?: number | null;
+  minGrossYieldPct?: number | null;
+  minPriceEur?: number | null;
+  minRooms?: number | null;
+  propertyTypes?: PropertyType[] | null;
+  street?: string | null;
+  viewport?: Viewport | null;
+  zoneIds?: string[] | null;
+};
+export type SavedSearchResponse = {
+  alert: boolean;
+  createdAt: string;
+  filters: SavedFilters;
+  id: string;
+  name: string;
+};
+export type SavedSearchPage = {
+  items: SavedSearchResponse[];
+  nextCursor: string | null;
+};
+export type CreateSavedSearchRequest = {
+  alert?: boolean;
+  filters: SearchFilters;
+  id: string;
+  name: string;
+};
+export type UpdateSavedSearchRequest = {
+  alert?: boolean;
+  name?: string;
+};
 export type MunicipalImuRate = {
   cityId: string;
   mainResidenceRatePct: number;
@@ -2378,6 +2636,11 @@ export const {
   useRedeemPurchaseMutation,
   useListCoinTransactionsQuery,
   useLazyListCoinTransactionsQuery,
+  useListFavouritesQuery,
+  useLazyListFavouritesQuery,
+  useCreateFavouriteMutation,
+  useDeleteFavouriteMutation,
+  useUpdateFavouriteMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListHomesQuery,
@@ -2463,6 +2726,11 @@ export const {
   useLazyListOwnListingsQuery,
   useGetOwnListingQuery,
   useLazyGetOwnListingQuery,
+  useListSavedSearchesQuery,
+  useLazyListSavedSearchesQuery,
+  useCreateSavedSearchMutation,
+  useDeleteSavedSearchMutation,
+  useUpdateSavedSearchMutation,
   useGetTaxRatesQuery,
   useLazyGetTaxRatesQuery,
   useListZonesQuery,

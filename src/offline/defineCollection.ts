@@ -128,7 +128,12 @@ export function defineCollection<
     const dispatch = useOfflineDispatch();
     return useMemo(() => {
       const { localFields, subresources } = definition;
-      return createCollectionActions(dispatch, { collectionPath, localFields, subresources, getRecordName });
+      return createCollectionActions(dispatch, {
+        collectionPath,
+        localFields,
+        subresources,
+        getRecordName,
+      });
     }, [dispatch, collectionPath]);
   }
 

@@ -60,7 +60,11 @@ export function buildRequest(edit: Edit): ApiRequest {
   const recordPath = getRecordPath(edit);
   switch (edit.kind) {
     case 'create':
-      return { method: 'POST', url: edit.collectionPath, body: omit(edit.input, edit.localFields ?? []) };
+      return {
+        method: 'POST',
+        url: edit.collectionPath,
+        body: omit(edit.input, edit.localFields ?? []),
+      };
     case 'update':
       return { method: 'PATCH', url: recordPath, body: edit.input };
     case 'remove':

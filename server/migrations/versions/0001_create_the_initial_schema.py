@@ -248,6 +248,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
+        "saved_searches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("alert", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("filter_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("filters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_searches_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_searches")),
+    )
+    op.create_index(
+        op.f("ix_saved_searches_user_id_created_at_id"),
+        "saved_searches",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "streets",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("city_id", sa.Text(), nullable=False),
@@ -500,32 +520,6 @@ def upgrade() -> None:
         ["user_id", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("NOT is_acknowledged"),
-    )
-    op.create_table(
-        "alerts",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("home_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "kind", sa.Enum("value", name="alertkind", native_enum=False, length=40), nullable=False
-        ),
-        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("read", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["home_id"], ["homes.id"], name=op.f("fk_alerts_home_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
-    )
-    op.create_index(op.f("ix_alerts_home_id"), "alerts", ["home_id"], unique=False)
-    op.create_index(
-        op.f("ix_alerts_user_id_created_at_id"),
-        "alerts",
-        ["user_id", "created_at", "id"],
-        unique=False,
     )
     op.create_table(
         "appraisals",
@@ -815,6 +809,54 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=True),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("price_eur", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "value",
+                "search",
+                "bargain",
+                "favourite",
+                name="alertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_alerts_home_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_alerts_listing_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+    )
+    op.create_index(op.f("ix_alerts_home_id"), "alerts", ["home_id"], unique=False)
+    op.create_index(
+        op.f("ix_alerts_user_id_created_at_id"),
+        "alerts",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_alerts_listing_id_user_id_price_eur",
+        "alerts",
+        ["listing_id", "user_id", "price_eur"],
+        unique=True,
+        postgresql_where=sa.text("listing_id IS NOT NULL"),
+    )
+    op.create_table(
         "coin_reservations",
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -831,6 +873,24 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_coin_reservations_user_id"), "coin_reservations", ["user_id"], unique=False
     )
+    op.create_table(
+        "favourites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_favourites_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favourites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "listing_id", name=op.f("pk_favourites")),
+    )
+    op.create_index(op.f("ix_favourites_listing_id"), "favourites", ["listing_id"], unique=False)
     op.create_table(
         "listing_prices",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -906,6 +966,22 @@ def upgrade() -> None:
         op.f("ix_mortgage_rate_changes_home_id"), "mortgage_rate_changes", ["home_id"], unique=False
     )
     op.create_table(
+        "pending_scans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("is_price_cut", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_pending_scans_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_scans")),
+    )
+    op.create_index(
+        op.f("ix_pending_scans_listing_id"), "pending_scans", ["listing_id"], unique=False
+    )
+    op.create_table(
         "valuations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -957,6 +1033,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_valuations_home_id_sequence_number"), table_name="valuations")
     op.drop_index(op.f("ix_valuations_appraisal_id"), table_name="valuations")
     op.drop_table("valuations")
+    op.drop_index(op.f("ix_pending_scans_listing_id"), table_name="pending_scans")
+    op.drop_table("pending_scans")
     op.drop_index(op.f("ix_mortgage_rate_changes_home_id"), table_name="mortgage_rate_changes")
     op.drop_table("mortgage_rate_changes")
     op.drop_index(op.f("ix_mortgage_prepayments_home_id"), table_name="mortgage_prepayments")
@@ -965,8 +1043,18 @@ def downgrade() -> None:
     op.drop_table("listing_views")
     op.drop_index(op.f("ix_listing_prices_listing_id"), table_name="listing_prices")
     op.drop_table("listing_prices")
+    op.drop_index(op.f("ix_favourites_listing_id"), table_name="favourites")
+    op.drop_table("favourites")
     op.drop_index(op.f("ix_coin_reservations_user_id"), table_name="coin_reservations")
     op.drop_table("coin_reservations")
+    op.drop_index(
+        "uq_alerts_listing_id_user_id_price_eur",
+        table_name="alerts",
+        postgresql_where=sa.text("listing_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_home_id"), table_name="alerts")
+    op.drop_table("alerts")
     op.drop_index(
         op.f("ix_renovation_quotes_home_id_created_at_id"), table_name="renovation_quotes"
     )
@@ -995,9 +1083,6 @@ def downgrade() -> None:
     op.drop_table("bills")
     op.drop_index(op.f("ix_appraisals_home_id"), table_name="appraisals")
     op.drop_table("appraisals")
-    op.drop_index(op.f("ix_alerts_user_id_created_at_id"), table_name="alerts")
-    op.drop_index(op.f("ix_alerts_home_id"), table_name="alerts")
-    op.drop_table("alerts")
     op.drop_index(
         op.f("ix_ai_jobs_user_id_created_at_id"),
         table_name="ai_jobs",
@@ -1021,6 +1106,8 @@ def downgrade() -> None:
     op.drop_table("zones")
     op.drop_index(op.f("ix_streets_city_id"), table_name="streets")
     op.drop_table("streets")
+    op.drop_index(op.f("ix_saved_searches_user_id_created_at_id"), table_name="saved_searches")
+    op.drop_table("saved_searches")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_index(op.f("ix_points_of_interest_lat_lng"), table_name="points_of_interest")

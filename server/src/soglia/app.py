@@ -26,7 +26,6 @@ from soglia.billing import routes as billing_routes
 from soglia.billing.verification import Billing
 from soglia.buyers import routes as buyers_routes
 from soglia.buyers.tasks import request_price_cut_scan, request_publication_scan
-from soglia.listings.publication import listing_price_cut, listing_published
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
 from soglia.coins import commands as coins_commands
@@ -47,6 +46,7 @@ from soglia.homes.service import home_changed, home_deleting
 from soglia.listing_drafts import routes as listing_drafts_routes
 from soglia.listings import routes as listings_routes
 from soglia.listings.home_sync import update_open_listing, withdraw_listings
+from soglia.listings.publication import listing_price_cut, listing_published
 from soglia.maps import routes as maps_routes
 from soglia.market import routes as market_routes
 from soglia.renovation import routes as renovation_routes

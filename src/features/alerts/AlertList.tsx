@@ -8,6 +8,8 @@ import { useFormatter } from '@/format';
 import { Notice, Text, useBottomClearance, useRefreshControl } from '@/ui';
 
 import { AlertsSkeleton } from './AlertsSkeleton';
+import { ListingAlertCard } from './ListingAlertCard';
+import { sortBargains } from './sortBargains';
 import type { Alert } from './useAlerts';
 import { ValueAlertCard } from './ValueAlertCard';
 
@@ -40,7 +42,10 @@ export function AlertList({
 
   return (
     <SectionList
-      sections={Object.entries(groupBy(alerts, formatDay)).map(([key, data]) => ({ key, data }))}
+      sections={Object.entries(groupBy(alerts, formatDay)).map(([key, data]) => ({
+        key,
+        data: sortBargains(data),
+      }))}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomClearance }}
       renderSectionHeader={({ section }) => (
@@ -50,7 +55,11 @@ export function AlertList({
       )}
       renderItem={({ item }) => (
         <View className="pb-3">
-          {item.kind === 'value' && <ValueAlertCard alert={item} onRead={onRead} />}
+          {item.kind === 'value' ? (
+            <ValueAlertCard alert={item} onRead={onRead} />
+          ) : (
+            <ListingAlertCard alert={item} onRead={onRead} />
+          )}
         </View>
       )}
       ListFooterComponent={

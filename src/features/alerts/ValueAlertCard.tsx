@@ -6,7 +6,9 @@ import { View } from 'react-native';
 import type { ValueAlert } from '@/api';
 import { getHomeHref } from '@/features/homes';
 import { useFormatter } from '@/format';
-import { Badge, Card, Icon, IconDisc, Text } from '@/ui';
+import { Badge, Text } from '@/ui';
+
+import { AlertCard } from './AlertCard';
 
 const DIRECTIONS = {
   rise: { icon: 'trending-up', tone: 'success' },
@@ -46,32 +48,16 @@ export function ValueAlertCard({ alert, onRead }: ValueAlertCardProps): ReactEle
   const changeRatio = payload.value / payload.previousValue - 1;
   const direction = changeRatio > 0 ? 'rise' : 'fall';
 
-  function openHome(): void {
-    if (!alert.read) onRead(alert.id);
-    router.navigate(getHomeHref(payload.homeId, 'value'));
-  }
-
   return (
-    <Card onPress={openHome} accessibilityHint={t('value.hint')} className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <IconDisc {...DIRECTIONS[direction]} />
-        <View className="flex-1">
-          <Text weight="semibold">
-            {t(`value.${direction}`, { percent: formatPercent(Math.abs(changeRatio)) })}
-          </Text>
-          <Text variant="footnote" color="secondary" numberOfLines={2}>
-            {payload.address}
-          </Text>
-        </View>
-        {!alert.read && (
-          <View
-            role="img"
-            aria-label={t('unread')}
-            className="h-2.5 w-2.5 rounded-full bg-accent-graphic"
-          />
-        )}
-        <Icon name="chevron-forward" size={18} color="muted" />
-      </View>
+    <AlertCard
+      {...DIRECTIONS[direction]}
+      alert={alert}
+      title={t(`value.${direction}`, { percent: formatPercent(Math.abs(changeRatio)) })}
+      subtitle={payload.address}
+      hint={t('value.hint')}
+      onRead={onRead}
+      onOpen={() => router.navigate(getHomeHref(payload.homeId, 'value'))}
+    >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View>
           <Text variant="figure">{formatEuros(payload.value)}</Text>
@@ -91,6 +77,6 @@ export function ValueAlertCard({ alert, onRead }: ValueAlertCardProps): ReactEle
         <ZonePriceRow semester={payload.previousSemester} eurM2={payload.previousZoneEurM2} />
         <ZonePriceRow isCurrent semester={payload.semester} eurM2={payload.zoneEurM2} />
       </View>
-    </Card>
+    </AlertCard>
   );
 }

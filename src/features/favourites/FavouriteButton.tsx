@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ListingCard } from '@/api';
 import { useServices } from '@/platform';
 import { ConfirmSheet, Icon, Touchable, useShowToast } from '@/ui';
 
-import { useFavourite } from './useFavourites';
+import { useFavourite, type FavouriteListing } from './useFavourites';
 
 const VARIANTS = {
   onPhoto: {
@@ -20,7 +19,7 @@ const VARIANTS = {
 } as const;
 
 interface FavouriteButtonProps {
-  listing: ListingCard;
+  listing: FavouriteListing;
   variant?: keyof typeof VARIANTS;
 }
 
@@ -37,17 +36,24 @@ export function FavouriteButton({
   const { discClass, color } = VARIANTS[variant][favourite ? 'saved' : 'unsaved'];
   const hasNote = Boolean(favourite?.note);
 
+  function showFailure(): void {
+    showToast({ tone: 'danger', message: t('saveFailed') });
+  }
+
   async function toggleFavourite(): Promise<void> {
     setIsConfirming(false);
     haptics.playImpact();
     try {
       await (favourite ? removeFavourite() : addFavourite());
     } catch {
-      showToast({ tone: 'danger', message: t('saveFailed') });
+      showFailure();
       return;
     }
-    if (favourite && !hasNote && listing.status === 'active') {
-      const action = { label: t('favourites.undo'), onPress: addFavourite };
+    if (favourite && !hasNote) {
+      const action = {
+        label: t('favourites.undo'),
+        onPress: () => addFavourite().catch(showFailure),
+      };
       showToast({ message: t('favourites.removed'), action });
     }
   }

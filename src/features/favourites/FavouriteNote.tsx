@@ -2,14 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ListingCard } from '@/api';
-import { Card, Icon, Text } from '@/ui';
+import { Card, Icon, Text, Touchable } from '@/ui';
 
 import { NoteSheet } from './NoteSheet';
-import { useFavourite } from './useFavourites';
+import { useFavourite, type FavouriteListing } from './useFavourites';
 
 /** Shows the user's private note on `listing`, or offers to add one. */
-export function FavouriteNote({ listing }: { listing: ListingCard }): ReactElement {
+export function NoteRow({ listing }: { listing: FavouriteListing }): ReactElement {
   const { t } = useTranslation('buyer');
   const { favourite, saveNote } = useFavourite(listing);
   const [isEditing, setIsEditing] = useState(false);
@@ -17,8 +16,8 @@ export function FavouriteNote({ listing }: { listing: ListingCard }): ReactEleme
 
   return (
     <>
-      <Card
-        padded={false}
+      <Touchable
+        feedback="row"
         accessibilityHint={note ? t('note.editHint') : undefined}
         onPress={() => setIsEditing(true)}
         className="min-h-12 flex-row items-center gap-3 px-4 py-3"
@@ -38,7 +37,7 @@ export function FavouriteNote({ listing }: { listing: ListingCard }): ReactEleme
             {t('note.add')}
           </Text>
         )}
-      </Card>
+      </Touchable>
       <NoteSheet
         visible={isEditing}
         note={note}
@@ -46,5 +45,13 @@ export function FavouriteNote({ listing }: { listing: ListingCard }): ReactEleme
         onClose={() => setIsEditing(false)}
       />
     </>
+  );
+}
+
+export function FavouriteNote({ listing }: { listing: FavouriteListing }): ReactElement {
+  return (
+    <Card padded={false}>
+      <NoteRow listing={listing} />
+    </Card>
   );
 }

@@ -1,3 +1,4 @@
 export { FavouriteButton } from './FavouriteButton';
 export { FavouriteNote } from './FavouriteNote';
+export { FavouritesScreen } from './FavouritesScreen';
 export { favouriteCollection } from './useFavourites';

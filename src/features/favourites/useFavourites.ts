@@ -1,13 +1,10 @@
-import type {
-  CreateFavouriteRequest,
-  FavouriteResponse,
-  ListingCard,
-  UpdateFavouriteRequest,
-} from '@/api';
+import type { CreateFavouriteRequest, FavouriteResponse, UpdateFavouriteRequest } from '@/api';
 import { i18n } from '@/i18n';
 import { defineCollection } from '@/offline';
 
-type NewFavourite = CreateFavouriteRequest & { listing: ListingCard };
+export type FavouriteListing = FavouriteResponse['listing'];
+
+type NewFavourite = CreateFavouriteRequest & { listing: FavouriteListing };
 
 /** The `id` of a favourite is that of its listing. */
 export const favouriteCollection = defineCollection<
@@ -18,7 +15,8 @@ export const favouriteCollection = defineCollection<
   getPath: () => '/favourites',
   localFields: ['listing'],
   buildRecord: ({ id, listing }, queuedAt) => ({ id, listing, note: null, createdAt: queuedAt }),
-  describeRecord: ({ listing }) => i18n.t('buyer:favourites.recordName', { zone: listing.zoneName }),
+  describeRecord: ({ listing }) =>
+    i18n.t('buyer:favourites.recordName', { zone: listing.zoneName }),
 });
 
 interface FavouriteControls {
@@ -29,7 +27,7 @@ interface FavouriteControls {
   saveNote(note: string | null): Promise<void>;
 }
 
-export function useFavourite(listing: ListingCard): FavouriteControls {
+export function useFavourite(listing: FavouriteListing): FavouriteControls {
   const { id } = listing;
   const favourite = favouriteCollection.useRecords().records?.find((record) => record.id === id);
   const { create, update, remove } = favouriteCollection.useActions();

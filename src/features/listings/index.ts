@@ -1,3 +1,4 @@
+export { StatusBadge } from './badges';
 export { getListingHref } from './hrefs';
 export type { Listing } from './listing';
 export { ListingCard, ListingCardSkeleton } from './ListingCard';
@@ -5,5 +6,5 @@ export { ListingContent } from './ListingContent';
 export { GALLERY_HEIGHT, ListingGallery } from './ListingGallery';
 export { ListingCover, ListingImage } from './ListingImage';
 export { ListingRow } from './ListingRow';
-export { useOpenedListing } from './openedListing';
+export { useOpenedListing, useOpenListing } from './openedListing';
 export { useListingText } from './useListingText';

@@ -9,7 +9,11 @@ import { useFilterSummary } from '@/features/searchFilters';
 import { Button, ConfirmSheet, useShowToast } from '@/ui';
 
 import { areFiltersEqual } from './areFiltersEqual';
-import { MAX_NAME_LENGTH, MAX_SAVED_SEARCH_COUNT, savedSearchCollection } from './savedSearchCollection';
+import {
+  MAX_NAME_LENGTH,
+  MAX_SAVED_SEARCH_COUNT,
+  savedSearchCollection,
+} from './savedSearchCollection';
 import { SavedSearchSheet, type SavedSearchValues } from './SavedSearchSheet';
 
 /** Saves `filters`, or opens the saved searches if they are already among them. */

@@ -6,7 +6,17 @@ import { View } from 'react-native';
 import type { SavedSearchResponse } from '@/api';
 import { getSearchHref, useFilterSummary } from '@/features/searchFilters';
 import { pickChangedFields } from '@/offline';
-import { Badge, DeleteButton, IconButton, IconDisc, RowGroup, SwitchRow, Text, Touchable, useShowToast } from '@/ui';
+import {
+  Badge,
+  DeleteButton,
+  IconButton,
+  IconDisc,
+  RowGroup,
+  SwitchRow,
+  Text,
+  Touchable,
+  useShowToast,
+} from '@/ui';
 
 import { savedSearchCollection } from './savedSearchCollection';
 import { SavedSearchSheet } from './SavedSearchSheet';

@@ -58,7 +58,12 @@ export function SavedSearchesScreen(): ReactElement {
     }
     if (!error) return <SavedSearchesSkeleton />;
     return (
-      <RequestErrorView title={t('searches.loadFailed')} error={error} retrying={isFetching} onRetry={refetch} />
+      <RequestErrorView
+        title={t('searches.loadFailed')}
+        error={error}
+        retrying={isFetching}
+        onRetry={refetch}
+      />
     );
   }
 

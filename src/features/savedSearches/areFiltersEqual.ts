@@ -5,7 +5,9 @@ import type { SearchFilters } from '@/api';
 import { omitUnsetFilters } from '@/features/searchFilters';
 
 function normalizeFilters(filters: SearchFilters): object {
-  return mapValues(omitUnsetFilters(filters), (value) => (Array.isArray(value) ? new Set(value) : value));
+  return mapValues(omitUnsetFilters(filters), (value) =>
+    Array.isArray(value) ? new Set(value) : value,
+  );
 }
 
 /** Ignores unset filters and the order of choices. */

@@ -1,4 +1,8 @@
-import type { CreateSavedSearchRequest, SavedSearchResponse, UpdateSavedSearchRequest } from '@/api';
+import type {
+  CreateSavedSearchRequest,
+  SavedSearchResponse,
+  UpdateSavedSearchRequest,
+} from '@/api';
 import { defineCollection } from '@/offline';
 
 export const MAX_SAVED_SEARCH_COUNT = 20;

@@ -10,7 +10,12 @@ import { savedSearchCollection } from '@/features/savedSearches';
 import { CollectionsContext, useImageUri } from '@/offline';
 
 const CHILD_COLLECTIONS = [billCollection, entryCollection, quoteCollection];
-const COLLECTIONS = [homeCollection, favouriteCollection, savedSearchCollection, ...CHILD_COLLECTIONS];
+const COLLECTIONS = [
+  homeCollection,
+  favouriteCollection,
+  savedSearchCollection,
+  ...CHILD_COLLECTIONS,
+];
 
 /** Registers the app's collections, and keeps them cached whichever screens are opened. */
 export function SyncProvider({ children }: PropsWithChildren): ReactElement {

@@ -5,7 +5,18 @@ from itertools import chain
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Numeric, Subquery, cast, column, exists, func, literal, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Numeric,
+    Subquery,
+    cast,
+    column,
+    exists,
+    func,
+    literal,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import distinct_on, insert
 
 from soglia.alerts.models import Alert, AlertKind
