@@ -1,0 +1,94 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { createAccount, type Account } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { createPublishedListing } from '../support/listings';
+import { API_URL } from '../support/urls';
+
+const HOME = {
+  areaM2: 75,
+  propertyType: 'apartment',
+  bathrooms: 1,
+  floor: 2,
+  lift: true,
+  year: 1958,
+  condition: 'to_renovate',
+  balcony: true,
+  cellar: true,
+};
+
+/** Adds nothing when `CITY_DATA_DIRECTORY` has no photos. */
+async function addPhotos(seller: Account, listingId: string) {
+  const paths = ['living_room_1.jpg', 'kitchen_1.jpg', 'bedroom_1.jpg']
+    .map((name) => join(process.env.CITY_DATA_DIRECTORY ?? '', 'photos', name))
+    .filter(existsSync);
+  for (const path of paths) {
+    const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: readFileSync(path) };
+    await seller.callApi('POST', `/listings/${listingId}/photos`, undefined, {
+      multipart: { file },
+    });
+  }
+  return paths.length;
+}
+
+test('for sale, then sold', async ({ page, account, translate, saveScreenshot }) => {
+  const seller = await createAccount();
+  const { id } = await createPublishedListing(seller, {
+    home: HOME,
+    priceEur: 245_000,
+    envelopePerformanceIndex: 88,
+  });
+  const photoCount = await addPhotos(seller, id);
+  await seller.callApi('PATCH', `/listings/${id}`, { priceEur: 236_000 });
+  await account.callApi('PUT', '/match-profile', { budgetMax: 250_000, minAreaM2: 78 });
+  const getButton = (key: string) => page.getByRole('button', { name: translate(key) }).last();
+
+  await page.goto(`/listings/${id}`);
+  await expect(page.getByText(translate('listing:description.title'))).toBeVisible();
+  await saveScreenshot('listing-top');
+
+  if (photoCount > 0) {
+    await getButton('listing:gallery.showAll').click();
+    await saveScreenshot('listing-gallery');
+    await getButton('common:close').click();
+  }
+
+  await getButton('listing:payment.monthly').click();
+  await saveScreenshot('listing-payment');
+  await getButton('common:done').click();
+
+  for (const section of ['description', 'location']) {
+    await page
+      .getByRole('heading', { name: translate(`listing:${section}.title`) })
+      .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+    await saveScreenshot(`listing-${section}`);
+  }
+
+  await seller.callApi('POST', `/listings/${id}/sold`, { soldPriceEur: 230_000 });
+  await page.reload();
+  await expect(page.getByText(translate('listing:badge.sold'), { exact: true })).toBeVisible();
+  await saveScreenshot('listing-sold');
+});
+
+test('own, gone, loading and failed', async ({ page, account, translate, saveScreenshot }) => {
+  const { id, homeId } = await createPublishedListing(account, { zonePriceRatio: 1.3 });
+  await page.goto(`/listings/${id}`);
+  await expect(page.getByText(translate('listing:screen.own'))).toBeVisible();
+  await saveScreenshot('listing-own');
+
+  await page.goto(`/listings/${homeId}`);
+  await expect(page.getByText(translate('listing:screen.goneTitle'))).toBeVisible();
+  await saveScreenshot('listing-gone');
+
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(`${API_URL}/listings/${id}`, (route) => failure.then(() => route.abort()));
+  await page.goto(`/listings/${id}`);
+  await expect(page.getByRole('button', { name: translate('common:back') })).toBeVisible();
+  await saveScreenshot('listing-loading');
+
+  failRequests();
+  await expect(page.getByText(translate('listing:screen.loadFailed'))).toBeVisible();
+  await saveScreenshot('listing-failed');
+});

@@ -1,0 +1,85 @@
+import { router, type Href } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MarketListingDetail } from '@/api';
+import { FavouriteButton, FavouriteNote } from '@/features/favourites';
+import { ListingContent, ListingGallery, useListingText, type Listing } from '@/features/listings';
+import { MatchSheet } from '@/features/matchProfile';
+import { useFormatter } from '@/format';
+import { ActionBar, Button, Notice } from '@/ui';
+
+import { HeroLayout } from './HeroLayout';
+
+interface ListingViewProps {
+  listing: Listing;
+  detail: MarketListingDetail | undefined;
+  detailFallback: ReactNode;
+  parentHref: Href;
+  onRefresh: () => unknown;
+}
+
+function StatusNotice({ listing, isOwn }: { listing: Listing; isOwn: boolean }): ReactNode {
+  const { t } = useTranslation('listing');
+  const { formatDate } = useFormatter();
+
+  if (listing.status === 'sold') {
+    return <Notice icon="key" message={t('screen.sold', { date: formatDate(listing.soldAt) })} />;
+  }
+  if (!isOwn) return null;
+  return listing.status === 'active' ? (
+    <Notice icon="eye" message={t('screen.own')} />
+  ) : (
+    <Notice tone="warning" icon="eye-off" message={t('screen.ownHidden')} />
+  );
+}
+
+export function ListingView({
+  listing,
+  detail,
+  detailFallback,
+  parentHref,
+  onRefresh,
+}: ListingViewProps): ReactElement {
+  const { t } = useTranslation('listing');
+  const { formatEuros } = useFormatter();
+  const { getTitle } = useListingText();
+  const [isMatchSheetOpen, setIsMatchSheetOpen] = useState(false);
+  const isOwn = detail?.isOwn ?? false;
+  const isMatchRelevant = !isOwn && listing.status === 'active';
+
+  return (
+    <HeroLayout
+      parentHref={parentHref}
+      title={formatEuros(listing.priceEur)}
+      subtitle={`${getTitle(listing)} · ${listing.zoneName}`}
+      hero={<ListingGallery listing={listing} />}
+      renderTrailing={(variant) => !isOwn && <FavouriteButton listing={listing} variant={variant} />}
+      onRefresh={onRefresh}
+      footer={
+        isOwn && (
+          <ActionBar>
+            <Button
+              label={t('screen.manage')}
+              onPress={() => router.dismissTo('/market?mode=sell')}
+            />
+          </ActionBar>
+        )
+      }
+    >
+      <StatusNotice listing={listing} isOwn={isOwn} />
+      <ListingContent
+        listing={listing}
+        detail={detail}
+        detailFallback={detailFallback}
+        note={!isOwn && <FavouriteNote listing={listing} />}
+        onPressMatch={isMatchRelevant ? () => setIsMatchSheetOpen(true) : undefined}
+      />
+      <MatchSheet
+        listing={{ matchScore: null, ...listing }}
+        visible={isMatchSheetOpen}
+        onClose={() => setIsMatchSheetOpen(false)}
+      />
+    </HeroLayout>
+  );
+}

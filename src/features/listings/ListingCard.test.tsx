@@ -1,0 +1,23 @@
+import { screen } from '@testing-library/react-native';
+import { screen as routerScreen } from 'expo-router/testing-library';
+
+import { renderScreen } from '@test/index';
+import { buildListingCard } from '@test/listingFixtures';
+import { pressButton } from '@test/press';
+
+import { ListingCard } from './ListingCard';
+
+test('a card states the bargain, price and facts, and opens its listing', async () => {
+  await renderScreen(<ListingCard listing={buildListingCard()} />);
+
+  await pressButton(/Bargain · 15% below zone.*€236,000.*3 rooms with balcony.*2nd floor, lift/);
+
+  expect(routerScreen).toHavePathname('/listings/listing-1');
+});
+
+test('a sold listing is not advertised as a bargain', async () => {
+  await renderScreen(<ListingCard listing={buildListingCard({ status: 'sold' })} />);
+
+  expect(screen.getByText('Sold')).toBeOnTheScreen();
+  expect(screen.queryByText(/Bargain/)).toBeNull();
+});
