@@ -28,7 +28,15 @@ FEATURES = {
     "cellar": True,
 }
 FACT_WORDS = {
-    "it": ["trilocale", "due bagni", "ottavo piano", "ascensore", "ristruttur", "terrazzo", "cantina"],
+    "it": [
+        "trilocale",
+        "due bagni",
+        "ottavo piano",
+        "ascensore",
+        "ristruttur",
+        "terrazzo",
+        "cantina",
+    ],
     "en": ["three-room", "two bathrooms", "eighth floor", "lift", "renovat", "terrace", "cellar"],
 }
 
