@@ -54,7 +54,9 @@ export function ListingView({
       title={formatEuros(listing.priceEur)}
       subtitle={`${getTitle(listing)} · ${listing.zoneName}`}
       hero={<ListingGallery listing={listing} />}
-      renderTrailing={(variant) => !isOwn && <FavouriteButton listing={listing} variant={variant} />}
+      renderTrailing={(variant) =>
+        !isOwn && <FavouriteButton listing={listing} variant={variant} />
+      }
       onRefresh={onRefresh}
       footer={
         isOwn && (

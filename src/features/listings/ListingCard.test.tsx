@@ -7,10 +7,18 @@ import { pressButton } from '@test/press';
 
 import { ListingCard } from './ListingCard';
 
-test('a card states the bargain, price and facts, and opens its listing', async () => {
+test('a card states the bargain, price and facts', async () => {
   await renderScreen(<ListingCard listing={buildListingCard()} />);
 
-  await pressButton(/Bargain · 15% below zone.*€236,000.*3 rooms with balcony.*2nd floor, lift/);
+  expect(screen.getByRole('button')).toHaveTextContent(
+    /Bargain · 15% below zone.*€236,000.*3 rooms with balcony.*2nd floor, lift/,
+  );
+});
+
+test('a pressed card opens its listing', async () => {
+  await renderScreen(<ListingCard listing={buildListingCard()} />);
+
+  await pressButton(/€236,000/);
 
   expect(routerScreen).toHavePathname('/listings/listing-1');
 });
