@@ -3,7 +3,8 @@ import pytest
 from soglia.core.database import db
 from soglia.listings.counters import record_view
 from soglia.listings.models import Listing
-from tests.support.listings import create_published_listing, get_own_listing
+from tests.support.homes import update_home
+from tests.support.listings import create_published_listing, get_own_listing, post_listing_action
 
 
 @pytest.mark.parametrize(
@@ -63,3 +64,16 @@ def test_the_sellers_list_has_a_constant_query_count(client, listing, record_que
         assert len(client.get("/me/listings").json["items"]) == 4
 
     assert len(queries) == len(single_listing_queries)
+
+
+def test_a_buyers_detail_has_no_private_value(client, create_client, home, listing):
+    update_home(client, home, floor=5, lift=False)
+    estimate_eur = client.get(f"/homes/{home['id']}").json["valuation"]["value"]
+    post_listing_action(client, listing, "sold", soldPriceEur=287_654)
+
+    response = create_client().get(f"/listings/{listing['id']}")
+
+    private_values = [home[name] for name in ("id", "ownerId", "address", "lat", "lng")]
+    private_values += [round(estimate_eur), 287_654]
+    assert response.status_code == 200
+    assert [value for value in private_values if str(value) in response.text] == []
