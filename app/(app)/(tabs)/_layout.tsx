@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Dock, type DockItem } from '@/ui';
 
 export default function TabsLayout(): ReactElement {
-  const { t } = useTranslation(['homes', 'profile', 'tools']);
+  const { t } = useTranslation(['homes', 'market', 'profile', 'tools']);
   const items: DockItem[] = [
     { routeName: 'index', label: t('tab'), icon: 'home-outline', activeIcon: 'home' },
+    { routeName: 'market', label: t('market:tab'), icon: 'search-outline', activeIcon: 'search' },
     { routeName: 'tools', label: t('tools:title'), icon: 'grid-outline', activeIcon: 'grid' },
     {
       routeName: 'profile',

@@ -1,0 +1,124 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MarketListing } from '@/api';
+import { FavouriteButton } from '@/features/favourites';
+import { ListingCard, ListingCardSkeleton } from '@/features/listings';
+import { getMatchProfileHref, MatchSheet } from '@/features/matchProfile';
+import { SaveSearchButton } from '@/features/savedSearches';
+import { Notice, SkeletonGroup, useBottomClearance, useRefreshControl } from '@/ui';
+
+import { BuyerShortcuts } from './BuyerShortcuts';
+import { QuickPicks } from './QuickPicks';
+import { ResultsPlaceholder } from './ResultsPlaceholder';
+import { SortControl } from './SortControl';
+import { useCountLabel } from './useCountLabel';
+import { useListingSearch } from './useListingSearch';
+import { useMarketParams } from './useMarketParams';
+import { ViewButton } from './ViewButton';
+import { ZonesRow } from './ZonesRow';
+
+const VIEW_BUTTON_CLEARANCE = 56;
+
+export function ResultList(): ReactElement {
+  const { t } = useTranslation(['market', 'common']);
+  const { filters, sort, setDisplay } = useMarketParams();
+  const search = useListingSearch(filters, sort);
+  const { listings, isStale } = search;
+  const countLabel = useCountLabel(search.total);
+  const bottomClearance = useBottomClearance();
+  const refreshControl = useRefreshControl(search.refetch);
+  const listRef = useRef<FlashListRef<MarketListing>>(null);
+  const [matchSheet, setMatchSheet] = useState<{ listing: MarketListing; visible: boolean }>();
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters, sort]);
+
+  const renderListing = useCallback(
+    ({ item: listing }: { item: MarketListing }) => (
+      <View className="px-4 pb-3" style={{ opacity: isStale ? 0.5 : 1 }}>
+        <ListingCard
+          listing={listing}
+          heart={<FavouriteButton listing={listing} />}
+          onPressMatch={() => {
+            if (listing.matchScore === null) router.push(getMatchProfileHref(filters));
+            else setMatchSheet({ listing, visible: true });
+          }}
+        />
+      </View>
+    ),
+    [filters, isStale],
+  );
+
+  function renderFooter(): ReactNode {
+    if (!listings?.length || search.error || isStale) return null;
+    return search.hasNextPage ? (
+      <SkeletonGroup>
+        <ListingCardSkeleton />
+      </SkeletonGroup>
+    ) : (
+      <Notice message={t('results.end')} />
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      {listings && search.error ? (
+        <Notice
+          tone="warning"
+          message={t('results.updateFailed')}
+          action={{ label: t('common:retry'), onPress: search.retry }}
+          className="mx-4 mb-2"
+        />
+      ) : null}
+      <FlashList
+        ref={listRef}
+        data={listings}
+        keyExtractor={({ id }) => id}
+        renderItem={renderListing}
+        // The default would follow a visible card to its position in the next search's results.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottomClearance + VIEW_BUTTON_CLEARANCE }}
+        refreshControl={refreshControl}
+        onEndReached={search.fetchNextPage}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={
+          <View className="pb-2">
+            <BuyerShortcuts />
+            <QuickPicks />
+            <ZonesRow />
+            <View className="flex-row items-center justify-between gap-3 px-4 pt-2">
+              <SortControl title={countLabel ?? t('results.title')} />
+              <SaveSearchButton filters={filters} />
+            </View>
+          </View>
+        }
+        ListEmptyComponent={
+          <View className="px-4">
+            <ResultsPlaceholder search={search} />
+          </View>
+        }
+        ListFooterComponent={<View className="px-4">{renderFooter()}</View>}
+      />
+      <View className="absolute self-center" style={{ bottom: bottomClearance - 6 }}>
+        <ViewButton
+          icon="map-outline"
+          label={t('results.showMap')}
+          onPress={() => setDisplay({ view: 'map' })}
+        />
+      </View>
+      {matchSheet && (
+        <MatchSheet
+          {...matchSheet}
+          onClose={() => setMatchSheet({ ...matchSheet, visible: false })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { shadows } from '@/theme';
+import { Icon, Text, Touchable, type Action, type IconName } from '@/ui';
+
+/** The floating pill that switches between the list and the map. */
+export function ViewButton({ icon, label, onPress }: Action & { icon: IconName }): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-2 self-center rounded-full bg-foreground px-4"
+      style={{ boxShadow: shadows.floating }}
+    >
+      <Icon name={icon} size={18} color="card" />
+      <Text variant="label" weight="semibold" color="card" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
