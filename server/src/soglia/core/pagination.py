@@ -3,6 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
+from decimal import Decimal
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -12,11 +13,15 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from soglia.core.database import db
 from soglia.core.errors import InvalidFieldsError
-from soglia.core.schemas import RequestSchema, ResponseSchema
+from soglia.core.schemas import Euros, RequestSchema, ResponseSchema
 
 ItemT = TypeVar("ItemT")
 
-_BigInteger = Annotated[int, Field(ge=-(2**63), lt=2**63)]
+# A cursor value outside these bounds would overflow its PostgreSQL type.
+_BOUNDED_TYPES: dict[type, Any] = {
+    int: Annotated[int, Field(ge=-(2**63), lt=2**63)],
+    Decimal: Euros,
+}
 
 
 class PageQuery(RequestSchema):
@@ -45,7 +50,7 @@ def decode_cursor(cursor: str, key_types: Sequence[type]) -> list[Any]:
     try:
         key_values = from_json(urlsafe_b64decode(cursor))
         return [
-            TypeAdapter(_BigInteger if key_type is int else key_type).validate_python(key_value)
+            TypeAdapter(_BOUNDED_TYPES.get(key_type, key_type)).validate_python(key_value)
             for key_type, key_value in zip(key_types, key_values, strict=True)
         ]
     except (TypeError, ValueError) as error:

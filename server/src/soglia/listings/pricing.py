@@ -5,6 +5,9 @@ from datetime import datetime, time, timedelta
 from decimal import Decimal
 from enum import StrEnum, auto
 from itertools import pairwise
+from typing import Any, TypeVar
+
+from sqlalchemy import SQLColumnExpression
 
 from soglia.core.clock import ITALY_TIME_ZONE, get_current_date
 from soglia.listings.models import Listing, ListingPrice
@@ -17,12 +20,23 @@ PRICE_CUT_WINDOW = timedelta(days=30)
 RECENT_CUT_DAY_COUNT = 14
 MIN_HIGH_FLOOR = 3
 
+NumberT = TypeVar("NumberT", Decimal, SQLColumnExpression[Any])
+"""A value or a column, so that a card and a search filter share one formula."""
+
 
 class BargainReason(StrEnum):
     NEEDS_RENOVATION = auto()
     BASEMENT = auto()
     GROUND_FLOOR = auto()
     HIGH_FLOOR_WITHOUT_LIFT = auto()
+
+
+def compute_price_limit(median_eur_m2: NumberT, area_m2: NumberT, ratio: Decimal) -> NumberT:
+    return median_eur_m2 * area_m2 * ratio
+
+
+def compute_rent_yield_pct(rent_eur_m2: NumberT, area_m2: NumberT, price_eur: NumberT) -> NumberT:
+    return 100 * 12 * rent_eur_m2 * area_m2 / price_eur
 
 
 def is_bargain(listing: Listing) -> bool:
@@ -61,7 +75,7 @@ def compute_gross_yield_pct(listing: Listing) -> float | None:
     rent_eur_m2 = listing.zone.monthly_rent_eur_m2
     if rent_eur_m2 is None:
         return None
-    return float(round(100 * 12 * rent_eur_m2 * listing.area_m2 / listing.price_eur, 1))
+    return float(round(compute_rent_yield_pct(rent_eur_m2, listing.area_m2, listing.price_eur), 1))
 
 
 def find_lowest_recent_price(history: Sequence[ListingPrice], now: datetime) -> Decimal:
@@ -93,4 +107,4 @@ def _is_within_zone_ratio(listing: Listing, max_ratio: Decimal) -> bool:
     median_eur_m2 = listing.zone.median_eur_m2
     if median_eur_m2 is None:
         return False
-    return listing.price_eur <= median_eur_m2 * listing.area_m2 * max_ratio
+    return listing.price_eur <= compute_price_limit(median_eur_m2, listing.area_m2, max_ratio)

@@ -10,7 +10,7 @@ from soglia.core.database import db
 from soglia.core.errors import NotFoundError
 from soglia.listings.models import PUBLIC_STATUSES, Listing
 from soglia.listings.public_responses import build_listing_card, build_listing_detail
-from soglia.market.match import build_match_score, explain_match
+from soglia.market.match import MATCH_SCORE, explain_match, get_score_parameters
 from soglia.market.match_schemas import Match
 from soglia.market.profiles import find_profile
 from soglia.market.schemas import MarketListing, MarketListingDetail
@@ -20,9 +20,10 @@ def list_market_listings(user_id: UUID, listing_ids: Sequence[UUID]) -> list[Mar
     """Return the cards in the order of `listing_ids`, whatever their status."""
     profile = find_profile(user_id)
     rows = db.session.execute(
-        select(Listing, build_match_score(profile) if profile else null())
+        select(Listing, MATCH_SCORE if profile else null())
         .where(Listing.id.in_(listing_ids))
-        .options(joinedload(Listing.zone), joinedload(Listing.seller))
+        .options(joinedload(Listing.zone), joinedload(Listing.seller)),
+        get_score_parameters(profile),
     )
     card_by_id = {
         listing.id: MarketListing(**dict(build_listing_card(listing)), match_score=score)

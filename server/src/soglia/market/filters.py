@@ -21,6 +21,7 @@ from sqlalchemy import (
     cast,
     exists,
     func,
+    type_coerce,
 )
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.types import TypeEngine
@@ -28,7 +29,12 @@ from sqlalchemy.types import TypeEngine
 from soglia.accounts.models import PassportStatus, User
 from soglia.cities.models import Zone
 from soglia.listings.models import Listing
-from soglia.listings.pricing import BARGAIN_PRICE_RATIO, get_recent_cut_start
+from soglia.listings.pricing import (
+    BARGAIN_PRICE_RATIO,
+    compute_price_limit,
+    compute_rent_yield_pct,
+    get_recent_cut_start,
+)
 from soglia.market import geometry
 from soglia.market.filter_schemas import Amenity, SearchFilters
 from soglia.market.streets import encode_street, is_on_street
@@ -36,14 +42,19 @@ from soglia.valuation.features import EnergyClass
 
 RISING_ZONE_MIN_GROWTH_PCT = 5
 
-ZONE_PRICE_EUR = Zone.median_eur_m2 * Listing.area_m2
-GROSS_YIELD_PCT = 100 * 12 * Zone.monthly_rent_eur_m2 * Listing.area_m2 / Listing.price_eur
+ZONE_PRICE_EUR = type_coerce(Zone.median_eur_m2 * Listing.area_m2, Numeric())
+"""Coerced, because SQLAlchemy casts a divisor to its type, and would infer the area's."""
+
+GROSS_YIELD_PCT = compute_rent_yield_pct(
+    Zone.monthly_rent_eur_m2, Listing.area_m2, Listing.price_eur
+)
 HAS_VERIFIED_SELLER = (
     exists()
     .where(User.id == Listing.seller_id, User.passport_status == PassportStatus.VERIFIED)
     .correlate(Listing)
 )
 
+_MAX_BARGAIN_PRICE = compute_price_limit(Zone.median_eur_m2, Listing.area_m2, BARGAIN_PRICE_RATIO)
 _TEXT_ARRAY = ARRAY(Text)
 
 
@@ -101,9 +112,7 @@ FILTER_RULES = {
     "has_recent_price_cut": FilterRule(
         Boolean(), lambda _: Listing.last_price_cut_at >= get_recent_cut_start()
     ),
-    "is_bargain": FilterRule(
-        Boolean(), lambda _: Listing.price_eur <= ZONE_PRICE_EUR * BARGAIN_PRICE_RATIO
-    ),
+    "is_bargain": FilterRule(Boolean(), lambda _: Listing.price_eur <= _MAX_BARGAIN_PRICE),
 }
 
 

@@ -5,7 +5,9 @@ Coordinates are projected metres: in degrees, PostgreSQL's tolerance admits poin
 
 from collections.abc import Sequence
 
+import numpy as np
 import shapely
+from shapely.geometry.base import BaseGeometry
 from sqlalchemy import ARRAY, ColumnElement, any_
 from sqlalchemy.types import UserDefinedType
 
@@ -14,6 +16,8 @@ from soglia.listings.models import PROJECTED_POINT
 
 MAX_VERTEX_COUNT = 100
 MIN_AREA_M2 = 400
+MIN_COMPACTNESS = 0.002
+"""Area over squared perimeter: that of a rectangle about 120 times as long as it is wide."""
 INITIAL_TOLERANCE_METERS = 1.0
 
 
@@ -47,18 +51,20 @@ def encode_box(west: float, south: float, east: float, north: float) -> str:
 
 
 def encode_stroke(stroke: Sequence[Sequence[float]]) -> list[str]:
-    """Return the `polygon` literals that `stroke` encloses; none for a tap or a line.
+    """Return the `polygon` literals that `stroke` encloses; none for a tap or a line."""
+    region = repair_stroke(stroke)
+    if region.area < max(MIN_AREA_M2, MIN_COMPACTNESS * region.length**2):
+        return []
+    return [_encode_points(polygon.exterior.coords[:-1]) for polygon in shapely.get_parts(region)]
 
-    `stroke` holds (longitude, latitude) pairs. It may be open and may cross itself.
-    """
+
+def repair_stroke(stroke: Sequence[Sequence[float]]) -> BaseGeometry:
+    """`stroke` holds (longitude, latitude) pairs. It may be open and may cross itself."""
     points = [project_point(lat, lng) for lng, lat in stroke]
-    line = _simplify_line(shapely.LineString([*points, points[0]]))
+    line = _simplify_line(shapely.LineString(np.array([*points, points[0]])))
     # `buffer(0)` loses half of a figure eight, and `make_valid` the inside of a double loop.
     faces = shapely.polygonize([shapely.union_all([line])])
-    area = shapely.union_all(shapely.get_parts(faces))
-    if area.area < MIN_AREA_M2:
-        return []
-    return [_encode_points(polygon.exterior.coords[:-1]) for polygon in shapely.get_parts(area)]
+    return shapely.union_all(shapely.get_parts(faces))
 
 
 def _encode_points(points: Sequence[Sequence[float]]) -> str:

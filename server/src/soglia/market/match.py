@@ -1,15 +1,27 @@
-"""The match score, as one SQL expression that sorts, alerts and explains.
-
-A `MatchProfile` instance contributes bound values; the class contributes its columns.
-"""
+"""The match score, as one SQL expression that sorts, alerts and explains."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 from functools import reduce
 from operator import add
+from types import SimpleNamespace
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Double, any_, case, cast, func, literal, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Double,
+    Integer,
+    SQLColumnExpression,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal,
+    literal_column,
+    select,
+)
 
 from soglia.core.database import db
 from soglia.listings.models import Listing
@@ -18,7 +30,7 @@ from soglia.market.geometry import POLYGON_ARRAY, is_in_polygons
 from soglia.market.match_schemas import CriterionName, Match, MatchCriterion
 from soglia.market.models import MatchProfile
 
-ZERO_CREDIT_DEVIATION = 0.2
+ZERO_CREDIT_DEVIATION = Decimal("0.2")
 """A price this far over the budget, or an area this far under the minimum, earns no points."""
 
 _FLOAT_TOLERANCE = 1e-10
@@ -28,7 +40,15 @@ _SCORE_THRESHOLDS = [
 ]
 """The least unrounded value of each score from 1 to 100: half rounds up, except to 100."""
 
-Profile = MatchProfile | type[MatchProfile]
+_ZERO, _ONE = literal_column("0", Integer), literal_column("1", Integer)
+_PROFILE_PARAMETERS = SimpleNamespace(
+    **{
+        name: cast(bindparam(f"profile_{name}"), getattr(MatchProfile, name).type)
+        for name in ("budget_max", "min_area_m2", "zone_ids", "polygons", "needs")
+    }
+)
+
+ProfileColumns = type[MatchProfile] | SimpleNamespace
 
 
 @dataclass(frozen=True)
@@ -41,53 +61,25 @@ class _Criterion:
     credit: ColumnElement[Any]
 
 
-def build_match_score(profile: Profile) -> ColumnElement[int]:
-    """Return the score of a `Listing` row, from 0 to 100."""
-    criteria = _build_criteria(profile)
-    points = [case((item.is_set, item.credit * item.weight), else_=0) for item in criteria]
-    weights = [case((item.is_set, item.weight), else_=0) for item in criteria]
-    unrounded_score = reduce(add, points) * 100 / cast(reduce(add, weights), Double)
-    # Unlike a CASE around a rounding, `width_bucket` evaluates its operand once per row.
-    return func.width_bucket(unrounded_score, literal(_SCORE_THRESHOLDS, ARRAY(Double)))
+def _build_linear_credit(
+    deviation: ColumnElement[Any], target: SQLColumnExpression[Any]
+) -> ColumnElement[Any]:
+    max_deviation = target * ZERO_CREDIT_DEVIATION
+    return case(
+        (deviation <= _ZERO, _ONE),
+        (deviation >= max_deviation, _ZERO),
+        else_=_ONE - cast(deviation, Double) / cast(max_deviation, Double),
+    ).cast(Double)
 
 
-def explain_match(profile: MatchProfile, listing: Listing) -> Match:
-    criteria = _build_criteria(profile)
-    credit_columns = [case((item.is_set, item.credit)) for item in criteria]
-    score, *credits = db.session.execute(
-        select(build_match_score(profile), *credit_columns).where(Listing.id == listing.id)
-    ).one()
-    set_criteria = [pair for pair in zip(criteria, credits, strict=True) if pair[1] is not None]
-    scale = 100 / sum(criterion.weight for criterion, _ in set_criteria)
-    return Match(
-        score=score,
-        criteria=[
-            MatchCriterion(
-                name=criterion.name,
-                points=round(criterion.weight * scale * credit, 4),
-                max_points=round(criterion.weight * scale, 4),
-                is_met=credit == 1,
-            )
-            for criterion, credit in set_criteria
-        ],
-        met_needs=[need for need in profile.needs if getattr(listing, need)],
-        unmet_needs=[need for need in profile.needs if not getattr(listing, need)],
-    )
-
-
-def _build_criteria(profile: Profile) -> list[_Criterion]:
-    def get_value(column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
-        return cast(getattr(profile, column.key), column.type)
-
-    budget = get_value(MatchProfile.budget_max)
-    min_area = get_value(MatchProfile.min_area_m2)
-    zone_ids = get_value(MatchProfile.zone_ids)
-    needs = get_value(MatchProfile.needs)
-    polygons = cast(profile.polygons, POLYGON_ARRAY)
-    is_in_location = (Listing.zone_id == any_(zone_ids)) | is_in_polygons(polygons)
+def _build_criteria(profile: ProfileColumns) -> list[_Criterion]:
+    budget, min_area = profile.budget_max, profile.min_area_m2
+    is_in_zones = Listing.zone_id == any_(profile.zone_ids)
+    is_in_location = is_in_zones | is_in_polygons(cast(profile.polygons, POLYGON_ARRAY))
+    need_count = func.cardinality(profile.needs)
     met_needs = [
-        case(((any_(needs) == amenity.value) & getattr(Listing, amenity), 1), else_=0)
-        for amenity in Amenity
+        case(((any_(profile.needs) == need.value) & getattr(Listing, need), _ONE), else_=_ZERO)
+        for need in Amenity
     ]
     return [
         _Criterion(
@@ -105,20 +97,58 @@ def _build_criteria(profile: Profile) -> list[_Criterion]:
         _Criterion(
             CriterionName.LOCATION,
             weight=25,
-            is_set=func.cardinality(zone_ids) + func.cardinality(polygons) > 0,
-            credit=case((is_in_location, 1), else_=0),
+            is_set=func.cardinality(profile.zone_ids) + func.cardinality(profile.polygons) > _ZERO,
+            credit=case((is_in_location, _ONE), else_=_ZERO),
         ),
         _Criterion(
             CriterionName.NEEDS,
             weight=10,
-            is_set=func.cardinality(needs) > 0,
-            credit=reduce(add, met_needs) / cast(func.cardinality(needs), Double),
+            is_set=need_count > _ZERO,
+            credit=reduce(add, met_needs) / cast(need_count, Double),
         ),
     ]
 
 
-def _build_linear_credit(
-    deviation: ColumnElement[Any], target: ColumnElement[Any]
-) -> ColumnElement[Any]:
-    penalty = cast(deviation, Double) / (cast(target, Double) * ZERO_CREDIT_DEVIATION)
-    return 1 - func.greatest(0, func.least(1, penalty), type_=Double)
+def build_match_score(profile: ProfileColumns) -> ColumnElement[int]:
+    """Return the score of a `Listing` row, from 0 to 100."""
+    criteria = _build_criteria(profile)
+    points = [case((item.is_set, item.credit * item.weight), else_=_ZERO) for item in criteria]
+    weights = [case((item.is_set, item.weight), else_=_ZERO) for item in criteria]
+    unrounded_score = reduce(add, points) * 100 / cast(reduce(add, weights), Double)
+    # Unlike a CASE around a rounding, `width_bucket` evaluates its operand once per row.
+    return func.width_bucket(unrounded_score, literal(_SCORE_THRESHOLDS, ARRAY(Double)))
+
+
+# Built once, because constructing the expression takes longer than a typical search.
+MATCH_SCORE = build_match_score(_PROFILE_PARAMETERS)
+"""The score for one profile. Execute its statement with `get_score_parameters`."""
+
+_CRITERIA = _build_criteria(_PROFILE_PARAMETERS)
+
+
+def get_score_parameters(profile: MatchProfile | None) -> dict[str, object]:
+    if profile is None:
+        return {}
+    return {f"profile_{name}": getattr(profile, name) for name in vars(_PROFILE_PARAMETERS)}
+
+
+def explain_match(profile: MatchProfile, listing: Listing) -> Match:
+    credit_columns = [case((item.is_set, item.credit)) for item in _CRITERIA]
+    statement = select(MATCH_SCORE, *credit_columns).where(Listing.id == listing.id)
+    score, *credits = db.session.execute(statement, get_score_parameters(profile)).one()
+    set_criteria = [pair for pair in zip(_CRITERIA, credits, strict=True) if pair[1] is not None]
+    scale = 100 / sum(criterion.weight for criterion, _ in set_criteria)
+    return Match(
+        score=score,
+        criteria=[
+            MatchCriterion(
+                name=criterion.name,
+                points=round(criterion.weight * scale * credit, 4),
+                max_points=round(criterion.weight * scale, 4),
+                is_met=credit == 1,
+            )
+            for criterion, credit in set_criteria
+        ],
+        met_needs=[need for need in profile.needs if getattr(listing, need)],
+        unmet_needs=[need for need in profile.needs if not getattr(listing, need)],
+    )

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, func, select, tuple_
+from sqlalchemy import Select, SQLColumnExpression, func, null, select, tuple_
 
 from soglia.cities.models import Zone
 from soglia.core.database import db
@@ -12,6 +12,7 @@ from soglia.listings.models import IS_ACTIVE, Listing
 from soglia.market.cards import list_market_listings
 from soglia.market.filter_schemas import SearchFilters
 from soglia.market.filters import RISING_ZONE_MIN_GROWTH_PCT, build_conditions
+from soglia.market.match import get_score_parameters
 from soglia.market.profiles import find_profile
 from soglia.market.schemas import MarketListingPage, QuickPickCounts, SearchRequest
 from soglia.market.sorting import build_sort_order
@@ -38,19 +39,26 @@ def select_matching(
 
 def search_listings(user_id: UUID, request: SearchRequest) -> MarketListingPage:
     profile = find_profile(user_id)
-    order = build_sort_order(request.sort, profile)
-    statement = select_matching(request, *order.keys)
+    order = build_sort_order(request.sort, has_profile=profile is not None)
+    # A drawn area is scanned whole, so the scan also counts. Other pages may stop early.
+    total = func.count().over() if request.drawn_area else null()
+    matches = select_matching(request, total.label("total"), *order.keys).subquery()
+    _, *keys = matches.columns
+    statement = select(matches).order_by(
+        *(key.desc() if order.is_descending else key for key in keys)
+    )
     if request.cursor is not None:
-        key_types = [key.type.python_type for key in order.keys]
-        keyset, cursor = tuple_(*order.keys), tuple(decode_cursor(request.cursor, key_types))
+        cursor = tuple(decode_cursor(request.cursor, [key.type.python_type for key in keys]))
+        keyset = tuple_(*keys)
         statement = statement.where(keyset < cursor if order.is_descending else keyset > cursor)
-    ordering = [key.desc() if order.is_descending else key for key in order.keys]
-    rows = db.session.execute(statement.order_by(*ordering).limit(request.limit + 1)).all()
+    rows = db.session.execute(
+        statement.limit(request.limit + 1), get_score_parameters(profile)
+    ).all()
     page_rows = rows[: request.limit]
     return MarketListingPage(
         items=list_market_listings(user_id, [row.id for row in page_rows]),
-        next_cursor=encode_cursor(list(page_rows[-1])) if len(rows) > request.limit else None,
-        total=count_listings(request),
+        next_cursor=encode_cursor(page_rows[-1][1:]) if len(rows) > request.limit else None,
+        total=rows[0].total if rows and request.drawn_area else count_listings(request),
     )
 
 

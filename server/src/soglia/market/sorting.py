@@ -7,8 +7,7 @@ from sqlalchemy import ColumnElement, Double, SQLColumnExpression, cast, func
 
 from soglia.listings.models import Listing
 from soglia.market.filters import GROSS_YIELD_PCT, ZONE_PRICE_EUR
-from soglia.market.match import build_match_score
-from soglia.market.models import MatchProfile
+from soglia.market.match import MATCH_SCORE
 from soglia.market.schemas import ListingSort
 
 _UNKNOWN_KEY = 1e300
@@ -23,10 +22,10 @@ class SortOrder:
     is_descending: bool
 
 
-def build_sort_order(sort: ListingSort, profile: MatchProfile | None) -> SortOrder:
+def build_sort_order(sort: ListingSort, *, has_profile: bool) -> SortOrder:
     match sort:
-        case ListingSort.MATCH if profile is not None:
-            score = cast(build_match_score(profile), Double)
+        case ListingSort.MATCH if has_profile:
+            score = cast(MATCH_SCORE, Double)
             return _build_order(score, Listing.published_at, is_descending=True)
         case ListingSort.MATCH | ListingSort.NEWEST:
             return _build_order(Listing.published_at, is_descending=True)
