@@ -46,6 +46,7 @@ export function buildAppraisal({
   id = 'appraisal-1',
   date = '2027-01-08',
   isInFittedArea = true,
+  comparables = [] as object[],
   ...overrides
 } = {}) {
   return buildValuation({
@@ -60,7 +61,7 @@ export function buildAppraisal({
     askingPrice: 334_000,
     askingPriceLow: 275_000,
     askingPriceHigh: 405_000,
-    appraisal: { id, date, comparableCount: 0, isInFittedArea },
+    appraisal: { id, date, comparableCount: comparables.length, comparables, isInFittedArea },
     ...overrides,
   });
 }

@@ -375,6 +375,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["expenses"],
       }),
+      countComparables: build.query<
+        CountComparablesApiResponse,
+        CountComparablesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/comparables/count`,
+        }),
+        providesTags: ["appraisal"],
+      }),
       removeHomeCover: build.mutation<
         RemoveHomeCoverApiResponse,
         RemoveHomeCoverApiArg
@@ -1054,6 +1063,10 @@ export type UpdateBillApiArg = {
   billId: string;
   updateBillRequest: UpdateBillRequest;
 };
+export type CountComparablesApiResponse = /** status 200 OK */ ComparableCount;
+export type CountComparablesApiArg = {
+  homeId: string;
+};
 export type RemoveHomeCoverApiResponse = /** status 200 OK */ HomeResponse;
 export type RemoveHomeCoverApiArg = {
   homeId: string;
@@ -1378,8 +1391,17 @@ export type PartialAppraisal = {
   pendingFactorNames: FactorName[];
   zoneEurM2: number;
 };
+export type AppraisalComparable = {
+  areaM2: number;
+  distanceMeters: number;
+  isSold: boolean;
+  priceEur: number;
+  rooms: number | null;
+  street: string | null;
+};
 export type AppraisalSummary = {
   comparableCount: number;
+  comparables: AppraisalComparable[];
   date: string;
   id: string;
   isInFittedArea: boolean;
@@ -2073,6 +2095,9 @@ export type UpdateBillRequest = {
   periodStart?: string;
   unit?: string | null;
 };
+export type ComparableCount = {
+  count: number;
+};
 export type PhotoUploadForm = {
   file: Blob;
 };
@@ -2657,6 +2682,8 @@ export const {
   useCreateBillMutation,
   useDeleteBillMutation,
   useUpdateBillMutation,
+  useCountComparablesQuery,
+  useLazyCountComparablesQuery,
   useRemoveHomeCoverMutation,
   useReplaceHomeCoverMutation,
   useListEntriesQuery,

@@ -530,6 +530,7 @@ def upgrade() -> None:
         sa.Column("zone_name", sa.Text(), nullable=False),
         sa.Column("features_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("comparable_count", sa.Integer(), nullable=False),
+        sa.Column("comparables", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("is_in_fitted_area", sa.Boolean(), nullable=False),
         sa.Column("median_error_pct", sa.Double(), nullable=False),
         sa.ForeignKeyConstraint(

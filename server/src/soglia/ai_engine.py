@@ -1,11 +1,12 @@
 """The service behind the paid jobs. Each domain declares the protocol of its own method."""
 
+from collections.abc import Sequence
 from decimal import Decimal
 from typing import Protocol
 
 from soglia.appraisal.engine import Appraiser
 from soglia.appraisal.model.appraise import compute_appraisal
-from soglia.appraisal.model.records import Appraisal, LocatedHome
+from soglia.appraisal.model.records import Appraisal, Comparable, LocatedHome
 from soglia.bill_reading.reader import read_bill
 from soglia.bill_reading.reading import BillReading
 from soglia.bill_reading.service import BillReader
@@ -27,8 +28,8 @@ class AiEngine(Appraiser, BillReader, ListingWriter, RenovationQuoter, Protocol)
 class LocalAiEngine:
     """Runs the domains' own models in the calling process."""
 
-    def appraise_home(self, home: LocatedHome) -> Appraisal:
-        return compute_appraisal(home)
+    def appraise_home(self, home: LocatedHome, comparables: Sequence[Comparable]) -> Appraisal:
+        return compute_appraisal(home, comparables)
 
     def quote_renovation(
         self, plan: RenovationPlan, features: HomeFeatures, current_value: Decimal | None

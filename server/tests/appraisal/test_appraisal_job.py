@@ -23,10 +23,10 @@ def edit_during_job(client, home, services, monkeypatch):
     run_engine = services.ai_engine.appraise_home
 
     def schedule_edit(**fields):
-        def edit_and_run_engine(model_input):
+        def edit_and_run_engine(*inputs):
             with ThreadPoolExecutor() as executor:
                 executor.submit(update_home, client, home, **fields).result()
-            return run_engine(model_input)
+            return run_engine(*inputs)
 
         monkeypatch.setattr(services.ai_engine, "appraise_home", edit_and_run_engine)
 

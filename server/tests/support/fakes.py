@@ -72,7 +72,7 @@ class FakeAiEngine:
     def __init__(self):
         self.appraisal_deltas = {FactorName.LOCATION: 10.0, FactorName.FLOOR: -5.0}
 
-    def appraise_home(self, home):
+    def appraise_home(self, home, comparables):
         deltas = self.appraisal_deltas
         value = apply_deltas(home.base_value, deltas.values())
         return Appraisal(
@@ -87,7 +87,7 @@ class FakeAiEngine:
             asking_price=apply_deltas(value, [8]),
             asking_price_low=apply_deltas(value, [-10]),
             asking_price_high=apply_deltas(value, [30]),
-            comparable_count=0,
+            comparable_count=len(comparables),
             is_in_fitted_area=True,
             median_error_pct=10.5,
         )

@@ -4,3 +4,4 @@ export { AppraisalBar } from './AppraisalBar';
 export { AppraisalHistory } from './AppraisalHistory';
 export { AppraisalJobScreen } from './AppraisalJobScreen';
 export { AskingPriceCard } from './AskingPriceCard';
+export { ComparableList } from './ComparableList';

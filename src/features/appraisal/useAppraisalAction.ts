@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getEditHomeHref, type Home } from '@/features/homes';
 import { usePaidAction, type Job, type PaidAction } from '@/features/jobs';
-import { useFormatter } from '@/format';
 import type { Action } from '@/ui';
+
+import { useAppraisalNote } from './useAppraisalNote';
 
 interface AppraisalAction {
   action: PaidAction;
@@ -14,8 +15,7 @@ interface AppraisalAction {
 
 export function useAppraisalAction(home: Home, onStarted?: (job: Job) => void): AppraisalAction {
   const { t } = useTranslation('appraisal');
-  const { formatDate } = useFormatter();
-  const appraisal = home.valuation?.appraisal;
+  const note = useAppraisalNote(home);
   const alternative = {
     label: t('progress.alternative'),
     onPress: () => router.navigate(getEditHomeHref(home.id)),
@@ -23,7 +23,7 @@ export function useAppraisalAction(home: Home, onStarted?: (job: Job) => void): 
   const action = usePaidAction({
     kind: 'appraisal',
     homeId: home.id,
-    note: appraisal ? t('action.unchanged', { date: formatDate(appraisal.date) }) : undefined,
+    note,
     alternative,
     onStarted,
   });

@@ -6,6 +6,7 @@ import {
   AppraisalBar,
   AppraisalHistory,
   AskingPriceCard,
+  ComparableList,
 } from '@/features/appraisal';
 import { AddBillBar } from '@/features/billScan';
 import { FinancesSection } from '@/features/finances';
@@ -41,6 +42,7 @@ function ValueContent({ home }: SectionProps): ReactElement {
       afterEstimate={<AskingPriceCard home={home} />}
       afterFactors={
         <>
+          <ComparableList home={home} />
           {home.valuation && <AccuracyLink />}
           <AppraisalHistory home={home} />
         </>

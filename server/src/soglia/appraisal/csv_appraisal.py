@@ -59,7 +59,7 @@ def _appraise_row(
     if zone_id is None or zone_id not in zone_prices:
         return None
     home = LocatedHome(features, lat, lng, zone_id, zone_prices[zone_id])
-    return get_appraiser().appraise_home(home)
+    return get_appraiser().appraise_home(home, comparables=())
 
 
 def _list_prices(appraisal: Appraisal | None) -> list[Decimal | None]:

@@ -7,6 +7,7 @@ from uuid import UUID
 from soglia.ai_jobs.handlers import JobContext, JobFailedError, define_job
 from soglia.ai_jobs.schemas import JobRequest
 from soglia.appraisal.engine import get_appraiser
+from soglia.appraisal.inputs import ListedComparable, build_located_home, find_comparables
 from soglia.appraisal.model.records import Appraisal, LocatedHome
 from soglia.appraisal.schemas import PartialAppraisal
 from soglia.cities.models import Zone
@@ -22,32 +23,25 @@ from soglia.valuation.estimate import Factor, round_to_euro
 
 
 def _check_zone_price(home: Home, _request: JobRequest) -> None:
-    if _build_model_input(home) is None:
+    if build_located_home(home) is None:
         raise ApiError(HTTPStatus.CONFLICT, "no_zone_price", f"Home {home.id} has no zone price")
 
 
 def _run_appraisal(context: JobContext[JobRequest]) -> ValuationResponse:
-    model_input = _build_model_input(context.home)
+    model_input = build_located_home(context.home)
     if model_input is None:
         raise JobFailedError("no_zone_price")
-    appraisal = get_appraiser().appraise_home(model_input)
+    comparables = find_comparables(context.home.owner_id, model_input)
+    appraisal = get_appraiser().appraise_home(model_input, comparables)
     _report_factors(context, model_input, appraisal.estimate.factors)
 
     home = context.lock_home()
-    if home.zone is None or _build_model_input(home) != model_input:
+    if home.zone is None or build_located_home(home) != model_input:
         raise JobFailedError("home_changed")
-    valuation = _record_appraisal(context.job_id, home, home.zone, appraisal)
+    valuation = _record_appraisal(context.job_id, home, home.zone, appraisal, comparables)
     copy_zones_and_estimates([home.id])
     invalidate_user_caches([home.owner_id], "homes", "appraisal")
     return ValuationResponse.model_validate(valuation)
-
-
-def _build_model_input(home: Home) -> LocatedHome | None:
-    """Return `None` if `home` has no zone price."""
-    zone = home.zone
-    if home.lat is None or home.lng is None or zone is None or zone.median_eur_m2 is None:
-        return None
-    return LocatedHome(home.features, home.lat, home.lng, zone.id, zone.median_eur_m2)
 
 
 def _report_factors(
@@ -63,7 +57,9 @@ def _report_factors(
         context.report_progress(count / len(factors), factor["name"], partial_result)
 
 
-def _record_appraisal(job_id: UUID, home: Home, zone: Zone, appraisal: Appraisal) -> Valuation:
+def _record_appraisal(
+    job_id: UUID, home: Home, zone: Zone, appraisal: Appraisal, comparables: list[ListedComparable]
+) -> Valuation:
     valuation = Valuation(
         id=job_id,
         home_id=home.id,
@@ -80,6 +76,9 @@ def _record_appraisal(job_id: UUID, home: Home, zone: Zone, appraisal: Appraisal
             zone_name=zone.name,
             features=home.features,
             comparable_count=appraisal.comparable_count,
+            comparables=[
+                item.summary.model_dump(mode="json", by_alias=False) for item in comparables
+            ],
             is_in_fitted_area=appraisal.is_in_fitted_area,
             median_error_pct=appraisal.median_error_pct,
         ),

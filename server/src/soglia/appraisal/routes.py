@@ -11,7 +11,7 @@ from soglia.ai_jobs.service import start_job
 from soglia.appraisal import service
 from soglia.appraisal.job import APPRAISAL_JOB
 from soglia.appraisal.model.accuracy import get_accuracy
-from soglia.appraisal.schemas import AccuracyResponse, AppraisalJobResponse
+from soglia.appraisal.schemas import AccuracyResponse, AppraisalJobResponse, ComparableCount
 from soglia.core.endpoint import Access, endpoint
 from soglia.core.pagination import PageQuery
 from soglia.core.pdf import PdfQuery, send_pdf
@@ -34,6 +34,14 @@ def start_appraisal(headers: JobHeaders, json: JobRequest) -> AppraisalJobRespon
 def get_appraisal_accuracy() -> AccuracyResponse:
     """Return the measured error of the current model."""
     return AccuracyResponse.model_validate(get_accuracy())
+
+
+@blueprint.get("/homes/<uuid:home_id>/comparables/count")
+@endpoint(Access.USER)
+def count_comparables(home_id: UUID) -> ComparableCount:
+    """Count the listings that an appraisal would use now, free."""
+    home = get_owned_home(get_authenticated_user().id, home_id)
+    return ComparableCount(count=service.count_comparables(home))
 
 
 @blueprint.get("/homes/<uuid:home_id>/appraisals")

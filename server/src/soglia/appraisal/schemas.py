@@ -19,6 +19,10 @@ class AppraisalJobResponse(JobResponse[ValuationResponse, PartialAppraisal]):
     pass
 
 
+class ComparableCount(ResponseSchema):
+    count: int
+
+
 class AccuracyResponse(ResponseSchema):
     """Cross-validated against the asking prices of `listingCount` listings of `dataYear`."""
 

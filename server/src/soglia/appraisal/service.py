@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from soglia.appraisal.inputs import build_located_home, find_comparables
 from soglia.appraisal.report import AppraisalReport
 from soglia.core.database import db
 from soglia.core.errors import NotFoundError
@@ -19,6 +20,11 @@ def list_appraisals(home: Home, query: PageQuery) -> Page[Valuation]:
         Valuation.home_id == home.id, Valuation.id == Valuation.appraisal_id
     )
     return fetch_page(statement, query, [Valuation.sequence_number], descending=True)
+
+
+def count_comparables(home: Home) -> int:
+    located_home = build_located_home(home)
+    return len(find_comparables(home.owner_id, located_home)) if located_home else 0
 
 
 def build_report(home: Home, valuation_id: UUID, language: Language) -> PdfReport:

@@ -31,6 +31,7 @@ class AppraisalRecord(Base):
     zone_name: Mapped[str]
     features_json: Mapped[dict[str, Any]] = mapped_column(JSONB)
     comparable_count: Mapped[int]
+    comparables: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     is_in_fitted_area: Mapped[bool]
     median_error_pct: Mapped[float]
 

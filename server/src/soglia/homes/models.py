@@ -1,7 +1,6 @@
 """Homes and their recorded valuations."""
 
 import datetime
-from dataclasses import fields
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID, uuid4
@@ -19,7 +18,13 @@ from soglia.homes.appraisal_models import AppraisalRecord
 from soglia.homes.mortgage_models import Mortgage
 from soglia.photos.models import Photo
 from soglia.valuation.estimate import Factor, ValuationSource, multiply_deltas, round_to_euro
-from soglia.valuation.features import Condition, EnergyClass, HomeFeatures, PropertyType
+from soglia.valuation.features import (
+    Condition,
+    EnergyClass,
+    HomeFeatures,
+    PropertyType,
+    read_features,
+)
 
 
 class CadastralCategory(StrEnum):
@@ -91,9 +96,7 @@ class Home(Base):
 
     @property
     def features(self) -> HomeFeatures:
-        return HomeFeatures(
-            **{field.name: getattr(self, field.name) for field in fields(HomeFeatures)}
-        )
+        return read_features(self)
 
 
 class Valuation(Base):

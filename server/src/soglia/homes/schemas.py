@@ -115,10 +115,22 @@ class ValuationFactor(ResponseSchema):
     delta_pct: float
 
 
+class AppraisalComparable(ResponseSchema):
+    """A listing as the appraisal found it. `distanceMeters` is to its public point."""
+
+    street: str | None
+    distance_meters: int
+    price_eur: Euros
+    area_m2: float
+    rooms: int | None
+    is_sold: bool
+
+
 class AppraisalSummary(ResponseSchema):
     id: UUID
     date: datetime.date
     comparable_count: int
+    comparables: list[AppraisalComparable]
     is_in_fitted_area: bool
 
 

@@ -1,6 +1,6 @@
 """The features of a home that a valuation reads."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from decimal import Decimal
 from enum import StrEnum, auto
 
@@ -54,3 +54,10 @@ class HomeFeatures:
     garden: bool | None = None
     cellar: bool | None = None
     parking: bool | None = None
+
+
+def read_features(record: object) -> HomeFeatures:
+    """`record` has an attribute for each feature."""
+    return HomeFeatures(
+        **{field.name: getattr(record, field.name) for field in fields(HomeFeatures)}
+    )

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Sequence
+from typing import TypeVar
 
 import numpy as np
 
@@ -18,23 +19,25 @@ MAX_RESIDUAL = 0.4
 MODEL_WEIGHT = 4
 """The model's own prediction counts as this many comparables at the home's address."""
 
+ComparableT = TypeVar("ComparableT", bound=Comparable)
 
-def select_comparables(home: LocatedHome, candidates: Sequence[Comparable]) -> list[Comparable]:
+
+def select_comparables(home: LocatedHome, candidates: Sequence[ComparableT]) -> list[ComparableT]:
     """Return the nearest candidates whose price is plausible for their zone."""
     comparables = [
         candidate
         for candidate in candidates
-        if _measure_distance(home, candidate) <= MAX_DISTANCE_METERS
+        if measure_distance(home, candidate.home) <= MAX_DISTANCE_METERS
         and MIN_PRICE_RATIO <= candidate.price_ratio <= MAX_PRICE_RATIO
     ]
-    comparables.sort(key=lambda comparable: _measure_distance(home, comparable))
+    comparables.sort(key=lambda comparable: measure_distance(home, comparable.home))
     return comparables[:MAX_COMPARABLE_COUNT]
 
 
 def compute_comparables_effect(
     home: LocatedHome, comparables: Sequence[Comparable], prices: PriceModel
 ) -> float:
-    distances: FloatArray = np.array([_measure_distance(home, item) for item in comparables])
+    distances: FloatArray = np.array([measure_distance(home, item.home) for item in comparables])
     weights = 1 / (1 + (distances / HALF_WEIGHT_DISTANCE_METERS) ** 2)
     residuals = [compute_residual(comparable, prices) for comparable in comparables]
     weighted_sum = weights @ np.clip(residuals, -MAX_RESIDUAL, MAX_RESIDUAL)
@@ -47,6 +50,5 @@ def compute_residual(listing: Comparable, prices: PriceModel) -> float:
     return listing.log_ratio - float(prices.predict([listing.home.features], location)[0])
 
 
-def _measure_distance(home: LocatedHome, comparable: Comparable) -> float:
-    other = comparable.home
+def measure_distance(home: LocatedHome, other: LocatedHome) -> float:
     return math.hypot(*project_to_meters(other.lat, other.lng, origin=(home.lat, home.lng)))
