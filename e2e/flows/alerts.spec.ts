@@ -1,23 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { simulateValueChange } from '../support/alerts';
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
-
-const CONNECT_PACKET = '40';
-
-/** Opens `path`, and resolves once the server has accepted the app's socket. */
-async function openConnectedPage(page: Page, path: string) {
-  const connection = new Promise<void>((resolve) => {
-    page.on('websocket', (socket) =>
-      socket.on('framereceived', ({ payload }) => {
-        if (String(payload).startsWith(CONNECT_PACKET)) resolve();
-      }),
-    );
-  });
-  await page.goto(path);
-  await connection;
-}
+import { openConnectedPage } from '../support/sockets';
 
 test('a value alert arrives live and leads to the value of its home', async ({ page, account }) => {
   const home = await createHome(account);

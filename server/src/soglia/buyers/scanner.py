@@ -22,6 +22,7 @@ from sqlalchemy.dialects.postgresql import distinct_on, insert
 from soglia.alerts.models import Alert, AlertKind
 from soglia.alerts.service import announce_new_alerts
 from soglia.buyers.models import Favourite, SavedSearch
+from soglia.cities.models import Zone
 from soglia.core.database import db
 from soglia.core.realtime import invalidate_user_caches
 from soglia.listings import pricing
@@ -46,7 +47,7 @@ def alert_buyers(listing_id: UUID, *, is_price_cut: bool) -> None:
     recipients_by_kind: dict[AlertKind, Subquery] = {}
     if is_price_cut:
         recipients_by_kind[AlertKind.FAVOURITE] = _select_favourites(listing_id)
-    recipients_by_kind[AlertKind.SEARCH] = _select_matching_searches(listing_id)
+    recipients_by_kind[AlertKind.SEARCH] = _select_matching_searches(listing)
     if pricing.is_bargain(listing):
         recipients_by_kind[AlertKind.BARGAIN] = _select_matching_profiles(listing_id)
 
@@ -61,7 +62,7 @@ def _select_favourites(listing_id: UUID) -> Subquery:
     return select(Favourite.user_id).filter_by(listing_id=listing_id).subquery()
 
 
-def _select_matching_searches(listing_id: UUID) -> Subquery:
+def _select_matching_searches(listing: Listing) -> Subquery:
     """Select the newest matching search of each user."""
     values = (
         func.jsonb_to_record(SavedSearch.filter_values)
@@ -78,7 +79,8 @@ def _select_matching_searches(listing_id: UUID) -> Subquery:
         .join(Listing.zone)
         .join(SavedSearch, SavedSearch.alert.is_(True))
         .join(values, true())
-        .where(Listing.id == listing_id, *conditions)
+        # Without the zone's id, the planner may join every search to every zone first.
+        .where(Listing.id == listing.id, Zone.id == listing.zone_id, *conditions)
         .ext(distinct_on(SavedSearch.user_id))
         .order_by(SavedSearch.user_id, SavedSearch.created_at.desc())
         .subquery()
