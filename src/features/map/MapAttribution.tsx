@@ -15,11 +15,7 @@ export function MapAttribution({ cityId, bottom }: MapAttributionProps): ReactEl
   const { t } = useTranslation('map');
   const { data: cityList } = useListCitiesQuery(undefined, { refetchOnMountOrArgChange: false });
   const city = cityList?.items.find(({ id }) => id === cityId);
-  const credits = compact([
-    city?.hasApproximateOutlines && t('approximateOutlines'),
-    city?.mapAttribution,
-    t('zoneAttribution'),
-  ]);
+  const credits = compact([city?.mapAttribution, t('zoneAttribution')]).join(' · ');
 
   return (
     <View className="absolute inset-x-3 items-center" style={{ bottom, pointerEvents: 'none' }}>
@@ -29,9 +25,9 @@ export function MapAttribution({ cityId, bottom }: MapAttributionProps): ReactEl
           color="secondary"
           maxFontSizeMultiplier={1.2}
           className="text-center"
-          style={{ fontSize: 10, letterSpacing: 0 }}
+          style={{ fontSize: 10, lineHeight: 13, letterSpacing: 0 }}
         >
-          {credits.join(' · ')}
+          {city?.hasApproximateOutlines ? `${t('approximateOutlines')}\n${credits}` : credits}
         </Text>
       </View>
     </View>

@@ -26,7 +26,9 @@ import { ZoneSheet } from './ZoneSheet';
 /** The share of the view, around its centre, that the floating controls leave clear. */
 const CLEAR_WIDTH_RATIO = 0.75;
 const CLEAR_HEIGHT_RATIO = 0.42;
-const ATTRIBUTION_HEIGHT = 12;
+/** The attribution starts in the margin above the dock, and can take two lines. */
+const ATTRIBUTION_OFFSET = -12;
+const BOTTOM_CONTROLS_OFFSET = 22;
 
 interface MarketMapProps {
   /** Read once: give the map a new `key` for another city. */
@@ -106,7 +108,7 @@ export function MarketMap({
         overlays={overlays}
         markers={markers}
         pressableLayerId={ZONE_FILL_LAYER_ID}
-        attributionOffset={bottomClearance - ATTRIBUTION_HEIGHT}
+        attributionOffset={bottomClearance + ATTRIBUTION_OFFSET}
         onPress={handleMapPress}
         onViewportChange={setViewport}
       />
@@ -126,7 +128,7 @@ export function MarketMap({
           <View
             pointerEvents="box-none"
             className="absolute inset-x-0 gap-2.5"
-            style={{ bottom: bottomClearance + ATTRIBUTION_HEIGHT }}
+            style={{ bottom: bottomClearance + BOTTOM_CONTROLS_OFFSET }}
           >
             <View className="self-center">{listButton}</View>
             {selectedPin && (

@@ -2,12 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import {
-  useErrorMessage,
-  useSearchListingsQuery,
-  type ListingPin,
-  type SearchFilters,
-} from '@/api';
+import { pagedApi, useErrorMessage, type ListingPin, type SearchFilters } from '@/api';
 import { ListingRow } from '@/features/listings';
 import { Card, Skeleton, SkeletonGroup } from '@/ui';
 
@@ -29,10 +24,13 @@ export function PinPreview({ pin, filters, onClose }: PinPreviewProps): ReactEle
   const { t } = useTranslation('map');
   const getErrorMessage = useErrorMessage();
   const { width } = useWindowDimensions();
-  const { currentData, error, isFetching, refetch } = useSearchListingsQuery({
-    searchRequest: { ...filters, viewport: pin.bounds, sort: 'price_ascending', limit: 100 },
-  });
-  const listings = currentData?.items;
+  const { currentData, error, isFetching, refetch, fetchNextPage } =
+    pagedApi.useGetListingFeedInfiniteQuery({
+      ...filters,
+      viewport: pin.bounds,
+      sort: 'price_ascending',
+    });
+  const listings = currentData?.pages.flatMap((page) => page.items);
 
   if (!listings) {
     return error && !isFetching ? (
@@ -69,6 +67,7 @@ export function PinPreview({ pin, filters, onClose }: PinPreviewProps): ReactEle
           <ListingRow listing={item} />
         </View>
       )}
+      onEndReached={() => void fetchNextPage()}
       scrollEnabled={listings.length > 1}
       snapToInterval={cardWidth + CARD_GAP}
       decelerationRate="fast"
