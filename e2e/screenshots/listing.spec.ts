@@ -75,3 +75,21 @@ test('own, gone, loading and failed', async ({ page, account, translate, saveScr
   await expect(page.getByText(translate('listing:screen.loadFailed'))).toBeVisible();
   await saveScreenshot('listing-failed');
 });
+
+test('opened offline from a card', async ({ page, account, translate, saveScreenshot }) => {
+  await createPublishedListing(await createAccount(), {
+    home: HOME,
+    hasPhotos: true,
+    zonePriceRatio: 0.85,
+  });
+  await account.callApi('PUT', '/match-profile', { budgetMax: 2_000_000 });
+  await page.goto('/market?view=list');
+  const card = page.getByTestId('listing-card').first();
+  await expect(card).toBeVisible();
+  await saveScreenshot('listing-card');
+
+  await page.context().setOffline(true);
+  await card.click();
+  await expect(page.getByText(translate('listing:screen.offline'))).toBeVisible();
+  await saveScreenshot('listing-offline');
+});

@@ -70,7 +70,7 @@ test('the data of the pressed card stays when the details fail to load', async (
 test('a sold listing has its date and no monthly payment', async () => {
   await renderListing(buildListingDetail({ status: 'sold', soldAt: '2026-04-02T10:00:00Z' }));
 
-  expect(screen.getByText(/Sold on 2 Apr 2026/)).toBeOnTheScreen();
+  expect(screen.getByText(/since 2 Apr 2026/)).toBeOnTheScreen();
   expect(screen.queryByText('Monthly payment')).toBeNull();
 });
 

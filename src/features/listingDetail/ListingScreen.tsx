@@ -23,7 +23,8 @@ function DetailFallback({ error, onRetry }: DetailFallbackProps): ReactElement {
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
 
-  if (!isOnline) return <Notice icon="cloud-offline-outline" message={t('screen.offline')} />;
+  if (!isOnline)
+    return <Notice tone="warning" icon="cloud-offline-outline" message={t('screen.offline')} />;
   if (error) {
     return (
       <Notice

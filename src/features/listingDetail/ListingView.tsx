@@ -24,11 +24,18 @@ function StatusNotice({ listing, isOwn }: { listing: Listing; isOwn: boolean }):
   const { formatDate } = useFormatter();
 
   if (listing.status === 'sold') {
-    return <Notice icon="key" message={t('screen.sold', { date: formatDate(listing.soldAt) })} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="key"
+        title={t('badge.sold')}
+        message={t('screen.sold', { date: formatDate(listing.soldAt) })}
+      />
+    );
   }
   if (!isOwn) return null;
   return listing.status === 'active' ? (
-    <Notice icon="eye" message={t('screen.own')} />
+    <Notice tone="accent" icon="eye" message={t('screen.own')} />
   ) : (
     <Notice tone="warning" icon="eye-off" message={t('screen.ownHidden')} />
   );
@@ -63,6 +70,7 @@ export function ListingView({
           <ActionBar>
             <Button
               label={t('screen.manage')}
+              className="flex-1"
               onPress={() => router.dismissTo('/market?mode=sell')}
             />
           </ActionBar>

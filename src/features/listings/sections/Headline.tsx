@@ -22,7 +22,7 @@ export function Headline({ listing, onPressMatch }: HeadlineProps): ReactElement
   return (
     <View>
       <View className="mb-2 flex-row flex-wrap items-center gap-1.5">
-        <StatusBadge isShort listing={listing} />
+        {listing.status !== 'sold' && <StatusBadge isShort listing={listing} />}
         {onPressMatch && (
           <View className="-my-2.5">
             <MatchBadge score={listing.matchScore} onPress={onPressMatch} />

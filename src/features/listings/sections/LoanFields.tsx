@@ -28,7 +28,7 @@ export function LoanFields({ loan, onChange }: LoanFieldsProps): ReactElement {
   }
 
   return (
-    <>
+    <View>
       <FieldFrame label={t('payment.downPayment')}>
         <SegmentedControl
           label={t('payment.downPayment')}
@@ -66,6 +66,9 @@ export function LoanFields({ loan, onChange }: LoanFieldsProps): ReactElement {
           />
         </View>
       </FieldFrame>
-    </>
+      <Text variant="caption" color="muted">
+        {t('payment.disclaimer')}
+      </Text>
+    </View>
   );
 }

@@ -58,9 +58,6 @@ export function PaymentCard({ priceEur }: { priceEur: number }): ReactElement {
         <View className="gap-4">
           <PaymentPreview cost={cost} />
           <LoanFields loan={loan} onChange={setLoanAssumptions} />
-          <Text variant="caption" color="muted">
-            {t('payment.disclaimer')}
-          </Text>
         </View>
       </BottomSheet>
     </>

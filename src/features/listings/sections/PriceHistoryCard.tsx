@@ -21,7 +21,7 @@ export function PriceHistoryCard({
     const previous = history[index - 1];
     if (!previous) return { ...point, label: t('history.listed') };
     const change = point.priceEur / previous.priceEur - 1;
-    const percent = formatPercent(change, { signed: true });
+    const percent = formatPercent(Math.abs(change));
     return { ...point, label: t(change < 0 ? 'history.lowered' : 'history.raised', { percent }) };
   });
 
