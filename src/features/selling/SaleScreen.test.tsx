@@ -1,0 +1,50 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildHome } from '@test/homeFixtures';
+import { advanceTime, fillFields, pressButton, renderScreen } from '@test/index';
+import { buildSellerListing, createSellerServer } from '@test/sellerRoutes';
+
+import { SaleScreen } from './SaleScreen';
+
+async function openSale(listingFields) {
+  const server = createSellerServer(buildSellerListing(listingFields));
+  const view = await renderScreen(<SaleScreen home={buildHome()} />, { server });
+  await advanceTime(100);
+  return view;
+}
+
+test('a resumed listing shows as live', async () => {
+  await openSale({ status: 'paused' });
+
+  await pressButton(/Resume/);
+
+  expect(screen.getByText('Live')).toBeOnTheScreen();
+});
+
+test('a sold listing shows its final price', async () => {
+  await openSale();
+
+  await pressButton('Mark as sold');
+  await fillFields({ 'Final price': '231.000' });
+  await pressButton('Confirm the sale');
+
+  expect(screen.getByText('€231,000')).toBeOnTheScreen();
+});
+
+test('a price change says that it needs a connection', async () => {
+  const { services } = await openSale();
+  act(() => services.connectivity.setOnline(false));
+
+  await pressButton('Change price');
+
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+test('a draft is deleted after a confirmation', async () => {
+  const { server } = await openSale({ status: 'draft', publishedAt: null });
+
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+
+  expect(server.getRequests('DELETE /listings/listing-1')).toHaveLength(1);
+});
