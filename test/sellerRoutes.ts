@@ -22,11 +22,15 @@ export function createSellerServer(listing) {
   const emptyDraft = { status: 'draft', publishedAt: null, text: '', photos: [], photoCount: 0 };
   return serveCoins(createFakeServer())
     .on('GET /me/listings', () => ({ items: listing ? [listing] : [], nextCursor: null }))
-    .on('POST /listings', ({ body }) => changeListing(buildSellerListing({ ...emptyDraft, ...body })))
+    .on('POST /listings', ({ body }) =>
+      changeListing(buildSellerListing({ ...emptyDraft, ...body })),
+    )
     .on('PATCH /listings/:id', ({ body }) => changeListing(body))
     .on('POST /listings/:id/photos', addPhoto)
     .on('POST /listings/:id/photos/home-cover', addPhoto)
-    .on('PUT /listings/:id/photos/order', ({ body }) => changeListing({ photos: body.photoIds.map(buildListingPhoto) }))
+    .on('PUT /listings/:id/photos/order', ({ body }) =>
+      changeListing({ photos: body.photoIds.map(buildListingPhoto) }),
+    )
     .on('POST /listings/:id/publish', () => changeListing({ status: 'active' }))
     .on('POST /listings/:id/pause', () => changeListing({ status: 'paused' }))
     .on('POST /listings/:id/sold', ({ body }) => changeListing({ status: 'sold', ...body }))

@@ -23,7 +23,13 @@ test('an owner drafts a listing with AI and publishes it', async ({ page, accoun
 
   await expect(page.getByRole('button', { name: 'Change price' })).toBeVisible();
   expect((await account.callApi('GET', '/me/listings')).items).toMatchObject([
-    { status: 'active', text, priceEur: 305_000, energyPerformanceIndex: 142.5, address: 'Via del Pigneto' },
+    {
+      status: 'active',
+      text,
+      priceEur: 305_000,
+      energyPerformanceIndex: 142.5,
+      address: 'Via del Pigneto',
+    },
   ]);
   expect((await account.callApi('GET', '/coins')).balance).toBe(3);
   expect((await account.callApi('GET', '/ai/jobs')).items).toEqual([]);

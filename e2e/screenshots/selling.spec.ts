@@ -5,7 +5,8 @@ import { createPublishedListing } from '../support/listings';
 
 test('the listing editor', async ({ page, account, translate, saveScreenshot }) => {
   test.slow();
-  const getButton = (key: string, values?: object) => page.getByRole('button', { name: translate(key, values) });
+  const getButton = (key: string, values?: object) =>
+    page.getByRole('button', { name: translate(key, values) });
   const home = await createHome(account, { rooms: 3, bathrooms: 1, floor: 2, balcony: true });
   await page.goto(`/homes/${home.id}`);
   await expect(getButton('selling:entry.title')).toBeVisible();
@@ -17,7 +18,11 @@ test('the listing editor', async ({ page, account, translate, saveScreenshot }) 
 
   const fileChooser = page.waitForEvent('filechooser');
   await getButton('selling:photos.add').click();
-  await (await fileChooser).setFiles([1, 2, 3, 4].map((position) => ({ name: `${position}.png`, mimeType: 'image/png', buffer })));
+  await (
+    await fileChooser
+  ).setFiles(
+    [1, 2, 3, 4].map((position) => ({ name: `${position}.png`, mimeType: 'image/png', buffer })),
+  );
   await expect(getButton('selling:photos.label', { position: 4 })).toBeVisible();
   await saveScreenshot('selling-editor-1-photos');
   await getButton('selling:editor.next').click();
@@ -34,7 +39,9 @@ test('the listing editor', async ({ page, account, translate, saveScreenshot }) 
   await getButton('selling:editor.next').click();
   await saveScreenshot('selling-editor-4-errors');
   await page.getByRole('switch').click();
-  await page.getByRole('radio', { name: translate('selling:location.exact') }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('radio', { name: translate('selling:location.exact') })
+    .scrollIntoViewIfNeeded();
   await saveScreenshot('selling-editor-4-location');
   await getButton('selling:editor.next').click();
   await expect(getButton('selling:editor.publish')).toBeVisible();

@@ -9,7 +9,6 @@ import {
   Icon,
   Row,
   RowGroup,
-  SectionHeading,
   Text,
   useBottomClearance,
   useRefreshControl,
@@ -73,7 +72,7 @@ export function SellerListings(): ReactElement {
     const hasListings = unlistedHomes.length < homes.length;
     return (
       <>
-        {hasListings ? <SectionHeading title={t('list.title')} /> : <Introduction />}
+        {!hasListings && <Introduction />}
         {homes.map((home) => {
           const listing = listings.find(({ homeId }) => homeId === home.id);
           return (

@@ -37,6 +37,7 @@ export function DetailsStep({
           <Controller
             control={control}
             name="isEnergyExempt"
+            rules={{ deps: ['energyClass', 'energyPerformanceIndex'] }}
             render={({ field }) => (
               <SwitchRow
                 label={t('energy.exempt')}

@@ -2,14 +2,27 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createJob } from '@test/coinFixtures';
 import { buildHome } from '@test/homeFixtures';
-import { advanceTime, fillFields, pressButton, refuse, renderScreen } from '@test/index';
+import {
+  advanceTime,
+  fillFields,
+  pressButton,
+  pressControl,
+  refuse,
+  renderScreen,
+} from '@test/index';
 import { buildSellerListing, createSellerServer } from '@test/sellerRoutes';
 
 import { EditorScreen } from './EditorScreen';
 
 async function openEditor({ homeFields, listing } = {}) {
-  const job = createJob({ kind: 'listing', status: 'succeeded', result: { description: 'Drafted.' } });
-  const server = createSellerServer(listing).on('POST /ai/listing', job).on('GET /ai/jobs/:id', job);
+  const job = createJob({
+    kind: 'listing',
+    status: 'succeeded',
+    result: { description: 'Drafted.' },
+  });
+  const server = createSellerServer(listing)
+    .on('POST /ai/listing', job)
+    .on('GET /ai/jobs/:id', job);
   const view = await renderScreen(<EditorScreen home={buildHome(homeFields)} />, { server });
   await advanceTime(100);
   await advanceTime(100);
@@ -46,7 +59,9 @@ test('the photo chosen as cover moves to index 0', async () => {
   await pressButton('Photo 2');
   await pressButton('Make it the cover');
 
-  expect(server.getBodies('PUT /listings/:id/photos/order')).toEqual([{ photoIds: ['photo-2', 'photo-1'] }]);
+  expect(server.getBodies('PUT /listings/:id/photos/order')).toEqual([
+    { photoIds: ['photo-2', 'photo-1'] },
+  ]);
 });
 
 test('Next explains a missing description', async () => {
@@ -88,4 +103,16 @@ test('text typed offline is sent with the next step that is saved', async () => 
   await pressButton('Next');
 
   expect(server.getBodies('PATCH /listings/:id')).toEqual([{ text: 'Typed.', priceEur: 310_000 }]);
+});
+
+test('declaring an exemption clears the energy errors', async () => {
+  await openWithText('Typed.');
+  await pressButton('Next');
+  await pressButton('Next');
+  await pressButton('Next');
+  expect(screen.getByText(/Choose the energy class/)).toBeOnTheScreen();
+
+  await pressControl(/Exempt/, 'switch');
+
+  expect(screen.queryByText(/Choose the energy class/)).not.toBeOnTheScreen();
 });
