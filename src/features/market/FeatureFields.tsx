@@ -47,7 +47,7 @@ export function FeatureFields({ control }: FilterFieldsProps): ReactElement {
         options={[
           anyOption,
           { value: 0, label: t('summary.noBasement') },
-          ...[1, 2, 4].map(buildMinimumOption),
+          ...[1, 3].map(buildMinimumOption),
         ]}
       />
       <MultiChoiceField

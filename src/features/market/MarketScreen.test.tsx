@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -94,6 +94,19 @@ test('a search without results offers to remove each filter', async () => {
   await pressButton('Remove Price cuts');
 
   expect(screen.getByText('€236,000')).toBeOnTheScreen();
+});
+
+test('the end of the list appends the page of the cursor', async () => {
+  const server = await renderMarket();
+  const firstPage = { ...buildPage([buildListingCard()]), nextCursor: 'page-2' };
+  const secondPage = buildPage([buildListingCard({ id: 'listing-2', priceEur: 410_000 })]);
+  server.on(SEARCH_ROUTE, ({ body }) => (body.cursor === 'page-2' ? secondPage : firstPage));
+  await pressControl(/Price cuts/, 'checkbox');
+
+  fireEvent(screen.getByText('€236,000'), 'endReached');
+  await advanceTime(100);
+
+  expect(screen.getAllByTestId('listing-card')).toHaveLength(2);
 });
 
 test('a single city has no picker', async () => {

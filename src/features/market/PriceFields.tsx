@@ -11,7 +11,7 @@ import { NumberField } from '@/ui/form';
 import type { FilterFieldsProps } from './filterForm';
 import { FlagField } from './FlagField';
 
-const COMMON_BUDGETS = [150_000, 250_000, 350_000, 500_000, 750_000];
+const COMMON_BUDGETS = [150_000, 250_000, 350_000, 500_000, 750_000, 1_000_000];
 
 export function PriceFields({ control }: FilterFieldsProps): ReactElement {
   const { t } = useTranslation('market');

@@ -8,13 +8,15 @@ import { Icon, Text, Touchable } from '@/ui';
 
 import { QUICK_PICKS } from './questions';
 import { ScrollRow } from './ScrollRow';
+import { useHomeCountFormatter } from './useHomeCountFormatter';
 import { useMarketParams } from './useMarketParams';
 
-const EXPLANATION_WIDTH = 148;
+const EXPLANATION_WIDTH = 132;
 
 export function QuickPicks(): ReactElement {
   const { t } = useTranslation('market');
-  const { formatNumber, formatPercent } = useFormatter();
+  const { formatNumber } = useFormatter();
+  const formatHomeCount = useHomeCountFormatter();
   const { fontScale } = useWindowDimensions();
   const { filters, updateFilters } = useMarketParams();
   const { data, isError } = useCountQuickPicksQuery(
@@ -24,7 +26,7 @@ export function QuickPicks(): ReactElement {
 
   function explainQuickPick(name: (typeof QUICK_PICKS)[number]['name']): string {
     return name === 'isInRisingZone' && data?.risingZoneMinGrowthPct
-      ? t('quickPicks.minGrowth', { growth: formatPercent(data.risingZoneMinGrowthPct / 100) })
+      ? t('quickPicks.minGrowth', { growth: formatNumber(data.risingZoneMinGrowthPct) })
       : t(`quickPicks.${name}`);
   }
 
@@ -46,16 +48,8 @@ export function QuickPicks(): ReactElement {
                 size={16}
                 color={isActive ? 'accent' : color}
               />
-              <Text
-                variant="label"
-                weight="semibold"
-                color={isActive ? 'accent' : color}
-                className="grow"
-              >
+              <Text variant="label" weight="semibold" color={isActive ? 'accent' : color}>
                 {t(`flag.${name}`)}
-              </Text>
-              <Text tabular variant="label" weight="semibold" className="min-w-5 text-right">
-                {data && !isError ? formatNumber(data[countName]) : ''}
               </Text>
             </View>
             <Text
@@ -63,6 +57,9 @@ export function QuickPicks(): ReactElement {
               color="secondary"
               style={{ width: EXPLANATION_WIDTH * fontScale }}
             >
+              <Text weight="semibold" color="foreground">
+                {data && !isError ? formatHomeCount(data[countName]) : t('quickPicks.homes')}
+              </Text>{' '}
               {explainQuickPick(name)}
             </Text>
           </Touchable>

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement, type React
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { MarketListing } from '@/api';
+import { api, type MarketListing } from '@/api';
 import { FavouriteButton } from '@/features/favourites';
 import { ListingCard, ListingCardSkeleton } from '@/features/listings';
 import { getMatchProfileHref, MatchSheet } from '@/features/matchProfile';
@@ -15,7 +15,7 @@ import { BuyerShortcuts } from './BuyerShortcuts';
 import { QuickPicks } from './QuickPicks';
 import { ResultsPlaceholder } from './ResultsPlaceholder';
 import { SortControl } from './SortControl';
-import { useCountLabel } from './useCountLabel';
+import { useHomeCountFormatter } from './useHomeCountFormatter';
 import { useListingSearch } from './useListingSearch';
 import { useMarketParams } from './useMarketParams';
 import { ViewButton } from './ViewButton';
@@ -27,10 +27,14 @@ export function ResultList(): ReactElement {
   const { t } = useTranslation(['market', 'common']);
   const { filters, sort, setDisplay } = useMarketParams();
   const search = useListingSearch(filters, sort);
-  const { listings, isStale } = search;
-  const countLabel = useCountLabel(search.total);
+  const { listings, total, isStale } = search;
+  const formatHomeCount = useHomeCountFormatter();
+  const refetchQuickPicks = api.usePrefetch('countQuickPicks', { force: true });
   const bottomClearance = useBottomClearance();
-  const refreshControl = useRefreshControl(search.refetch);
+  const refreshControl = useRefreshControl(() => {
+    refetchQuickPicks({ searchFilters: filters });
+    return search.refetch();
+  });
   const listRef = useRef<FlashListRef<MarketListing>>(null);
   const [matchSheet, setMatchSheet] = useState<{ listing: MarketListing; visible: boolean }>();
 
@@ -94,7 +98,9 @@ export function ResultList(): ReactElement {
             <QuickPicks />
             <ZonesRow />
             <View className="flex-row items-center justify-between gap-3 px-4 pt-2">
-              <SortControl title={countLabel ?? t('results.title')} />
+              <SortControl
+                title={total === undefined ? t('results.title') : formatHomeCount(total)}
+              />
               <SaveSearchButton filters={filters} />
             </View>
           </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CityResponse } from '@/api';
 import { MarketMap } from '@/features/marketMap';
 
-import { useCountLabel } from './useCountLabel';
+import { useHomeCountFormatter } from './useHomeCountFormatter';
 import { useListingSearch } from './useListingSearch';
 import { useMarketParams } from './useMarketParams';
 import { ViewButton } from './ViewButton';
@@ -19,8 +19,12 @@ export function ResultMap({
   const { t } = useTranslation('market');
   const { filters, sort, setFilters, setDisplay } = useMarketParams();
   // Also caches the first page, so that the list opens at once.
-  const countLabel = useCountLabel(useListingSearch(filters, sort).total);
-  const label = countLabel ? t('results.listCount', { homes: countLabel }) : t('results.showList');
+  const { total } = useListingSearch(filters, sort);
+  const formatHomeCount = useHomeCountFormatter();
+  const label =
+    total === undefined
+      ? t('results.showList')
+      : t('results.listCount', { homes: formatHomeCount(total) });
 
   return (
     <MarketMap

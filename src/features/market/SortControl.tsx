@@ -12,8 +12,10 @@ import { SORT_ORDERS, useMarketParams } from './useMarketParams';
 /** Shows `title` over the current sort order, and opens the list of orders. */
 export function SortControl({ title }: { title: string }): ReactElement {
   const { t } = useTranslation('market');
-  const { filters, sort, setDisplay } = useMarketParams();
+  const { filters, sort: requestedSort, setDisplay } = useMarketParams();
   const isProfileMissing = useGetMatchProfileQuery().data?.profile === null;
+  // Without a profile, the server sorts a `match` search by `newest`.
+  const sort = requestedSort === 'match' && isProfileMissing ? 'newest' : requestedSort;
   const [isOpen, setIsOpen] = useState(false);
 
   function selectOrder(order: ListingSort): void {

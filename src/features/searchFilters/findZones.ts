@@ -13,7 +13,7 @@ function splitWords(text: string): string[] {
   );
 }
 
-/** Matches each word of `query` as a word prefix; zones that match by name alone come first. */
+/** Matches each word of `query` as a word prefix in the names or, if none matches, in the descriptions. */
 export function findZones(zones: ZoneResponse[], query: string): ZoneResponse[] {
   const prefixes = splitWords(query);
   if (prefixes.length === 0) return [];
@@ -23,6 +23,10 @@ export function findZones(zones: ZoneResponse[], query: string): ZoneResponse[] 
     return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
   }
 
-  const matches = zones.filter((zone) => matchesQuery(`${zone.name} ${zone.description ?? ''}`));
-  return sortBy(matches, ({ name }) => !matchesQuery(name), 'name').slice(0, MAX_RESULT_COUNT);
+  const nameMatches = zones.filter(({ name }) => matchesQuery(name));
+  const matches =
+    nameMatches.length > 0
+      ? nameMatches
+      : zones.filter(({ description }) => matchesQuery(description ?? ''));
+  return sortBy(matches, ({ name }) => name.length).slice(0, MAX_RESULT_COUNT);
 }
