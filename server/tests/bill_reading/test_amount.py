@@ -13,6 +13,15 @@ Totale da pagare                                                 79,20 €
 """
 
 
+def read_sized_lines(*lines):
+    pdf = FPDF(unit="pt")
+    pdf.add_page()
+    for index, (text, font_size) in enumerate(lines):
+        pdf.set_font("Helvetica", size=font_size)
+        pdf.text(60, 100 + 200 * index, text)
+    return read_bill(bytes(pdf.output()))
+
+
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
@@ -169,11 +178,30 @@ def test_threshold_in_the_terms_is_not_the_amount(comparison):
 
 
 def test_small_print_does_not_outrank_a_prominent_total():
-    pdf = FPDF(unit="pt")
-    pdf.add_page()
-    pdf.set_font("Helvetica", size=18)
-    pdf.text(60, 100, "Totale 129,59 euro")
-    pdf.set_font("Helvetica", size=7)
-    pdf.text(60, 300, "Importo totale per 12 mesi 82,80 euro, IVA inclusa.")
+    reading = read_sized_lines(
+        ("Totale 129,59 euro", 18), ("Importo totale per 12 mesi 82,80 euro, IVA inclusa.", 7)
+    )
 
-    assert read_bill(bytes(pdf.output())).amount.value == Decimal("129.59")
+    assert reading.amount.value == Decimal("129.59")
+
+
+def test_an_amount_that_conflicts_with_the_headline_is_empty():
+    reading = read_sized_lines(("129,59 euro", 30), ("Importo da pagare 82,80 euro", 9))
+
+    assert reading.amount is None
+
+
+@pytest.mark.parametrize(
+    "notice", ["Hai un insoluto.", "Fatture scadute", "Due bollette non risultano pagate"]
+)
+def test_arrears_are_not_the_amount(notice):
+    text = f"Totale fattura 90,00 €\n\n\n{notice}\nImporto da pagare 50,00 €"
+
+    assert read_text(text).amount.value == 90
+
+
+@pytest.mark.parametrize(
+    "row", ["Nessun insoluto", "Non ci sono bollette non pagate", "Insoluti            20,00 €"]
+)
+def test_reads_a_total_below_absent_or_itemized_arrears(row):
+    assert read_text(f"{row}\nTotale da pagare    90,00 €").amount.value == 90

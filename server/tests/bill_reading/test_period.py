@@ -63,3 +63,9 @@ def test_prefers_exact_days_to_months():
 
 def test_prefers_the_first_page():
     assert read_period("Periodo marzo 2026", "Periodo aprile 2026") == "2026-03-01 2026-03-31"
+
+
+def test_reads_the_billing_month_of_a_phone_bill():
+    period = read_text("Internet fibra FTTH\n\nFatturazione luglio 2025").period.value
+
+    assert (period.start.isoformat(), period.end.isoformat()) == ("2025-07-01", "2025-07-31")

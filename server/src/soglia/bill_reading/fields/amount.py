@@ -4,11 +4,25 @@ import re
 from collections.abc import Sequence
 from decimal import Decimal
 
-from soglia.bill_reading.fields.distance import (
-    count_surrounding_letters,
+from soglia.bill_reading.fields.amount_labels import (
+    BARE_LABELS,
+    CREDIT_LABELS,
+    CREDIT_NOTE_TITLES,
+    DISTRACTORS,
+    DUE_LABELS,
+    INSTALMENT_LABELS,
+    LABELS_BY_PRIORITY,
+    PAYMENT_SLIP_LABELS,
+    SUBTOTAL_LABELS,
 )
+from soglia.bill_reading.fields.amount_plausibility import (
+    has_conflicting_headline,
+    is_heading,
+    is_plausible,
+    is_small_print,
+)
+from soglia.bill_reading.fields.arrears import is_arrears
 from soglia.bill_reading.fields.instalments import (
-    SINGLE_PAYMENT_LABELS,
     has_instalment_plan,
     is_instalment,
 )
@@ -19,7 +33,7 @@ from soglia.bill_reading.fields.matching import (
     select_candidate,
 )
 from soglia.bill_reading.fields.money import find_money
-from soglia.bill_reading.fields.subtotals import EXTRA_CHARGES, is_subtotal
+from soglia.bill_reading.fields.subtotals import is_subtotal
 from soglia.bill_reading.fields.thresholds import is_threshold
 from soglia.bill_reading.reading import ReadField
 from soglia.bill_reading.text.page import Page
@@ -27,103 +41,6 @@ from soglia.bill_reading.text.phrases import find_phrases
 from soglia.bill_reading.text.spans import Span
 
 MIN_MARGIN = 1.0
-MAX_FONT_HEIGHT_RATIO = 1.6
-MIN_STANDALONE_SCORE = -3.0
-"""Below this score, a value is too far from its label to be taken on position alone."""
-
-DUE_LABELS = (
-    "totale da pagare",
-    "importo da pagare",
-    "quanto devo pagare",
-    "quanto devi pagare",
-    "dovrai pagare",
-    "totale da versare",
-    "importo da versare",
-    "netto a pagare",
-    "totale da saldare",
-    "totale da addebitare",
-)
-CREDIT_LABELS = (
-    "totale a credito",
-    "importo a credito",
-    "a tuo credito",
-    "a suo credito",
-    "a vostro credito",
-    "da rimborsare",
-    "ti rimborseremo",
-    "totale rimborso",
-    "totale nota di credito",
-    "da accreditare",
-    "totale da ricevere",
-)
-SHORT_DUE_LABELS = (
-    "da pagare",
-    "da versare",
-    "da saldare",
-    "da corrispondere",
-    "devi pagare",
-    "devi versare",
-    "quanto pagare",
-    "quanto e quando pagare",
-    "quanto pago",
-    "totale dovuto",
-    "importo dovuto",
-    "somma dovuta",
-    "saldo dovuto",
-    "addebiteremo",
-    "importo addebitato",
-)
-TOTAL_LABELS = (
-    *(
-        f"{noun} {determiner}{document}"
-        for noun in ("totale", "importo")
-        for determiner in ("", "della ", "della tua ", "della presente ", "di questa ")
-        for document in ("bolletta", "fattura")
-    ),
-    "totale documento",
-    "totale avviso",
-    "totale complessivo",
-    "importo totale",
-    "importo complessivo",
-    "totale generale",
-    *SINGLE_PAYMENT_LABELS,
-)
-PAYMENT_SLIP_LABELS = ("di euro",)
-INSTALMENT_LABELS = ("importo rata", "importo della rata", "totale rata")
-BARE_LABELS = ("totale", "importo")
-LABELS_BY_PRIORITY = (
-    DUE_LABELS,
-    SHORT_DUE_LABELS,
-    CREDIT_LABELS,
-    TOTAL_LABELS,
-    INSTALMENT_LABELS,
-    PAYMENT_SLIP_LABELS,
-    BARE_LABELS,
-)
-SUBTOTAL_LABELS = (TOTAL_LABELS, INSTALMENT_LABELS, BARE_LABELS)
-"""These name the amount due only if no further charge follows them."""
-
-DISTRACTORS = (
-    *EXTRA_CHARGES,
-    "di cui",
-    "imponibile",
-    "iva esclusa",
-    "spesa annua",
-    "consumo",
-    "ancora da",
-    "risulta",
-    "insolut",
-    "scadut",
-    "residuo",
-    "rimanente",
-    "deposito cauzionale",
-    "sconto",
-    "capitale sociale",
-    "commission",
-    "spese di incasso",
-)
-CREDIT_NOTE_TITLES = ("nota di credito", "nota di accredito")
-ZERO_AMOUNT_REASONS = ("credito", "nulla", "niente", "nessun importo", "compensa", "gia pagat")
 
 
 def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
@@ -136,7 +53,8 @@ def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
             labels = find_phrases(page, phrases)
             matches = match_labels(page, labels, candidates, distractors)
             if phrases is DUE_LABELS and not matches:
-                has_unread_total |= any(_is_heading(page, label) for label in labels)
+                has_unread_total |= any(is_heading(page, label) for label in labels)
+            matches = [match for match in matches if not is_arrears(page, match, candidates)]
             if has_plan:
                 matches = [match for match in matches if not is_instalment(page, match, candidates)]
             if phrases is INSTALMENT_LABELS and (has_plan or len(labels) > 1):
@@ -147,7 +65,7 @@ def find_amount(pages: Sequence[Page]) -> ReadField[Decimal] | None:
                 matches = [match for match in matches if _is_payment_slip(page, match.label)]
             if phrases in SUBTOTAL_LABELS:
                 matches = [match for match in matches if not is_subtotal(page, match, candidates)]
-            matches = [match for match in matches if not _is_small_print(page, match, candidates)]
+            matches = [match for match in matches if not is_small_print(page, match, candidates)]
             if matches:
                 return _create_field(page, matches, candidates, is_credit=phrases is CREDIT_LABELS)
         # A lower-priority total can differ from the unread one, by the TV licence for example.
@@ -168,45 +86,15 @@ def _create_field(
 ) -> ReadField[Decimal] | None:
     candidate = select_candidate(matches, MIN_MARGIN)
     if not candidate or not any(
-        _is_plausible(page, match, candidates) for match in matches if match.candidate is candidate
+        is_plausible(page, match, candidates) for match in matches if match.candidate is candidate
     ):
         return None
+    if has_conflicting_headline(candidate.value, candidates):
+        return None
     titles = find_phrases(page, CREDIT_NOTE_TITLES)
-    is_refund = is_credit or any(_is_heading(page, title) for title in titles)
+    is_refund = is_credit or any(is_heading(page, title) for title in titles)
     value = -abs(candidate.value) if is_refund else candidate.value
     return ReadField(value, page.create_source(candidate.span))
-
-
-def _is_plausible(
-    page: Page, match: Match[Decimal], candidates: Sequence[Candidate[Decimal]]
-) -> bool:
-    """Zero beside charges needs a reason, and a distant value must be repeated or the largest."""
-    value = match.candidate.value
-    other_values = [item.value for item in candidates if item is not match.candidate]
-    if value == 0 and any(other_values):
-        return min(other_values) < 0 or bool(find_phrases(page, ZERO_AMOUNT_REASONS))
-    return (
-        match.score >= MIN_STANDALONE_SCORE
-        or value in other_values
-        or all(other <= abs(value) for other in other_values)
-    )
-
-
-def _is_small_print(
-    page: Page, match: Match[Decimal], candidates: Sequence[Candidate[Decimal]]
-) -> bool:
-    """Whether `match` is part of a sentence, while another value is set in much larger type."""
-    most_prominent = max(candidates, key=lambda candidate: candidate.span.font_height)
-    height_ratio = most_prominent.span.font_height / match.candidate.span.font_height
-    return (
-        most_prominent.value != match.candidate.value
-        and height_ratio > MAX_FONT_HEIGHT_RATIO
-        and not _is_heading(page, match.label)
-    )
-
-
-def _is_heading(page: Page, label: Span) -> bool:
-    return count_surrounding_letters(page, label) == 0
 
 
 def _is_payment_slip(page: Page, label: Span) -> bool:

@@ -56,7 +56,7 @@ EXPLICIT_LABELS = (
     "mese di fatturazione",
 )
 GENERIC_LABELS = ("periodo", "bimestre", "trimestre", "quadrimestre", "semestre", "competenza")
-INDIRECT_LABELS = ("consumi", "consumo", "mese", "mesi", "rata", "abbonamento")
+INDIRECT_LABELS = ("consumi", "consumo", "mese", "mesi", "rata", "abbonamento", "fatturazione")
 TITLE_LABELS = ("bolletta", "fattura", "fornitura", "conto", "riferimento")
 YEAR_LABELS = ("anno", "annualita", "esercizio", "gestione", "stagione", "tari")
 
