@@ -1,4 +1,5 @@
 import pytest
+import shapely
 
 from soglia.maps.features import FeatureKind
 
@@ -62,3 +63,7 @@ def test_the_sample_has_every_kind_of_feature(anonymous_client):
     features = anonymous_client.get("/maps/H501/features.json").json["features"]
 
     assert {feature["properties"]["kind"] for feature in features} == set(FeatureKind)
+
+
+def test_the_geometries_of_the_sample_are_valid(anonymous_client):
+    assert shapely.from_geojson(anonymous_client.get("/maps/H501/features.json").text).is_valid

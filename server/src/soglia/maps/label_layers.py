@@ -13,6 +13,10 @@ from soglia.maps.palettes import Palette
 
 Layout = dict[str, object]
 
+# Zone names fill the zoom levels between the tiles' towns and their quarters.
+ZONE_ZOOM = 10.5
+QUARTER_ZOOM = 14
+
 LINE_LAYOUT: Layout = {
     "symbol-placement": "line",
     "text-size": interpolate_by_zoom({13: 10, 18: 13}),
@@ -24,13 +28,13 @@ STATION_LAYOUT: Layout = {
     "text-offset": [0, 0.6],
     "text-max-width": 8,
 }
-NEIGHBOURHOOD_LAYOUT: Layout = {
+AREA_LAYOUT: Layout = {
     "text-font": [BOLD_FONT],
-    "text-size": interpolate_by_zoom({11: 9, 15: 12}),
+    "text-size": interpolate_by_zoom({11: 10, 15: 12}),
     "text-transform": "uppercase",
     "text-letter-spacing": 0.08,
     "text-max-width": 7,
-    "text-padding": 16,
+    "text-padding": 22,
 }
 TOWN_LAYOUT: Layout = {
     "text-font": [BOLD_FONT],
@@ -55,23 +59,25 @@ def build_label_layers(palette: Palette, *, has_tiles: bool) -> list[Layer]:
         }
 
     streets = select_tiles("transportation_name", "minor", "tertiary")
+    roads = select_tiles("transportation_name", "motorway", "trunk", "primary", "secondary")
+    quarters = select_tiles("place", "suburb", "quarter", "neighbourhood", "village")
+    towns = select_tiles("place", "city", "town")
+    main_roads = select_features(FeatureKind.MAIN_ROAD)
     rivers = select_features(FeatureKind.RIVER)
     stations = select_features(FeatureKind.METRO_STATION)
-    towns = select_tiles("place", "city", "town")
-    if has_tiles:
-        roads = select_tiles("transportation_name", "motorway", "trunk", "primary", "secondary")
-        places = select_tiles("place", "suburb", "quarter", "neighbourhood", "village")
-    else:
-        roads = select_features(FeatureKind.MAIN_ROAD)
-        places = select_features(FeatureKind.NEIGHBOURHOOD)
+    zones = select_features(FeatureKind.NEIGHBOURHOOD)
+    zone_names = build_label("zone-names", zones, ZONE_ZOOM, palette.place_label, AREA_LAYOUT)
+    town_names = build_label("town-names", towns, 0, palette.place_label, TOWN_LAYOUT)
     return [
         _build_station_markers(palette),
         build_label("street-names", streets, 14.5, palette.road_label, LINE_LAYOUT),
         build_label("road-names", roads, 13, palette.road_label, LINE_LAYOUT),
+        build_label("main-road-names", main_roads, 12.5, palette.road_label, LINE_LAYOUT),
         build_label("river-names", rivers, 13, palette.water_label, LINE_LAYOUT),
-        build_label("neighbourhood-names", places, 10.5, palette.place_label, NEIGHBOURHOOD_LAYOUT),
+        zone_names | {"maxzoom": QUARTER_ZOOM} if has_tiles else zone_names,
+        build_label("quarter-names", quarters, QUARTER_ZOOM, palette.place_label, AREA_LAYOUT),
         build_label("station-names", stations, 13.2, palette.place_label, STATION_LAYOUT),
-        build_label("town-names", towns, 6, palette.place_label, TOWN_LAYOUT) | {"maxzoom": 11},
+        town_names | {"maxzoom": ZONE_ZOOM},
     ]
 
 
