@@ -55,3 +55,34 @@ test('nearest address', async ({ page, context, translate, saveScreenshot }) => 
   await expect(page.getByText('Via del Pigneto 83')).toBeVisible();
   await saveScreenshot('address-located');
 });
+
+test('placing a pin', async ({ page, context, translate, saveScreenshot }) => {
+  const getButton = (key: string) => page.getByRole('button', { name: translate(key) });
+  const map = page.getByRole('region', { name: translate('map:label'), exact: true });
+  const waitForMap = () => expect(map).toHaveAttribute('aria-busy', 'false', { timeout: 45_000 });
+  const saveMapScreenshot = async (name: string) => {
+    await waitForMap();
+    await expect(page.getByLabel(translate('common:loading'))).toBeHidden();
+    await saveScreenshot(name);
+  };
+
+  await getButton('addresses:pin.action').waitFor();
+  await saveScreenshot('address-pin-1-offer');
+  await getButton('addresses:pin.action').click();
+  await saveMapScreenshot('address-pin-2-city');
+  await map.click({ position: { x: 90, y: 330 } });
+  await saveMapScreenshot('address-pin-3-district');
+  await getButton('common:close').click();
+
+  await page.getByRole('searchbox').fill('Via Inesistente 5');
+  const offer = page.getByText(translate('addresses:pin.benefit'));
+  await offer.waitFor();
+  await saveScreenshot('address-pin-4-no-match');
+  await offer.click();
+  await waitForMap();
+  await map.click({ position: { x: 300, y: 300 } });
+  await saveMapScreenshot('address-pin-5-unmatched');
+  await context.setOffline(true);
+  await expect(page.getByText(translate('addresses:pin.offline'))).toBeVisible();
+  await saveScreenshot('address-pin-6-offline');
+});

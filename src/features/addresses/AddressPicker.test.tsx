@@ -1,5 +1,6 @@
 import {
   act,
+  fireEvent,
   screen,
   userEvent,
   waitFor,
@@ -23,6 +24,7 @@ const PIGNETO = {
   zoneName: 'Pigneto',
   medianEurM2: 3700,
 };
+const ROME = { id: 'H501', localName: 'Roma', centerLat: 41.89, centerLng: 12.49 };
 const LOCATION = { status: 'located', lat: 41.889, lng: 12.526 };
 
 function buildResponse(fields) {
@@ -51,6 +53,7 @@ async function renderPicker({
 } = {}) {
   const onChange = jest.fn();
   const server = createFakeServer()
+    .on('GET /cities', { items: [ROME] })
     .on('GET /addresses', searchResponse)
     .on('GET /addresses/nearest', nearestResponse);
   await renderScreen(<ControlledPicker initialValue={value} onChange={onChange} />, {
@@ -151,6 +154,54 @@ describe('current location', () => {
     await pressButton(/Via del Pigneto 83/);
     await act(async () => nearest.resolve({ item: { ...PIGNETO, address: 'Via Macerata 1' } }));
     expect(onChange.mock.calls).toEqual([[PIGNETO]]);
+  });
+});
+
+describe('pin', () => {
+  const moveMap = async (center, zoom = 16) =>
+    fireEvent(await screen.findByLabelText('Map'), 'viewportChange', { center, zoom });
+
+  async function openPinPicker() {
+    await pressButton(/Place a pin/);
+    await moveMap([12.526, 41.889]);
+    await screen.findByText(PIGNETO.address);
+  }
+
+  test('picks the address nearest to the pin', async () => {
+    const { onChange } = await renderPicker();
+    await openPinPicker();
+    await pressButton('Use this position');
+    expect(onChange).toHaveBeenCalledWith(PIGNETO);
+  });
+
+  test('cannot confirm the previous address after the map has moved', async () => {
+    const { server } = await renderPicker();
+    await openPinPicker();
+    server.on('GET /addresses/nearest', () => createDeferred().promise);
+    await moveMap([12.5, 41.9]);
+    expect(screen.getByRole('button', { name: 'Use this position' })).toBeDisabled();
+  });
+
+  test('cannot confirm a position on a zoomed-out map', async () => {
+    await renderPicker();
+    await openPinPicker();
+    await moveMap([12.526, 41.889], 11);
+    expect(screen.getByRole('button', { name: 'Use this position' })).toBeDisabled();
+  });
+
+  test('gives unmatched text the position of the pin', async () => {
+    const { onChange } = await renderPicker({
+      searchResponse: buildResponse(),
+      nearestResponse: { item: PIGNETO, zone: { name: 'Pigneto', medianEurM2: 3700 } },
+    });
+    await typeQuery('Via Po 3');
+    await screen.findByText(/No address matches/);
+    await openPinPicker();
+    await moveMap([12.527, 41.889]);
+    await pressButton('Keep “Via Po 3”');
+    expect(onChange).toHaveBeenCalledWith(
+      expect.objectContaining({ address: 'Via Po 3', lat: 41.889, lng: 12.527 }),
+    );
   });
 });
 

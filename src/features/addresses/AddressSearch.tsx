@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
-import { FieldFrame, SearchField } from '@/ui';
+import { Button, FieldFrame, FullScreenModal, SearchField } from '@/ui';
 
 import { AddressSuggestions } from './AddressSuggestions';
 import { CurrentLocationButton } from './CurrentLocationButton';
 import { FreeTextOffer } from './FreeTextOffer';
 import { MAX_ADDRESS_LENGTH, type PickedAddress } from './pickedAddress';
+import { PinPicker } from './PinPicker';
 import { useAddressSearch } from './useAddressSearch';
 
 interface AddressSearchProps {
@@ -27,18 +28,40 @@ export function AddressSearch({
 }: AddressSearchProps): ReactElement {
   const { t } = useTranslation('addresses');
   const { result, isLoading } = useAddressSearch(query);
+  const [isPlacingPin, setIsPlacingPin] = useState(false);
+  const [unmatchedText, setUnmatchedText] = useState<string>();
+  const address = query.trim().replace(/\s+/g, ' ');
+  const closePinPicker = (): void => setIsPlacingPin(false);
+
+  function openPinPicker(text?: string): void {
+    Keyboard.dismiss();
+    setUnmatchedText(text);
+    setIsPlacingPin(true);
+  }
 
   function renderResult(): ReactElement {
-    if (result.status === 'idle') return <CurrentLocationButton onFound={onPick} />;
+    if (result.status === 'idle') {
+      return (
+        <>
+          <CurrentLocationButton onFound={onPick} />
+          <Button
+            variant="secondary"
+            icon="map-outline"
+            label={t('pin.action')}
+            onPress={() => openPinPicker()}
+          />
+        </>
+      );
+    }
     if (result.status === 'found') {
       return <AddressSuggestions suggestions={result.suggestions} onPick={onPick} />;
     }
-    const address = query.trim().replace(/\s+/g, ' ');
     return (
       <FreeTextOffer
         search={result}
         text={address}
         onAccept={() => onPick({ address, lat: null, lng: null })}
+        onPlacePin={() => openPinPicker(address)}
       />
     );
   }
@@ -60,6 +83,11 @@ export function AddressSearch({
         />
       </FieldFrame>
       {renderResult()}
+      {isPlacingPin && (
+        <FullScreenModal label={t('pin.action')} onClose={closePinPicker}>
+          <PinPicker unmatchedText={unmatchedText} onPick={onPick} onClose={closePinPicker} />
+        </FullScreenModal>
+      )}
     </View>
   );
 }

@@ -10,6 +10,7 @@ interface FreeTextOfferProps {
   search: FailedAddressSearch;
   text: string;
   onAccept: () => void;
+  onPlacePin: () => void;
 }
 
 function SearchFailureNotice({ search }: { search: FailedAddressSearch }): ReactElement {
@@ -37,13 +38,26 @@ function SearchFailureNotice({ search }: { search: FailedAddressSearch }): React
   }
 }
 
-/** Says why there are no suggestions, and offers `text` as an address without coordinates. */
-export function FreeTextOffer({ search, text, onAccept }: FreeTextOfferProps): ReactElement {
+/** Says why there are no suggestions, and offers a pin, or `text` as an address without coordinates. */
+export function FreeTextOffer({
+  search,
+  text,
+  onAccept,
+  onPlacePin,
+}: FreeTextOfferProps): ReactElement {
   const { t } = useTranslation('addresses');
   return (
     <View className="gap-1">
       <SearchFailureNotice search={search} />
       <RowGroup variant="plain">
+        {(search.status === 'noMatch' || search.status === 'unknownLocality') && (
+          <Row
+            icon="map-outline"
+            label={t('pin.action')}
+            detail={search.status === 'noMatch' ? t('pin.benefit') : undefined}
+            onPress={onPlacePin}
+          />
+        )}
         <Row
           icon="create-outline"
           tone="neutral"
