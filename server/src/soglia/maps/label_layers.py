@@ -17,6 +17,8 @@ Layout = dict[str, object]
 ZONE_ZOOM = 10.5
 QUARTER_ZOOM = 14
 
+NAME = ["string", ["get", "name:latin"], ["get", "name"], ""]
+
 LINE_LAYOUT: Layout = {
     "symbol-placement": "line",
     "text-size": interpolate_by_zoom({13: 10, 18: 13}),
@@ -35,6 +37,7 @@ AREA_LAYOUT: Layout = {
     "text-letter-spacing": 0.08,
     "text-max-width": 7,
     "text-padding": 22,
+    "symbol-sort-key": ["length", NAME],
 }
 TOWN_LAYOUT: Layout = {
     "text-font": [BOLD_FONT],
@@ -48,13 +51,12 @@ def build_label_layers(palette: Palette, *, has_tiles: bool) -> list[Layer]:
     def build_label(
         layer_id: str, selector: Selector, min_zoom: float, color: str, layout: Layout
     ) -> Layer:
-        name = ["coalesce", ["get", "name:latin"], ["get", "name"], ""]
         return {
             "id": layer_id,
             "type": "symbol",
             **selector,
             "minzoom": min_zoom,
-            "layout": {"text-field": name, "text-font": [MEDIUM_FONT], **layout},
+            "layout": {"text-field": NAME, "text-font": [MEDIUM_FONT], **layout},
             "paint": {"text-color": color, "text-halo-color": palette.halo, "text-halo-width": 1.2},
         }
 

@@ -56,9 +56,12 @@ def _list_metro_stations(city_id: str) -> list[Feature]:
 
 
 def _list_neighbourhoods(city_id: str) -> list[Feature]:
-    """Label each zone with the first place in its name, and each place only once."""
+    """Label each residential zone with the first place in its name, and each place only once."""
     zones = db.session.scalars(
-        select(Zone).filter_by(city_id=city_id, is_retired=False).order_by(Zone.id.desc())
+        select(Zone)
+        .filter_by(city_id=city_id, is_retired=False)
+        .where(Zone.median_eur_m2.is_not(None))
+        .order_by(Zone.id.desc())
     )
     centers = {
         PLACE_SEPARATOR.split(zone.name)[0]: shapely.Point(zone.center_lng, zone.center_lat)
