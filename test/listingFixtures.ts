@@ -1,6 +1,6 @@
 import type { ListingPhoto, MarketListing, MarketListingDetail } from '@/api';
 
-export function buildListingPhoto(id: string): ListingPhoto {
+function buildListingPhoto(id: string): ListingPhoto {
   return { id, url: `/listing-photos/${id}`, thumbnailUrl: `/listing-photos/${id}/thumbnail` };
 }
 
