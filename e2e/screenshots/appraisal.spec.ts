@@ -57,3 +57,51 @@ test('history and accuracy', async ({ page, context, account, translate, saveScr
   await expect(page.getByText(translate('appraisal:accuracy.listingCount'))).toBeVisible();
   await saveScreenshot('appraisal-accuracy');
 });
+
+test('comparables', async ({ page, account, translate, saveScreenshot }) => {
+  const home = await createHome(account, DETAILS);
+  // A real comparable must be a week old, so these are added to the responses.
+  const comparables = [
+    { street: 'Via del Pigneto', distanceMeters: 100, priceEur: 315_000, areaM2: 78, rooms: 3 },
+    {
+      street: 'Via Macerata',
+      distanceMeters: 250,
+      priceEur: 248_000,
+      areaM2: 62,
+      rooms: 2,
+      isSold: true,
+    },
+    {
+      street: 'Circonvallazione Casilina',
+      distanceMeters: 400,
+      priceEur: 420_000,
+      areaM2: 110,
+      rooms: 4,
+      isSold: true,
+    },
+    { street: null, distanceMeters: 1000, priceEur: 199_000, areaM2: 50, rooms: null },
+  ];
+  const count = comparables.length;
+  await page.route('**/comparables/count', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { count } }),
+  );
+  await page.route(/\/homes(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    Object.assign(json.items[0].valuation.appraisal ?? {}, { comparables, comparableCount: count });
+    await route.fulfill({ response, json });
+  });
+  await page.goto(`/homes/${home.id}?section=value`);
+  await page.getByRole('button', { name: translate('appraisal:action.refresh') }).click();
+  await expect(page.getByText(/1\skm/)).toBeVisible();
+  await saveScreenshot('appraisal-comparables-count');
+
+  await confirmCost(page, translate, 3);
+  const progressLabel = page.getByText(translate('appraisal:progress.valueSoFar'));
+  await progressLabel.waitFor();
+  await progressLabel.waitFor({ state: 'detached' });
+  await page
+    .getByText('Via Macerata')
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await saveScreenshot('appraisal-comparables-list');
+});

@@ -112,7 +112,7 @@ def test_an_expensive_comparable_raises_the_value(create_client, create_seller):
     assert appraise_after_a_week(create_client())["value"] > initial_value
 
 
-def test_the_owner_sees_only_the_public_facts_of_a_sale(client, create_seller):
+def test_the_owner_sees_a_sale_with_its_final_price_and_public_location(client, create_seller):
     seller = create_seller()
     listing = create_published_listing(seller, rooms=3)
     home = create_home(client, lat=listing["lat"] + 0.0027, lng=listing["lng"])
@@ -123,7 +123,7 @@ def test_the_owner_sees_only_the_public_facts_of_a_sale(client, create_seller):
         {
             "street": "Via del Pigneto",
             "distanceMeters": 300,
-            "priceEur": 300_000,
+            "priceEur": 280_000,
             "areaM2": 80,
             "rooms": 3,
             "isSold": True,

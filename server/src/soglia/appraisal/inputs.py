@@ -3,12 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import lazyload
 
+from soglia.appraisal.model.appraise import SALE_TO_ASKING_RATIO
 from soglia.appraisal.model.comparables import (
     MAX_COMPARABLE_COUNT,
     MAX_DISTANCE_METERS,
@@ -48,14 +50,11 @@ def build_located_home(source: Home | Listing) -> LocatedHome | None:
 
 
 def find_comparables(owner_id: UUID, home: LocatedHome) -> list[ListedComparable]:
-    """Return the comparables, nearest first.
-
-    A sold listing counts at its last asking price: the final price is private and unverified.
-    """
+    """Return the comparables, nearest first."""
     candidates = [
         ListedComparable(
             listed_home,
-            listing.price_eur,
+            _compute_asking_price(listing),
             _summarize_listing(listing, measure_distance(home, listed_home)),
         )
         for listing in _list_candidates(owner_id, home)
@@ -92,13 +91,20 @@ def _list_candidates(owner_id: UUID, home: LocatedHome) -> Sequence[Listing]:
     ).all()
 
 
+def _compute_asking_price(listing: Listing) -> Decimal:
+    """The model predicts asking prices, so a final price regains the usual negotiated discount."""
+    if listing.sold_price_eur is None:
+        return listing.price_eur
+    return listing.sold_price_eur / Decimal(SALE_TO_ASKING_RATIO)
+
+
 def _summarize_listing(listing: Listing, distance_meters: float) -> AppraisalComparable:
     """The summary outlives a seller's choice to show the exact location, so it is approximate."""
     step_count = max(1, round(distance_meters / DISTANCE_STEP_METERS))
     return AppraisalComparable(
         street=extract_street_name(listing.address or ""),
         distance_meters=step_count * DISTANCE_STEP_METERS,
-        price_eur=listing.price_eur,
+        price_eur=listing.sold_price_eur or listing.price_eur,
         area_m2=listing.area_m2,
         rooms=listing.rooms,
         is_sold=listing.status is ListingStatus.SOLD,

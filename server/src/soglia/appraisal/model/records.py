@@ -23,7 +23,7 @@ class LocatedHome:
 
 @dataclass(frozen=True)
 class Comparable:
-    """A listed home. Its `zone_eur_m2` is the quotation in force when the price was set."""
+    """A listed home. Its `zone_eur_m2` is a quotation of the same period as its price."""
 
     home: LocatedHome
     asking_price: Decimal
