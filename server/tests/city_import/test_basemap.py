@@ -3,6 +3,7 @@ import shutil
 
 import pytest
 
+from soglia.city_import.basemap import read_basemap_directory
 from tests.support.basemaps import TILE_CONTENT, TILE_PATH, write_geojson, write_mbtiles
 from tests.support.city_files import CITY_CODE, replace_text, write_semester
 
@@ -77,10 +78,26 @@ def test_only_metro_lines_are_drawn(
     city_directory, import_city, list_features, mode, expected_count
 ):
     write_geojson(city_directory, "transit_lines.geojson", LINE, mode=mode)
+    replace_text(city_directory / "city.json", "{", '{"map_attribution": "Transit agency",')
 
     import_city(city_directory)
 
     assert len(list_features("metro_line")) == expected_count
+
+
+@pytest.mark.parametrize("extra_attribution", [None, "Roma Servizi per la Mobilità"])
+def test_romes_metro_lines_are_credited_once(city_directory, extra_attribution):
+    write_geojson(city_directory, "transit_lines.geojson", LINE, mode="metro")
+
+    basemap = read_basemap_directory(city_directory / "basemap", "H501", extra_attribution)
+
+    assert basemap.attribution == "© OpenStreetMap contributors · Roma Servizi per la Mobilità"
+
+
+def test_metro_lines_without_a_credit_are_rejected(city_directory, import_city):
+    write_geojson(city_directory, "transit_lines.geojson", LINE, mode="metro")
+
+    assert "metro lines require their credit" in import_city(city_directory).output
 
 
 def test_an_omitted_basemap_is_kept(tiled_city, city_directory, import_city, anonymous_client):

@@ -34,7 +34,9 @@ def read_city_directory(directory: Path, report_progress: ProgressReporter) -> C
         semesters=semesters,
         zones=zones,
         addresses=read_address_directory(directory / "addresses", cadastral_code, report_progress),
-        basemap=read_basemap_directory(directory / "basemap", manifest.map_attribution),
+        basemap=read_basemap_directory(
+            directory / "basemap", cadastral_code, manifest.map_attribution
+        ),
         points_of_interest=read_points_of_interest(directory),
         source_digest=compute_directory_digest(directory),
     )
