@@ -23,12 +23,34 @@ def get_location(listing):
         ("Via del Pigneto n. 7 bis", "Via del Pigneto"),
         ("Via del Pigneto83", "Via del Pigneto"),
         ("Via XX Settembre 3", "Via XX Settembre"),
-        ("Via 4 Novembre 12", None),
+        ("Via del Pigneto 12 Maggio", "Via del Pigneto"),
         ("83 Via del Pigneto", None),
     ],
 )
-def test_a_street_name_never_has_a_number(address, expected):
+def test_a_street_name_omits_the_house_number(address, expected):
     assert extract_street_name(address) == expected
+
+
+@pytest.mark.parametrize("suffix", ["", " 97", ", 97/A"])
+@pytest.mark.parametrize(
+    "street", ["Via 20 Settembre", "P.zza 1° Maggio", "Via Ragazzi del '99", "Via della Scala"]
+)
+def test_a_street_name_stays_complete(street, suffix):
+    assert extract_street_name(street + suffix) == street
+
+
+@pytest.mark.parametrize(
+    "address",
+    [
+        "Palazzo Rossi, Via del Pigneto 83",
+        "Via del Pigneto palazzina B int. 4",
+        "Via del Pigneto citofono Rossi",
+        "Via del Pigneto c/o Rossi",
+        "Via del Pigneto (sopra la farmacia) 83",
+    ],
+)
+def test_a_street_name_omits_the_building_and_the_resident(address):
+    assert extract_street_name(address) == "Via del Pigneto"
 
 
 @settings(derandomize=True, deadline=None)
