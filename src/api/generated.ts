@@ -651,7 +651,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/listings/${queryArg.listingId}/photos`,
           method: "POST",
-          body: queryArg.photoUploadForm,
+          body: queryArg.listingPhotoForm,
         }),
         invalidatesTags: ["listings"],
       }),
@@ -1196,7 +1196,7 @@ export type AddListingPhotoApiResponse =
   /** status 201 Created */ SellerListing;
 export type AddListingPhotoApiArg = {
   listingId: string;
-  photoUploadForm: PhotoUploadForm;
+  listingPhotoForm: ListingPhotoForm;
 };
 export type AddHomeCoverToListingApiResponse =
   /** status 201 Created */ SellerListing;
@@ -2460,6 +2460,10 @@ export type UpdateListingRequest = {
 };
 export type MatchResult = {
   match: Match | null;
+};
+export type ListingPhotoForm = {
+  file: Blob;
+  uploadId?: string;
 };
 export type PhotoOrderRequest = {
   photoIds: string[];

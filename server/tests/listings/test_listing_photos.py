@@ -42,6 +42,20 @@ def test_a_reused_cover_outlives_the_homes(client, home, listing):
     assert Image.open(BytesIO(client.get(listing["coverPhoto"]["url"]).data)).size == (400, 300)
 
 
+def test_a_repeated_upload_adds_one_photo(client, listing):
+    url, fields = f"/listings/{listing['id']}/photos", {"uploadId": str(uuid4())}
+    photo = client.post(url, data=build_form() | fields).json["coverPhoto"]
+
+    assert client.post(url, data=build_form() | fields).json["photos"] == [photo]
+
+
+def test_a_rejected_upload_does_not_consume_its_id(client, listing):
+    url, fields = f"/listings/{listing['id']}/photos", {"uploadId": str(uuid4())}
+    client.post(url, data={"file": (BytesIO(b"truncated"), "photo.jpg")} | fields)
+
+    assert client.post(url, data=build_form() | fields).json["photoCount"] == 1
+
+
 def test_a_removed_photo_is_not_served(client, listing):
     url = add_listing_photo(client, listing)["coverPhoto"]["url"]
 

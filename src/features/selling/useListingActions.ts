@@ -14,6 +14,13 @@ import { OWN_LISTINGS_QUERY } from './useOwnListings';
 
 export type UploadKind = 'photo' | 'floorPlan';
 
+export interface ImageUpload {
+  /** A UUID that stays the same on retry, so that the server adds a photo once. */
+  id: string;
+  kind: UploadKind;
+  file: FileContent;
+}
+
 /** Each action needs a connection, caches the server's answer and rejects with an `ApiError`. */
 interface ListingActions {
   createDraft: (request: CreateListingRequest) => Promise<SellerListing>;
@@ -25,7 +32,7 @@ interface ListingActions {
   pauseListing: (listingId: string) => Promise<SellerListing>;
   markSold: (listingId: string, soldPriceEur: number) => Promise<SellerListing>;
   copyHomeCover: (listingId: string) => Promise<SellerListing>;
-  uploadImage: (listingId: string, kind: UploadKind, file: FileContent) => Promise<SellerListing>;
+  uploadImage: (listingId: string, upload: ImageUpload) => Promise<SellerListing>;
   reorderPhotos: (listing: SellerListing, photos: ListingPhoto[]) => Promise<SellerListing>;
   removePhoto: (listingId: string, photoId: string) => Promise<SellerListing>;
   removeFloorPlan: (listingId: string) => Promise<SellerListing>;
@@ -89,10 +96,10 @@ export function useListingActions(): ListingActions {
       dispatch(util.invalidateTags([{ type: 'collection', id: '/homes' }]));
     },
 
-    async uploadImage(listingId, kind, file) {
+    async uploadImage(listingId, { id, kind, file }) {
       const route =
         kind === 'photo'
-          ? { method: 'POST', url: `/listings/${listingId}/photos` }
+          ? { method: 'POST', url: `/listings/${listingId}/photos`, body: { uploadId: id } }
           : { method: 'PUT', url: `/listings/${listingId}/floor-plan` };
       const { data, error } = await dispatch(sendApiRequest({ ...route, file }));
       if (error) throw error;

@@ -3,14 +3,16 @@
 from collections.abc import Sequence
 from http import HTTPStatus
 from typing import IO
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import exists, select
 
+from soglia.core.client_ids import claim_client_id
 from soglia.core.database import db
 from soglia.core.errors import ApiError, NotFoundError
 from soglia.listings.models import Listing
 from soglia.listings.schemas import MAX_PHOTO_COUNT
+from soglia.photos.models import Photo
 from soglia.photos.service import copy_photo, delete_photo, store_photo
 
 
@@ -20,7 +22,10 @@ def check_photo_exists(listing_id: UUID, photo_id: UUID) -> None:
         raise NotFoundError("Photo", photo_id)
 
 
-def add_photo(listing: Listing, content: IO[bytes]) -> None:
+def add_photo(listing: Listing, content: IO[bytes], upload_id: UUID) -> None:
+    """Append once per `upload_id`. The photo's own id is a credential, so the server chooses it."""
+    if not claim_client_id(Photo, uuid5(listing.id, str(upload_id)), listing.seller_id):
+        return
     _check_photo_limit(listing)
     listing.photo_ids = [*listing.photo_ids, store_photo(content).id]
 

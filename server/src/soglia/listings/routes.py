@@ -13,6 +13,7 @@ from soglia.listings.models import Listing
 from soglia.listings.responses import build_seller_listing
 from soglia.listings.schemas import (
     CreateListingRequest,
+    ListingPhotoForm,
     MarkSoldRequest,
     PhotoOrderRequest,
     SellerListing,
@@ -93,10 +94,10 @@ def mark_listing_sold(listing_id: UUID, json: MarkSoldRequest) -> SellerListing:
 
 @blueprint.post("/listings/<uuid:listing_id>/photos")
 @endpoint(Access.USER, HTTPStatus.CREATED, max_body_bytes=MAX_PHOTO_REQUEST_BYTES)
-def add_listing_photo(listing_id: UUID, form: PhotoUploadForm) -> SellerListing:
-    """Append a photo."""
+def add_listing_photo(listing_id: UUID, form: ListingPhotoForm) -> SellerListing:
+    """Append a photo. A repeated `uploadId` returns the listing unchanged."""
     listing = _lock_listing(listing_id)
-    photos.add_photo(listing, form.file.stream)
+    photos.add_photo(listing, form.file.stream, form.upload_id)
     return build_seller_listing(listing)
 
 

@@ -12,6 +12,7 @@ from soglia.core.pagination import PageResponse
 from soglia.core.schemas import Euros, RequestSchema, UserText
 from soglia.homes.mortgage_schemas import PositiveEuros
 from soglia.listings.public_schemas import ListingDetail
+from soglia.photos.schemas import PhotoUploadForm
 
 MAX_PHOTO_COUNT = 20
 
@@ -42,6 +43,12 @@ class UpdateListingRequest(_OptionalListingFields):
 
 class MarkSoldRequest(RequestSchema):
     sold_price_eur: PositiveEuros
+
+
+class ListingPhotoForm(PhotoUploadForm):
+    """A client that chooses `uploadId` can repeat the request."""
+
+    upload_id: UUID = Field(default_factory=uuid4)
 
 
 class PhotoOrderRequest(RequestSchema):

@@ -53,6 +53,18 @@ test('a failed upload succeeds on retry', async () => {
   expect(screen.getByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
 });
 
+test('a retried upload repeats its uploadId', async () => {
+  const { server } = await openEditor();
+  server.on('POST /listings/:id/photos', refuse(500, 'internal_server_error'));
+  await pressButton('Add photos');
+  const firstBodies = server.getBodies('POST /listings/:id/photos');
+
+  await pressButton('Try again');
+
+  expect(firstBodies[0].uploadId).toEqual(expect.any(String));
+  expect(server.getBodies('POST /listings/:id/photos')).toEqual([...firstBodies, ...firstBodies]);
+});
+
 test('the photo chosen as cover moves to index 0', async () => {
   const { server } = await openEditor({ listing: buildSellerListing({ status: 'draft' }) });
 

@@ -1,15 +1,12 @@
-import uniqueId from 'lodash/uniqueId';
 import { useRef, useState } from 'react';
+import { v4 as generateUuid } from 'uuid';
 
 import { toApiError, type ApiError } from '@/api';
 import type { FileContent } from '@/platform';
 
-import { useListingActions, type UploadKind } from '../useListingActions';
+import { useListingActions, type ImageUpload, type UploadKind } from '../useListingActions';
 
-export interface Upload {
-  id: string;
-  kind: UploadKind;
-  file: FileContent;
+export interface Upload extends ImageUpload {
   error?: ApiError;
 }
 
@@ -37,12 +34,12 @@ export function useUploads(listingId: string): Uploads {
     );
   }
 
-  function enqueueUpload({ id, kind, file }: Upload): void {
+  function enqueueUpload(upload: Upload): void {
     lastUploadRef.current = lastUploadRef.current
-      .then(() => uploadImage(listingId, kind, file))
+      .then(() => uploadImage(listingId, upload))
       .then(
-        () => removeUpload(id),
-        (error: unknown) => setUploadError(id, toApiError(error)),
+        () => removeUpload(upload.id),
+        (error: unknown) => setUploadError(upload.id, toApiError(error)),
       );
   }
 
@@ -50,7 +47,7 @@ export function useUploads(listingId: string): Uploads {
     items,
     removeUpload,
     addFiles(kind, files) {
-      const addedUploads = files.map((file) => ({ id: uniqueId(), kind, file }));
+      const addedUploads = files.map((file) => ({ id: generateUuid(), kind, file }));
       setItems((uploads) => [...uploads, ...addedUploads]);
       addedUploads.forEach(enqueueUpload);
     },
