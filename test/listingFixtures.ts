@@ -1,6 +1,6 @@
 import type { ListingPhoto, MarketListing, MarketListingDetail } from '@/api';
 
-function buildListingPhoto(id: string): ListingPhoto {
+export function buildListingPhoto(id: string): ListingPhoto {
   return { id, url: `/listing-photos/${id}`, thumbnailUrl: `/listing-photos/${id}/thumbnail` };
 }
 
