@@ -734,6 +734,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
     )
     op.create_index(
+        "ix_listings_active_zone_id",
+        "listings",
+        ["zone_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
         "ix_listings_address_words",
         "listings",
         [
@@ -1077,6 +1084,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_listings_home_id"), table_name="listings")
     op.drop_index("ix_listings_address_words", table_name="listings", postgresql_using="gin")
+    op.drop_index(
+        "ix_listings_active_zone_id",
+        table_name="listings",
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.drop_table("listings")
     op.drop_index(op.f("ix_entries_home_id_created_at_id"), table_name="entries")
     op.drop_table("entries")

@@ -1,8 +1,10 @@
 import math
+from ast import literal_eval
 
 import pytest
+import shapely
 
-from soglia.market.geometry import MAX_VERTEX_COUNT, repair_stroke
+from soglia.market.geometry import MAX_VERTEX_COUNT, encode_stroke, repair_stroke
 from tests.support.homes import PIGNETO
 from tests.support.listings import create_published_listing
 from tests.support.market import build_drawn_area, search_listing_ids
@@ -42,6 +44,13 @@ def test_a_home_two_metres_outside_an_edge_is_excluded(client, seller):
     publish_at(seller, 12.525, 41.88502)
     area = build_drawn_area((12.52, 41.88), (12.53, 41.89), (12.53, 41.88))
     assert search_listing_ids(client, drawnArea=area) == [expected_id]
+
+
+def test_the_strips_of_a_long_stroke_cover_exactly_its_region():
+    stroke = build_spiral(turn_count=1, point_count=2000)
+    strips = [shapely.Polygon(literal_eval(polygon)) for polygon in encode_stroke(stroke)]
+    assert len(strips) > 1
+    assert shapely.union_all(strips).symmetric_difference(repair_stroke(stroke)).area < 0.001
 
 
 def test_a_long_stroke_is_simplified():

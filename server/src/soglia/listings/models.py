@@ -104,6 +104,7 @@ PROJECTED_POINT = func.point(Listing.x_meters, Listing.y_meters)
 
 Index("uq_listings_open_home_id", Listing.home_id, unique=True, postgresql_where=IS_OPEN)
 Index("ix_listings_point", PROJECTED_POINT, postgresql_using="gist")
+Index("ix_listings_active_zone_id", Listing.zone_id, postgresql_where=IS_ACTIVE)
 Index("ix_listings_newest", Listing.published_at, Listing.id, postgresql_where=IS_ACTIVE)
 Index("ix_listings_price", Listing.price_eur, Listing.id, postgresql_where=IS_ACTIVE)
 

@@ -23,7 +23,7 @@ def build_listing_card(listing: Listing) -> ListingCard:
     """Runs no query: `listing.zone` and `listing.seller` load with the listing."""
     photo_ids = listing.photo_ids
     return ListingCard(
-        **dict(StoredListingFields.model_validate(listing)),
+        **vars(StoredListingFields.model_validate(listing)),
         zone_name=listing.zone.name,
         price_eur_m2=round_to_euro(listing.price_eur / listing.area_m2),
         zone_difference_pct=pricing.compute_zone_difference_pct(listing),

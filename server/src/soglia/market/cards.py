@@ -3,9 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import null, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, null, select
+from sqlalchemy.orm import defer, joinedload
 
+from soglia.accounts.models import User
+from soglia.cities.models import Zone
 from soglia.core.database import db
 from soglia.core.errors import NotFoundError
 from soglia.listings.models import PUBLIC_STATUSES, Listing
@@ -15,18 +17,29 @@ from soglia.market.match_schemas import Match
 from soglia.market.profiles import find_profile
 from soglia.market.schemas import MarketListing, MarketListingDetail
 
+# Built once, so that SQLAlchemy does not traverse the score for a cache key on each request.
+_SELECT_LISTINGS = (
+    select(Listing)
+    .where(Listing.id == any_(bindparam("listing_ids", type_=ARRAY(Uuid))))
+    .options(
+        defer(Listing.text),
+        joinedload(Listing.zone).lazyload(Zone.city),
+        joinedload(Listing.seller).load_only(User.passport_status),
+    )
+)
+_SELECT_SCORED_LISTINGS = _SELECT_LISTINGS.add_columns(MATCH_SCORE)
+_SELECT_UNSCORED_LISTINGS = _SELECT_LISTINGS.add_columns(null())
+
 
 def list_market_listings(user_id: UUID, listing_ids: Sequence[UUID]) -> list[MarketListing]:
     """Return the cards in the order of `listing_ids`, whatever their status."""
     profile = find_profile(user_id)
     rows = db.session.execute(
-        select(Listing, MATCH_SCORE if profile else null())
-        .where(Listing.id.in_(listing_ids))
-        .options(joinedload(Listing.zone), joinedload(Listing.seller)),
-        get_score_parameters(profile),
+        _SELECT_SCORED_LISTINGS if profile else _SELECT_UNSCORED_LISTINGS,
+        {"listing_ids": list(listing_ids), **get_score_parameters(profile)},
     )
     card_by_id = {
-        listing.id: MarketListing(**dict(build_listing_card(listing)), match_score=score)
+        listing.id: MarketListing(**vars(build_listing_card(listing)), match_score=score)
         for listing, score in rows
     }
     return [card_by_id[listing_id] for listing_id in listing_ids if listing_id in card_by_id]

@@ -18,6 +18,7 @@ from sqlalchemy import (
     Text,
     and_,
     any_,
+    bindparam,
     cast,
     exists,
     func,
@@ -55,6 +56,9 @@ HAS_VERIFIED_SELLER = (
 )
 
 _MAX_BARGAIN_PRICE = compute_price_limit(Zone.median_eur_m2, Listing.area_m2, BARGAIN_PRICE_RATIO)
+_RECENT_CUT_START = bindparam(
+    "recent_cut_start", type_=Listing.last_price_cut_at.type, callable_=get_recent_cut_start
+)
 _TEXT_ARRAY = ARRAY(Text)
 
 
@@ -110,7 +114,7 @@ FILTER_RULES = {
         Boolean(), lambda _: Zone.growth_12m_pct >= RISING_ZONE_MIN_GROWTH_PCT
     ),
     "has_recent_price_cut": FilterRule(
-        Boolean(), lambda _: Listing.last_price_cut_at >= get_recent_cut_start()
+        Boolean(), lambda _: Listing.last_price_cut_at >= _RECENT_CUT_START
     ),
     "is_bargain": FilterRule(Boolean(), lambda _: Listing.price_eur <= _MAX_BARGAIN_PRICE),
 }
@@ -135,8 +139,8 @@ def encode_filters(filters: SearchFilters) -> dict[str, JsonValue]:
     }
 
 
-def build_conditions(filters: SearchFilters) -> list[ColumnElement[bool]]:
-    return [
-        FILTER_RULES[name].build_condition(cast(value, FILTER_RULES[name].value_type))
-        for name, value in encode_filters(filters).items()
-    ]
+def build_condition(filter_name: str) -> ColumnElement[bool]:
+    """Return a reusable condition. Execute its statement with the result of `encode_filters`."""
+    rule = FILTER_RULES[filter_name]
+    value = bindparam(filter_name, type_=rule.value_type)
+    return rule.build_condition(cast(value, rule.value_type))

@@ -3,7 +3,9 @@
 Coordinates are projected metres: in degrees, PostgreSQL's tolerance admits points 50 m outside.
 """
 
+import math
 from collections.abc import Sequence
+from itertools import pairwise
 
 import numpy as np
 import shapely
@@ -19,6 +21,7 @@ MIN_AREA_M2 = 400
 MIN_COMPACTNESS = 0.002
 """Area over squared perimeter: that of a rectangle about 120 times as long as it is wide."""
 INITIAL_TOLERANCE_METERS = 1.0
+VERTICES_PER_STRIP = 16
 
 
 class PolygonType(UserDefinedType[str]):
@@ -55,7 +58,10 @@ def encode_stroke(stroke: Sequence[Sequence[float]]) -> list[str]:
     region = repair_stroke(stroke)
     if region.area < max(MIN_AREA_M2, MIN_COMPACTNESS * region.length**2):
         return []
-    return [_encode_points(polygon.exterior.coords[:-1]) for polygon in shapely.get_parts(region)]
+    return [
+        _encode_points(shapely.get_coordinates(polygon.exterior)[:-1].tolist())
+        for polygon in _split_region(region)
+    ]
 
 
 def repair_stroke(stroke: Sequence[Sequence[float]]) -> BaseGeometry:
@@ -69,6 +75,20 @@ def repair_stroke(stroke: Sequence[Sequence[float]]) -> BaseGeometry:
 
 def _encode_points(points: Sequence[Sequence[float]]) -> str:
     return ",".join(f"({x},{y})" for x, y in points)
+
+
+def _split_region(region: BaseGeometry) -> list[shapely.Polygon]:
+    """Cut `region` into horizontal strips.
+
+    A containment test is linear in the vertex count, and an index scan tests a point only against
+    the strip whose bounding box contains it.
+    """
+    strip_count = math.ceil(shapely.get_num_coordinates(region) / VERTICES_PER_STRIP)
+    west, south, east, north = region.bounds
+    edges = np.linspace(south, north, strip_count + 1)
+    boxes = [shapely.box(west, bottom, east, top) for bottom, top in pairwise(edges)]
+    strips = shapely.intersection(region, boxes)
+    return [part for part in shapely.get_parts(strips) if isinstance(part, shapely.Polygon)]
 
 
 def _simplify_line(line: shapely.LineString) -> shapely.Geometry:

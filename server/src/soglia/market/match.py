@@ -62,13 +62,15 @@ class _Criterion:
 
 
 def _build_linear_credit(
-    deviation: ColumnElement[Any], target: SQLColumnExpression[Any]
+    value: SQLColumnExpression[Any], target: SQLColumnExpression[Any], *, is_maximum: bool
 ) -> ColumnElement[Any]:
-    max_deviation = target * ZERO_CREDIT_DEVIATION
+    max_deviation = target * (ZERO_CREDIT_DEVIATION if is_maximum else -ZERO_CREDIT_DEVIATION)
+    limit = target + max_deviation
+    # Both bounds are constant for a profile, so only rows between them need NUMERIC arithmetic.
     return case(
-        (deviation <= _ZERO, _ONE),
-        (deviation >= max_deviation, _ZERO),
-        else_=_ONE - cast(deviation, Double) / cast(max_deviation, Double),
+        (value <= target if is_maximum else value >= target, _ONE),
+        (value >= limit if is_maximum else value <= limit, _ZERO),
+        else_=_ONE - cast(value - target, Double) / cast(max_deviation, Double),
     ).cast(Double)
 
 
@@ -86,13 +88,13 @@ def _build_criteria(profile: ProfileColumns) -> list[_Criterion]:
             CriterionName.BUDGET,
             weight=40,
             is_set=budget.is_not(None),
-            credit=_build_linear_credit(Listing.price_eur - budget, budget),
+            credit=_build_linear_credit(Listing.price_eur, budget, is_maximum=True),
         ),
         _Criterion(
             CriterionName.AREA,
             weight=25,
             is_set=min_area.is_not(None),
-            credit=_build_linear_credit(min_area - Listing.area_m2, min_area),
+            credit=_build_linear_credit(Listing.area_m2, min_area, is_maximum=False),
         ),
         _Criterion(
             CriterionName.LOCATION,

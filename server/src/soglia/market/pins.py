@@ -8,6 +8,7 @@ from soglia.core.database import db
 from soglia.listings.location import project_point
 from soglia.listings.models import Listing
 from soglia.market.filter_schemas import Viewport
+from soglia.market.filters import encode_filters
 from soglia.market.schemas import ListingPin, ListingPinList, PinsRequest
 from soglia.market.search import select_matching
 
@@ -22,8 +23,9 @@ def list_pins(request: PinsRequest) -> ListingPinList:
         func.floor(Listing.x_meters / cell_size).label("column_index"),
         func.floor(Listing.y_meters / cell_size).label("row_index"),
     ]
+    filter_values = encode_filters(request)
     statement = select_matching(
-        request,
+        filter_values,
         *cell,
         func.count().label("listing_count"),
         func.array_agg(Listing.id)[1].label("listing_id"),
@@ -36,7 +38,7 @@ def list_pins(request: PinsRequest) -> ListingPinList:
         func.max(Listing.lat).label("north"),
     )
     pins = []
-    for row in db.session.execute(statement.group_by(*cell)):
+    for row in db.session.execute(statement.group_by(*cell), filter_values):
         listing_id = row.listing_id if row.listing_count == 1 else None
         pins.append(
             ListingPin(
