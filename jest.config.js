@@ -11,6 +11,7 @@ const esModulePackages = [
   'react-redux',
   '@shopify',
   '@formatjs',
+  '@noble',
   'd3-',
   'delaunator',
   'robust-predicates',

@@ -8,6 +8,7 @@ from flask_compress import Compress
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from soglia.account_data import routes as account_data_routes
 from soglia.accounts import commands as accounts_commands
 from soglia.accounts import routes as accounts_routes
 from soglia.accounts.authentication import jwt_manager
@@ -26,6 +27,7 @@ from soglia.billing import routes as billing_routes
 from soglia.billing.verification import Billing
 from soglia.buyers import routes as buyers_routes
 from soglia.buyers.tasks import request_price_cut_scan, request_publication_scan
+from soglia.chats import routes as chats_routes
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
 from soglia.coins import commands as coins_commands
@@ -49,14 +51,18 @@ from soglia.listings.home_sync import update_open_listing, withdraw_listings
 from soglia.listings.publication import listing_price_cut, listing_published
 from soglia.maps import routes as maps_routes
 from soglia.market import routes as market_routes
+from soglia.moderation import routes as moderation_routes
+from soglia.passports import routes as passports_routes
 from soglia.renovation import routes as renovation_routes
 from soglia.taxes import routes as taxes_routes
 from soglia.value_watch import commands as value_watch_commands
 from soglia.value_watch.tasks import schedule_daily_check
+from soglia.vault import routes as vault_routes
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 
 BLUEPRINTS = (
+    account_data_routes.blueprint,
     accounts_commands.blueprint,
     accounts_routes.blueprint,
     addresses_routes.blueprint,
@@ -68,6 +74,7 @@ BLUEPRINTS = (
     bill_reading_routes.blueprint,
     billing_routes.blueprint,
     buyers_routes.blueprint,
+    chats_routes.blueprint,
     cities_routes.blueprint,
     city_import_commands.blueprint,
     coins_commands.blueprint,
@@ -79,9 +86,12 @@ BLUEPRINTS = (
     listings_routes.blueprint,
     maps_routes.blueprint,
     market_routes.blueprint,
+    moderation_routes.blueprint,
+    passports_routes.blueprint,
     renovation_routes.blueprint,
     taxes_routes.blueprint,
     value_watch_commands.blueprint,
+    vault_routes.blueprint,
 )
 
 

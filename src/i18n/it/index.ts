@@ -1,3 +1,4 @@
+import account from './account.json';
 import addresses from './addresses.json';
 import alerts from './alerts.json';
 import appraisal from './appraisal.json';
@@ -6,8 +7,10 @@ import bills from './bills.json';
 import billScan from './billScan.json';
 import buyer from './buyer.json';
 import charts from './charts.json';
+import chat from './chat.json';
 import coins from './coins.json';
 import common from './common.json';
+import documents from './documents.json';
 import errors from './errors.json';
 import finances from './finances.json';
 import forms from './forms.json';
@@ -19,8 +22,10 @@ import listing from './listing.json';
 import lock from './lock.json';
 import map from './map.json';
 import market from './market.json';
+import moderation from './moderation.json';
 import mortgage from './mortgage.json';
 import offline from './offline.json';
+import passport from './passport.json';
 import portfolio from './portfolio.json';
 import profile from './profile.json';
 import renovation from './renovation.json';
@@ -29,8 +34,10 @@ import shell from './shell.json';
 import statement from './statement.json';
 import tools from './tools.json';
 import value from './value.json';
+import vault from './vault.json';
 
 export const italian = {
+  account,
   addresses,
   alerts,
   appraisal,
@@ -39,8 +46,10 @@ export const italian = {
   billScan,
   buyer,
   charts,
+  chat,
   coins,
   common,
+  documents,
   errors,
   finances,
   forms,
@@ -52,8 +61,10 @@ export const italian = {
   lock,
   map,
   market,
+  moderation,
   mortgage,
   offline,
+  passport,
   portfolio,
   profile,
   renovation,
@@ -62,4 +73,5 @@ export const italian = {
   statement,
   tools,
   value,
+  vault,
 };

@@ -1,0 +1,1 @@
+"""Threads and messages between a buyer and a seller."""

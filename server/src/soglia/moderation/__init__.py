@@ -1,0 +1,1 @@
+"""Reports, moderators' decisions and their audit log."""

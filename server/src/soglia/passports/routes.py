@@ -1,0 +1,5 @@
+"""Identity verification."""
+
+from flask import Blueprint
+
+blueprint = Blueprint("passports", __name__)

@@ -1,0 +1,1 @@
+"""Encrypted documents, wrapped keys and shares."""
