@@ -1801,6 +1801,8 @@ export type UserResponse = {
   passportStatus: PassportStatus;
   phone: string | null;
   role: Role;
+  suspendedAt: string | null;
+  unreadMessageEmails: boolean;
 };
 export type SessionResponse = {
   accessToken: string;
@@ -2492,6 +2494,7 @@ export type AccountUpdateRequest = {
   biometricLock?: boolean;
   displayName?: string | null;
   language?: "en" | "it";
+  unreadMessageEmails?: boolean;
 };
 export type DeviceResponse = {
   createdAt: string;

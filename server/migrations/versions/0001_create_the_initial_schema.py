@@ -73,6 +73,7 @@ def upgrade() -> None:
         sa.Column("display_name", sa.Text(), nullable=True),
         sa.Column("language", sa.Text(), nullable=False),
         sa.Column("biometric_lock", sa.Boolean(), nullable=True),
+        sa.Column("unread_message_emails", sa.Boolean(), server_default="true", nullable=False),
         sa.Column(
             "role",
             sa.Enum("user", "moderator", name="role", native_enum=False, length=40),
@@ -93,6 +94,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("coin_balance", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("coin_balance >= 0", name=op.f("ck_users_coin_balance_not_negative")),
         sa.CheckConstraint("num_nonnulls(email, phone) > 0", name=op.f("ck_users_has_identifier")),

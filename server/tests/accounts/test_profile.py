@@ -32,6 +32,14 @@ def test_update_keeps_omitted_fields(client):
     assert (user["displayName"], user["language"], user["biometricLock"]) == ("Giulia", "en", True)
 
 
+def test_unread_message_emails_are_on_until_turned_off(client):
+    default_value = client.get("/me").json["unreadMessageEmails"]
+
+    response = client.patch("/me", json={"unreadMessageEmails": False})
+
+    assert (default_value, response.json["unreadMessageEmails"]) == (True, False)
+
+
 @pytest.mark.parametrize(
     ("display_name", "expected"),
     [("  Niccolò \n D'Amico ", "Niccolò D'Amico"), ("  ", None), (None, None)],
@@ -48,6 +56,7 @@ def test_display_name_is_normalized(create_client, display_name, expected):
         {"role": "moderator"},
         {"coinBalance": 99},
         {"passportStatus": "verified"},
+        {"suspendedAt": None},
         {"email": EMAIL},
         {"displayName": "x" * 51},
         {"displayName": "a\x00b"},

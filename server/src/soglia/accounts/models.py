@@ -28,7 +28,8 @@ class User(Base):
     """`email` (lower case) and `phone` (E.164) are stored only once verified.
 
     `biometric_lock` is the user's latest choice, or null before the first. It only decides whether
-    a new device offers the lock. Only `coins.ledger` writes `coin_balance`.
+    a new device offers the lock. Only `coins.ledger` writes `coin_balance`, and only `moderation`
+    writes `suspended_at`.
     """
 
     __tablename__ = "users"
@@ -43,11 +44,13 @@ class User(Base):
     display_name: Mapped[str | None]
     language: Mapped[Language] = mapped_column(Text, default="it")
     biometric_lock: Mapped[bool | None]
+    unread_message_emails: Mapped[bool] = mapped_column(default=True, server_default="true")
     role: Mapped[Role] = mapped_column(default=Role.USER)
     passport_status: Mapped[PassportStatus] = mapped_column(
         default=PassportStatus.NONE, server_default=PassportStatus.NONE.value
     )
     coin_balance: Mapped[int] = mapped_column(default=0, server_default="0")
+    suspended_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property

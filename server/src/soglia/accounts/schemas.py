@@ -57,6 +57,7 @@ class AccountUpdateRequest(RequestSchema):
     display_name: DisplayName | None = None
     language: Language = "it"
     biometric_lock: bool = False
+    unread_message_emails: bool = True
 
 
 class UserResponse(ResponseSchema):
@@ -66,9 +67,11 @@ class UserResponse(ResponseSchema):
     display_name: str | None
     language: Language
     biometric_lock: bool | None
+    unread_message_emails: bool
     role: Role
     passport_status: PassportStatus
     coin_balance: int
+    suspended_at: datetime | None
 
 
 class DeviceResponse(ResponseSchema):
