@@ -18,6 +18,7 @@ export const addTagTypes = [
   "listings",
   "market",
   "maps",
+  "passports",
   "taxes",
 ] as const;
 const injectedRtkApi = api
@@ -830,6 +831,21 @@ const injectedRtkApi = api
           providesTags: ["listings"],
         },
       ),
+      getPassport: build.query<GetPassportApiResponse, GetPassportApiArg>({
+        query: () => ({ url: `/passport` }),
+        providesTags: ["passports"],
+      }),
+      submitPassport: build.mutation<
+        SubmitPassportApiResponse,
+        SubmitPassportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/passport`,
+          method: "POST",
+          body: queryArg.passportForm,
+        }),
+        invalidatesTags: ["passports"],
+      }),
       listSavedSearches: build.query<
         ListSavedSearchesApiResponse,
         ListSavedSearchesApiArg
@@ -1285,6 +1301,13 @@ export type ListOwnListingsApiArg = {
 export type GetOwnListingApiResponse = /** status 200 OK */ SellerListing;
 export type GetOwnListingApiArg = {
   listingId: string;
+};
+export type GetPassportApiResponse = /** status 200 OK */ PassportResponse;
+export type GetPassportApiArg = void;
+export type SubmitPassportApiResponse =
+  /** status 201 Created */ PassportResponse;
+export type SubmitPassportApiArg = {
+  passportForm: PassportForm;
 };
 export type ListSavedSearchesApiResponse = /** status 200 OK */ SavedSearchPage;
 export type ListSavedSearchesApiArg = {
@@ -2515,6 +2538,34 @@ export type SellerListingPage = {
   items: SellerListing[];
   nextCursor: string | null;
 };
+export type IdentityDocumentType =
+  "identity_card" | "driving_licence" | "passport";
+export type RejectionReason =
+  | "unreadable"
+  | "incomplete"
+  | "document_expired"
+  | "face_mismatch"
+  | "unsupported_document"
+  | "other"
+  | "review_expired";
+export type PassportSubmissionResponse = {
+  decidedAt: string | null;
+  documentType: IdentityDocumentType;
+  imagesExpireAt: string | null;
+  rejectionNote: string | null;
+  rejectionReason: RejectionReason | null;
+  submittedAt: string;
+};
+export type PassportResponse = {
+  status: PassportStatus;
+  submission: PassportSubmissionResponse | null;
+};
+export type PassportForm = {
+  back?: Blob | null;
+  documentType: IdentityDocumentType;
+  front: Blob;
+  selfie: Blob;
+};
 export type SavedFilters = {
   amenities?: Amenity[] | null;
   cityId?: string | null;
@@ -2760,6 +2811,9 @@ export const {
   useLazyListOwnListingsQuery,
   useGetOwnListingQuery,
   useLazyGetOwnListingQuery,
+  useGetPassportQuery,
+  useLazyGetPassportQuery,
+  useSubmitPassportMutation,
   useListSavedSearchesQuery,
   useLazyListSavedSearchesQuery,
   useCreateSavedSearchMutation,

@@ -193,6 +193,63 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_match_profiles")),
     )
     op.create_table(
+        "passport_submissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "document_type",
+            sa.Enum(
+                "identity_card",
+                "driving_licence",
+                "passport",
+                name="identitydocumenttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "rejection_reason",
+            sa.Enum(
+                "unreadable",
+                "incomplete",
+                "document_expired",
+                "face_mismatch",
+                "unsupported_document",
+                "other",
+                "review_expired",
+                name="rejectionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("rejection_note", sa.Text(), nullable=True),
+        sa.Column("images_expire_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_passport_submissions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passport_submissions")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_passport_submissions_user_id")),
+    )
+    op.create_index(
+        op.f("ix_passport_submissions_decided_at"),
+        "passport_submissions",
+        ["decided_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_passport_submissions_images_expire_at"),
+        "passport_submissions",
+        ["images_expire_at"],
+        unique=False,
+    )
+    op.create_table(
         "points_of_interest",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("city_id", sa.Text(), nullable=False),
@@ -1128,6 +1185,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_points_of_interest_lat_lng"), table_name="points_of_interest")
     op.drop_index(op.f("ix_points_of_interest_city_id"), table_name="points_of_interest")
     op.drop_table("points_of_interest")
+    op.drop_index(
+        op.f("ix_passport_submissions_images_expire_at"), table_name="passport_submissions"
+    )
+    op.drop_index(op.f("ix_passport_submissions_decided_at"), table_name="passport_submissions")
+    op.drop_table("passport_submissions")
     op.drop_table("match_profiles")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")

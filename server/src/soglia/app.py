@@ -53,6 +53,7 @@ from soglia.maps import routes as maps_routes
 from soglia.market import routes as market_routes
 from soglia.moderation import routes as moderation_routes
 from soglia.passports import routes as passports_routes
+from soglia.passports.tasks import schedule_image_deletion
 from soglia.renovation import routes as renovation_routes
 from soglia.taxes import routes as taxes_routes
 from soglia.value_watch import commands as value_watch_commands
@@ -122,6 +123,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     jwt_manager.init_app(app)
     configure_jobs(app, settings.redis_url)
     schedule_daily_check()
+    schedule_image_deletion()
     configure_realtime(app, services.socket_async_mode, settings.redis_url)
     register_socket_handlers()
     user_created.connect(grant_starting_coins)

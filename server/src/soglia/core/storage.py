@@ -38,6 +38,10 @@ def save_file(key: str, content: IO[bytes]) -> None:
     db.session.info.setdefault(_UNCOMMITTED_PATHS_KEY, []).append(path)
 
 
+def read_file(key: str) -> bytes:
+    return _get_path(key).read_bytes()
+
+
 def copy_file(source_key: str, key: str) -> None:
     with _get_path(source_key).open("rb") as content:
         save_file(key, content)
