@@ -84,6 +84,7 @@ export function createFakeServices({
     MapSurface: createFakeMapSurface(),
     offlineMaps: { downloadRegion: jest.fn(async () => {}) },
     pdfPicker: { pickPdf: jest.fn(async () => ({ status: 'picked', file: TEST_PDF })) },
+    PdfView: jest.fn(() => null),
     photoPicker: {
       pickPhoto: jest.fn(async () => ({ status: 'picked', photo: TEST_PHOTO })),
       pickPhotos: jest.fn(async () => [TEST_PHOTO]),

@@ -11,6 +11,7 @@ import { browserConnectivity } from './connectivity';
 import { BrowserDatePicker } from './DatePicker';
 import { browserFileSharer } from './fileSharer';
 import { browserPdfPicker } from './pdfPicker';
+import { BrowserPdfView } from './PdfView';
 import { browserPhotoPicker } from './photoPicker';
 import { browserSecureStore, browserStorageProvider } from './storage';
 import { browserStoreBilling } from './storeBilling';
@@ -37,6 +38,7 @@ export function createBrowserServices(): Services {
     MapSurface: LazyMapSurface,
     offlineMaps: { downloadRegion: () => Promise.resolve() },
     pdfPicker: browserPdfPicker,
+    PdfView: BrowserPdfView,
     photoPicker: browserPhotoPicker,
     screenPrivacy: { setEnabled: () => Promise.resolve() },
     secureStore: browserSecureStore,

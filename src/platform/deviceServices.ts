@@ -11,6 +11,7 @@ import { createEncryptedStorageProvider } from './keyValueStorage';
 import { deviceLocationProvider } from './locationProvider';
 import { deviceOfflineMaps } from './offlineMaps';
 import { devicePdfPicker } from './pdfPicker';
+import { createDevicePdfView } from './PdfView';
 import { devicePhotoPicker } from './photoPicker';
 import { deviceScreenPrivacy } from './screenPrivacy';
 import { deviceSecureStore } from './secureStore';
@@ -41,6 +42,7 @@ export function createDeviceServices(): Services {
     MapSurface: DeviceMapSurface,
     offlineMaps: deviceOfflineMaps,
     pdfPicker: devicePdfPicker,
+    PdfView: createDevicePdfView(),
     photoPicker: devicePhotoPicker,
     screenPrivacy: deviceScreenPrivacy,
     secureStore: deviceSecureStore,

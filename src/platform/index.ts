@@ -16,6 +16,7 @@ export type {
   MapViewport,
 } from './mapSurface';
 export type { PdfPicker } from './pdfPicker';
+export type { PdfViewProps } from './PdfView';
 export type { PhotoPicker, PhotoResult, PhotoSource } from './photoPicker';
 export type { SecureStore } from './secureStore';
 export { ServicesContext, useServices, type Services } from './services';

@@ -11,6 +11,7 @@ import type { LocationProvider } from './locationProvider';
 import type { MapSurfaceProps } from './mapSurface';
 import type { OfflineMaps } from './offlineMaps';
 import type { PdfPicker } from './pdfPicker';
+import type { PdfViewProps } from './PdfView';
 import type { PhotoPicker } from './photoPicker';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStore } from './secureStore';
@@ -32,6 +33,7 @@ export interface Services {
   MapSurface: ComponentType<MapSurfaceProps>;
   offlineMaps: OfflineMaps;
   pdfPicker: PdfPicker;
+  PdfView: ComponentType<PdfViewProps>;
   photoPicker: PhotoPicker;
   screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;

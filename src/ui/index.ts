@@ -42,3 +42,4 @@ export { useDebouncedValue } from './useDebouncedValue';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useGoBack } from './useGoBack';
 export { useRefreshControl } from './useRefreshControl';
+export { ZoomableView } from './ZoomableView';

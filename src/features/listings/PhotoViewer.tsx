@@ -5,12 +5,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import type { ListingPhoto } from '@/api';
-import { FullScreenModal, IconButton } from '@/ui';
+import { FullScreenModal, IconButton, ZoomableView } from '@/ui';
 
 import { PhotoBadge } from './badges';
 import { ListingImage } from './ListingImage';
 import { PhotoPager } from './PhotoPager';
-import { ZoomableView } from './ZoomableView';
 
 interface PhotoViewerProps {
   title: string;

@@ -1,0 +1,7 @@
+import type { FileContent } from '@/platform';
+
+export interface ViewerProps {
+  file: FileContent;
+  title: string;
+  onError: () => void;
+}
