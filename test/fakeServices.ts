@@ -76,7 +76,7 @@ export function createFakeServices({
     },
     connectivity,
     DatePicker: FakeDatePicker,
-    fileSharer: { shareFile: jest.fn(async () => {}) },
+    fileSharer: { shareFile: jest.fn(async () => {}), shareRemoteFile: jest.fn(async () => {}) },
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     httpAdapter: (config) =>
       connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),

@@ -80,6 +80,15 @@ export class ApiClient {
     return result;
   }
 
+  /**
+   * Unlike `send`, returns the response even if the session ends meanwhile: a concurrent request
+   * can find the tokens revoked before the server has confirmed the deletion.
+   */
+  async deleteAccount(): Promise<ApiResult> {
+    if (!this.session) return { error: createClientError('session_changed') };
+    return this.sendInSession(this.session, { url: '/me', method: 'DELETE' });
+  }
+
   private async sendInSession(session: Session, request: ApiRequest): Promise<ApiResult> {
     const sentTokens = session.tokens;
     const result = await sendRequest(this.services, request, sentTokens.accessToken);

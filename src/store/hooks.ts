@@ -7,17 +7,18 @@ import type { ThunkServices } from '@/offline';
 
 import { preferencesChanged, type LoanAssumptions, type Preferences } from './preferencesSlice';
 import type { RootState } from './rootReducer';
-import { signOut, startSession, type VerifiedSession } from './sessionThunks';
+import { deleteAccount, signOut, startSession, type VerifiedSession } from './sessionThunks';
 
 export const useAppDispatch =
   useDispatch.withTypes<ThunkDispatch<RootState, ThunkServices, UnknownAction>>();
 const useAppSelector = useSelector.withTypes<RootState>();
 
-/** Both actions reject, and leave the session as it was, if the secure store fails. */
+/** Each action rejects, and leaves the session as it was, if the secure store fails. */
 interface SessionActions {
   startSession(session: VerifiedSession): Promise<void>;
   /** Also discards the queued edits, so the caller warns first if there are any. */
   signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
 }
 
 export function useSession(): SessionState & SessionActions {
@@ -26,6 +27,7 @@ export function useSession(): SessionState & SessionActions {
     () => ({
       startSession: (session) => dispatch(startSession(session)),
       signOut: () => dispatch(signOut()),
+      deleteAccount: () => dispatch(deleteAccount()),
     }),
     [dispatch],
   );

@@ -20,13 +20,29 @@ export function startSession({ accessToken, refreshToken, user }: VerifiedSessio
   };
 }
 
-/** Removes the user's tokens, cache and queue from the phone. It works offline. */
-export function signOut(): OfflineThunk {
-  return async (dispatch, getState, { apiClient, queueStorage }) => {
-    const userId = selectUserId(getState());
-    if (userId === null) return;
+/** Removes the tokens, cache and queue of `userId` from the phone. */
+function removeUserData(userId: string): OfflineThunk {
+  return async (dispatch, _getState, { apiClient, queueStorage }) => {
     await apiClient.endSession();
     dispatch(sessionEnded('signedOut'));
     await queueStorage.updateQueue(userId, () => EMPTY_QUEUE);
+  };
+}
+
+/** Works offline. */
+export function signOut(): OfflineThunk {
+  return async (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    if (userId !== null) await dispatch(removeUserData(userId));
+  };
+}
+
+/** Rejects with an `ApiError`, and removes nothing, unless the server confirms the deletion. */
+export function deleteAccount(): OfflineThunk {
+  return async (dispatch, getState, { apiClient }) => {
+    const userId = selectUserId(getState());
+    const { error } = await apiClient.deleteAccount();
+    if (error) throw error;
+    if (userId !== null) await dispatch(removeUserData(userId));
   };
 }
