@@ -15,6 +15,7 @@ export const addTagTypes = [
   "core",
   "homes",
   "expenses",
+  "vault",
   "listings",
   "market",
   "maps",
@@ -405,6 +406,70 @@ const injectedRtkApi = api
           body: queryArg.photoUploadForm,
         }),
         invalidatesTags: ["homes"],
+      }),
+      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/homes/${queryArg.homeId}/documents`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["vault"],
+        },
+      ),
+      createDocument: build.mutation<
+        CreateDocumentApiResponse,
+        CreateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/documents`,
+          method: "POST",
+          body: queryArg.createDocumentRequest,
+        }),
+        invalidatesTags: ["vault"],
+      }),
+      deleteDocument: build.mutation<
+        DeleteDocumentApiResponse,
+        DeleteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/documents/${queryArg.documentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["vault"],
+      }),
+      updateDocument: build.mutation<
+        UpdateDocumentApiResponse,
+        UpdateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/documents/${queryArg.documentId}`,
+          method: "PATCH",
+          body: queryArg.updateDocumentRequest,
+        }),
+        invalidatesTags: ["vault"],
+      }),
+      getDocumentContent: build.query<
+        GetDocumentContentApiResponse,
+        GetDocumentContentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/documents/${queryArg.documentId}/content`,
+        }),
+        providesTags: ["vault"],
+      }),
+      uploadDocumentContent: build.mutation<
+        UploadDocumentContentApiResponse,
+        UploadDocumentContentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/homes/${queryArg.homeId}/documents/${queryArg.documentId}/content`,
+          method: "PUT",
+          body: queryArg.ciphertextUploadForm,
+        }),
+        invalidatesTags: ["vault"],
       }),
       listEntries: build.query<ListEntriesApiResponse, ListEntriesApiArg>({
         query: (queryArg) => ({
@@ -895,6 +960,66 @@ const injectedRtkApi = api
         query: () => ({ url: `/tax-rates` }),
         providesTags: ["taxes"],
       }),
+      getVaultKeys: build.query<GetVaultKeysApiResponse, GetVaultKeysApiArg>({
+        query: () => ({ url: `/vault/keys` }),
+        providesTags: ["vault"],
+      }),
+      createVaultKeys: build.mutation<
+        CreateVaultKeysApiResponse,
+        CreateVaultKeysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vault/keys`,
+          method: "POST",
+          body: queryArg.publicKeyRequest,
+        }),
+        invalidatesTags: ["vault"],
+      }),
+      setVaultRecovery: build.mutation<
+        SetVaultRecoveryApiResponse,
+        SetVaultRecoveryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vault/recovery`,
+          method: "PUT",
+          body: queryArg.recoveryRequest,
+        }),
+        invalidatesTags: ["vault"],
+      }),
+      resetVault: build.mutation<ResetVaultApiResponse, ResetVaultApiArg>({
+        query: (queryArg) => ({
+          url: `/vault/reset`,
+          method: "POST",
+          body: queryArg.publicKeyRequest,
+        }),
+        invalidatesTags: ["vault"],
+      }),
+      revokeDocumentShare: build.mutation<
+        RevokeDocumentShareApiResponse,
+        RevokeDocumentShareApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vault/shares/${queryArg.shareId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["vault"],
+      }),
+      getDocumentShare: build.query<
+        GetDocumentShareApiResponse,
+        GetDocumentShareApiArg
+      >({
+        query: (queryArg) => ({ url: `/vault/shares/${queryArg.shareId}` }),
+        providesTags: ["vault"],
+      }),
+      getSharedDocumentContent: build.query<
+        GetSharedDocumentContentApiResponse,
+        GetSharedDocumentContentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vault/shares/${queryArg.shareId}/content`,
+        }),
+        providesTags: ["vault"],
+      }),
       listZones: build.query<ListZonesApiResponse, ListZonesApiArg>({
         query: (queryArg) => ({
           url: `/zones`,
@@ -1091,6 +1216,41 @@ export type ReplaceHomeCoverApiResponse = /** status 200 OK */ HomeResponse;
 export type ReplaceHomeCoverApiArg = {
   homeId: string;
   photoUploadForm: PhotoUploadForm;
+};
+export type ListDocumentsApiResponse = /** status 200 OK */ DocumentPage;
+export type ListDocumentsApiArg = {
+  homeId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateDocumentApiResponse =
+  /** status 201 Created */ DocumentResponse;
+export type CreateDocumentApiArg = {
+  homeId: string;
+  createDocumentRequest: CreateDocumentRequest;
+};
+export type DeleteDocumentApiResponse = unknown;
+export type DeleteDocumentApiArg = {
+  homeId: string;
+  documentId: string;
+};
+export type UpdateDocumentApiResponse = /** status 200 OK */ DocumentResponse;
+export type UpdateDocumentApiArg = {
+  homeId: string;
+  documentId: string;
+  updateDocumentRequest: UpdateDocumentRequest;
+};
+export type GetDocumentContentApiResponse = unknown;
+export type GetDocumentContentApiArg = {
+  homeId: string;
+  documentId: string;
+};
+export type UploadDocumentContentApiResponse =
+  /** status 200 OK */ DocumentResponse;
+export type UploadDocumentContentApiArg = {
+  homeId: string;
+  documentId: string;
+  ciphertextUploadForm: CiphertextUploadForm;
 };
 export type ListEntriesApiResponse = /** status 200 OK */ EntryPage;
 export type ListEntriesApiArg = {
@@ -1331,6 +1491,34 @@ export type UpdateSavedSearchApiArg = {
 };
 export type GetTaxRatesApiResponse = /** status 200 OK */ TaxRates;
 export type GetTaxRatesApiArg = void;
+export type GetVaultKeysApiResponse = /** status 200 OK */ VaultKeysResponse;
+export type GetVaultKeysApiArg = void;
+export type CreateVaultKeysApiResponse = /** status 200 OK */ VaultKeysResponse;
+export type CreateVaultKeysApiArg = {
+  publicKeyRequest: PublicKeyRequest;
+};
+export type SetVaultRecoveryApiResponse =
+  /** status 200 OK */ VaultKeysResponse;
+export type SetVaultRecoveryApiArg = {
+  recoveryRequest: RecoveryRequest;
+};
+export type ResetVaultApiResponse = /** status 200 OK */ VaultKeysResponse;
+export type ResetVaultApiArg = {
+  publicKeyRequest: PublicKeyRequest;
+};
+export type RevokeDocumentShareApiResponse = unknown;
+export type RevokeDocumentShareApiArg = {
+  shareId: string;
+};
+export type GetDocumentShareApiResponse =
+  /** status 200 OK */ ShareAccessResponse;
+export type GetDocumentShareApiArg = {
+  shareId: string;
+};
+export type GetSharedDocumentContentApiResponse = unknown;
+export type GetSharedDocumentContentApiArg = {
+  shareId: string;
+};
 export type ListZonesApiResponse = /** status 200 OK */ ZoneList;
 export type ListZonesApiArg = {
   city: string;
@@ -2126,6 +2314,50 @@ export type ComparableCount = {
 export type PhotoUploadForm = {
   file: Blob;
 };
+export type DocumentMimeType = "application/pdf" | "image/jpeg" | "image/png";
+export type DocumentType =
+  | "deed"
+  | "floor_plan"
+  | "cadastral_record"
+  | "energy_certificate"
+  | "building_permit"
+  | "habitability_certificate"
+  | "systems_certificate"
+  | "condominium"
+  | "mortgage"
+  | "identity"
+  | "other";
+export type DocumentResponse = {
+  contentUrl: string | null;
+  createdAt: string;
+  homeId: string;
+  id: string;
+  mimeType: DocumentMimeType;
+  sizeBytes: number;
+  title: string;
+  type: DocumentType;
+  wrappedKey: string;
+};
+export type DocumentPage = {
+  items: DocumentResponse[];
+  nextCursor: string | null;
+};
+export type CreateDocumentRequest = {
+  id: string;
+  mimeType: DocumentMimeType;
+  publicKey: string;
+  sizeBytes: number;
+  title: string;
+  type: DocumentType;
+  wrappedKey: string;
+};
+export type UpdateDocumentRequest = {
+  title?: string;
+  type?: DocumentType;
+};
+export type CiphertextUploadForm = {
+  file: Blob;
+};
 export type EntryCategory =
   "rent" | "other_income" | "insurance" | "maintenance" | "other_cost";
 export type Recurrence = "monthly" | "quarterly" | "semiannual" | "yearly";
@@ -2634,6 +2866,27 @@ export type ImuRules = {
 export type TaxRates = {
   imu: ImuRules;
 };
+export type VaultKeysResponse = {
+  publicKey: string | null;
+  wrappedKeys: string | null;
+};
+export type PublicKeyRequest = {
+  publicKey: string;
+};
+export type RecoveryRequest = {
+  publicKey: string;
+  wrappedKeys: string;
+};
+export type ShareAccessResponse = {
+  contentUrl: string;
+  documentId: string;
+  id: string;
+  mimeType: DocumentMimeType;
+  sealedKey: string;
+  sizeBytes: number;
+  title: string;
+  type: DocumentType;
+};
 export type MultiPolygon = {
   coordinates: number[][][][];
   type: "MultiPolygon";
@@ -2744,6 +2997,14 @@ export const {
   useLazyCountComparablesQuery,
   useRemoveHomeCoverMutation,
   useReplaceHomeCoverMutation,
+  useListDocumentsQuery,
+  useLazyListDocumentsQuery,
+  useCreateDocumentMutation,
+  useDeleteDocumentMutation,
+  useUpdateDocumentMutation,
+  useGetDocumentContentQuery,
+  useLazyGetDocumentContentQuery,
+  useUploadDocumentContentMutation,
   useListEntriesQuery,
   useLazyListEntriesQuery,
   useCreateEntryMutation,
@@ -2821,6 +3082,16 @@ export const {
   useUpdateSavedSearchMutation,
   useGetTaxRatesQuery,
   useLazyGetTaxRatesQuery,
+  useGetVaultKeysQuery,
+  useLazyGetVaultKeysQuery,
+  useCreateVaultKeysMutation,
+  useSetVaultRecoveryMutation,
+  useResetVaultMutation,
+  useRevokeDocumentShareMutation,
+  useGetDocumentShareQuery,
+  useLazyGetDocumentShareQuery,
+  useGetSharedDocumentContentQuery,
+  useLazyGetSharedDocumentContentQuery,
   useListZonesQuery,
   useLazyListZonesQuery,
   useGetZoneQuery,

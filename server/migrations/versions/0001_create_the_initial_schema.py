@@ -341,6 +341,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_streets_city_id"), "streets", ["city_id"], unique=False)
     op.create_table(
+        "vault_keys",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("public_key", sa.Text(), nullable=False),
+        sa.Column("wrapped_keys", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_vault_keys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_vault_keys")),
+    )
+    op.create_table(
         "zones",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("city_id", sa.Text(), nullable=False),
@@ -638,6 +648,58 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_bills_home_id_created_at_id"),
         "bills",
+        ["home_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "deed",
+                "floor_plan",
+                "cadastral_record",
+                "energy_certificate",
+                "building_permit",
+                "habitability_certificate",
+                "systems_certificate",
+                "condominium",
+                "mortgage",
+                "identity",
+                "other",
+                name="documenttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "mime_type",
+            sa.Enum(
+                "application/pdf",
+                "image/jpeg",
+                "image/png",
+                name="documentmimetype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("wrapped_key", sa.Text(), nullable=False),
+        sa.Column("is_uploaded", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_documents_home_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(
+        op.f("ix_documents_home_id_created_at_id"),
+        "documents",
         ["home_id", "created_at", "id"],
         unique=False,
     )
@@ -941,6 +1003,81 @@ def upgrade() -> None:
         op.f("ix_coin_reservations_user_id"), "coin_reservations", ["user_id"], unique=False
     )
     op.create_table(
+        "document_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "deed",
+                "floor_plan",
+                "cadastral_record",
+                "energy_certificate",
+                "building_permit",
+                "habitability_certificate",
+                "systems_certificate",
+                "condominium",
+                "mortgage",
+                "identity",
+                "other",
+                name="documenttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "mime_type",
+            sa.Enum(
+                "application/pdf",
+                "image/jpeg",
+                "image/png",
+                name="documentmimetype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("sealed_key", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_document_shares_document_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_document_shares_home_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_document_shares_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_document_shares_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_document_shares")),
+    )
+    op.create_index(
+        op.f("ix_document_shares_document_id"), "document_shares", ["document_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_document_shares_home_id"), "document_shares", ["home_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_document_shares_owner_id"), "document_shares", ["owner_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_document_shares_recipient_id"), "document_shares", ["recipient_id"], unique=False
+    )
+    op.create_table(
         "favourites",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("listing_id", sa.Uuid(), nullable=False),
@@ -1112,6 +1249,11 @@ def downgrade() -> None:
     op.drop_table("listing_prices")
     op.drop_index(op.f("ix_favourites_listing_id"), table_name="favourites")
     op.drop_table("favourites")
+    op.drop_index(op.f("ix_document_shares_recipient_id"), table_name="document_shares")
+    op.drop_index(op.f("ix_document_shares_owner_id"), table_name="document_shares")
+    op.drop_index(op.f("ix_document_shares_home_id"), table_name="document_shares")
+    op.drop_index(op.f("ix_document_shares_document_id"), table_name="document_shares")
+    op.drop_table("document_shares")
     op.drop_index(op.f("ix_coin_reservations_user_id"), table_name="coin_reservations")
     op.drop_table("coin_reservations")
     op.drop_index(
@@ -1151,6 +1293,8 @@ def downgrade() -> None:
     op.drop_table("listings")
     op.drop_index(op.f("ix_entries_home_id_created_at_id"), table_name="entries")
     op.drop_table("entries")
+    op.drop_index(op.f("ix_documents_home_id_created_at_id"), table_name="documents")
+    op.drop_table("documents")
     op.drop_index(op.f("ix_bills_home_id_created_at_id"), table_name="bills")
     op.drop_table("bills")
     op.drop_index(op.f("ix_appraisals_home_id"), table_name="appraisals")
@@ -1176,6 +1320,7 @@ def downgrade() -> None:
     op.drop_table("device_sockets")
     op.drop_index(op.f("ix_zones_city_id"), table_name="zones")
     op.drop_table("zones")
+    op.drop_table("vault_keys")
     op.drop_index(op.f("ix_streets_city_id"), table_name="streets")
     op.drop_table("streets")
     op.drop_index(op.f("ix_saved_searches_user_id_created_at_id"), table_name="saved_searches")

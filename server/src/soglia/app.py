@@ -59,6 +59,7 @@ from soglia.taxes import routes as taxes_routes
 from soglia.value_watch import commands as value_watch_commands
 from soglia.value_watch.tasks import schedule_daily_check
 from soglia.vault import routes as vault_routes
+from soglia.vault.documents import delete_home_documents
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 
@@ -129,6 +130,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     user_created.connect(grant_starting_coins)
     home_changed.connect(update_open_listing)
     home_deleting.connect(withdraw_listings)
+    home_deleting.connect(delete_home_documents)
     listing_published.connect(request_publication_scan)
     listing_price_cut.connect(request_price_cut_scan)
 
