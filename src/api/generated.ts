@@ -2786,6 +2786,7 @@ export type PassportSubmissionResponse = {
   imagesExpireAt: string | null;
   rejectionNote: string | null;
   rejectionReason: RejectionReason | null;
+  requestedListingId: string | null;
   submittedAt: string;
 };
 export type PassportResponse = {
@@ -2796,6 +2797,7 @@ export type PassportForm = {
   back?: Blob | null;
   documentType: IdentityDocumentType;
   front: Blob;
+  requestedListingId?: string | null;
   selfie: Blob;
 };
 export type SavedFilters = {

@@ -18,6 +18,8 @@ export interface ApiRequest {
   body?: unknown;
   /** Sent as the multipart field `file`, with each property of `body` as a text field. */
   file?: FileContent;
+  /** As `file`, for several files, by multipart field name. */
+  files?: Record<string, FileContent>;
   /** With `file`, the result's `data` is a `FileContent`. */
   responseType?: 'json' | 'file';
 }
@@ -36,6 +38,7 @@ export async function sendRequest(
   bearerToken: string | null,
 ): Promise<ApiResult> {
   const isDownload = request.responseType === 'file';
+  const files = request.file ? { file: request.file } : request.files;
   const config: AxiosRequestConfig = {
     adapter: services.httpAdapter,
     baseURL: services.apiUrl,
@@ -53,17 +56,21 @@ export async function sendRequest(
     },
     data: request.body,
     responseType: isDownload ? 'arraybuffer' : undefined,
-    timeout: isDownload || request.file ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    timeout: isDownload || files ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     validateStatus: null,
   };
-  if (!request.file) return executeRequest(config);
+  if (!files) return executeRequest(config);
 
   const form = new FormData();
   for (const [name, value] of Object.entries(request.body ?? {})) form.append(name, String(value));
-  const releaseFile = services.uploadEncoder.appendFile(form, 'file', request.file);
+  const releaseCallbacks = Object.entries(files).map(([name, file]) =>
+    services.uploadEncoder.appendFile(form, name, file),
+  );
   const headers = { ...config.headers, 'Content-Type': 'multipart/form-data' };
-  return executeRequest({ ...config, headers, data: form }).finally(releaseFile);
+  return executeRequest({ ...config, headers, data: form }).finally(() =>
+    releaseCallbacks.forEach((releaseFile) => releaseFile()),
+  );
 }
 
 async function executeRequest(config: AxiosRequestConfig): Promise<ApiResult> {

@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  CameraType,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -16,7 +17,7 @@ export type PhotoResult =
 
 export interface PhotoPicker {
   /** Returns an upright JPEG, whatever the source format, and leaves no copy on disk. */
-  pickPhoto(source: PhotoSource): Promise<PhotoResult>;
+  pickPhoto(source: PhotoSource | 'frontCamera'): Promise<PhotoResult>;
   /** As `pickPhoto`, for up to `limit` gallery photos in selection order. Empty if cancelled. */
   pickPhotos(limit: number): Promise<FileContent[]>;
 }
@@ -37,11 +38,13 @@ async function convertToJpeg(asset: ImagePickerAsset): Promise<FileContent> {
 
 export const devicePhotoPicker: PhotoPicker = {
   async pickPhoto(source) {
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    const usesCamera = source !== 'gallery';
+    if (usesCamera && !(await requestCameraPermissionsAsync()).granted) {
       return { status: 'denied' };
     }
-    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+    const launchPicker = usesCamera ? launchCameraAsync : launchImageLibraryAsync;
+    const cameraType = source === 'frontCamera' ? CameraType.front : CameraType.back;
+    const asset = (await launchPicker({ mediaTypes: 'images', cameraType })).assets?.[0];
     if (!asset) return { status: 'cancelled' };
     try {
       return { status: 'picked', photo: await convertToJpeg(asset) };

@@ -208,6 +208,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("requested_listing_id", sa.Uuid(), nullable=True),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(

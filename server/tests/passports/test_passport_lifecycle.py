@@ -1,5 +1,6 @@
 from datetime import timedelta
 from io import BytesIO
+from uuid import uuid4
 
 import pytest
 import time_machine
@@ -57,6 +58,14 @@ def test_submission_is_pending(client):
     response = submit_passport(client)
 
     assert (response.status_code, response.json["status"]) == (201, "pending")
+
+
+def test_submission_keeps_the_requested_listing(client):
+    listing_id = str(uuid4())
+
+    submit_passport(client, requestedListingId=listing_id)
+
+    assert client.get("/passport").json["submission"]["requestedListingId"] == listing_id
 
 
 def test_identity_card_requires_its_back(client):

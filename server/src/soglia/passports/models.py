@@ -42,6 +42,8 @@ class PassportSubmission(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), unique=True)
     document_type: Mapped[IdentityDocumentType]
+    requested_listing_id: Mapped[UUID | None]
+    """The listing whose chat the app offers after approval. Only the app resolves it."""
     submitted_at: Mapped[datetime] = mapped_column(default=get_current_time)
     decided_at: Mapped[datetime | None] = mapped_column(index=True)
     rejection_reason: Mapped[RejectionReason | None]

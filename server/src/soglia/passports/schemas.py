@@ -1,6 +1,7 @@
 """Schemas of the passport routes."""
 
 from datetime import datetime
+from uuid import UUID
 
 from soglia.accounts.models import PassportStatus
 from soglia.core.schemas import RequestSchema, ResponseSchema, UploadedFile
@@ -14,10 +15,12 @@ class PassportForm(RequestSchema):
     front: UploadedFile
     back: UploadedFile | None = None
     selfie: UploadedFile
+    requested_listing_id: UUID | None = None
 
 
 class PassportSubmissionResponse(ResponseSchema):
     document_type: IdentityDocumentType
+    requested_listing_id: UUID | None
     submitted_at: datetime
     decided_at: datetime | None
     rejection_reason: RejectionReason | None

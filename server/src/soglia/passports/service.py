@@ -29,6 +29,7 @@ def create_submission(user: User, form: PassportForm) -> PassportSubmission:
     submission = PassportSubmission(
         user_id=user.id,
         document_type=form.document_type,
+        requested_listing_id=form.requested_listing_id,
         images_expire_at=get_current_time() + PENDING_RETENTION,
     )
     jpegs = {kind: _convert_to_jpeg(form, kind) for kind in submission.image_kinds}
