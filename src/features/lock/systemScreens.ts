@@ -21,6 +21,8 @@ export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEv
     ...services,
     fileSharer: {
       shareFile: (file, fileName) => trackCall(() => fileSharer.shareFile(file, fileName)),
+      shareRemoteFile: (file, fileName) =>
+        trackCall(() => fileSharer.shareRemoteFile(file, fileName)),
     },
     locationProvider: {
       getCurrentLocation: () => trackCall(() => locationProvider.getCurrentLocation()),
