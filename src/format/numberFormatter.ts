@@ -24,6 +24,8 @@ export interface NumberFormatter {
   formatEurosPerSquareMetre: (euros: Optional<number>) => string;
   /** `80 m²` */
   formatArea: (squareMetres: Optional<number>) => string;
+  /** `340 kB` or `2.1 MB`, in multiples of 1024. */
+  formatFileSize: (byteCount: Optional<number>) => string;
   /** A `ratio` of 0.04 is `4.0%`. */
   formatPercent: (ratio: Optional<number>, options?: PercentOptions) => string;
   /** `1,234.5`, with up to two decimals. */
@@ -93,6 +95,12 @@ export function createNumberFormatter(language: Language): NumberFormatter {
     return `${getSign(ratio, digits, signed)}${digits}%`;
   }
 
+  function formatFileSize(byteCount: number): string {
+    const kibibytes = Math.ceil(byteCount / 1024);
+    if (kibibytes < 1000) return `${formatNumber(kibibytes)}\u00a0kB`;
+    return `${formatNumber(Number((kibibytes / 1024).toFixed(1)))}\u00a0MB`;
+  }
+
   function formatNumber(value: number): string {
     const digits = formatDigits(value, 0, 2);
     return getSign(value, digits) + digits;
@@ -111,6 +119,7 @@ export function createNumberFormatter(language: Language): NumberFormatter {
     formatEuros: allowMissing(formatEuros),
     formatEurosPerSquareMetre: allowMissing((euros: number) => `${formatEuros(euros)}/m²`),
     formatArea: allowMissing((squareMetres: number) => `${formatNumber(squareMetres)}\u00a0m²`),
+    formatFileSize: allowMissing(formatFileSize),
     formatPercent: allowMissing(formatPercent),
     formatNumber: allowMissing(formatNumber),
     formatInput,
