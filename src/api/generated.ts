@@ -2333,6 +2333,7 @@ export type DocumentResponse = {
   homeId: string;
   id: string;
   mimeType: DocumentMimeType;
+  pageCount: number | null;
   sizeBytes: number;
   title: string;
   type: DocumentType;
@@ -2345,6 +2346,7 @@ export type DocumentPage = {
 export type CreateDocumentRequest = {
   id: string;
   mimeType: DocumentMimeType;
+  pageCount?: number | null;
   publicKey: string;
   sizeBytes: number;
   title: string;

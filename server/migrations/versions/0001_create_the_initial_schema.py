@@ -690,6 +690,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=True),
         sa.Column("wrapped_key", sa.Text(), nullable=False),
         sa.Column("is_uploaded", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -1,4 +1,4 @@
-"""An account's public key and wrapped secret keys. Only `reset_vault` replaces either."""
+"""An account's public key and wrapped secret keys. Only `reset_vault` replaces the keys."""
 
 from http import HTTPStatus
 from uuid import UUID
@@ -39,11 +39,8 @@ def lock_matching_keys(user_id: UUID, public_key: str) -> VaultKeys:
 
 
 def set_recovery(user_id: UUID, public_key: str, wrapped_keys: str) -> VaultKeys:
+    """A later call stores the same keys wrapped by a new recovery code."""
     keys = lock_matching_keys(user_id, public_key)
-    if keys.wrapped_keys not in (None, wrapped_keys):
-        raise ApiError(
-            HTTPStatus.CONFLICT, "recovery_already_set", "The account already has wrappedKeys"
-        )
     keys.wrapped_keys = wrapped_keys
     invalidate_user_caches([user_id], "vault")
     return keys

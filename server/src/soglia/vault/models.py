@@ -59,6 +59,7 @@ class Document(HomeChild):
     title: Mapped[str]
     mime_type: Mapped[DocumentMimeType]
     size_bytes: Mapped[int]
+    page_count: Mapped[int | None]
     wrapped_key: Mapped[str]
     is_uploaded: Mapped[bool] = mapped_column(default=False)
 

@@ -49,7 +49,7 @@ def create_vault_keys(json: PublicKeyRequest) -> VaultKeysResponse:
 @blueprint.put("/vault/recovery")
 @endpoint(Access.USER)
 def set_vault_recovery(json: RecoveryRequest) -> VaultKeysResponse:
-    """Store the secret keys, wrapped by the recovery code. They cannot be overwritten."""
+    """Store the secret keys, wrapped by the first recovery code or by a new one."""
     stored_keys = keys.set_recovery(get_authenticated_user().id, json.public_key, json.wrapped_keys)
     return VaultKeysResponse.model_validate(stored_keys)
 

@@ -42,6 +42,7 @@ class CreateDocumentRequest(CreateChildRequest):
     title: Title
     mime_type: DocumentMimeType
     size_bytes: int = Field(ge=1)
+    page_count: int | None = Field(default=None, ge=1, le=100_000)
     wrapped_key: EncryptedKey
     public_key: PublicKey = Field(exclude=True)
 
@@ -67,6 +68,7 @@ class DocumentDescription(ResponseSchema):
 class DocumentResponse(DocumentDescription, ChildResponse):
     """`contentUrl` is null until the ciphertext is uploaded."""
 
+    page_count: int | None
     wrapped_key: str
     content_url: str | None
 
