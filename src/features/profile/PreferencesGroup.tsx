@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGetAccountQuery } from '@/api';
 import { usePreferences } from '@/store';
 import { RowGroup } from '@/ui';
 
+import { MessageEmailsRow } from './MessageEmailsRow';
 import { PreferenceRow } from './PreferenceRow';
 
 export function PreferencesGroup(): ReactElement {
   const { t } = useTranslation('profile');
   const { language, theme, setLanguage, setTheme } = usePreferences();
+  const { data: user } = useGetAccountQuery();
   return (
     <RowGroup title={t('preferences')}>
       <PreferenceRow
@@ -27,6 +30,7 @@ export function PreferencesGroup(): ReactElement {
         getOptionLabel={(option) => t(`theme.${option}`)}
         onChange={setTheme}
       />
+      {user?.email ? <MessageEmailsRow isEnabled={user.unreadMessageEmails} /> : null}
     </RowGroup>
   );
 }

@@ -1,0 +1,3 @@
+export { AccountDataGroup } from './AccountDataGroup';
+export { DeleteAccountScreen } from './DeleteAccountScreen';
+export { ExportScreen } from './ExportScreen';
