@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getInitials } from '@/format';
 import { GradientPanel, Icon, Text, Touchable } from '@/ui';
-
-import { getInitials } from './initials';
 
 export function AccountCard({ displayName }: { displayName: string | null }): ReactElement {
   const { t } = useTranslation('profile');

@@ -3,7 +3,14 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { LockProvider } from '@/features/lock';
 import { Button } from '@/ui';
 import { createHomesServer, HOME, homeCollection } from '@test/dataLayer';
-import { createFakeServer, failNetwork, pressButton, refuse, renderScreen, TEST_USER } from '@test/index';
+import {
+  createFakeServer,
+  failNetwork,
+  pressButton,
+  refuse,
+  renderScreen,
+  TEST_USER,
+} from '@test/index';
 
 import { ProfileScreen } from './ProfileScreen';
 
@@ -50,17 +57,22 @@ test('the selected theme is shown in its row', async () => {
 test.each([
   ['saved', { ...TEST_USER, unreadMessageEmails: false }, false],
   ['failed', failNetwork(), true],
-])('the email switch shows the stored value after a %s change', async (_name, response, checked) => {
-  const server = createFakeServer()
-    .on('GET /me', { ...TEST_USER, unreadMessageEmails: true })
-    .on('PATCH /me', response);
-  await renderScreen(PROFILE_SCREEN, { server });
+])(
+  'the email switch shows the stored value after a %s change',
+  async (_name, response, checked) => {
+    const server = createFakeServer()
+      .on('GET /me', { ...TEST_USER, unreadMessageEmails: true })
+      .on('PATCH /me', response);
+    await renderScreen(PROFILE_SCREEN, { server });
 
-  await userEvent.press(screen.getByRole('switch', { name: /Message emails/ }));
+    await userEvent.press(screen.getByRole('switch', { name: /Message emails/ }));
 
-  expect(await screen.findByRole('switch', { name: /Message emails/, checked })).toBeOnTheScreen();
-  expect(server.getBodies('PATCH /me')).toEqual([{ unreadMessageEmails: false }]);
-});
+    expect(
+      await screen.findByRole('switch', { name: /Message emails/, checked }),
+    ).toBeOnTheScreen();
+    expect(server.getBodies('PATCH /me')).toEqual([{ unreadMessageEmails: false }]);
+  },
+);
 
 test.each([
   ['queued', false],
