@@ -8,6 +8,7 @@ export const addTagTypes = [
   "renovation",
   "alerts",
   "accounts",
+  "chats",
   "cities",
   "coins",
   "billing",
@@ -207,6 +208,83 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["accounts"],
       }),
+      listChats: build.query<ListChatsApiResponse, ListChatsApiArg>({
+        query: (queryArg) => ({
+          url: `/chats`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["chats"],
+      }),
+      openChat: build.mutation<OpenChatApiResponse, OpenChatApiArg>({
+        query: (queryArg) => ({
+          url: `/chats`,
+          method: "POST",
+          body: queryArg.openChatRequest,
+        }),
+        invalidatesTags: ["chats"],
+      }),
+      getChat: build.query<GetChatApiResponse, GetChatApiArg>({
+        query: (queryArg) => ({ url: `/chats/${queryArg.threadId}` }),
+        providesTags: ["chats"],
+      }),
+      unblockCounterpart: build.mutation<
+        UnblockCounterpartApiResponse,
+        UnblockCounterpartApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/block`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["chats"],
+      }),
+      blockCounterpart: build.mutation<
+        BlockCounterpartApiResponse,
+        BlockCounterpartApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/block`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["chats"],
+      }),
+      listChatMessages: build.query<
+        ListChatMessagesApiResponse,
+        ListChatMessagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            after: queryArg.after,
+          },
+        }),
+        providesTags: ["chats"],
+      }),
+      sendChatMessage: build.mutation<
+        SendChatMessageApiResponse,
+        SendChatMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/messages`,
+          method: "POST",
+          body: queryArg.sendMessageRequest,
+        }),
+        invalidatesTags: ["chats"],
+      }),
+      markChatRead: build.mutation<MarkChatReadApiResponse, MarkChatReadApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/chats/${queryArg.threadId}/read`,
+            method: "POST",
+            body: queryArg.markChatReadRequest,
+          }),
+          invalidatesTags: ["chats"],
+        },
+      ),
       listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
         query: () => ({ url: `/cities` }),
         providesTags: ["cities"],
@@ -1115,6 +1193,45 @@ export type SignOutApiArg = void;
 export type VerifySignInCodeApiResponse = /** status 200 OK */ SessionResponse;
 export type VerifySignInCodeApiArg = {
   verifyCodeRequest: VerifyCodeRequest;
+};
+export type ListChatsApiResponse = /** status 200 OK */ ChatPage;
+export type ListChatsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type OpenChatApiResponse = /** status 201 Created */ ChatResponse;
+export type OpenChatApiArg = {
+  openChatRequest: OpenChatRequest;
+};
+export type GetChatApiResponse = /** status 200 OK */ ChatResponse;
+export type GetChatApiArg = {
+  threadId: string;
+};
+export type UnblockCounterpartApiResponse = /** status 200 OK */ ChatResponse;
+export type UnblockCounterpartApiArg = {
+  threadId: string;
+};
+export type BlockCounterpartApiResponse = /** status 200 OK */ ChatResponse;
+export type BlockCounterpartApiArg = {
+  threadId: string;
+};
+export type ListChatMessagesApiResponse = /** status 200 OK */ ChatMessagePage;
+export type ListChatMessagesApiArg = {
+  threadId: string;
+  cursor?: string | null;
+  limit?: number;
+  after?: number | null;
+};
+export type SendChatMessageApiResponse =
+  /** status 201 Created */ ChatMessageResponse;
+export type SendChatMessageApiArg = {
+  threadId: string;
+  sendMessageRequest: SendMessageRequest;
+};
+export type MarkChatReadApiResponse = unknown;
+export type MarkChatReadApiArg = {
+  threadId: string;
+  markChatReadRequest: MarkChatReadRequest;
 };
 export type ListCitiesApiResponse = /** status 200 OK */ CityList;
 export type ListCitiesApiArg = void;
@@ -2026,6 +2143,99 @@ export type VerifyCodeRequest = {
   email?: string | null;
   phone?: string | null;
 };
+export type ChatCounterpart = {
+  displayName: string | null;
+  id: string;
+  isVerified: boolean;
+  publicKey: string | null;
+};
+export type MessageKind = "text" | "document" | "deleted";
+export type DocumentMimeType = "application/pdf" | "image/jpeg" | "image/png";
+export type ShareStatus = "active" | "expired" | "revoked";
+export type DocumentType =
+  | "deed"
+  | "floor_plan"
+  | "cadastral_record"
+  | "energy_certificate"
+  | "building_permit"
+  | "habitability_certificate"
+  | "systems_certificate"
+  | "condominium"
+  | "mortgage"
+  | "identity"
+  | "other";
+export type ShareResponse = {
+  documentId: string | null;
+  expiresAt: string;
+  homeId: string | null;
+  id: string;
+  mimeType: DocumentMimeType;
+  ownerId: string;
+  sizeBytes: number;
+  status: ShareStatus;
+  title: string;
+  type: DocumentType;
+};
+export type PaymentWarning = "iban" | "deposit";
+export type ChatMessageResponse = {
+  body: string;
+  id: string;
+  kind: MessageKind;
+  senderId: string | null;
+  sentAt: string;
+  sequenceNumber: number;
+  share: ShareResponse | null;
+  threadId: string;
+  warning: PaymentWarning | null;
+};
+export type ReadOnlyReason =
+  | "counterpart_deleted"
+  | "listing_withdrawn"
+  | "account_suspended"
+  | "blocked_by_me"
+  | "passport_required"
+  | "counterpart_unavailable";
+export type ChatResponse = {
+  buyerId: string | null;
+  counterpart: ChatCounterpart | null;
+  counterpartReadSequenceNumber: number;
+  id: string;
+  isBlockedByMe: boolean;
+  lastActivityAt: string;
+  lastMessage: ChatMessageResponse | null;
+  listing: ListingCard | UnavailableListing | null;
+  listingId: string | null;
+  readOnlyReason: ReadOnlyReason | null;
+  readSequenceNumber: number;
+  role: "buyer" | "seller";
+  sellerId: string | null;
+  unreadCount: number;
+};
+export type ChatPage = {
+  items: ChatResponse[];
+  nextCursor: string | null;
+  unreadCount: number;
+};
+export type OpenChatRequest = {
+  listingId: string;
+};
+export type ChatMessagePage = {
+  items: ChatMessageResponse[];
+  nextCursor: string | null;
+};
+export type CreateShareRequest = {
+  documentId: string;
+  recipientPublicKey: string;
+  sealedKey: string;
+};
+export type SendMessageRequest = {
+  body?: string;
+  id: string;
+  share?: CreateShareRequest | null;
+};
+export type MarkChatReadRequest = {
+  sequenceNumber: number;
+};
 export type CityBounds = {
   east: number;
   north: number;
@@ -2314,19 +2524,6 @@ export type ComparableCount = {
 export type PhotoUploadForm = {
   file: Blob;
 };
-export type DocumentMimeType = "application/pdf" | "image/jpeg" | "image/png";
-export type DocumentType =
-  | "deed"
-  | "floor_plan"
-  | "cadastral_record"
-  | "energy_certificate"
-  | "building_permit"
-  | "habitability_certificate"
-  | "systems_certificate"
-  | "condominium"
-  | "mortgage"
-  | "identity"
-  | "other";
 export type DocumentResponse = {
   contentUrl: string | null;
   createdAt: string;
@@ -2967,6 +3164,17 @@ export const {
   useRefreshSessionMutation,
   useSignOutMutation,
   useVerifySignInCodeMutation,
+  useListChatsQuery,
+  useLazyListChatsQuery,
+  useOpenChatMutation,
+  useGetChatQuery,
+  useLazyGetChatQuery,
+  useUnblockCounterpartMutation,
+  useBlockCounterpartMutation,
+  useListChatMessagesQuery,
+  useLazyListChatMessagesQuery,
+  useSendChatMessageMutation,
+  useMarkChatReadMutation,
   useListCitiesQuery,
   useLazyListCitiesQuery,
   useGetWalletQuery,

@@ -342,6 +342,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_streets_city_id"), "streets", ["city_id"], unique=False)
     op.create_table(
+        "user_blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_user_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_user_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
+    )
+    op.create_index(op.f("ix_user_blocks_blocked_id"), "user_blocks", ["blocked_id"], unique=False)
+    op.create_table(
         "vault_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("public_key", sa.Text(), nullable=False),
@@ -988,6 +1002,38 @@ def upgrade() -> None:
         postgresql_where=sa.text("listing_id IS NOT NULL"),
     )
     op.create_table(
+        "chat_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("buyer_id", sa.Uuid(), nullable=True),
+        sa.Column("seller_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_chat_threads_buyer_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_chat_threads_listing_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["seller_id"], ["users.id"], name=op.f("fk_chat_threads_seller_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_threads")),
+        sa.UniqueConstraint(
+            "listing_id", "buyer_id", name=op.f("uq_chat_threads_listing_id_buyer_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_buyer_id_created_at"),
+        "chat_threads",
+        ["buyer_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_chat_threads_seller_id"), "chat_threads", ["seller_id"], unique=False)
+    op.create_table(
         "coin_reservations",
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1233,9 +1279,93 @@ def upgrade() -> None:
         ["home_id", "sequence_number"],
         unique=False,
     )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text", "document", "deleted", name="messagekind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("share_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "warning",
+            sa.Enum("iban", "deposit", name="paymentwarning", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sender_id"],
+            ["users.id"],
+            name=op.f("fk_chat_messages_sender_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["share_id"],
+            ["document_shares.id"],
+            name=op.f("fk_chat_messages_share_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["chat_threads.id"],
+            name=op.f("fk_chat_messages_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "thread_id", "sequence_number", name=op.f("uq_chat_messages_thread_id_sequence_number")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_sender_id_sent_at"),
+        "chat_messages",
+        ["sender_id", "sent_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_chat_messages_share_id"), "chat_messages", ["share_id"], unique=False)
+    op.create_table(
+        "chat_participants",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("emailed_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["chat_threads.id"],
+            name=op.f("fk_chat_participants_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_participants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_chat_participants")),
+    )
+    op.create_index(
+        op.f("ix_chat_participants_user_id_last_activity_at_thread_id"),
+        "chat_participants",
+        ["user_id", "last_activity_at", "thread_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_chat_participants_user_id_last_activity_at_thread_id"),
+        table_name="chat_participants",
+    )
+    op.drop_table("chat_participants")
+    op.drop_index(op.f("ix_chat_messages_share_id"), table_name="chat_messages")
+    op.drop_index(op.f("ix_chat_messages_sender_id_sent_at"), table_name="chat_messages")
+    op.drop_table("chat_messages")
     op.drop_index(op.f("ix_valuations_home_id_sequence_number"), table_name="valuations")
     op.drop_index(op.f("ix_valuations_appraisal_id"), table_name="valuations")
     op.drop_table("valuations")
@@ -1258,6 +1388,9 @@ def downgrade() -> None:
     op.drop_table("document_shares")
     op.drop_index(op.f("ix_coin_reservations_user_id"), table_name="coin_reservations")
     op.drop_table("coin_reservations")
+    op.drop_index(op.f("ix_chat_threads_seller_id"), table_name="chat_threads")
+    op.drop_index(op.f("ix_chat_threads_buyer_id_created_at"), table_name="chat_threads")
+    op.drop_table("chat_threads")
     op.drop_index(
         "uq_alerts_listing_id_user_id_price_eur",
         table_name="alerts",
@@ -1323,6 +1456,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_zones_city_id"), table_name="zones")
     op.drop_table("zones")
     op.drop_table("vault_keys")
+    op.drop_index(op.f("ix_user_blocks_blocked_id"), table_name="user_blocks")
+    op.drop_table("user_blocks")
     op.drop_index(op.f("ix_streets_city_id"), table_name="streets")
     op.drop_table("streets")
     op.drop_index(op.f("ix_saved_searches_user_id_created_at_id"), table_name="saved_searches")

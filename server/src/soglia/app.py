@@ -28,6 +28,7 @@ from soglia.billing.verification import Billing
 from soglia.buyers import routes as buyers_routes
 from soglia.buyers.tasks import request_price_cut_scan, request_publication_scan
 from soglia.chats import routes as chats_routes
+from soglia.chats.threads import invalidate_home_threads
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
 from soglia.coins import commands as coins_commands
@@ -130,6 +131,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     user_created.connect(grant_starting_coins)
     home_changed.connect(update_open_listing)
     home_deleting.connect(withdraw_listings)
+    home_deleting.connect(invalidate_home_threads)
     home_deleting.connect(delete_home_documents)
     listing_published.connect(request_publication_scan)
     listing_price_cut.connect(request_price_cut_scan)

@@ -1,1 +1,1 @@
-"""Threads and messages between a buyer and a seller."""
+"""Threads between a listing's seller and a verified buyer, their messages and blocks."""
