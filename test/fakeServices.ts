@@ -6,6 +6,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeMapSurface } from './fakeMapSurface';
 import { createFakeServer, failNetwork, TEST_USER } from './fakeServer';
 import { createFakeStoreBilling } from './fakeStoreBilling';
+import { nodeCipher } from './nodeCipher';
 
 export const TEST_TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
 export const TEST_PDF = { base64: 'JVBERi0x', mimeType: 'application/pdf' };
@@ -74,9 +75,11 @@ export function createFakeServices({
       getEnrollment: jest.fn(async () => 'face'),
       authenticate: jest.fn(async () => 'authenticated'),
     },
+    cipher: nodeCipher,
     connectivity,
     DatePicker: FakeDatePicker,
     fileSharer: { shareFile: jest.fn(async () => {}), shareRemoteFile: jest.fn(async () => {}) },
+    fileStorageProvider: { openStorage: memoize(async () => createMemoryStorage()) },
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     httpAdapter: (config) =>
       connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),

@@ -7,6 +7,7 @@ import { deviceLocationProvider } from '@/platform/locationProvider';
 import { createSocketFactory } from '@/platform/socketFactory';
 
 import { browserBiometrics } from './biometrics';
+import { webCryptoCipher } from './cipher';
 import { browserConnectivity } from './connectivity';
 import { BrowserDatePicker } from './DatePicker';
 import { browserFileSharer } from './fileSharer';
@@ -29,9 +30,11 @@ export function createBrowserServices(): Services {
     apiUrl,
     deviceName: 'Browser preview',
     biometrics: browserBiometrics,
+    cipher: webCryptoCipher,
     connectivity: browserConnectivity,
     DatePicker: BrowserDatePicker,
     fileSharer: browserFileSharer,
+    fileStorageProvider: browserStorageProvider,
     haptics: { playImpact: noop, playSuccess: noop },
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,

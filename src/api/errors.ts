@@ -15,6 +15,13 @@ type ClientErrorCode =
   | 'refresh_refused'
   | 'session_changed'
   | 'file_missing'
+  | 'vault_locked'
+  | 'wrong_recovery_code'
+  | 'document_empty'
+  | 'document_too_large'
+  | 'document_not_uploaded'
+  | 'decryption_failed'
+  | 'unsupported_vault_version'
   | 'unexpected_error';
 
 const TRANSIENT_CLIENT_STATUSES = [408, 425, 429];

@@ -7,6 +7,7 @@ import { pagedApi } from './pagedApi';
 const PERSISTED_ENDPOINTS = {
   getAccount: { keepUnusedDataFor: Infinity },
   listCities: { keepUnusedDataFor: Infinity },
+  getVaultKeys: { keepUnusedDataFor: Infinity },
   getTaxRates: { keepUnusedDataFor: Infinity },
   getAlertFeed: { keepUnusedDataFor: Infinity },
   listOwnListings: { keepUnusedDataFor: Infinity },

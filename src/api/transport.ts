@@ -22,6 +22,8 @@ export interface ApiRequest {
   files?: Record<string, FileContent>;
   /** With `file`, the result's `data` is a `FileContent`. */
   responseType?: 'json' | 'file';
+  /** The approximate size of a large download, which extends the timeout. */
+  expectedBytes?: number;
 }
 
 export type ApiResult =
@@ -30,6 +32,14 @@ export type ApiResult =
 const REQUEST_ID_HEADER = 'soglia-request-id';
 const REQUEST_TIMEOUT_MS = 30_000;
 const FILE_TRANSFER_TIMEOUT_MS = 120_000;
+/** 400 kbit/s, the slowest connection on which a large file still completes. */
+const MIN_BYTES_PER_MS = 50;
+
+function getTimeoutMs({ file, files, responseType, expectedBytes = 0 }: ApiRequest): number {
+  if (!file && !files && responseType !== 'file') return REQUEST_TIMEOUT_MS;
+  const sizeBytes = file ? (file.base64.length * 3) / 4 : expectedBytes;
+  return Math.max(FILE_TRANSFER_TIMEOUT_MS, Math.ceil(sizeBytes / MIN_BYTES_PER_MS));
+}
 
 /** Sends one HTTP request. A refusal or a network failure is a result, not an exception. */
 export async function sendRequest(
@@ -56,7 +66,7 @@ export async function sendRequest(
     },
     data: request.body,
     responseType: isDownload ? 'arraybuffer' : undefined,
-    timeout: isDownload || files ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    timeout: getTimeoutMs(request),
     transitional: { clarifyTimeoutError: true },
     validateStatus: null,
   };

@@ -4,7 +4,7 @@ import noop from 'lodash/noop';
 
 import type { FileContent, KeyValueStorage } from '@/platform';
 
-import { EMPTY_QUEUE, type Queue } from './edits';
+import { CIPHERTEXT_MIME_TYPE, EMPTY_QUEUE, type Queue } from './edits';
 
 /** `MIGRATIONS[n]` converts a stored queue from version `n` to `n + 1`. Only append to it. */
 const MIGRATIONS: ((queue: unknown) => unknown)[] = [];
@@ -23,7 +23,11 @@ export interface Attachment {
 export class QueueStorage {
   private lastUpdate: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  /** `ciphertextStorage` holds the files that are already encrypted, which can be large. */
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly ciphertextStorage: KeyValueStorage,
+  ) {}
 
   async readQueue(userId: string): Promise<Queue> {
     const json = await this.storage.getItem(getQueueKey(userId));
@@ -38,7 +42,10 @@ export class QueueStorage {
   }
 
   async readFile(userId: string, editId: string): Promise<FileContent | null> {
-    const json = await this.storage.getItem(getFileKey(userId, editId));
+    const key = getFileKey(userId, editId);
+    const base64 = await this.ciphertextStorage.getItem(key);
+    if (base64 !== null) return { base64, mimeType: CIPHERTEXT_MIME_TYPE };
+    const json = await this.storage.getItem(key);
     return json === null ? null : (JSON.parse(json) as FileContent);
   }
 
@@ -49,10 +56,7 @@ export class QueueStorage {
     attachment?: Attachment,
   ): Promise<Queue> {
     const update = this.lastUpdate.then(async () => {
-      if (attachment) {
-        const { editId, file } = attachment;
-        await this.storage.setItem(getFileKey(userId, editId), JSON.stringify(file));
-      }
+      if (attachment) await this.writeFile(userId, attachment);
       const queue = transform(await this.readQueue(userId));
       const storedQueue: StoredQueue = { version: MIGRATIONS.length, queue };
       await this.storage.setItem(getQueueKey(userId), JSON.stringify(storedQueue));
@@ -63,14 +67,23 @@ export class QueueStorage {
     return update;
   }
 
+  private writeFile(userId: string, { editId, file }: Attachment): Promise<void> {
+    const key = getFileKey(userId, editId);
+    return file.mimeType === CIPHERTEXT_MIME_TYPE
+      ? this.ciphertextStorage.setItem(key, file.base64)
+      : this.storage.setItem(key, JSON.stringify(file));
+  }
+
   private async removeUnusedFiles(userId: string, { waiting, rejections }: Queue): Promise<void> {
     const rejectedEdits = rejections.flatMap(({ edit, dependents }) => [edit, ...dependents]);
     const usedKeys = new Set(
       [...waiting, ...rejectedEdits].map(({ id }) => getFileKey(userId, id)),
     );
-    for (const key of await this.storage.getAllKeys()) {
-      const isUnused = key.startsWith(getFileKey(userId, '')) && !usedKeys.has(key);
-      if (isUnused) await this.storage.removeItem(key);
+    for (const storage of [this.storage, this.ciphertextStorage]) {
+      for (const key of await storage.getAllKeys()) {
+        const isUnused = key.startsWith(getFileKey(userId, '')) && !usedKeys.has(key);
+        if (isUnused) await storage.removeItem(key);
+      }
     }
   }
 }

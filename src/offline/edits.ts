@@ -48,6 +48,9 @@ export const EMPTY_QUEUE: Queue = { waiting: [], rejections: [] };
 /** Followed by an edit's id, it is the path of a file that is not uploaded yet. */
 export const QUEUED_FILE_PREFIX = 'queued-file:';
 
+/** Marks a file that the app has encrypted, which may be stored outside the encrypted storage. */
+export const CIPHERTEXT_MIME_TYPE = 'application/vnd.soglia.vault';
+
 export function getRecordPath({ collectionPath, recordId }: Edit): string {
   return `${collectionPath}/${recordId}`;
 }

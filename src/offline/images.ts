@@ -1,22 +1,14 @@
-import { isAnyOf, type ListenerMiddlewareInstance } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import isString from 'lodash/isString';
 import noop from 'lodash/noop';
 import pick from 'lodash/pick';
 
-import {
-  api,
-  createClientError,
-  isSessionChange,
-  selectUserId,
-  sendApiRequest,
-  type ApiError,
-} from '@/api';
+import { api, createClientError, selectUserId, sendApiRequest, type ApiError } from '@/api';
 import type { FileContent } from '@/platform';
 
-import { editAcknowledged, recordsFetched } from './collectionsSlice';
 import { QUEUED_FILE_PREFIX, type StoredRecord } from './edits';
-import type { OfflineDispatch, OfflineState, OfflineThunk } from './state';
+import { getCacheKey } from './fileCache';
+import type { OfflineDispatch, OfflineThunk } from './state';
 
 const imagesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -35,10 +27,6 @@ export function useImageUri(path: string | null | undefined): string | undefined
   return imagesApi.useLoadImageQuery(path ?? skipToken, options).currentData;
 }
 
-function getImageKey(state: OfflineState, path: string): string {
-  return `${selectUserId(state)}:${path}`;
-}
-
 export function toDataUri({ mimeType, base64 }: FileContent): string {
   return `data:${mimeType};base64,${base64}`;
 }
@@ -52,7 +40,7 @@ function loadImage(path: string): OfflineThunk<{ data: string } | { error: ApiEr
       const file = await queueStorage.readFile(userId, path.slice(QUEUED_FILE_PREFIX.length));
       return file ? { data: toDataUri(file) } : { error: createClientError('file_missing') };
     }
-    const storedUri = await imageStorage.getItem(getImageKey(getState(), path));
+    const storedUri = await imageStorage.getItem(getCacheKey(getState(), path));
     if (storedUri !== null) return { data: storedUri };
 
     const { data, error } = await dispatch(sendApiRequest({ url: path, responseType: 'file' }));
@@ -66,7 +54,7 @@ function loadImage(path: string): OfflineThunk<{ data: string } | { error: ApiEr
 /** A failed write is ignored: the image is shown from memory and downloaded again later. */
 function storeImage(path: string, uri: string): OfflineThunk {
   return (_dispatch, getState, { imageStorage }) =>
-    imageStorage.setItem(getImageKey(getState(), path), uri).catch(noop);
+    imageStorage.setItem(getCacheKey(getState(), path), uri).catch(noop);
 }
 
 /** Caches an uploaded image under its paths in `fields` of `record`, which spares the download. */
@@ -83,24 +71,4 @@ export function cacheUploadedImage(
     dispatch(imagesApi.util.upsertQueryEntries(entries));
     await Promise.all(paths.map((path) => dispatch(storeImage(path, value))));
   };
-}
-
-/** Removes each stored image whose path is not a field of one of the user's cached records. */
-function removeUnusedImages(): OfflineThunk {
-  return async (_dispatch, getState, { imageStorage }) => {
-    const storedKeys = await imageStorage.getAllKeys();
-    const state = getState();
-    const records = Object.values(state.collections).flatMap((collection) => collection.records);
-    const fieldValues = records.flatMap((record) => Object.values(record).filter(isString));
-    const usedKeys = new Set(fieldValues.map((path) => getImageKey(state, path)));
-    const unusedKeys = storedKeys.filter((key) => !usedKeys.has(key));
-    await Promise.all(unusedKeys.map((key) => imageStorage.removeItem(key)));
-  };
-}
-
-export function addImageCleanupListener(listenerMiddleware: ListenerMiddlewareInstance): void {
-  listenerMiddleware.startListening.withTypes<OfflineState, OfflineDispatch>()({
-    matcher: isAnyOf(recordsFetched, editAcknowledged, isSessionChange),
-    effect: (_action, { dispatch }) => dispatch(removeUnusedImages()),
-  });
 }

@@ -1,8 +1,15 @@
+export {
+  downloadCiphertext,
+  evictCiphertext,
+  loadCiphertext,
+  prefetchCiphertext,
+} from './ciphertext';
 export { CollectionsContext } from './collectionsContext';
 export { editAcknowledged } from './collectionsSlice';
 export { connectivityChanged } from './connectivitySlice';
 export { defineCollection } from './defineCollection';
-export { EMPTY_QUEUE } from './edits';
+export { CIPHERTEXT_MIME_TYPE, EMPTY_QUEUE } from './edits';
+export { addFileCleanupListener } from './fileCache';
 export {
   useEditToCorrect,
   useIsOnline,
@@ -10,10 +17,15 @@ export {
   useWaitingEditCount,
   type RejectedEdit,
 } from './hooks';
-export { addImageCleanupListener, toDataUri, useImageUri } from './images';
+export { toDataUri, useImageUri } from './images';
 export { pickChangedFields } from './pickChangedFields';
 export { queueChanged } from './queueSlice';
 export { QueueStorage } from './QueueStorage';
 export { addReplayListener } from './replay';
-export { offlineReducers, type OfflineThunk, type ThunkServices } from './state';
+export {
+  offlineReducers,
+  type OfflineDispatch,
+  type OfflineThunk,
+  type ThunkServices,
+} from './state';
 export { SyncNotice } from './SyncNotice';

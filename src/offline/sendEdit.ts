@@ -6,7 +6,9 @@ import {
   sendApiRequest,
   type ApiError,
 } from '@/api';
+import type { FileContent } from '@/platform';
 
+import { cacheUploadedCiphertext } from './ciphertext';
 import { editAcknowledged } from './collectionsSlice';
 import { buildRequest, isGoneError, type Edit, type StoredRecord } from './edits';
 import { cacheUploadedImage } from './images';
@@ -37,15 +39,22 @@ export function sendEdit(userId: string, edit: Edit): OfflineThunk<ApiError | nu
     if (edit.kind === 'upload' && file && record) {
       void dispatch(cacheUploadedImage(file, record, edit.subresource.fields));
     }
-    await dispatch(handleAcknowledgement(edit, record));
+    await dispatch(handleAcknowledgement(edit, record, file));
     return null;
   };
 }
 
-function handleAcknowledgement(edit: Edit, record: StoredRecord | null): OfflineThunk {
+function handleAcknowledgement(
+  edit: Edit,
+  record: StoredRecord | null,
+  file?: FileContent,
+): OfflineThunk {
   return async (dispatch) => {
     // The cache takes the edit before the queue drops it, so that no render lacks it.
     dispatch(editAcknowledged({ edit, record }));
+    if (edit.kind === 'upload' && file && record) {
+      await dispatch(cacheUploadedCiphertext(file, record, edit.subresource.fields));
+    }
     await dispatch(updateQueue((queue) => removeEdit(queue, edit.id)));
     if (!record && edit.kind !== 'remove') dispatch(invalidateCollection(edit));
   };

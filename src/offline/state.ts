@@ -6,7 +6,7 @@ import type {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 
-import type { ApiServices, SessionState } from '@/api';
+import type { ApiServices, ApiState, SessionState } from '@/api';
 import type { KeyValueStorage } from '@/platform';
 
 import { collectionsSlice } from './collectionsSlice';
@@ -24,11 +24,13 @@ export const offlineReducers = {
 
 /** The part of the store's state that this layer reads. */
 export type OfflineState = StateFromReducersMapObject<typeof offlineReducers> & {
+  api: ApiState;
   session: SessionState;
 };
 
 /** The extra argument of every thunk. */
 export interface ThunkServices extends ApiServices {
+  ciphertextStorage: KeyValueStorage;
   imageStorage: KeyValueStorage;
   queueStorage: QueueStorage;
 }

@@ -3,9 +3,11 @@ import { modelName } from 'expo-device';
 import { lazy } from 'react';
 
 import { deviceBiometrics } from './biometrics';
+import { deviceCipher } from './cipher';
 import { createDeviceConnectivity } from './connectivity';
 import { DeviceDatePicker } from './DatePicker';
 import { createDeviceFileSharer } from './fileSharer';
+import { deviceFileStorageProvider } from './fileStorage';
 import { deviceHaptics } from './haptics';
 import { createEncryptedStorageProvider } from './keyValueStorage';
 import { deviceLocationProvider } from './locationProvider';
@@ -33,9 +35,11 @@ export function createDeviceServices(): Services {
     apiUrl,
     deviceName: modelName,
     biometrics: deviceBiometrics,
+    cipher: deviceCipher,
     connectivity: createDeviceConnectivity(apiUrl),
     DatePicker: DeviceDatePicker,
     fileSharer: createDeviceFileSharer(),
+    fileStorageProvider: deviceFileStorageProvider,
     haptics: deviceHaptics,
     httpAdapter: getAdapter('xhr'),
     locationProvider: deviceLocationProvider,

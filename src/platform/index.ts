@@ -1,4 +1,5 @@
 export type { BiometricEnrollment, Biometrics } from './biometrics';
+export type { Cipher } from './cipher';
 export type { Connectivity } from './connectivity';
 export type { DatePickerProps } from './DatePicker';
 export type { FileSharer } from './fileSharer';

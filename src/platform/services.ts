@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import { type ComponentType, createContext, use } from 'react';
 
 import type { Biometrics } from './biometrics';
+import type { Cipher } from './cipher';
 import type { Connectivity } from './connectivity';
 import type { DatePickerProps } from './DatePicker';
 import type { FileSharer } from './fileSharer';
@@ -24,9 +25,11 @@ export interface Services {
   apiUrl: string;
   deviceName: string | null;
   biometrics: Biometrics;
+  cipher: Cipher;
   connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
   fileSharer: FileSharer;
+  fileStorageProvider: StorageProvider;
   haptics: Haptics;
   httpAdapter: AxiosAdapter;
   locationProvider: LocationProvider;

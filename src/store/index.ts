@@ -1,3 +1,4 @@
+export { getAccountKeyName } from './accountKey';
 export { useAppDispatch, usePreferences, useSession } from './hooks';
 export type { LoanAssumptions } from './preferencesSlice';
 export { StoreProvider } from './StoreProvider';

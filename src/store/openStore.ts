@@ -10,7 +10,7 @@ import { persistStore, type Persistor } from 'redux-persist';
 import { api, ApiClient, isSessionChange, keepPersistedQueries, sessionStarted } from '@/api';
 import { getDeviceLanguage, i18n } from '@/i18n';
 import {
-  addImageCleanupListener,
+  addFileCleanupListener,
   addReplayListener,
   editAcknowledged,
   EMPTY_QUEUE,
@@ -35,18 +35,26 @@ export interface OpenedStore {
  * no request to do so. If the secure store fails, it rejects and changes nothing.
  */
 export async function openStore(services: Services): Promise<OpenedStore> {
-  const { storageProvider, connectivity } = services;
+  const { storageProvider, fileStorageProvider, connectivity } = services;
   const apiClient = new ApiClient(services);
   const userId = await apiClient.restoreSession();
-  const [cacheStorage, imageStorage, preferencesStorage, queueStorage] = await Promise.all([
-    storageProvider.openStorage('cache'),
-    storageProvider.openStorage('images'),
-    storageProvider.openStorage('preferences'),
-    storageProvider.openStorage('queue').then((storage) => new QueueStorage(storage)),
-  ]);
+  const [cacheStorage, ciphertextStorage, imageStorage, preferencesStorage, queueStorage] =
+    await Promise.all([
+      storageProvider.openStorage('cache'),
+      fileStorageProvider.openStorage('ciphertext'),
+      storageProvider.openStorage('images'),
+      storageProvider.openStorage('preferences'),
+      openQueueStorage(services),
+    ]);
   const queue = userId === null ? EMPTY_QUEUE : await queueStorage.readQueue(userId);
 
-  const extraArgument: ThunkServices = { ...services, apiClient, imageStorage, queueStorage };
+  const extraArgument: ThunkServices = {
+    ...services,
+    apiClient,
+    ciphertextStorage,
+    imageStorage,
+    queueStorage,
+  };
   const listenerMiddleware = createListenerMiddleware();
   const store = configureStore({
     reducer: createRootReducer({ cacheStorage, preferencesStorage, userId }),
@@ -84,6 +92,13 @@ export async function openStore(services: Services): Promise<OpenedStore> {
   };
 }
 
+async function openQueueStorage(services: Services): Promise<QueueStorage> {
+  return new QueueStorage(
+    await services.storageProvider.openStorage('queue'),
+    await services.fileStorageProvider.openStorage('queuedCiphertext'),
+  );
+}
+
 function rehydrateStore(store: Store): Promise<Persistor> {
   return new Promise((resolve) => {
     const persistor = persistStore(store, null, () => resolve(persistor));
@@ -118,6 +133,6 @@ function addListeners(
     matcher: isAnyOf(api.internalActions.onOnline, api.internalActions.onFocus, sessionStarted),
     effect: () => apiClient.revokeEndedSessions(),
   });
-  addImageCleanupListener(listenerMiddleware);
+  addFileCleanupListener(listenerMiddleware);
   addReplayListener(listenerMiddleware);
 }

@@ -1,6 +1,8 @@
 import { api, selectUserId, sessionEnded, sessionStarted, type UserResponse } from '@/api';
 import { EMPTY_QUEUE, queueChanged, type OfflineThunk } from '@/offline';
 
+import { getAccountKeyName, selectHasRecoveryCode } from './accountKey';
+
 export interface VerifiedSession {
   accessToken: string;
   refreshToken: string;
@@ -31,18 +33,24 @@ function removeUserData(userId: string): OfflineThunk {
 
 /** Works offline. */
 export function signOut(): OfflineThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { secureStore }) => {
     const userId = selectUserId(getState());
-    if (userId !== null) await dispatch(removeUserData(userId));
+    if (userId === null) return;
+    const hasRecoveryCode = selectHasRecoveryCode(getState());
+    await dispatch(removeUserData(userId));
+    // Without a recovery code, this phone holds the only copy of the account key.
+    if (hasRecoveryCode) await secureStore.removeItem(getAccountKeyName(userId));
   };
 }
 
 /** Rejects with an `ApiError`, and removes nothing, unless the server confirms the deletion. */
 export function deleteAccount(): OfflineThunk {
-  return async (dispatch, getState, { apiClient }) => {
+  return async (dispatch, getState, { apiClient, secureStore }) => {
     const userId = selectUserId(getState());
     const { error } = await apiClient.deleteAccount();
     if (error) throw error;
-    if (userId !== null) await dispatch(removeUserData(userId));
+    if (userId === null) return;
+    await dispatch(removeUserData(userId));
+    await secureStore.removeItem(getAccountKeyName(userId));
   };
 }

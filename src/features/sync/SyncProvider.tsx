@@ -7,6 +7,7 @@ import { homeCollection, useHomes, type Home } from '@/features/homes';
 import { useImuRules } from '@/features/ownership';
 import { quoteCollection } from '@/features/renovation';
 import { savedSearchCollection } from '@/features/savedSearches';
+import { documentCollection, usePrefetchDocuments, useVaultStatus } from '@/features/vault';
 import { CollectionsContext, useImageUri } from '@/offline';
 
 const CHILD_COLLECTIONS = [billCollection, entryCollection, quoteCollection];
@@ -14,6 +15,7 @@ const COLLECTIONS = [
   homeCollection,
   favouriteCollection,
   savedSearchCollection,
+  documentCollection,
   ...CHILD_COLLECTIONS,
 ];
 
@@ -29,6 +31,8 @@ export function SyncProvider({ children }: PropsWithChildren): ReactElement {
 
 function CollectionsPrefetcher(): ReactNode {
   useImuRules();
+  // Creates the account's keys at its first sign-in.
+  useVaultStatus();
   favouriteCollection.useRecords();
   savedSearchCollection.useRecords();
   return useHomes().records?.map((home) => <HomePrefetcher key={home.id} home={home} />);
@@ -36,6 +40,7 @@ function CollectionsPrefetcher(): ReactNode {
 
 function HomePrefetcher({ home }: { home: Home }): ReactNode {
   useImageUri(home.coverPhotoUrl);
+  usePrefetchDocuments(home.id);
   return CHILD_COLLECTIONS.map((collection, index) => (
     <ChildPrefetcher key={index} collection={collection} homeId={home.id} />
   ));

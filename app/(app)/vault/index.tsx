@@ -1,0 +1,1 @@
+export { VaultGateScreen as default } from '@/features/vault';
