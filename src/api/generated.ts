@@ -2531,6 +2531,8 @@ export type DocumentResponse = {
   id: string;
   mimeType: DocumentMimeType;
   pageCount: number | null;
+  recipientCount: number;
+  sharedUntil: string | null;
   sizeBytes: number;
   title: string;
   type: DocumentType;

@@ -72,6 +72,16 @@ def test_revocation_keeps_the_other_shares(owner, recipient, create_client, docu
     assert get_status_codes(recipient, share_path) == {200}
 
 
+def test_document_counts_each_active_recipient_once(owner, recipient, create_client, document):
+    share_document(owner, recipient, document)
+    share_document(owner, recipient, document)
+    owner.delete(share_document(owner, create_client(), document))
+
+    [listed_document] = owner.get(f"/homes/{document['homeId']}/documents").json["items"]
+
+    assert listed_document["recipientCount"] == 1
+
+
 def test_only_the_owner_revokes(recipient, share_path):
     assert recipient.delete(share_path).status_code == 404
 

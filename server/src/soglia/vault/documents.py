@@ -11,14 +11,13 @@ from sqlalchemy import Select, func, select
 
 from soglia.core.database import db
 from soglia.core.errors import ApiError, InvalidFieldsError, NotFoundError
-from soglia.core.realtime import invalidate_user_caches
 from soglia.core.storage import delete_file, save_file, send_stored_file
 from soglia.homes.children import ChildCollection
 from soglia.homes.models import Home
 from soglia.vault.keys import lock_matching_keys
 from soglia.vault.models import Document, DocumentShare
 from soglia.vault.schemas import CreateDocumentRequest
-from soglia.vault.shares import revoke_shares
+from soglia.vault.shares import invalidate_document_list, revoke_shares
 
 MAX_DOCUMENT_BYTES = 50 * 1024 * 1024
 MAX_ENCRYPTION_OVERHEAD_BYTES = 64 * 1024
@@ -86,8 +85,8 @@ def delete_home_documents(home: Home) -> None:
 def delete_owned_documents(owner_id: UUID) -> None:
     documents = db.session.scalars(_select_documents(owner_id).with_for_update(of=Document)).all()
     delete_documents(documents)
-    collection_tags = {f"homes/{document.home_id}/documents" for document in documents}
-    invalidate_user_caches([owner_id], *collection_tags)
+    for home_id in {document.home_id for document in documents}:
+        invalidate_document_list(owner_id, home_id)
 
 
 def _select_documents(owner_id: UUID) -> Select[Document]:

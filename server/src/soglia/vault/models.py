@@ -63,6 +63,20 @@ class Document(HomeChild):
     wrapped_key: Mapped[str]
     is_uploaded: Mapped[bool] = mapped_column(default=False)
 
+    shares: Mapped[list["DocumentShare"]] = relationship(lazy="selectin", viewonly=True)
+
+    @property
+    def active_shares(self) -> list["DocumentShare"]:
+        return [share for share in self.shares if share.status == ShareStatus.ACTIVE]
+
+    @property
+    def recipient_count(self) -> int:
+        return len({share.recipient_id for share in self.active_shares})
+
+    @property
+    def shared_until(self) -> datetime.datetime | None:
+        return max((share.expires_at for share in self.active_shares), default=None)
+
     @property
     def storage_key(self) -> str:
         return f"documents/{self.id}"

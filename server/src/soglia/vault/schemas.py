@@ -66,11 +66,13 @@ class DocumentDescription(ResponseSchema):
 
 
 class DocumentResponse(DocumentDescription, ChildResponse):
-    """`contentUrl` is null until the ciphertext is uploaded."""
+    """`contentUrl` is null until the upload. `sharedUntil` is the last active share's expiry."""
 
     page_count: int | None
     wrapped_key: str
     content_url: str | None
+    recipient_count: int
+    shared_until: datetime.datetime | None
 
 
 class DocumentPage(PageResponse[DocumentResponse]):

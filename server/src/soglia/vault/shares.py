@@ -36,6 +36,7 @@ def create_share(owner_id: UUID, recipient_id: UUID, request: CreateShareRequest
     )
     db.session.add(share)
     db.session.flush()
+    invalidate_document_list(owner_id, document.home_id)
     return share
 
 
@@ -65,9 +66,16 @@ def revoke_shares(condition: ColumnElement[bool]) -> None:
         update(DocumentShare)
         .where(condition, DocumentShare.sealed_key.is_not(None))
         .values(sealed_key=None)
-        .returning(DocumentShare.owner_id, DocumentShare.recipient_id)
-    )
-    invalidate_user_caches({user_id for row in rows for user_id in row}, "vault", "chats")
+        .returning(DocumentShare.owner_id, DocumentShare.recipient_id, DocumentShare.home_id)
+    ).all()
+    user_ids = {user_id for row in rows for user_id in (row.owner_id, row.recipient_id)}
+    invalidate_user_caches(user_ids, "vault", "chats")
+    for owner_id, home_id in {(row.owner_id, row.home_id) for row in rows}:
+        invalidate_document_list(owner_id, home_id)
+
+
+def invalidate_document_list(owner_id: UUID, home_id: UUID) -> None:
+    invalidate_user_caches([owner_id], f"homes/{home_id}/documents")
 
 
 def _check_recipient_key(recipient_id: UUID, public_key: str) -> None:
