@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ListingCard } from '@/features/listings';
-import { createFakeServer, refuse, renderScreen } from '@test/index';
+import { createFakeServer, refuse, renderScreen, TEST_USER } from '@test/index';
 import { buildListingCard, buildListingDetail } from '@test/listingFixtures';
 import { pressButton, pressControl } from '@test/press';
 
@@ -78,6 +78,19 @@ test('the seller can manage their own listing', async () => {
   await renderListing(buildListingDetail({ isOwn: true }));
 
   expect(screen.getByRole('button', { name: 'Manage listing' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['none', '/passport'],
+  ['pending', '/passport'],
+  ['verified', '/chats/new'],
+])('with passport status %s, Chat opens %s', async (passportStatus, expectedPath) => {
+  const server = createServer(buildListingDetail()).on('GET /me', { ...TEST_USER, passportStatus });
+  const view = await renderScreen(<ListingScreen listingId="listing-1" />, { server });
+
+  await pressButton('Chat');
+
+  expect(view.getPathnameWithParams()).toBe(`${expectedPath}?listingId=listing-1`);
 });
 
 test('a withdrawn listing is reported as no longer available', async () => {

@@ -9,6 +9,7 @@ import { MatchSheet } from '@/features/matchProfile';
 import { useFormatter } from '@/format';
 import { ActionBar, Button, Notice } from '@/ui';
 
+import { ChatBar } from './ChatBar';
 import { HeroLayout } from './HeroLayout';
 
 interface ListingViewProps {
@@ -53,7 +54,7 @@ export function ListingView({
   const { getTitle } = useListingText();
   const [isMatchSheetOpen, setIsMatchSheetOpen] = useState(false);
   const isOwn = detail?.isOwn ?? false;
-  const isMatchRelevant = !isOwn && listing.status === 'active';
+  const isAvailableToBuy = !isOwn && listing.status === 'active';
 
   return (
     <HeroLayout
@@ -66,7 +67,7 @@ export function ListingView({
       }
       onRefresh={onRefresh}
       footer={
-        isOwn && (
+        isOwn ? (
           <ActionBar>
             <Button
               label={t('screen.manage')}
@@ -74,6 +75,8 @@ export function ListingView({
               onPress={() => router.dismissTo('/market?mode=sell')}
             />
           </ActionBar>
+        ) : (
+          isAvailableToBuy && <ChatBar listingId={listing.id} />
         )
       }
     >
@@ -83,7 +86,7 @@ export function ListingView({
         detail={detail}
         detailFallback={detailFallback}
         note={!isOwn && <FavouriteNote listing={listing} />}
-        onPressMatch={isMatchRelevant ? () => setIsMatchSheetOpen(true) : undefined}
+        onPressMatch={isAvailableToBuy ? () => setIsMatchSheetOpen(true) : undefined}
       />
       <MatchSheet
         listing={{ matchScore: null, ...listing }}

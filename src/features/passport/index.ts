@@ -1,0 +1,3 @@
+export { getNewChatHref, getPassportHref } from './hrefs';
+export { PassportRow } from './PassportRow';
+export { PassportScreen } from './PassportScreen';
