@@ -36,3 +36,8 @@ export async function unlockVault(page: Page, code: string) {
   const { locked } = await getVaultTexts(page);
   await submitRecoveryCode(page, code, locked.unlock);
 }
+
+/** Removes the account key from the secure store's stand-in. The vault is locked after a reload. */
+export async function removeAccountKey(page: Page, userId: string) {
+  await page.evaluate((name) => localStorage.removeItem(name), `vaultKey.${userId}`);
+}
