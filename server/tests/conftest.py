@@ -23,7 +23,12 @@ from tests.support.fakes import (
     OutboxMailer,
 )
 
-pytest_plugins = ["tests.support.cities", "tests.support.listings", "tests.support.processes"]
+pytest_plugins = [
+    "tests.support.cities",
+    "tests.support.listings",
+    "tests.support.populated_account",
+    "tests.support.processes",
+]
 
 
 def create_fake_services():

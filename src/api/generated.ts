@@ -20,6 +20,7 @@ export const addTagTypes = [
   "listings",
   "market",
   "maps",
+  "account_data",
   "passports",
   "taxes",
 ] as const;
@@ -915,6 +916,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["market"],
       }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["account_data"],
+      }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
@@ -944,6 +952,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["accounts"],
       }),
+      exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>(
+        {
+          query: () => ({ url: `/me/export` }),
+          providesTags: ["account_data"],
+        },
+      ),
       addIdentifier: build.mutation<
         AddIdentifierApiResponse,
         AddIdentifierApiArg
@@ -1554,6 +1568,8 @@ export type SetMatchProfileApiResponse =
 export type SetMatchProfileApiArg = {
   matchProfileRequest: MatchProfileRequest;
 };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type GetAccountApiResponse = /** status 200 OK */ UserResponse;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 OK */ UserResponse;
@@ -1566,6 +1582,8 @@ export type SignOutDeviceApiResponse = unknown;
 export type SignOutDeviceApiArg = {
   deviceId: string;
 };
+export type ExportAccountApiResponse = unknown;
+export type ExportAccountApiArg = void;
 export type AddIdentifierApiResponse = /** status 200 OK */ UserResponse;
 export type AddIdentifierApiArg = {
   identifierCodeRequest: IdentifierCodeRequest;
@@ -3275,12 +3293,15 @@ export const {
   useGetMatchProfileQuery,
   useLazyGetMatchProfileQuery,
   useSetMatchProfileMutation,
+  useDeleteAccountMutation,
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
   useListDevicesQuery,
   useLazyListDevicesQuery,
   useSignOutDeviceMutation,
+  useExportAccountQuery,
+  useLazyExportAccountQuery,
   useAddIdentifierMutation,
   useListOwnListingsQuery,
   useLazyListOwnListingsQuery,

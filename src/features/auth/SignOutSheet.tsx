@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { VaultSignOutWarning } from '@/features/vault';
 import { useRejectedEdits, useWaitingEditCount } from '@/offline';
 import { useSession } from '@/store';
 import { ConfirmSheet, Notice } from '@/ui';
@@ -44,6 +45,7 @@ export function SignOutSheet({ visible, onCancel }: SignOutSheetProps): ReactEle
       {hasUnsavedEdits && (
         <Notice tone="warning" message={t('signOut.unsavedEdits', { count: unsavedEditCount })} />
       )}
+      <VaultSignOutWarning />
     </ConfirmSheet>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage, useGetAccountQuery } from '@/api';
-import { Notice, Skeleton, SkeletonGroup } from '@/ui';
+import { PassportRow } from '@/features/passport';
+import { Notice, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 import { AccountCard } from './AccountCard';
 import { IdentifiersGroup } from './IdentifiersGroup';
@@ -17,6 +18,9 @@ export function AccountSection(): ReactElement {
     return (
       <>
         <AccountCard displayName={user.displayName} />
+        <RowGroup>
+          <PassportRow />
+        </RowGroup>
         <IdentifiersGroup user={user} />
       </>
     );

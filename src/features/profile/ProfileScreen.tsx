@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountDataGroup } from '@/features/accountData';
 import { WalletRow } from '@/features/coins';
 import { Page, RowGroup, Text } from '@/ui';
 
@@ -21,6 +22,7 @@ export function ProfileScreen(): ReactElement {
       </RowGroup>
       <SecurityGroup />
       <PreferencesGroup />
+      <AccountDataGroup />
       <AboutGroup />
       <RowGroup className="mt-2">
         <SignOutRow />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LockRow } from '@/features/lock';
+import { RecoveryCodeRow } from '@/features/vault';
 import { Row, RowGroup } from '@/ui';
 
 export function SecurityGroup(): ReactElement {
@@ -10,6 +11,7 @@ export function SecurityGroup(): ReactElement {
   return (
     <RowGroup title={t('security')}>
       <LockRow />
+      <RecoveryCodeRow />
       <Row
         icon="phone-portrait-outline"
         label={t('devices.title')}

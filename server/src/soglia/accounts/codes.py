@@ -5,10 +5,10 @@ import secrets
 from datetime import timedelta
 from http import HTTPStatus
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from soglia.accounts import rate_limits
-from soglia.accounts.models import SignInCode
+from soglia.accounts.models import SignInCode, User
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
 from soglia.core.errors import ApiError
@@ -77,6 +77,15 @@ def delete_stale_codes() -> None:
     """Delete the rows that no rate limit counts any more."""
     cutoff_time = get_current_time() - rate_limits.FAILURE_WINDOW - CODE_LIFETIME
     db.session.execute(delete(SignInCode).where(SignInCode.created_at < cutoff_time))
+
+
+def anonymize_codes(user: User) -> None:
+    """Erase the identifier but keep each row, which still counts for its client address."""
+    db.session.execute(
+        update(SignInCode)
+        .where(SignInCode.identifier.in_([user.email, user.phone]))
+        .values(identifier="", is_used=True)
+    )
 
 
 def _hash_code(sign_in_code: SignInCode, code: str) -> str:

@@ -55,7 +55,7 @@ class User(Base):
 
     @property
     def is_moderator(self) -> bool:
-        return self.role is Role.MODERATOR
+        return self.role is Role.MODERATOR and self.suspended_at is None
 
     @property
     def is_verified(self) -> bool:

@@ -22,7 +22,7 @@ _UNCOMMITTED_PATHS_KEY = "uncommitted_file_paths"
 
 def save_file(key: str, content: IO[bytes]) -> None:
     """Write `content` atomically under the new relative path `key`. A rollback deletes it."""
-    path = _get_path(key)
+    path = get_file_path(key)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     try:
         path.parent.mkdir(parents=True, exist_ok=True)
@@ -39,11 +39,11 @@ def save_file(key: str, content: IO[bytes]) -> None:
 
 
 def read_file(key: str) -> bytes:
-    return _get_path(key).read_bytes()
+    return get_file_path(key).read_bytes()
 
 
 def copy_file(source_key: str, key: str) -> None:
-    with _get_path(source_key).open("rb") as content:
+    with get_file_path(source_key).open("rb") as content:
         save_file(key, content)
 
 
@@ -53,14 +53,14 @@ def send_stored_file(key: str, mimetype: str) -> Response:
 
 def delete_file(key: str) -> None:
     """Delete the file `key` after the current transaction commits."""
-    run_after_commit(partial(_get_path(key).unlink, missing_ok=True))
+    run_after_commit(partial(get_file_path(key).unlink, missing_ok=True))
 
 
 def _get_storage_directory() -> Path:
     return get_settings().storage_directory.absolute()
 
 
-def _get_path(key: str) -> Path:
+def get_file_path(key: str) -> Path:
     path = safe_join(str(_get_storage_directory()), key)
     if path is None:
         raise ValueError(f"key {key!r} is outside STORAGE_DIRECTORY")

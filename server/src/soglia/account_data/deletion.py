@@ -1,0 +1,41 @@
+"""Deletes a user. Foreign keys cascade to the rows that have no file or side effect."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from soglia.accounts.codes import anonymize_codes
+from soglia.accounts.models import User
+from soglia.accounts.sessions import list_devices, revoke_session
+from soglia.buyers.favourites import delete_favourite
+from soglia.buyers.models import Favourite
+from soglia.chats.threads import leave_threads
+from soglia.core.database import db
+from soglia.homes.models import Home
+from soglia.homes.service import delete_home
+from soglia.passports.service import delete_submission
+
+
+def delete_user(user: User) -> None:
+    # The row lock blocks new references to the user, whose files the cascade would leave behind.
+    db.session.execute(select(User.id).filter_by(id=user.id).with_for_update())
+    leave_threads(user.id)
+    _delete_favourites(user.id)
+    _delete_homes(user.id)
+    delete_submission(user.id)
+    anonymize_codes(user)
+    for device in list_devices(user):
+        revoke_session(device.id)
+    db.session.execute(delete(User).filter_by(id=user.id))
+
+
+def _delete_favourites(user_id: UUID) -> None:
+    statement = select(Favourite.listing_id).filter_by(user_id=user_id)
+    for listing_id in db.session.scalars(statement.order_by(Favourite.listing_id)).all():
+        delete_favourite(user_id, listing_id)
+
+
+def _delete_homes(owner_id: UUID) -> None:
+    statement = select(Home).filter_by(owner_id=owner_id).order_by(Home.id).with_for_update()
+    for home in db.session.scalars(statement).all():
+        delete_home(home)
