@@ -23,6 +23,8 @@ export interface DateFormatter {
   formatMonthInitial: (month: Optional<string>) => string;
   /** `1 Mar 2026, 14:05` in the phone's time zone. */
   formatInstant: (instant: Optional<Instant>) => string;
+  /** `14:05` in the phone's time zone. */
+  formatTime: (instant: Optional<Instant>) => string;
   /** `3 hours ago` */
   formatRelativeTime: (instant: Optional<Instant>) => string;
   /** `2026-1` is `1st half of 2026`. */
@@ -66,6 +68,7 @@ export function createDateFormatter(language: Language): DateFormatter {
       parseMoment(month).format('MMM').charAt(0).toUpperCase(),
     ),
     formatInstant: createPatternFormatter('D MMM YYYY, HH:mm'),
+    formatTime: createPatternFormatter('HH:mm'),
     formatRelativeTime: allowMissing((instant: Instant) => parseMoment(instant).fromNow()),
     formatSemester: allowMissing(formatSemester),
   };

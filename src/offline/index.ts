@@ -29,3 +29,4 @@ export {
   type ThunkServices,
 } from './state';
 export { SyncNotice } from './SyncNotice';
+export { useOutbox, useOutboxDeliveries, type Outbox, type OutboxEntry } from './useOutbox';

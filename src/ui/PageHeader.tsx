@@ -9,6 +9,8 @@ import { useGoBack } from './useGoBack';
 
 export interface PageHeaderProps {
   title?: string;
+  /** A small mark after the title. */
+  titleBadge?: ReactNode;
   subtitle?: string;
   /** Shows the back button, which opens this route when there is no history. */
   parentHref?: Href;
@@ -23,6 +25,7 @@ function BackButton({ parentHref }: { parentHref: Href }): ReactElement {
 
 export function PageHeader({
   title,
+  titleBadge,
   subtitle,
   parentHref,
   trailing,
@@ -32,14 +35,18 @@ export function PageHeader({
       {parentHref ? <BackButton parentHref={parentHref} /> : null}
       <View className="flex-1">
         {title ? (
-          <Text
-            role="heading"
-            variant={parentHref ? 'title' : 'figure'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
+          <View className="flex-row items-center gap-1.5">
+            <Text
+              className="shrink"
+              role="heading"
+              variant={parentHref ? 'title' : 'figure'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+            {titleBadge}
+          </View>
         ) : null}
         {subtitle ? (
           <Text variant="footnote" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
