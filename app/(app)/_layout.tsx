@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NewAlertToast } from '@/features/alerts';
+import { ChatUpdates } from '@/features/chat';
 import { useResumePurchases } from '@/features/coins';
 import { JobUpdates } from '@/features/jobs';
 import { useSyncAccountLanguage } from '@/features/profile';
@@ -19,6 +20,7 @@ export default function SignedInLayout(): ReactElement {
       <RealtimeProvider>
         <NewAlertToast />
         <JobUpdates />
+        <ChatUpdates />
         <OfflineStripLayout>
           <Stack screenOptions={{ headerShown: false }} />
         </OfflineStripLayout>

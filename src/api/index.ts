@@ -1,4 +1,4 @@
-export { pagedApi } from './pagedApi';
+export { getThreadTag, INBOX_TAG, pagedApi } from './pagedApi';
 export { ApiClient } from './ApiClient';
 export { sendApiRequest, type ApiServices } from './baseApi';
 export { createClientError, isTransientError, toApiError, type ApiError } from './errors';

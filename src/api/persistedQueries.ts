@@ -10,6 +10,8 @@ const PERSISTED_ENDPOINTS = {
   getVaultKeys: { keepUnusedDataFor: Infinity },
   getTaxRates: { keepUnusedDataFor: Infinity },
   getAlertFeed: { keepUnusedDataFor: Infinity },
+  getChatFeed: { keepUnusedDataFor: Infinity },
+  getMessageFeed: { keepUnusedDataFor: Infinity },
   listOwnListings: { keepUnusedDataFor: Infinity },
   getWallet: { keepUnusedDataFor: Infinity },
   getCoinHistory: { keepUnusedDataFor: Infinity },

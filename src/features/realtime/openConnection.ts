@@ -3,7 +3,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { addTagTypes, api, sendApiRequest, type ApiServices } from '@/api';
 
 /** The server's events other than `invalidate`. */
-const EVENT_NAMES = ['aiJob', 'alertRaised'] as const;
+const EVENT_NAMES = ['aiJob', 'alertRaised', 'chatMessage', 'chatRead'] as const;
 
 export type EventName = (typeof EVENT_NAMES)[number];
 export type EventListener = (eventName: EventName, payload: unknown) => void;

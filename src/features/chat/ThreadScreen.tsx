@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import truncate from 'lodash/truncate';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+import { useGetChatQuery, type ChatResponse } from '@/api';
+import { getListingHref } from '@/features/listings';
+import { useOutbox } from '@/offline';
+import { Page, Touchable } from '@/ui';
+
+import { Composer } from './Composer';
+import { ListingThumbnail } from './ListingThumbnail';
+import { VerifiedMark } from './marks';
+import { MessageHistory } from './MessageHistory';
+import { ReadOnlyBar } from './ReadOnlyBar';
+import { ThreadFallback } from './ThreadFallback';
+import { ThreadMenu } from './ThreadMenu';
+import type { MessageInput } from './timeline';
+import { useChatText } from './useChatText';
+import { useInboxRow } from './useInbox';
+
+const EXCERPT_LENGTH = 60;
+
+function Thread({ chat }: { chat: ChatResponse }): ReactElement {
+  const { t } = useTranslation('chat');
+  const { getCounterpartName, describeListing } = useChatText();
+  const outbox = useOutbox<MessageInput>(`/chats/${chat.id}/messages`, ({ body }) =>
+    t('unsent.name', { excerpt: truncate(body, { length: EXCERPT_LENGTH }) }),
+  );
+  const { listing, readOnlyReason } = chat;
+
+  return (
+    <Page
+      title={getCounterpartName(chat)}
+      titleBadge={chat.counterpart?.isVerified && <VerifiedMark size={18} />}
+      subtitle={describeListing(chat)}
+      parentHref="/chats"
+      scroll={false}
+      padded={false}
+      trailing={
+        <>
+          {listing && 'priceEur' in listing && (
+            <Touchable
+              aria-label={t('thread.viewListing')}
+              onPress={() => router.navigate(getListingHref(listing.id))}
+            >
+              <ListingThumbnail listing={listing} />
+            </Touchable>
+          )}
+          <ThreadMenu chat={chat} />
+        </>
+      }
+      footer={
+        <Composer
+          leading={null}
+          replacement={readOnlyReason && <ReadOnlyBar chat={chat} reason={readOnlyReason} />}
+          onSend={(body) => outbox.enqueue({ id: generateUuid(), body })}
+        />
+      }
+    >
+      <MessageHistory chat={chat} outbox={outbox} />
+    </Page>
+  );
+}
+
+export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
+  const inboxRow = useInboxRow({ id: threadId });
+  const { data: chat = inboxRow, error, isFetching, refetch } = useGetChatQuery({ threadId });
+  if (!chat) return <ThreadFallback error={error} retrying={isFetching} onRetry={refetch} />;
+  return <Thread chat={chat} />;
+}

@@ -1,0 +1,166 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { RealtimeProvider } from '@/features/realtime';
+import { ConcealingOverlayContext } from '@/ui';
+import { changeAppState } from '@test/appState';
+import { buildChat, buildMessage } from '@test/chatFixtures';
+import {
+  advanceTime,
+  createFakeServer,
+  failNetwork,
+  pressButton,
+  refuse,
+  renderScreen,
+  TEST_USER,
+} from '@test/index';
+
+import { ChatUpdates } from './ChatUpdates';
+import { InboxScreen } from './InboxScreen';
+import { NewChatScreen } from './NewChatScreen';
+import { ThreadScreen } from './ThreadScreen';
+
+const SEND_ROUTE = 'POST /chats/thread-1/messages';
+const READ_ROUTE = 'POST /chats/thread-1/read';
+const THREAD = <ThreadScreen threadId="thread-1" />;
+
+function acceptMessage({ body }) {
+  return buildMessage(2, { ...body, senderId: TEST_USER.id });
+}
+
+function createServer(chat = buildChat()) {
+  return createFakeServer()
+    .on('GET /chats', { items: [chat], nextCursor: null, unreadCount: chat.unreadCount })
+    .on('GET /chats/thread-1', chat)
+    .on('GET /chats/thread-1/messages', { items: [buildMessage(1)], nextCursor: null })
+    .on(SEND_ROUTE, acceptMessage)
+    .on(READ_ROUTE, null);
+}
+
+function renderConnected(element, options = { server: createServer() }) {
+  return renderScreen(
+    <RealtimeProvider>
+      <ChatUpdates />
+      {element}
+    </RealtimeProvider>,
+    options,
+  );
+}
+
+async function restartApp({ unmount, server, services }, element) {
+  unmount();
+  await advanceTime();
+  return renderConnected(element, { server, services });
+}
+
+async function emitEvent({ socketFactory }, eventName, payload) {
+  act(() => socketFactory.emit(eventName, payload));
+  await advanceTime();
+}
+
+async function sendMessage(text) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await pressButton('Send');
+}
+
+test('the inbox previews and counts a live message', async () => {
+  const { services } = await renderConnected(<InboxScreen />);
+
+  await emitEvent(services, 'chatMessage', buildMessage(2));
+
+  expect(screen.getByText('Text 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 unread')).toBeOnTheScreen();
+});
+
+test('a message that failed is sent after a restart, with the same id', async () => {
+  const server = createServer().on(SEND_ROUTE, failNetwork());
+  const view = await renderConnected(THREAD, { server });
+  await sendMessage('Saturday?');
+
+  server.on(SEND_ROUTE, acceptMessage);
+  await restartApp(view, THREAD);
+
+  const [firstBody, ...laterBodies] = server.getBodies(SEND_ROUTE);
+  expect(laterBodies).toEqual([{ id: firstBody.id, body: 'Saturday?' }]);
+});
+
+test('a refused message can be sent again', async () => {
+  const server = createServer().on(SEND_ROUTE, refuse(403, 'counterpart_unavailable'));
+  await renderConnected(THREAD, { server });
+  await sendMessage('Saturday?');
+  expect(screen.getByText('Not sent. This person can’t be reached.')).toBeOnTheScreen();
+
+  server.on(SEND_ROUTE, acceptMessage);
+  await pressButton('Try again');
+
+  expect(screen.getAllByText('Saturday?')).toHaveLength(1);
+  expect(screen.getByLabelText('Sent')).toBeOnTheScreen();
+});
+
+test('a discarded message is not retried', async () => {
+  const server = createServer().on(SEND_ROUTE, failNetwork());
+  await renderConnected(THREAD, { server });
+  await sendMessage('Saturday?');
+
+  await pressButton('Delete');
+  await advanceTime(2_000);
+
+  expect(screen.queryByText('Saturday?')).toBeNull();
+  expect(server.getRequests(SEND_ROUTE)).toHaveLength(1);
+});
+
+test('an oversized message stays in the input with the reason', async () => {
+  await renderConnected(THREAD);
+
+  await sendMessage('a'.repeat(2001));
+
+  expect(screen.getByText(/has 2,001 characters/)).toBeOnTheScreen();
+});
+
+test('a reconnect fetches the messages that were missed', async () => {
+  const { server, services } = await renderConnected(THREAD);
+  await emitEvent(services, 'disconnect', 'transport close');
+  server.on('GET /chats/thread-1/messages', {
+    items: [buildMessage(2), buildMessage(1)],
+    nextCursor: null,
+  });
+
+  await emitEvent(services, 'connect');
+
+  expect(screen.getByText('Text 2')).toBeOnTheScreen();
+});
+
+test('a message that arrives in the background is marked read on return', async () => {
+  const { server, services } = await renderConnected(THREAD);
+  await changeAppState('background');
+  await emitEvent(services, 'chatMessage', buildMessage(2));
+  expect(server.getBodies(READ_ROUTE)).toEqual([]);
+  server.on('GET /chats/thread-1/messages', {
+    items: [buildMessage(2), buildMessage(1)],
+    nextCursor: null,
+  });
+
+  await changeAppState('active');
+
+  expect(server.getBodies(READ_ROUTE)).toContainEqual({ sequenceNumber: 2 });
+});
+
+test('nothing is marked read behind the lock', async () => {
+  const server = createServer(buildChat({ readSequenceNumber: 0, unreadCount: 1 }));
+  await renderConnected(
+    <ConcealingOverlayContext value={<View />}>{THREAD}</ConcealingOverlayContext>,
+    { server },
+  );
+
+  await changeAppState('active');
+
+  expect(server.getBodies(READ_ROUTE)).toEqual([]);
+});
+
+test('an unverified buyer who opens a chat is sent to the passport', async () => {
+  const server = createServer().on('POST /chats', refuse(403, 'passport_required'));
+
+  const view = await renderConnected(<NewChatScreen listingId="listing-1" />, { server });
+
+  expect(view.getPathname()).toBe('/passport');
+});

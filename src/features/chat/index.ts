@@ -1,0 +1,5 @@
+export { ChatUpdates } from './ChatUpdates';
+export { InboxScreen } from './InboxScreen';
+export { NewChatScreen } from './NewChatScreen';
+export { ThreadScreen } from './ThreadScreen';
+export { useUnreadMessageCount } from './useInbox';

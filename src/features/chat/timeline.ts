@@ -1,0 +1,78 @@
+import moment from 'moment';
+
+import type { ChatResponse, ChatMessageResponse } from '@/api';
+import type { OutboxEntry } from '@/offline';
+
+import { getDeliveryStatus } from './chatRules';
+
+export type MessageInput = Pick<ChatMessageResponse, 'id' | 'body'>;
+export type UnsentMessage = OutboxEntry<MessageInput>;
+export type DeliveryStatus = UnsentMessage['status'] | 'sent' | 'read';
+
+interface MessageContent extends Pick<
+  ChatMessageResponse,
+  'id' | 'kind' | 'body' | 'sentAt' | 'share' | 'warning'
+> {
+  /** Null for a message of the counterpart. */
+  status: DeliveryStatus | null;
+  unsent?: UnsentMessage;
+}
+
+export interface TimelineItem extends MessageContent {
+  isFirstOfDay: boolean;
+  /** True if the previous message has the same sender and day. */
+  isContinuation: boolean;
+}
+
+interface TimelineSources {
+  chat: ChatResponse;
+  /** Newest first. */
+  messages: ChatMessageResponse[];
+  unsentMessages: UnsentMessage[];
+  userId: string | null;
+}
+
+export function isOwnMessage({ status }: MessageContent): boolean {
+  return status !== null;
+}
+
+/** Returns the messages oldest first, followed by those that the server does not have yet. */
+export function buildTimeline({
+  chat,
+  messages,
+  unsentMessages,
+  userId,
+}: TimelineSources): TimelineItem[] {
+  const sentIds = new Set(messages.map(({ id }) => id));
+  const contents: MessageContent[] = [
+    ...[...messages]
+      .reverse()
+      .map((message) =>
+        message.senderId === userId
+          ? { ...message, warning: null, status: getDeliveryStatus(chat, message) }
+          : { ...message, status: null },
+      ),
+    ...unsentMessages
+      .filter(({ input }) => !sentIds.has(input.id))
+      .map((unsent) => ({
+        ...unsent.input,
+        kind: 'text' as const,
+        sentAt: unsent.queuedAt,
+        share: null,
+        warning: null,
+        status: unsent.status,
+        unsent,
+      })),
+  ];
+
+  return contents.map((content, index) => {
+    const previous = contents[index - 1];
+    const isSameDay =
+      previous !== undefined && moment(content.sentAt).isSame(previous.sentAt, 'day');
+    return {
+      ...content,
+      isFirstOfDay: !isSameDay,
+      isContinuation: isSameDay && isOwnMessage(previous) === isOwnMessage(content),
+    };
+  });
+}
