@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBills } from '@/features/bills';
+import { findMissingSaleTypes } from '@/features/documents';
+import { useDocuments } from '@/features/vault';
 import { Card, IconDisc, Text } from '@/ui';
 
 import { AddCoverSheet } from './AddCoverSheet';
@@ -14,8 +16,12 @@ export function NextStepCard({ home, onOpenSection }: SectionProps): ReactElemen
   const { t } = useTranslation('homes');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { records: bills } = useBills(home.id);
-  // Bills that have not loaded count as present, so that an owner is not asked for a first one twice.
-  const nextStep = findNextStep(home, { hasBills: bills?.length !== 0 });
+  const { records: documents } = useDocuments(home.id);
+  // Records that have not loaded count as present, so that an owner is not asked for them twice.
+  const nextStep = findNextStep(home, {
+    hasBills: bills?.length !== 0,
+    hasSaleDocuments: !documents || findMissingSaleTypes(documents).length === 0,
+  });
   if (!nextStep) return null;
   const { step, progress } = nextStep;
 

@@ -10,8 +10,8 @@ const COMPLETE_FIELDS = {
   purchasePriceEur: 250_000,
   energyClass: 'F',
 };
-const WITH_BILLS = { hasBills: true };
-const WITHOUT_BILLS = { hasBills: false };
+const ALL_RECORDS = { hasBills: true, hasSaleDocuments: true };
+const NO_RECORDS = { hasBills: false, hasSaleDocuments: false };
 
 test.each([
   ['a complete home', {}, 'value'],
@@ -27,27 +27,33 @@ test.each([
 ])('selects the step for %s', (_description, fields, expectedId) => {
   const home = buildHome({ ...COMPLETE_FIELDS, ...fields });
 
-  expect(findNextStep(home, WITH_BILLS).step.id).toBe(expectedId);
+  expect(findNextStep(home, ALL_RECORDS).step.id).toBe(expectedId);
 });
 
 test('a home without bills is asked for its first', () => {
-  expect(findNextStep(buildHome(COMPLETE_FIELDS), WITHOUT_BILLS).step.id).toBe('bill');
+  expect(findNextStep(buildHome(COMPLETE_FIELDS), NO_RECORDS).step.id).toBe('bill');
+});
+
+test('a home that lacks a sale document is asked for it', () => {
+  const records = { ...ALL_RECORDS, hasSaleDocuments: false };
+
+  expect(findNextStep(buildHome(COMPLETE_FIELDS), records).step.id).toBe('documents');
 });
 
 test('progress counts steps completed out of order', () => {
-  expect(findNextStep(buildHome({ energyClass: 'F' }), WITHOUT_BILLS).progress).toEqual({
+  expect(findNextStep(buildHome({ energyClass: 'F' }), NO_RECORDS).progress).toEqual({
     stepNumber: 2,
-    stepCount: 6,
+    stepCount: 7,
   });
 });
 
 test('a home that cannot be valued is not asked to refine its estimate', () => {
-  expect(findNextStep(buildUncoveredHome(), WITHOUT_BILLS)).toMatchObject({
+  expect(findNextStep(buildUncoveredHome(), NO_RECORDS)).toMatchObject({
     step: { id: 'mortgage' },
-    progress: { stepNumber: 1, stepCount: 5 },
+    progress: { stepNumber: 1, stepCount: 6 },
   });
 });
 
 test('a complete home without a valuation has no next step', () => {
-  expect(findNextStep(buildUncoveredHome(COMPLETE_FIELDS), WITH_BILLS)).toBeNull();
+  expect(findNextStep(buildUncoveredHome(COMPLETE_FIELDS), ALL_RECORDS)).toBeNull();
 });

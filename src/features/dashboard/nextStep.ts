@@ -19,6 +19,7 @@ interface Step {
 /** What the home has in its child collections. */
 interface HomeRecords {
   hasBills: boolean;
+  hasSaleDocuments: boolean;
 }
 
 interface StepRule extends Step {
@@ -62,6 +63,12 @@ const STEP_RULES = [
     icon: 'leaf-outline',
     target: getEditHomeHref,
     isDone: (home) => home.energyClass !== null,
+  },
+  {
+    id: 'documents',
+    icon: 'document-text-outline',
+    target: 'documents',
+    isDone: (_home, { hasSaleDocuments }) => hasSaleDocuments,
   },
 ] as const satisfies StepRule[];
 

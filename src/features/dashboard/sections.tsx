@@ -9,6 +9,7 @@ import {
   ComparableList,
 } from '@/features/appraisal';
 import { AddBillBar } from '@/features/billScan';
+import { AddDocumentBar, DocumentsSection } from '@/features/documents';
 import { FinancesSection } from '@/features/finances';
 import { getEditHomeHref, type Home } from '@/features/homes';
 import { ServicesSection } from '@/features/tools';
@@ -56,5 +57,6 @@ export const SECTIONS: readonly [Section, ...Section[]] = [
   { id: 'home', Content: OverviewSection },
   { id: 'value', Content: ValueContent, Footer: AppraisalBar },
   { id: 'finances', Content: FinancesSection, Footer: AddBillBar },
+  { id: 'documents', Content: DocumentsSection, Footer: AddDocumentBar },
   { id: 'services', Content: ServicesSection },
 ];

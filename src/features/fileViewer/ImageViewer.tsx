@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { toDataUri } from '@/offline';
 import { ZoomableView } from '@/ui';
 
 import type { ViewerProps } from './viewerProps';
@@ -16,7 +17,7 @@ export function ImageViewer({ file, title, onError }: ViewerProps): ReactElement
         <Image
           accessible
           accessibilityLabel={title}
-          source={{ uri: `data:${file.mimeType};base64,${file.base64}` }}
+          source={{ uri: toDataUri(file) }}
           // The default policy would write the plaintext to the disk cache.
           cachePolicy="none"
           allowDownscaling={false}

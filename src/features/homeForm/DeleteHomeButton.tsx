@@ -6,6 +6,7 @@ import { useBills } from '@/features/bills';
 import { useEntries } from '@/features/entries';
 import { useHomeActions, type Home } from '@/features/homes';
 import { WithdrawalNotice } from '@/features/selling';
+import { useDocuments } from '@/features/vault';
 import { useFormatter } from '@/format';
 import { DeleteButton, Row, RowGroup } from '@/ui';
 
@@ -15,8 +16,10 @@ function ChildRecordCounts({ home }: { home: Home }): ReactElement | null {
   const { formatNumber } = useFormatter();
   const bills = useBills(home.id);
   const entries = useEntries(home.id);
+  const documents = useDocuments(home.id);
   const counts = [
     { name: 'bills', count: bills.isComplete ? bills.records?.length : null },
+    { name: 'documents', count: documents.isComplete ? documents.records?.length : null },
     { name: 'entries', count: entries.isComplete ? entries.records?.length : null },
     { name: 'mortgage', count: home.mortgage ? 1 : 0 },
   ] as const;
