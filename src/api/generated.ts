@@ -21,6 +21,7 @@ export const addTagTypes = [
   "market",
   "maps",
   "account_data",
+  "moderation",
   "passports",
   "taxes",
 ] as const;
@@ -988,6 +989,94 @@ const injectedRtkApi = api
           providesTags: ["listings"],
         },
       ),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/audit-log`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      decideListing: build.mutation<
+        DecideListingApiResponse,
+        DecideListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/listings/${queryArg.listingId}/decision`,
+          method: "POST",
+          body: queryArg.listingDecisionRequest,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      decidePassport: build.mutation<
+        DecidePassportApiResponse,
+        DecidePassportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/passports/${queryArg.submissionId}/decision`,
+          method: "POST",
+          body: queryArg.decisionRequest,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      getPassportImage: build.query<
+        GetPassportImageApiResponse,
+        GetPassportImageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/passports/${queryArg.submissionId}/image`,
+          params: {
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      getModerationQueues: build.query<
+        GetModerationQueuesApiResponse,
+        GetModerationQueuesApiArg
+      >({
+        query: () => ({ url: `/moderation/queues` }),
+        providesTags: ["moderation"],
+      }),
+      decideReport: build.mutation<DecideReportApiResponse, DecideReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/reports/${queryArg.reportId}/decision`,
+            method: "POST",
+            body: queryArg.decisionRequest,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
+      listSuspensions: build.query<
+        ListSuspensionsApiResponse,
+        ListSuspensionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      liftSuspension: build.mutation<
+        LiftSuspensionApiResponse,
+        LiftSuspensionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions/${queryArg.userId}/decision`,
+          method: "POST",
+          body: queryArg.decisionRequest,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
       getPassport: build.query<GetPassportApiResponse, GetPassportApiArg>({
         query: () => ({ url: `/passport` }),
         providesTags: ["passports"],
@@ -1003,6 +1092,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["passports"],
       }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.createReportRequest,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
       listSavedSearches: build.query<
         ListSavedSearchesApiResponse,
         ListSavedSearchesApiArg
@@ -1597,12 +1696,54 @@ export type GetOwnListingApiResponse = /** status 200 OK */ SellerListing;
 export type GetOwnListingApiArg = {
   listingId: string;
 };
+export type ListAuditEntriesApiResponse = /** status 200 OK */ AuditPage;
+export type ListAuditEntriesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type DecideListingApiResponse = unknown;
+export type DecideListingApiArg = {
+  listingId: string;
+  listingDecisionRequest: ListingDecisionRequest;
+};
+export type DecidePassportApiResponse = unknown;
+export type DecidePassportApiArg = {
+  submissionId: string;
+  decisionRequest: DecisionRequest;
+};
+export type GetPassportImageApiResponse = unknown;
+export type GetPassportImageApiArg = {
+  submissionId: string;
+  kind: ImageKind;
+};
+export type GetModerationQueuesApiResponse =
+  /** status 200 OK */ ModerationQueues;
+export type GetModerationQueuesApiArg = void;
+export type DecideReportApiResponse = unknown;
+export type DecideReportApiArg = {
+  reportId: string;
+  decisionRequest: DecisionRequest;
+};
+export type ListSuspensionsApiResponse = /** status 200 OK */ SuspensionPage;
+export type ListSuspensionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type LiftSuspensionApiResponse = unknown;
+export type LiftSuspensionApiArg = {
+  userId: string;
+  decisionRequest: DecisionRequest;
+};
 export type GetPassportApiResponse = /** status 200 OK */ PassportResponse;
 export type GetPassportApiArg = void;
 export type SubmitPassportApiResponse =
   /** status 201 Created */ PassportResponse;
 export type SubmitPassportApiArg = {
   passportForm: PassportForm;
+};
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  createReportRequest: CreateReportRequest;
 };
 export type ListSavedSearchesApiResponse = /** status 200 OK */ SavedSearchPage;
 export type ListSavedSearchesApiArg = {
@@ -2050,7 +2191,7 @@ export type RecentPriceCut = {
   previousPriceEur: number;
 };
 export type ListingStatus =
-  "draft" | "active" | "paused" | "held" | "sold" | "withdrawn";
+  "draft" | "active" | "paused" | "held" | "removed" | "sold" | "withdrawn";
 export type ListingCard = {
   address: string | null;
   areaM2: number;
@@ -2113,8 +2254,52 @@ export type ListingAlert = {
   read: boolean;
   userId: string;
 };
+export type ModerationAction =
+  | "approve_passport"
+  | "reject_passport"
+  | "approve_listing"
+  | "remove_listing"
+  | "dismiss_report"
+  | "uphold_report"
+  | "suspend_user"
+  | "lift_suspension"
+  | "view_passport_image";
+export type DecisionReason =
+  | "unreadable"
+  | "incomplete"
+  | "document_expired"
+  | "face_mismatch"
+  | "unsupported_document"
+  | "scam"
+  | "misleading"
+  | "not_for_sale"
+  | "agency"
+  | "harassment"
+  | "spam"
+  | "impersonation"
+  | "no_violation"
+  | "insufficient_evidence"
+  | "already_handled"
+  | "suspension_ended"
+  | "moderator_error"
+  | "other";
+export type DecisionAlertPayload = {
+  action: ModerationAction;
+  address: string | null;
+  homeId: string | null;
+  note: string | null;
+  reason: DecisionReason | null;
+};
+export type DecisionAlert = {
+  createdAt: string;
+  id: string;
+  kind: "decision";
+  payload: DecisionAlertPayload;
+  read: boolean;
+  userId: string;
+};
 export type AlertPage = {
-  items: (ValueAlert | ListingAlert)[];
+  items: (ValueAlert | ListingAlert | DecisionAlert)[];
   nextCursor: string | null;
   unreadCount: number;
 };
@@ -2629,6 +2814,8 @@ export type ListingPricePoint = {
   priceEur: number;
   publishedAt: string;
 };
+export type RemovalReason =
+  "scam" | "misleading" | "not_for_sale" | "agency" | "other";
 export type SellerListing = {
   address: string | null;
   areaM2: number;
@@ -2665,6 +2852,8 @@ export type SellerListing = {
   propertyType: PropertyType | null;
   publishedAt: string | null;
   recentPriceCut: RecentPriceCut | null;
+  removalNote: string | null;
+  removalReason: RemovalReason | null;
   rooms: number | null;
   saveCount: number;
   showsExactLocation: boolean;
@@ -2989,8 +3178,157 @@ export type SellerListingPage = {
   items: SellerListing[];
   nextCursor: string | null;
 };
+export type ImageKind = "front" | "back" | "selfie";
+export type CaseUser = {
+  createdAt: string;
+  displayName: string | null;
+  id: string;
+  isVerified: boolean;
+  suspendedAt: string | null;
+};
+export type AuditEntryResponse = {
+  action: ModerationAction;
+  createdAt: string;
+  id: number;
+  imageKind: ImageKind | null;
+  moderator: CaseUser | null;
+  note: string | null;
+  reason: DecisionReason | null;
+  subject: CaseUser | null;
+};
+export type AuditPage = {
+  items: AuditEntryResponse[];
+  nextCursor: string | null;
+};
+export type ListingDecisionRequest = {
+  action: ModerationAction;
+  heldAt: string;
+  note?: string | null;
+  reason?: DecisionReason | null;
+};
+export type DecisionRequest = {
+  action: ModerationAction;
+  note?: string | null;
+  reason?: DecisionReason | null;
+};
+export type QueueCounts = {
+  listings: number;
+  passports: number;
+  reports: number;
+};
+export type ListingDetail = {
+  address: string | null;
+  areaM2: number;
+  balcony: boolean | null;
+  bargainReason: BargainReason | null;
+  bathrooms: number | null;
+  cellar: boolean | null;
+  condition: Condition | null;
+  coverPhoto: ListingPhoto | null;
+  energyClass: EnergyClass | null;
+  energyPerformanceIndex: number | null;
+  envelopePerformanceIndex: number | null;
+  floor: number | null;
+  floorPlan: ListingPhoto | null;
+  garden: boolean | null;
+  grossYieldPct: number | null;
+  id: string;
+  isBargain: boolean;
+  isEnergyExempt: boolean;
+  isSellerVerified: boolean;
+  lat: number;
+  lift: boolean | null;
+  lng: number;
+  parking: boolean | null;
+  photoCount: number;
+  photos: ListingPhoto[];
+  priceEur: number;
+  priceEurM2: number;
+  priceHistory: ListingPricePoint[];
+  propertyType: PropertyType | null;
+  publishedAt: string | null;
+  recentPriceCut: RecentPriceCut | null;
+  rooms: number | null;
+  showsExactLocation: boolean;
+  soldAt: string | null;
+  status: ListingStatus;
+  terrace: boolean | null;
+  text: string;
+  year: number | null;
+  zone: ZoneSummary;
+  zoneDifferencePct: number | null;
+  zoneId: string;
+  zoneName: string;
+};
+export type DecisionOption = {
+  action: ModerationAction;
+  reasons: DecisionReason[];
+};
+export type ListingCase = {
+  hasLowPrice: boolean;
+  heldAt: string;
+  id: string;
+  listing: ListingDetail;
+  options: DecisionOption[];
+  removalNote: string | null;
+  removalReason: RemovalReason | null;
+  user: CaseUser;
+};
 export type IdentityDocumentType =
   "identity_card" | "driving_licence" | "passport";
+export type PassportCase = {
+  documentType: IdentityDocumentType;
+  id: string;
+  imageKinds: ImageKind[];
+  options: DecisionOption[];
+  submittedAt: string;
+  user: CaseUser;
+};
+export type ReportKind = "message" | "user" | "listing";
+export type ReportReason =
+  | "scam"
+  | "misleading"
+  | "not_for_sale"
+  | "agency"
+  | "harassment"
+  | "spam"
+  | "impersonation"
+  | "other";
+export type ReportSnapshot = {
+  address: string | null;
+  areaM2: number | null;
+  documentTitle: string | null;
+  priceEur: number | null;
+  sentAt: string | null;
+  text: string;
+};
+export type ReportCase = {
+  createdAt: string;
+  id: string;
+  kind: ReportKind;
+  listing: ListingDetail | null;
+  note: string | null;
+  options: DecisionOption[];
+  reason: ReportReason;
+  reporter: CaseUser | null;
+  snapshot: ReportSnapshot;
+  user: CaseUser;
+};
+export type ModerationQueues = {
+  counts: QueueCounts;
+  listings: ListingCase[];
+  passports: PassportCase[];
+  reports: ReportCase[];
+};
+export type SuspensionCase = {
+  id: string;
+  options: DecisionOption[];
+  user: CaseUser;
+};
+export type SuspensionPage = {
+  items: SuspensionCase[];
+  nextCursor: string | null;
+};
 export type RejectionReason =
   | "unreadable"
   | "incomplete"
@@ -3018,6 +3356,12 @@ export type PassportForm = {
   front: Blob;
   requestedListingId?: string | null;
   selfie: Blob;
+};
+export type CreateReportRequest = {
+  kind: ReportKind;
+  note?: string | null;
+  reason: ReportReason;
+  targetId: string;
 };
 export type SavedFilters = {
   amenities?: Amenity[] | null;
@@ -3307,9 +3651,22 @@ export const {
   useLazyListOwnListingsQuery,
   useGetOwnListingQuery,
   useLazyGetOwnListingQuery,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
+  useDecideListingMutation,
+  useDecidePassportMutation,
+  useGetPassportImageQuery,
+  useLazyGetPassportImageQuery,
+  useGetModerationQueuesQuery,
+  useLazyGetModerationQueuesQuery,
+  useDecideReportMutation,
+  useListSuspensionsQuery,
+  useLazyListSuspensionsQuery,
+  useLiftSuspensionMutation,
   useGetPassportQuery,
   useLazyGetPassportQuery,
   useSubmitPassportMutation,
+  useCreateReportMutation,
   useListSavedSearchesQuery,
   useLazyListSavedSearchesQuery,
   useCreateSavedSearchMutation,

@@ -103,6 +103,84 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "approve_passport",
+                "reject_passport",
+                "approve_listing",
+                "remove_listing",
+                "dismiss_report",
+                "uphold_report",
+                "suspend_user",
+                "lift_suspension",
+                "view_passport_image",
+                name="moderationaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "unreadable",
+                "incomplete",
+                "document_expired",
+                "face_mismatch",
+                "unsupported_document",
+                "scam",
+                "misleading",
+                "not_for_sale",
+                "agency",
+                "harassment",
+                "spam",
+                "impersonation",
+                "no_violation",
+                "insufficient_evidence",
+                "already_handled",
+                "suspension_ended",
+                "moderator_error",
+                "other",
+                name="decisionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "image_kind",
+            sa.Enum("front", "back", "selfie", name="imagekind", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("fk_audit_entries_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["users.id"],
+            name=op.f("fk_audit_entries_subject_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_moderator_id"), "audit_entries", ["moderator_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
+    )
+    op.create_table(
         "basemaps",
         sa.Column("city_id", sa.Text(), nullable=False),
         sa.Column(
@@ -178,6 +256,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "listing_removals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["seller_id"],
+            ["users.id"],
+            name=op.f("fk_listing_removals_seller_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listing_removals")),
+    )
+    op.create_index(
+        op.f("ix_listing_removals_seller_id"), "listing_removals", ["seller_id"], unique=False
+    )
     op.create_table(
         "match_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -307,6 +401,60 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store", "transaction_id", name=op.f("pk_purchases")),
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("message", "user", "listing", name="reportkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "misleading",
+                "not_for_sale",
+                "agency",
+                "harassment",
+                "spam",
+                "impersonation",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["users.id"], name=op.f("fk_reports_subject_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_reporter_id_created_at"),
+        "reports",
+        ["reporter_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_reports_subject_id"), "reports", ["subject_id"], unique=False)
+    op.create_index(
+        "uq_reports_undecided",
+        "reports",
+        ["target_id", "kind", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("decided_at IS NULL"),
+    )
     op.create_table(
         "saved_searches",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -778,6 +926,7 @@ def upgrade() -> None:
                 "active",
                 "paused",
                 "held",
+                "removed",
                 "sold",
                 "withdrawn",
                 name="listingstatus",
@@ -861,6 +1010,24 @@ def upgrade() -> None:
         sa.Column("floor_plan_id", sa.Uuid(), nullable=True),
         sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("held_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approved_price_eur_m2", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("approved_zone_id", sa.Text(), nullable=True),
+        sa.Column(
+            "removal_reason",
+            sa.Enum(
+                "scam",
+                "misleading",
+                "not_for_sale",
+                "agency",
+                "other",
+                name="removalreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("removal_note", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["home_id"], ["homes.id"], name=op.f("fk_listings_home_id"), ondelete="SET NULL"
         ),
@@ -887,6 +1054,13 @@ def upgrade() -> None:
         ],
         unique=False,
         postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_listings_held_at",
+        "listings",
+        ["held_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'held'"),
     )
     op.create_index(op.f("ix_listings_home_id"), "listings", ["home_id"], unique=False)
     op.create_index(
@@ -967,6 +1141,7 @@ def upgrade() -> None:
                 "search",
                 "bargain",
                 "favourite",
+                "decision",
                 name="alertkind",
                 native_enum=False,
                 length=40,
@@ -1419,6 +1594,9 @@ def downgrade() -> None:
         "ix_listings_newest", table_name="listings", postgresql_where=sa.text("status = 'active'")
     )
     op.drop_index(op.f("ix_listings_home_id"), table_name="listings")
+    op.drop_index(
+        "ix_listings_held_at", table_name="listings", postgresql_where=sa.text("status = 'held'")
+    )
     op.drop_index("ix_listings_address_words", table_name="listings", postgresql_using="gin")
     op.drop_index(
         "ix_listings_active_zone_id",
@@ -1462,6 +1640,12 @@ def downgrade() -> None:
     op.drop_table("streets")
     op.drop_index(op.f("ix_saved_searches_user_id_created_at_id"), table_name="saved_searches")
     op.drop_table("saved_searches")
+    op.drop_index(
+        "uq_reports_undecided", table_name="reports", postgresql_where=sa.text("decided_at IS NULL")
+    )
+    op.drop_index(op.f("ix_reports_subject_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id_created_at"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_index(op.f("ix_points_of_interest_lat_lng"), table_name="points_of_interest")
@@ -1473,6 +1657,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_passport_submissions_decided_at"), table_name="passport_submissions")
     op.drop_table("passport_submissions")
     op.drop_table("match_profiles")
+    op.drop_index(op.f("ix_listing_removals_seller_id"), table_name="listing_removals")
+    op.drop_table("listing_removals")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(
@@ -1482,6 +1668,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_client_id_claims_user_id"), table_name="client_id_claims")
     op.drop_table("client_id_claims")
     op.drop_table("basemaps")
+    op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_moderator_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_identifier"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_client_address_created_at"), table_name="sign_in_codes")

@@ -8,6 +8,7 @@ import { useFormatter } from '@/format';
 import { Notice, Text, useBottomClearance, useRefreshControl } from '@/ui';
 
 import { AlertsSkeleton } from './AlertsSkeleton';
+import { DecisionAlertCard } from './DecisionAlertCard';
 import { ListingAlertCard } from './ListingAlertCard';
 import { sortBargains } from './sortBargains';
 import type { Alert } from './useAlerts';
@@ -40,6 +41,12 @@ export function AlertList({
     return formatDate(createdAt);
   }
 
+  function renderCard(alert: Alert): ReactElement {
+    if (alert.kind === 'value') return <ValueAlertCard alert={alert} onRead={onRead} />;
+    if (alert.kind === 'decision') return <DecisionAlertCard alert={alert} onRead={onRead} />;
+    return <ListingAlertCard alert={alert} onRead={onRead} />;
+  }
+
   return (
     <SectionList
       sections={Object.entries(groupBy(alerts, formatDay)).map(([key, data]) => ({
@@ -53,15 +60,7 @@ export function AlertList({
           {section.key}
         </Text>
       )}
-      renderItem={({ item }) => (
-        <View className="pb-3">
-          {item.kind === 'value' ? (
-            <ValueAlertCard alert={item} onRead={onRead} />
-          ) : (
-            <ListingAlertCard alert={item} onRead={onRead} />
-          )}
-        </View>
-      )}
+      renderItem={({ item }) => <View className="pb-3">{renderCard(item)} </View>}
       ListFooterComponent={
         isFetchingNextPage ? <AlertsSkeleton cardCount={1} /> : <Notice message={t('footnote')} />
       }

@@ -44,7 +44,7 @@ export function SaleActions({ home, listing }: SaleProps): ReactElement {
             onPress={() => runAction(() => pauseListing(listing.id))}
           />
         )}
-        {listing.publishedAt !== null && (
+        {listing.publishedAt !== null && !listing.removalReason && (
           <Row
             icon="key-outline"
             label={t('markSold.action')}

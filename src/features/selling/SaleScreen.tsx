@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getHomeHref, type Home } from '@/features/homes';
-import { ActionBar, Button, DeleteButton, EmptyView, Notice, Page, useGoBack } from '@/ui';
+import { ActionBar, Button, DeleteButton, EmptyView, Page, useGoBack } from '@/ui';
 
 import { getEditorHref } from './hrefs';
 import { ListingsFallback } from './ListingsFallback';
 import { SaleActions } from './SaleActions';
 import { SaleCard } from './SaleCard';
-import { STATUS_STYLES } from './StatusBadge';
+import { StatusNotice } from './StatusNotice';
 import { useListingActions } from './useListingActions';
 import { useHomeListing } from './useOwnListings';
 
@@ -59,11 +59,11 @@ export function SaleScreen({ home }: { home: Home }): ReactElement {
         </ActionBar>
       }
     >
-      {(status === 'held' || status === 'paused' || isSold) && (
-        <Notice {...STATUS_STYLES[status]} message={t(`statusDetail.${status}`)} />
-      )}
+      <StatusNotice listing={listing} />
       <SaleCard home={home} listing={listing} />
-      {status !== 'draft' && !isSold && <SaleActions home={home} listing={listing} />}
+      {status !== 'draft' && status !== 'removed' && !isSold && (
+        <SaleActions home={home} listing={listing} />
+      )}
       {listing.publishedAt === null && (
         <DeleteButton
           texts={t('delete', { returnObjects: true })}

@@ -8,6 +8,7 @@ export const STATUS_STYLES: Record<ListingStatus, { tone: Tone; icon: IconName }
   draft: { tone: 'neutral', icon: 'create-outline' },
   active: { tone: 'success', icon: 'radio-button-on' },
   held: { tone: 'warning', icon: 'hourglass-outline' },
+  removed: { tone: 'danger', icon: 'eye-off' },
   paused: { tone: 'warning', icon: 'pause' },
   sold: { tone: 'accent', icon: 'key' },
   withdrawn: { tone: 'neutral', icon: 'close' },

@@ -26,3 +26,7 @@ export function getPriceBand(priceEur: number, areaM2: number, medianEurM2: numb
   if (price * 10 <= zonePrice * 6) return 'review';
   return price * 10 <= zonePrice * 9 ? 'bargain' : 'regular';
 }
+
+export function needsPriceReview({ priceEur, areaM2, zone }: SellerListing): boolean {
+  return zone.medianEurM2 !== null && getPriceBand(priceEur, areaM2, zone.medianEurM2) === 'review';
+}

@@ -22,6 +22,7 @@ class AlertKind(StrEnum):
     SEARCH = auto()
     BARGAIN = auto()
     FAVOURITE = auto()
+    DECISION = auto()
 
 
 class Alert(Base):

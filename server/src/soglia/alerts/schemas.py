@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from soglia.alerts.decision_codes import DecisionReason, ModerationAction
 from soglia.alerts.models import AlertKind
 from soglia.core.pagination import PageResponse
 from soglia.core.schemas import Euros, ResponseSchema
@@ -61,7 +62,22 @@ class ListingAlert(StoredListingAlert):
     bargain_rank: int | None
 
 
-AlertResponse = ValueAlert | ListingAlert
+class DecisionAlertPayload(ResponseSchema):
+    """Names no moderator or reporter. Only a listing's decision has `homeId` and `address`."""
+
+    action: ModerationAction
+    reason: DecisionReason | None = None
+    note: str | None = None
+    home_id: UUID | None = None
+    address: str | None = None
+
+
+class DecisionAlert(_AlertFields):
+    kind: Literal[AlertKind.DECISION]
+    payload: DecisionAlertPayload
+
+
+AlertResponse = ValueAlert | ListingAlert | DecisionAlert
 """Discriminated by `kind`."""
 
 

@@ -6,7 +6,14 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 
 from soglia.alerts.models import Alert, AlertKind
-from soglia.alerts.schemas import AlertResponse, ListingAlert, StoredListingAlert, ValueAlert
+from soglia.alerts.schemas import (
+    AlertResponse,
+    DecisionAlert,
+    DecisionAlertPayload,
+    ListingAlert,
+    StoredListingAlert,
+    ValueAlert,
+)
 from soglia.core.database import db
 from soglia.core.errors import NotFoundError
 from soglia.core.pagination import Page, PageQuery, fetch_page
@@ -47,6 +54,18 @@ def announce_new_alerts(user_ids: Collection[UUID]) -> None:
     emit_user_event(user_ids, "alertRaised", {})
 
 
+def create_decision_alert(user_id: UUID, payload: DecisionAlertPayload) -> None:
+    db.session.add(
+        Alert(
+            user_id=user_id,
+            home_id=payload.home_id,
+            kind=AlertKind.DECISION,
+            payload=payload.model_dump(mode="json", by_alias=False),
+        )
+    )
+    announce_new_alerts([user_id])
+
+
 def _rank_bargains(user_id: UUID) -> dict[UUID, int]:
     """Rank by the discount to each home's own estimate, which is private: only the rank is sent."""
     rank = func.dense_rank().over(order_by=[Listing.price_eur / Listing.estimate_eur, Listing.id])
@@ -59,6 +78,8 @@ def _rank_bargains(user_id: UUID) -> dict[UUID, int]:
 
 
 def _build_alert_response(alert: Alert, bargain_rank: int | None) -> AlertResponse:
+    if alert.kind is AlertKind.DECISION:
+        return DecisionAlert.model_validate(alert)
     if alert.listing is None:
         return ValueAlert.model_validate(alert)
     return ListingAlert(

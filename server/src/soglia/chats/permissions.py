@@ -9,7 +9,7 @@ from soglia.chats.models import ChatParticipant
 from soglia.core.errors import ApiError
 from soglia.listings.models import Listing, ListingStatus
 
-READ_ONLY_LISTING_STATUSES = (ListingStatus.WITHDRAWN,)
+READ_ONLY_LISTING_STATUSES = (ListingStatus.WITHDRAWN, ListingStatus.REMOVED)
 
 
 class ReadOnlyReason(StrEnum):

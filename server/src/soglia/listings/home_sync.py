@@ -66,14 +66,18 @@ def copy_zones_and_estimates(home_ids: Sequence[UUID]) -> None:
 
 
 def withdraw_listings(home: Home) -> None:
-    """Keep the row of each listing that was ever published, without its text, photos or address."""
     for listing in db.session.scalars(select(Listing).where(Listing.home_id == home.id)).all():
-        remove_all_photos(listing)
-        if listing.published_at is None:
-            db.session.delete(listing)
-        else:
-            listing.status = ListingStatus.WITHDRAWN
-            listing.text = ""
-            listing.estimate_eur = listing.sold_price_eur = None
-            hide_exact_location(listing)
-        invalidate_user_caches([home.owner_id], "listings", "market")
+        withdraw_listing(listing)
+
+
+def withdraw_listing(listing: Listing) -> None:
+    """Keep the row if it was ever published, without its text, photos or address."""
+    remove_all_photos(listing)
+    if listing.published_at is None:
+        db.session.delete(listing)
+    else:
+        listing.status = ListingStatus.WITHDRAWN
+        listing.text = ""
+        listing.estimate_eur = listing.sold_price_eur = None
+        hide_exact_location(listing)
+    invalidate_user_caches([listing.seller_id], "listings", "market")

@@ -18,14 +18,23 @@ from soglia.valuation.features import Condition, EnergyClass, PropertyType
 
 
 class ListingStatus(StrEnum):
-    """A held listing awaits a moderator's review. A withdrawn listing's home was deleted."""
+    """Moderators review a held listing and can remove any. A withdrawn one's home was deleted."""
 
     DRAFT = auto()
     ACTIVE = auto()
     PAUSED = auto()
     HELD = auto()
+    REMOVED = auto()
     SOLD = auto()
     WITHDRAWN = auto()
+
+
+class RemovalReason(StrEnum):
+    SCAM = auto()
+    MISLEADING = auto()
+    NOT_FOR_SALE = auto()
+    AGENCY = auto()
+    OTHER = auto()
 
 
 CLOSED_STATUSES = (ListingStatus.SOLD, ListingStatus.WITHDRAWN)
@@ -38,6 +47,7 @@ class Listing(Base):
     `address` and the coordinates are the public ones: unless `shows_exact_location`, they are the
     street name and the centre of a grid cell. `estimate_eur` is for ranking and is never sent.
     `published_at` is the first publication. `photo_ids` is ordered, with the cover first.
+    `held_at` is the latest submission for review. `removal_reason` stays until an approval.
     """
 
     __tablename__ = "listings"
@@ -90,6 +100,12 @@ class Listing(Base):
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     text: Mapped[str]
 
+    held_at: Mapped[datetime | None]
+    approved_price_eur_m2: Mapped[Decimal | None]
+    approved_zone_id: Mapped[str | None]
+    removal_reason: Mapped[RemovalReason | None]
+    removal_note: Mapped[str | None]
+
     seller: Mapped[User] = relationship(lazy="selectin")
     zone: Mapped[Zone] = relationship(lazy="selectin")
     home: Mapped[Home | None] = relationship()
@@ -99,12 +115,14 @@ class Listing(Base):
 
 
 IS_ACTIVE = Listing.status == ListingStatus.ACTIVE
+IS_HELD = Listing.status == ListingStatus.HELD
 IS_OPEN = Listing.status.not_in(CLOSED_STATUSES)
 PROJECTED_POINT = func.point(Listing.x_meters, Listing.y_meters)
 
 Index("uq_listings_open_home_id", Listing.home_id, unique=True, postgresql_where=IS_OPEN)
 Index("ix_listings_point", PROJECTED_POINT, postgresql_using="gist")
 Index("ix_listings_active_zone_id", Listing.zone_id, postgresql_where=IS_ACTIVE)
+Index("ix_listings_held_at", Listing.held_at, postgresql_where=IS_HELD)
 Index("ix_listings_newest", Listing.published_at, Listing.id, postgresql_where=IS_ACTIVE)
 Index("ix_listings_price", Listing.price_eur, Listing.id, postgresql_where=IS_ACTIVE)
 
@@ -118,6 +136,16 @@ class ListingPrice(Base):
     listing_id: Mapped[UUID] = mapped_column(ForeignKey(Listing.id, ondelete="CASCADE"), index=True)
     price_eur: Mapped[Decimal]
     published_at: Mapped[datetime]
+
+
+class ListingRemoval(Base):
+    """Refers to the seller only, so that it outlives the removed listing and its home."""
+
+    __tablename__ = "listing_removals"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    seller_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    removed_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
 class ListingView(Base):

@@ -5,10 +5,14 @@ from http import HTTPStatus
 
 from blinker import Signal
 from pydantic.alias_generators import to_camel
+from sqlalchemy import select
 
+from soglia.accounts.models import User
 from soglia.core.clock import get_current_time
+from soglia.core.database import db
 from soglia.core.errors import ApiError
 from soglia.listings import pricing
+from soglia.listings.holds import needs_review
 from soglia.listings.location import hide_exact_location
 from soglia.listings.models import Listing, ListingPrice, ListingStatus
 from soglia.listings.schemas import PublicationRequirement
@@ -42,7 +46,8 @@ def list_missing_requirements(listing: Listing) -> list[PublicationRequirement]:
 
 
 def publish_listing(listing: Listing) -> None:
-    """Make `listing` active at its current price, or held if that price needs a review."""
+    """Make `listing` active at its current price, or held if it needs a review."""
+    _check_seller_not_suspended(listing)
     if missing_requirements := list_missing_requirements(listing):
         raise ApiError(
             HTTPStatus.UNPROCESSABLE_ENTITY,
@@ -50,10 +55,14 @@ def publish_listing(listing: Listing) -> None:
             f"A published listing requires: {', '.join(missing_requirements)}",
             fields={to_camel(requirement): "missing" for requirement in missing_requirements},
         )
-    if pricing.needs_price_review(listing):
+    if needs_review(listing):
         listing.status = ListingStatus.HELD
-        return
+        listing.held_at = get_current_time()
+    else:
+        activate_listing(listing)
 
+
+def activate_listing(listing: Listing) -> None:
     was_active = listing.status is ListingStatus.ACTIVE
     listing.status = ListingStatus.ACTIVE
     listing.published_at = listing.published_at or get_current_time()
@@ -65,20 +74,29 @@ def publish_listing(listing: Listing) -> None:
 
 
 def pause_listing(listing: Listing) -> None:
-    if listing.status is ListingStatus.DRAFT:
+    if listing.status in (ListingStatus.DRAFT, ListingStatus.REMOVED):
         raise ListingStatusError(listing)
     listing.status = ListingStatus.PAUSED
 
 
 def mark_listing_sold(listing: Listing, sold_price_eur: Decimal) -> None:
     """A sold listing stays public, at its last published price and an approximate location."""
-    if listing.published_at is None:
+    _check_seller_not_suspended(listing)
+    if listing.published_at is None or listing.removal_reason is not None:
         raise ListingStatusError(listing)
     listing.status = ListingStatus.SOLD
     listing.price_eur = listing.price_history[-1].price_eur
     listing.sold_price_eur = sold_price_eur
     listing.sold_at = get_current_time()
     hide_exact_location(listing)
+
+
+def _check_seller_not_suspended(listing: Listing) -> None:
+    # `listing.seller` was loaded before the home's lock, so it can miss a concurrent suspension.
+    if db.session.scalar(select(User.suspended_at).where(User.id == listing.seller_id)):
+        raise ApiError(
+            HTTPStatus.FORBIDDEN, "account_suspended", f"User {listing.seller_id} is suspended"
+        )
 
 
 def _record_price(listing: Listing) -> bool:

@@ -11,6 +11,8 @@ def build_seller_listing(listing: Listing) -> SellerListing:
         **dict(build_listing_detail(listing)),
         home_id=listing.home_id,
         missing_requirements=list_missing_requirements(listing),
+        removal_reason=listing.removal_reason,
+        removal_note=listing.removal_note,
         sold_price_eur=listing.sold_price_eur,
         view_count=listing.view_count,
         save_count=listing.save_count,

@@ -11,6 +11,7 @@ from pydantic import Field
 from soglia.core.pagination import PageResponse
 from soglia.core.schemas import Euros, RequestSchema, UserText
 from soglia.homes.mortgage_schemas import PositiveEuros
+from soglia.listings.models import RemovalReason
 from soglia.listings.public_schemas import ListingDetail
 from soglia.photos.schemas import PhotoUploadForm
 
@@ -69,6 +70,8 @@ class SellerListing(ListingDetail):
 
     home_id: UUID | None
     missing_requirements: list[PublicationRequirement]
+    removal_reason: RemovalReason | None
+    removal_note: str | None
     sold_price_eur: Euros | None
     view_count: int
     save_count: int

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ListingContent, ListingGallery } from '@/features/listings';
 import { Chip, Notice } from '@/ui';
 
-import { getPriceBand } from '../pricing';
+import { needsPriceReview } from '../pricing';
 import type { SaleProps } from '../SaleCard';
 import { containsHouseNumber } from './houseNumber';
 import { STEPS, type Step } from './steps';
@@ -16,16 +16,7 @@ export function PreviewStep({
   onOpenStep,
 }: SaleProps & { onOpenStep: (step: Step) => void }): ReactElement {
   const { t } = useTranslation('selling');
-  const {
-    status,
-    priceEur,
-    areaM2,
-    zone: { medianEurM2 },
-  } = listing;
-  const needsReview =
-    status === 'draft' &&
-    medianEurM2 !== null &&
-    getPriceBand(priceEur, areaM2, medianEurM2) === 'review';
+  const needsReview = ['draft', 'held'].includes(listing.status) && needsPriceReview(listing);
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -41,9 +32,7 @@ export function PreviewStep({
       {!listing.showsExactLocation && containsHouseNumber(listing.text, home.address) && (
         <Notice tone="warning" message={t('text.houseNumber')} />
       )}
-      {(needsReview || status === 'held') && (
-        <Notice tone="warning" {...t('price.review', { returnObjects: true })} />
-      )}
+      {needsReview && <Notice tone="warning" {...t('price.review', { returnObjects: true })} />}
       {listing.photoCount === 0 && (
         <Notice
           tone="accent"

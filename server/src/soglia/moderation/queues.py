@@ -1,0 +1,127 @@
+"""The cases that await a moderator. A moderator's own cases are left out."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from typing import TypeVar, cast
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.orm import joinedload, selectinload
+
+from soglia.accounts.models import User
+from soglia.core.database import db
+from soglia.core.pagination import PageQuery, fetch_page
+from soglia.listings.models import IS_HELD, Listing
+from soglia.listings.pricing import needs_price_review
+from soglia.listings.public_responses import build_listing_detail
+from soglia.moderation import options
+from soglia.moderation.models import IS_UNDECIDED, Report
+from soglia.moderation.schemas import (
+    CaseUser,
+    ListingCase,
+    ModerationQueues,
+    PassportCase,
+    QueueCounts,
+    ReportCase,
+    ReportSnapshot,
+    SuspensionCase,
+    SuspensionPage,
+)
+from soglia.passports.models import PassportSubmission
+
+MAX_CASES_PER_QUEUE = 30
+
+RecordT = TypeVar("RecordT")
+
+
+def get_queues(moderator_id: UUID) -> ModerationQueues:
+    submissions, submission_count = _fetch_queue(
+        select(PassportSubmission)
+        .where(PassportSubmission.decided_at.is_(None), PassportSubmission.user_id != moderator_id)
+        .options(joinedload(PassportSubmission.user))
+        .order_by(PassportSubmission.submitted_at)
+    )
+    reports, report_count = _fetch_queue(
+        select(Report)
+        .where(
+            IS_UNDECIDED,
+            Report.subject_id != moderator_id,
+            Report.reporter_id.is_distinct_from(moderator_id),
+        )
+        .options(
+            joinedload(Report.subject),
+            joinedload(Report.reporter),
+            joinedload(Report.listing).selectinload(Listing.price_history),
+        )
+        .order_by(Report.created_at)
+    )
+    listings, listing_count = _fetch_queue(
+        select(Listing)
+        .where(IS_HELD, Listing.seller_id != moderator_id)
+        .options(selectinload(Listing.price_history))
+        .order_by(Listing.held_at)
+    )
+    return ModerationQueues(
+        passports=[_build_passport_case(submission) for submission in submissions],
+        reports=[_build_report_case(report) for report in reports],
+        listings=[_build_listing_case(listing) for listing in listings],
+        counts=QueueCounts(
+            passports=submission_count, reports=report_count, listings=listing_count
+        ),
+    )
+
+
+def list_suspensions(moderator_id: UUID, query: PageQuery) -> SuspensionPage:
+    statement = select(User).where(User.suspended_at.is_not(None), User.id != moderator_id)
+    page = fetch_page(statement, query, [User.suspended_at, User.id], descending=True)
+    lift_options = options.build_options(options.SUSPENSION_ACTIONS)
+    items = [
+        SuspensionCase(id=user.id, user=CaseUser.model_validate(user), options=lift_options)
+        for user in page.items
+    ]
+    return SuspensionPage(items=items, next_cursor=page.next_cursor)
+
+
+def _fetch_queue(statement: Select[RecordT]) -> tuple[Sequence[RecordT], int]:
+    """Return the first records of `statement` and its total row count."""
+    records = db.session.scalars(statement.limit(MAX_CASES_PER_QUEUE)).all()
+    return records, db.session.scalars(select(func.count()).select_from(statement.subquery())).one()
+
+
+def _build_passport_case(submission: PassportSubmission) -> PassportCase:
+    return PassportCase(
+        id=submission.id,
+        user=CaseUser.model_validate(submission.user),
+        options=options.build_options(options.PASSPORT_ACTIONS),
+        document_type=submission.document_type,
+        image_kinds=submission.image_kinds,
+        submitted_at=submission.submitted_at,
+    )
+
+
+def _build_report_case(report: Report) -> ReportCase:
+    return ReportCase(
+        id=report.id,
+        user=CaseUser.model_validate(report.subject),
+        options=options.build_options(options.list_report_actions(report)),
+        kind=report.kind,
+        reason=report.reason,
+        note=report.note,
+        reporter=CaseUser.model_validate(report.reporter) if report.reporter else None,
+        snapshot=ReportSnapshot.model_validate(report.snapshot),
+        listing=build_listing_detail(report.listing) if report.listing else None,
+        created_at=report.created_at,
+    )
+
+
+def _build_listing_case(listing: Listing) -> ListingCase:
+    return ListingCase(
+        id=listing.id,
+        user=CaseUser.model_validate(listing.seller),
+        options=options.build_options(options.HELD_LISTING_ACTIONS),
+        listing=build_listing_detail(listing),
+        has_low_price=needs_price_review(listing),
+        removal_reason=listing.removal_reason,
+        removal_note=listing.removal_note,
+        held_at=cast(datetime, listing.held_at),
+    )

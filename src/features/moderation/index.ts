@@ -1,0 +1,2 @@
+export { ACTION_STYLES } from './actionStyles';
+export { ReasonPanel } from './ReasonPanel';

@@ -1,0 +1,3 @@
+export { ReasonSheet } from './ReasonSheet';
+export { ReportListingButton } from './ReportListingButton';
+export { ReportSheet } from './ReportSheet';
