@@ -10,12 +10,12 @@ import { DiscardButton } from './DiscardButton';
 import { EditCard } from './EditCard';
 import { isGoneError } from './edits';
 import type { RejectedEdit } from './hooks';
-import { removeRejection } from './queueRules';
+import { removeRejection, retryRejection } from './queueRules';
 import { useQueueUpdater } from './useQueueUpdater';
 
 export function RejectedEditCard({ rejectedEdit }: { rejectedEdit: RejectedEdit }): ReactElement {
   const { id, kind, input, error, recordName, dependentCount } = rejectedEdit;
-  const { t } = useTranslation('offline');
+  const { t } = useTranslation(['offline', 'common']);
   const getErrorMessage = useErrorMessage();
   const updateQueue = useQueueUpdater();
   const isCorrectable = Object.keys(input).length > 0 && !isGoneError(error);
@@ -51,6 +51,14 @@ export function RejectedEditCard({ rejectedEdit }: { rejectedEdit: RejectedEdit 
           onPress={() =>
             router.navigate({ pathname: correctionPath, params: { rejectedEditId: id } })
           }
+        />
+      )}
+      {isCorrectable && correctionPath === undefined && kind === 'create' && (
+        <Button
+          className="flex-1"
+          size="medium"
+          label={t('common:retry')}
+          onPress={() => updateQueue((queue) => retryRejection(queue, id))}
         />
       )}
     </EditCard>

@@ -8,6 +8,7 @@ import {
   pressButton,
   refuse,
   renderScreen,
+  TEST_PHOTO,
   TEST_USER,
 } from '@test/index';
 
@@ -54,6 +55,26 @@ test('a rejected edit opens the form of its own collection', async () => {
   expect(screen).toHaveSearchParams(
     expect.objectContaining({ rejectedEditId: expect.any(String) }),
   );
+});
+
+test('a rejected create with no form is sent again with its file', async () => {
+  function UploadScreen() {
+    const { createWithFile } = homeCollection.useActions();
+    return (
+      <>
+        <Button label="Add home" onPress={() => createWithFile(NEW_HOME, 'cover', TEST_PHOTO)} />
+        <SyncNotice />
+      </>
+    );
+  }
+  const server = createHomesServer().on('POST /homes', refuse(413, 'vault_quota_exceeded'));
+  await renderScreen(<UploadScreen />, { server });
+  await pressButton('Add home');
+
+  server.on('POST /homes', NEW_HOME);
+  await pressButton('Try again');
+
+  expect(server.getBodies('PUT /homes/:id/cover')).toEqual([{ file: TEST_PHOTO }]);
 });
 
 test('a rejected edit names its record although another phone deleted it', async () => {

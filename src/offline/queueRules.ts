@@ -103,6 +103,14 @@ export function rejectEdit(queue: Queue, edit: Edit, error: ApiError): Queue {
   return { ...queue, waiting, rejections: [...queue.rejections, { edit, error, dependents }] };
 }
 
+/** Queues a rejected edit and its dependents again, unchanged. */
+export function retryRejection(queue: Queue, editId: string): Queue {
+  const edits = queue.rejections
+    .filter(({ edit }) => edit.id === editId)
+    .flatMap(({ edit, dependents }) => [edit, ...dependents]);
+  return { ...removeRejection(queue, editId), waiting: [...queue.waiting, ...edits] };
+}
+
 export function removeRejection(queue: Queue, editId: string): Queue {
   return { ...queue, rejections: queue.rejections.filter(({ edit }) => edit.id !== editId) };
 }
