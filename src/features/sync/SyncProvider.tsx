@@ -7,7 +7,7 @@ import { homeCollection, useHomes, type Home } from '@/features/homes';
 import { useImuRules } from '@/features/ownership';
 import { quoteCollection } from '@/features/renovation';
 import { savedSearchCollection } from '@/features/savedSearches';
-import { documentCollection, usePrefetchDocuments, useVaultStatus } from '@/features/vault';
+import { documentCollection, usePrefetchDocuments, useSyncVaultKeys } from '@/features/vault';
 import { CollectionsContext, useImageUri } from '@/offline';
 
 const CHILD_COLLECTIONS = [billCollection, entryCollection, quoteCollection];
@@ -31,8 +31,7 @@ export function SyncProvider({ children }: PropsWithChildren): ReactElement {
 
 function CollectionsPrefetcher(): ReactNode {
   useImuRules();
-  // Creates the account's keys at its first sign-in.
-  useVaultStatus();
+  useSyncVaultKeys();
   favouriteCollection.useRecords();
   savedSearchCollection.useRecords();
   return useHomes().records?.map((home) => <HomePrefetcher key={home.id} home={home} />);

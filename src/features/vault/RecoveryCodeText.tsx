@@ -7,7 +7,7 @@ import { Text } from '@/ui';
 import { splitIntoGroups } from './crypto/keys';
 
 const GROUPS_PER_LINE = 3;
-const CODE_STYLE = { letterSpacing: 2, lineHeight: 38 };
+const CODE_STYLE = { letterSpacing: 1, lineHeight: 38 };
 
 /** One selectable text, so that a long press copies the whole code. Screen readers spell it. */
 export function RecoveryCodeText({ code }: { code: string }): ReactElement {

@@ -12,7 +12,7 @@ export {
 export { RecoveryCodeRow } from './RecoveryCodeRow';
 export { RecoveryCodeScreen } from './RecoveryCodeScreen';
 export { useVaultGate } from './useVaultGate';
-export { useVaultStatus } from './useVaultState';
+export { useSyncVaultKeys, useVaultStatus } from './useVaultState';
 export { VaultGateScreen } from './VaultGateScreen';
 export { VaultNotice } from './VaultNotice';
 export { VaultSignOutWarning } from './VaultSignOutWarning';

@@ -12,21 +12,23 @@ import {
 
 import { applyKeyChange } from './keyQueries';
 import { resetVault, saveRecoveryCode, unlockVault } from './keyThunks';
-import { useVaultState } from './useVaultState';
+import { useSyncVaultKeys, useVaultState } from './useVaultState';
 
 const NO_KEYS = { publicKey: null, wrappedKeys: null };
 const KEYS_WITHOUT_RECOVERY = { ...VAULT_KEYS, wrappedKeys: null };
 const OTHER_CODE = 'A'.repeat(24);
+
+function usePhone() {
+  useSyncVaultKeys();
+  return { vault: useVaultState(), session: useSession(), dispatch: useAppDispatch() };
+}
 
 async function launchPhone({
   keys,
   server = addVaultRoutes(undefined, { keys }),
   ...options
 } = {}) {
-  const { result, services } = await renderStoreHook(
-    () => ({ vault: useVaultState(), session: useSession(), dispatch: useAppDispatch() }),
-    { server, ...options },
-  );
+  const { result, services, unmount } = await renderStoreHook(usePhone, { server, ...options });
   /** Returns the rejection of `action`, if any. */
   async function runAction(action) {
     let rejection;
@@ -40,6 +42,8 @@ async function launchPhone({
   await runAction(() => {});
   return {
     server,
+    services,
+    unmount,
     runAction,
     changeKeys: (change) => runAction(({ dispatch }) => dispatch(applyKeyChange(change))),
     getStatus: () => result.current.vault.status,
@@ -138,6 +142,16 @@ test('a reset gives a locked phone a new key that needs a recovery code', async 
   await phone.changeKeys(resetVault());
 
   expect(phone.getStatus()).toBe('needsRecoveryCode');
+});
+
+test('a reset made while the app was closed locks the vault at launch', async () => {
+  const { server, services, unmount } = await launchPhone({ services: createUnlockedServices() });
+  unmount();
+  server.vault.keys = { publicKey: 'another-public-key', wrappedKeys: null };
+
+  const phone = await launchPhone({ server, services });
+
+  expect(phone.getStatus()).toBe('locked');
 });
 
 test('a phone with the valid key does not reset the vault', async () => {

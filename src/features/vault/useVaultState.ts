@@ -50,3 +50,9 @@ export function useVaultState(): VaultState {
 export function useVaultStatus(): VaultStatus {
   return useVaultState().status;
 }
+
+/** Mount once. Refreshes the persisted server keys, and registers a key at the first sign-in. */
+export function useSyncVaultKeys(): void {
+  useGetVaultKeysQuery();
+  useVaultState();
+}
