@@ -1,11 +1,13 @@
 import {
   api,
   type AlertPage,
+  type AuditPage,
   type ChatMessagePage,
   type ChatPage,
   type CoinTransactionPage,
   type MarketListingPage,
   type SearchRequest,
+  type SuspensionPage,
 } from './generated';
 
 type Cursor = string | null;
@@ -39,6 +41,16 @@ export const pagedApi = api.injectEndpoints({
       query: ({ pageParam: cursor }) => ({ url: '/alerts', params: { cursor } }),
       infiniteQueryOptions,
       providesTags: ['alerts'],
+    }),
+    getAuditLog: build.infiniteQuery<AuditPage, void, Cursor>({
+      query: ({ pageParam: cursor }) => ({ url: '/moderation/audit-log', params: { cursor } }),
+      infiniteQueryOptions,
+      providesTags: ['moderation'],
+    }),
+    getSuspensions: build.infiniteQuery<SuspensionPage, void, Cursor>({
+      query: ({ pageParam: cursor }) => ({ url: '/moderation/suspensions', params: { cursor } }),
+      infiniteQueryOptions,
+      providesTags: ['moderation'],
     }),
     getListingFeed: build.infiniteQuery<MarketListingPage, SearchRequest, Cursor>({
       query: ({ queryArg, pageParam: cursor }) => ({

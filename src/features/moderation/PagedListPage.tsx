@@ -1,0 +1,54 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { Page, useBottomClearance, useRefreshControl } from '@/ui';
+
+import { ConsoleFallback, type QueryStatus } from './ConsoleFallback';
+
+interface PagedListPageProps<Item> extends PropsWithChildren {
+  title: string;
+  query: QueryStatus & {
+    data?: { pages: { items: Item[] }[] };
+    hasNextPage: boolean;
+    isFetchingNextPage: boolean;
+    fetchNextPage: () => unknown;
+  };
+  emptyView: ReactElement;
+  renderItem: (item: Item) => ReactElement;
+}
+
+export function PagedListPage<Item extends { id: string | number }>({
+  title,
+  query,
+  emptyView,
+  renderItem,
+  children,
+}: PagedListPageProps<Item>): ReactElement {
+  const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(query.refetch);
+  const items = query.data?.pages.flatMap((page) => page.items);
+  const hasFallback = !items || query.error !== undefined || query.isFetchingNextPage;
+  const fallback = hasFallback ? <ConsoleFallback query={query} /> : null;
+
+  return (
+    <Page title={title} parentHref="/moderation" scroll={false} padded={false}>
+      <FlatList
+        data={items}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => renderItem(item)}
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: 12,
+          paddingHorizontal: 16,
+          paddingTop: 4,
+          paddingBottom,
+        }}
+        ListEmptyComponent={fallback ?? emptyView}
+        ListFooterComponent={items?.length ? fallback : null}
+        onEndReached={() => query.hasNextPage && !query.error && query.fetchNextPage()}
+        refreshControl={refreshControl}
+      />
+      {children}
+    </Page>
+  );
+}
