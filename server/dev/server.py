@@ -10,8 +10,10 @@ from dev.app import create_app
 from dev.cities import load_development_cities
 from dev.databases import get_database_url, prepare_database
 from dev.demo.buyer import BUYER_EMAIL, load_demo_buyer
+from dev.demo.chats import load_demo_chats
 from dev.demo.loading import DEMO_EMAIL, load_demo_account
 from dev.demo.market import SELLER_EMAILS, load_demo_market
+from dev.demo.moderation import MODERATOR_EMAIL, load_demo_moderation
 from soglia.core.realtime import socketio
 
 
@@ -35,7 +37,9 @@ def run_server(host: str, port: int, end_to_end: bool) -> None:
                 load_demo_account()
                 load_demo_market()
                 load_demo_buyer()
-                emails = f"{DEMO_EMAIL}, {BUYER_EMAIL} or {SELLER_EMAILS[0]}"
+                load_demo_chats()
+                load_demo_moderation()
+                emails = f"{DEMO_EMAIL}, {BUYER_EMAIL}, {SELLER_EMAILS[0]} or {MODERATOR_EMAIL}"
                 click.echo(f"Demo accounts: sign in as {emails}; the code is printed here")
     socketio.run(app, host, port, use_reloader=not end_to_end, allow_unsafe_werkzeug=True)
 

@@ -1,13 +1,19 @@
 """Creates the demo account from `homes.toml` through the product's services."""
 
 import tomllib
+from datetime import timedelta
 from pathlib import Path
+from random import Random
 from typing import Any
 from uuid import UUID, uuid4
 
+import time_machine
+
 from dev.cities import get_city_data_directory
 from dev.demo.bills import Tariff, build_bills
+from dev.demo.pictures import PictureLibrary
 from soglia.accounts.service import create_user, find_user
+from soglia.core.clock import get_current_time
 from soglia.core.database import commit_transaction
 from soglia.expenses.models import Bill, Entry
 from soglia.expenses.schemas import CreateEntryRequest
@@ -17,9 +23,13 @@ from soglia.homes.mortgage_schemas import MortgageTermsRequest
 from soglia.homes.mortgages import set_terms
 from soglia.homes.schemas import CreateHomeRequest, UpdateHomeRequest
 from soglia.homes.service import create_home, replace_cover, update_home
+from soglia.listings.publication import listing_published, publish_listing
+from soglia.listings.schemas import CreateListingRequest
+from soglia.listings.service import create_listing
 
 DEMO_EMAIL = "owner@example.com"
 HOMES_PATH = Path(__file__).with_name("homes.toml")
+LISTING_AGE = timedelta(days=6)
 
 HomeDefinition = dict[str, Any]
 
@@ -43,6 +53,16 @@ def _add_home(owner_id: UUID, definition: HomeDefinition) -> None:
     if cover_path.exists():
         with cover_path.open("rb") as content:
             replace_cover(home, content)
+    if "listing" in definition:
+        _add_listing(home, definition)
+
+
+def _add_listing(home: Home, definition: HomeDefinition) -> None:
+    request = CreateListingRequest(home_id=home.id, **definition["listing"])
+    with time_machine.travel(get_current_time() - LISTING_AGE), listing_published.muted():
+        listing = create_listing(home.owner_id, request)
+        PictureLibrary(Random(0)).add_photos(listing)
+        publish_listing(listing)
 
 
 def _add_mortgage(home: Home, definition: HomeDefinition) -> None:

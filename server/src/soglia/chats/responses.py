@@ -55,6 +55,7 @@ def _build_response(
 ) -> ChatResponse:
     thread, counterpart = participant.thread, participant.counterpart
     last_message = thread.last_message
+    read_only_reason = find_read_only_reason(participant, blocks)
     return ChatResponse(
         id=thread.id,
         role="buyer" if participant.is_buyer else "seller",
@@ -67,9 +68,11 @@ def _build_response(
         last_activity_at=participant.last_activity_at or thread.created_at,
         unread_count=participant.unread_count,
         read_sequence_number=participant.read_sequence_number,
-        counterpart_read_sequence_number=counterpart_read_sequence_number,
+        counterpart_read_sequence_number=0
+        if read_only_reason
+        else counterpart_read_sequence_number,
         is_blocked_by_me=counterpart is not None and counterpart.id in blocks.blocked_ids,
-        read_only_reason=find_read_only_reason(participant, blocks),
+        read_only_reason=read_only_reason,
     )
 
 
