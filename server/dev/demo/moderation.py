@@ -3,9 +3,6 @@
 from decimal import Decimal
 from random import Random
 
-from soglia.moderation.models import ReportKind, ReportReason
-from soglia.moderation.reports import create_report
-from soglia.moderation.schemas import CreateReportRequest
 from sqlalchemy import select
 from werkzeug.datastructures import FileStorage
 
@@ -20,6 +17,9 @@ from soglia.homes.service import create_home
 from soglia.listings.publication import publish_listing
 from soglia.listings.schemas import CreateListingRequest
 from soglia.listings.service import create_listing
+from soglia.moderation.models import ReportKind, ReportReason
+from soglia.moderation.reports import create_report
+from soglia.moderation.schemas import CreateReportRequest
 from soglia.passports.models import IdentityDocumentType
 from soglia.passports.schemas import PassportForm
 from soglia.passports.service import create_submission

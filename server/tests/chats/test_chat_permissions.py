@@ -116,10 +116,13 @@ def test_the_thread_of_a_sold_listing_stays_writable(buyer, seller, listing, cha
     assert post_message(buyer, chat).status_code == 201
 
 
-def test_a_deleted_counterpart_makes_the_thread_read_only(buyer, seller, chat):
+def test_a_deleted_counterpart_makes_the_thread_read_only(app, buyer, seller, chat):
+    socket = connect_socket(app, buyer.access_token)
+
     delete_user(seller)
 
     assert_read_only(buyer, chat, "counterpart_deleted")
+    assert list_events(socket) == [("invalidate", {"tags": ["chats"]})]
 
 
 def test_a_deleted_users_messages_are_erased_in_place(buyer, seller, chat):

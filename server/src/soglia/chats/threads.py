@@ -85,13 +85,18 @@ def leave_threads(user_id: UUID) -> None:
         .filter_by(sender_id=user_id)
         .values(kind=MessageKind.DELETED, body="", share_id=None, warning=None)
     )
-    _invalidate_threads(thread_ids)
+    invalidate_user_threads(user_id)
     db.session.execute(
         delete(ChatThread).where(
             ChatThread.id.in_(thread_ids),
             ChatThread.buyer_id.is_(None) | ChatThread.seller_id.is_(None),
         )
     )
+
+
+def invalidate_user_threads(user_id: UUID) -> None:
+    """Make `user_id` and each counterpart refetch their threads."""
+    _invalidate_threads(select(ChatParticipant.thread_id).filter_by(user_id=user_id))
 
 
 def invalidate_home_threads(home: Home) -> None:
