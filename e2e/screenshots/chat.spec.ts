@@ -66,7 +66,8 @@ test('new, blocked and missing thread', async ({ page, account, translate, saveS
 });
 
 test('loading and failed', async ({ page, account, translate, saveScreenshot }) => {
-  await page.route(`${API_URL}/chats{,/*}`, () => {});
+  const isChatRequest = ({ href }) => href.startsWith(`${API_URL}/chats`);
+  await page.route(isChatRequest, () => {});
   await page.goto(`/chats/${account.userId}`);
   await expect(page.getByRole('heading', { name: translate('chat:thread.title') })).toBeVisible();
   await saveScreenshot('chat-thread-loading');
@@ -75,7 +76,7 @@ test('loading and failed', async ({ page, account, translate, saveScreenshot }) 
   await expect(page.getByRole('heading', { name: translate('chat:title') })).toBeVisible();
   await saveScreenshot('chat-inbox-loading');
 
-  await page.route(`${API_URL}/chats`, (route) => route.abort());
+  await page.route(isChatRequest, (route) => route.abort());
   await page.reload();
   await expect(page.getByText(translate('chat:inbox.loadFailed'))).toBeVisible();
   await saveScreenshot('chat-inbox-failed');

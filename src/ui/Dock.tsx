@@ -49,7 +49,7 @@ function DockButton({ item, isActive, onPress }: DockButtonProps): ReactElement 
         <View>
           <Icon name={isActive ? activeIcon : icon} color={isActive ? 'accent' : 'secondary'} />
           {badgeCount > 0 && (
-            <View className="absolute -right-2 -top-1 h-4 min-w-4 items-center justify-center rounded-full bg-danger-fill px-1">
+            <View className="absolute -right-1 -top-1.5 h-4 min-w-4 items-center justify-center rounded-full bg-danger-fill px-1">
               <Text variant="overline" color="white" allowFontScaling={false}>
                 {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
               </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { pagedApi, RequestErrorView, type ChatResponse } from '@/api';
+import { ReportSheet } from '@/features/reports';
 import { useIsOnline, type Outbox } from '@/offline';
 import { useSession } from '@/store';
 import { EmptyView, Notice } from '@/ui';
@@ -118,6 +119,12 @@ export function MessageHistory({ chat, outbox }: MessageHistoryProps): ReactElem
             visible={selection.openSheet === 'menu'}
             item={items.find(({ id }) => id === selection.item.id) ?? selection.item}
             onDiscard={outbox.discardEntry}
+            onClose={closeSheet}
+          />
+          <ReportSheet
+            target={
+              selection.openSheet === 'report' ? { kind: 'message', id: selection.item.id } : null
+            }
             onClose={closeSheet}
           />
         </>

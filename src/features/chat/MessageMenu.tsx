@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ReportSheet } from '@/features/reports';
 import { useFormatter } from '@/format';
 import { BottomSheet, Row, RowGroup, Text } from '@/ui';
 
@@ -61,6 +62,10 @@ export function MessageMenu({ visible, item, onDiscard, onClose }: MessageMenuPr
           />
         )}
       </RowGroup>
+      <ReportSheet
+        target={isReporting ? { kind: 'message', id: item.id } : null}
+        onClose={closeReport}
+      />
     </BottomSheet>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChatResponse } from '@/api';
+import { ReportSheet } from '@/features/reports';
 import { BottomSheet, ConfirmSheet, IconButton, Row, RowGroup } from '@/ui';
 
 import { useChatText } from './useChatText';
@@ -63,6 +64,10 @@ export function ThreadMenu({ chat }: { chat: ChatResponse }): ReactElement | nul
             />
           )}
         </RowGroup>
+        <ReportSheet
+          target={topSheet === 'report' ? { kind: 'user', id: counterpart.id } : null}
+          onClose={closeSheets}
+        />
         <ConfirmSheet
           destructive
           visible={topSheet === 'block'}
