@@ -6,6 +6,8 @@ import { test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 import { setUpVault } from '../support/vault';
 
+const PDF_VIEWER_STARTUP_MS = 4000;
+
 test('documents', async ({ page, account, locale, translate, saveScreenshot }) => {
   test.slow();
   const texts = (locale?.startsWith('it') ? italian : english).documents;
@@ -36,6 +38,7 @@ test('documents', async ({ page, account, locale, translate, saveScreenshot }) =
   await getButton(texts.form.submit).click();
   await getButton(texts.types.deed).click();
   await page.getByRole('document', { name: texts.types.deed }).waitFor();
+  await page.waitForTimeout(PDF_VIEWER_STARTUP_MS);
   await saveScreenshot('documents-05-pdf');
 
   await getButton(translate('common:back')).click();
