@@ -11,6 +11,7 @@ import chat from './chat.json';
 import coins from './coins.json';
 import common from './common.json';
 import documents from './documents.json';
+import documentSharing from './documentSharing.json';
 import errors from './errors.json';
 import finances from './finances.json';
 import forms from './forms.json';
@@ -50,6 +51,7 @@ export const italian = {
   coins,
   common,
   documents,
+  documentSharing,
   errors,
   finances,
   forms,

@@ -1,0 +1,3 @@
+export { SharedDocumentBubble } from './SharedDocumentBubble';
+export { SharedDocumentScreen } from './SharedDocumentScreen';
+export { ShareDocumentSheet } from './ShareDocumentSheet';
