@@ -13,7 +13,7 @@ interface Fixtures {
   /** Returns the text of `namespace:key` in the project's language. */
   translate: (key: string, values?: object) => string;
   /** Writes `screenshots/<theme>-<language>/<name>.png` once animations have ended. */
-  saveScreenshot: (name: string) => Promise<void>;
+  saveScreenshot: (name: string, targetPage?: Page) => Promise<void>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -35,9 +35,9 @@ export const test = baseTest.extend<Fixtures>({
   },
   saveScreenshot: async ({ page }, provide, { project }) => {
     const outputDirectory = project.name.replace('-', '/');
-    await provide(async (name) => {
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path: `${outputDirectory}/${name}.png` });
+    await provide(async (name, targetPage = page) => {
+      await targetPage.waitForTimeout(ANIMATION_DURATION_MS);
+      await targetPage.screenshot({ path: `${outputDirectory}/${name}.png` });
     });
   },
 });

@@ -4,7 +4,7 @@ from flask import Flask
 from flask_cors import CORS
 
 import soglia.app
-from dev import coins, job_failures, sign_in_codes, trust, value_changes
+from dev import coins, job_failures, sign_in_codes, storage_search, trust, value_changes
 from dev.databases import get_database_url
 from dev.demo import routes as demo_routes
 from dev.stand_ins import LoggingCodeSender, LoggingMailer, StandInBilling, ThreadJobQueue
@@ -39,6 +39,7 @@ def create_app(database_suffix: str = "") -> Flask:
     app.register_blueprint(value_changes.blueprint)
     app.register_blueprint(coins.blueprint)
     app.register_blueprint(trust.blueprint)
+    app.register_blueprint(storage_search.blueprint)
     app.register_blueprint(demo_routes.blueprint)
     app.register_blueprint(job_failures.create_blueprint(job_queue))
     # Only the browser preview is subject to CORS.

@@ -32,7 +32,7 @@ export function RevokeShareSheet({ share, isOpen, onClose }: RevokeShareSheetPro
       icon="eye-off-outline"
       title={t('revoke.title')}
       message={t('revoke.message', { title: share.title })}
-      confirmLabel={t('revoke.action')}
+      confirmLabel={t('revoke.confirm')}
       loading={isLoading}
       error={error ? getErrorMessage(error) : null}
       onConfirm={() => void revokeShare()}
