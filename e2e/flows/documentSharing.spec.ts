@@ -13,7 +13,10 @@ function fetchAsAccount({ tokens }: Account, path: string) {
   return fetch(API_URL + path, { headers: { Authorization: `Bearer ${tokens.accessToken}` } });
 }
 
-test('only the buyer opens a shared document, byte for byte, until it is revoked', async ({ page, chat }) => {
+test('only the buyer opens a shared document, byte for byte, until it is revoked', async ({
+  page,
+  chat,
+}) => {
   const { buyer, buyerPage, threadId, homeId } = chat;
   const file = await buildPdfFile('Planimetria catastale');
   await openBuyerApp(chat);
@@ -46,7 +49,10 @@ test('only the buyer opens a shared document, byte for byte, until it is revoked
   expect((await fetchAsAccount(buyer, contentPath)).status).toBe(404);
 });
 
-test('the database and the storage directory hold no plaintext of a document', async ({ page, account }) => {
+test('the database and the storage directory hold no plaintext of a document', async ({
+  page,
+  account,
+}) => {
   const searchStorage = (content: Buffer) =>
     account.callApi('POST', '/dev/storage-search', content);
   const marker = Buffer.from(`%${randomUUID()}`);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useErrorMessage } from '@/api';
+import { SharedDocumentBubble } from '@/features/documentSharing';
 import { useFormatter } from '@/format';
 import { Button, Icon, Notice, Text, Touchable, useAnnouncement } from '@/ui';
 
@@ -89,6 +90,7 @@ export function MessageRow({
       className={`gap-1 px-4 ${isOwn ? 'items-end' : 'items-start'} ${item.isContinuation ? 'pt-1' : 'pt-2.5'}`}
     >
       {item.isFirstOfDay && <DaySeparator instant={item.sentAt} />}
+      {share && <SharedDocumentBubble key={share.id} share={share} isOwn={isOwn} />}
       {share && item.body === '' ? (
         <Touchable
           accessibilityHint={t('messageMenu.open')}

@@ -14,6 +14,7 @@ import { ListingThumbnail } from './ListingThumbnail';
 import { VerifiedMark } from './marks';
 import { MessageHistory } from './MessageHistory';
 import { ReadOnlyBar } from './ReadOnlyBar';
+import { ShareDocumentButton } from './ShareDocumentButton';
 import { ThreadFallback } from './ThreadFallback';
 import { ThreadMenu } from './ThreadMenu';
 import type { MessageInput } from './timeline';
@@ -53,7 +54,7 @@ function Thread({ chat }: { chat: ChatResponse }): ReactElement {
       }
       footer={
         <Composer
-          leading={null}
+          leading={<ShareDocumentButton chat={chat} />}
           replacement={readOnlyReason && <ReadOnlyBar chat={chat} reason={readOnlyReason} />}
           onSend={(body) => outbox.enqueue({ id: generateUuid(), body })}
         />

@@ -30,7 +30,14 @@ function HomeDocuments({ home, onSelect }: DocumentPickerProps & { home: Home })
   const { records: documents, error, refetch } = useDocuments(home.id);
 
   if (!documents && error) {
-    return <Notice tone="danger" title={home.address} message={getErrorMessage(error)} action={{ label: t('common:retry'), onPress: () => void refetch() }} />;
+    return (
+      <Notice
+        tone="danger"
+        title={home.address}
+        message={getErrorMessage(error)}
+        action={{ label: t('common:retry'), onPress: () => void refetch() }}
+      />
+    );
   }
   if (!documents) return <DocumentsSkeleton />;
   return (
@@ -40,13 +47,22 @@ function HomeDocuments({ home, onSelect }: DocumentPickerProps & { home: Home })
           key={document.id}
           icon={DOCUMENT_ICONS[document.type]}
           label={document.title}
-          detail={document.contentUrl ? `${formatFileSize(document.sizeBytes)} · ${formatDate(document.createdAt)}` : t('picker.notUploaded')}
+          detail={
+            document.contentUrl
+              ? `${formatFileSize(document.sizeBytes)} · ${formatDate(document.createdAt)}`
+              : t('picker.notUploaded')
+          }
           disabled={!isVaultReady || !document.contentUrl}
           onPress={() => onSelect(document)}
         />
       ))}
       {documents.length === 0 && (
-        <Row icon="add" label={t('picker.addDocument')} detail={t('picker.noDocuments')} onPress={() => router.push(getHomeHref(home.id, 'documents'))} />
+        <Row
+          icon="add"
+          label={t('picker.addDocument')}
+          detail={t('picker.noDocuments')}
+          onPress={() => router.push(getHomeHref(home.id, 'documents'))}
+        />
       )}
     </RowGroup>
   );
@@ -57,10 +73,17 @@ export function DocumentPicker({ onSelect }: DocumentPickerProps): ReactElement 
   const { t } = useTranslation('documentSharing');
   const { records: homes, error, isFetching, refetch } = useHomes();
 
-  if (!homes && error) return <HomesErrorView error={error} retrying={isFetching} onRetry={() => void refetch()} />;
+  if (!homes && error)
+    return <HomesErrorView error={error} retrying={isFetching} onRetry={() => void refetch()} />;
   if (!homes) return <DocumentsSkeleton />;
   if (homes.length === 0) {
-    return <EmptyView icon="documents-outline" title={t('noHomes.title')} message={t('noHomes.message')} />;
+    return (
+      <EmptyView
+        icon="documents-outline"
+        title={t('noHomes.title')}
+        message={t('noHomes.message')}
+      />
+    );
   }
   return (
     <>

@@ -17,9 +17,15 @@ export function KeyFingerprint({ publicKey, label, hint }: KeyFingerprintProps):
     <View accessible className="flex-row gap-2.5 p-1">
       <Icon name="key-outline" size={17} color="muted" />
       <View className="flex-1 gap-0.5">
-        <Text variant="footnote" color="muted">{label}</Text>
-        <Text variant="callout" weight="semibold" tabular>{formatKeyFingerprint(publicKey)}</Text>
-        <Text variant="footnote" color="muted">{hint}</Text>
+        <Text variant="footnote" color="muted">
+          {label}
+        </Text>
+        <Text variant="callout" weight="semibold" tabular>
+          {formatKeyFingerprint(publicKey)}
+        </Text>
+        <Text variant="footnote" color="muted">
+          {hint}
+        </Text>
       </View>
     </View>
   );
@@ -33,5 +39,11 @@ export function OwnKeyFingerprint(): ReactElement | null {
   const hasPrivateKey = vaultStatus === 'ready' || vaultStatus === 'needsRecoveryCode';
 
   if (!publicKey || !hasPrivateKey) return null;
-  return <KeyFingerprint publicKey={publicKey} label={t('fingerprint.own')} hint={t('fingerprint.ownHint')} />;
+  return (
+    <KeyFingerprint
+      publicKey={publicKey}
+      label={t('fingerprint.own')}
+      hint={t('fingerprint.ownHint')}
+    />
+  );
 }

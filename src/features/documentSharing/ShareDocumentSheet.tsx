@@ -60,9 +60,17 @@ export function ShareDocumentSheet({
 
   function renderContent(): ReactElement {
     if (!publicKey) {
-      return <EmptyView icon="key-outline" tone="warning" title={t('noKey.title')} message={t('noKey.message')} />;
+      return (
+        <EmptyView
+          icon="key-outline"
+          tone="warning"
+          title={t('noKey.title')}
+          message={t('noKey.message')}
+        />
+      );
     }
-    if (selection) return <ShareSummary document={selection.document} name={name} publicKey={publicKey} />;
+    if (selection)
+      return <ShareSummary document={selection.document} name={name} publicKey={publicKey} />;
     return (
       <>
         <DocumentPicker onSelect={(document) => setSelection({ document })} />
@@ -84,8 +92,18 @@ export function ShareDocumentSheet({
         selection && publicKey ? (
           <>
             {selection.error ? <Notice tone="danger" message={selection.error} /> : null}
-            <Button label={t('sheet.submit')} icon="lock-closed" loading={isSending} onPress={() => void shareDocument(selection.document, publicKey)} />
-            <Button label={t('sheet.chooseAnother')} variant="secondary" disabled={isSending} onPress={() => setSelection(undefined)} />
+            <Button
+              label={t('sheet.submit')}
+              icon="lock-closed"
+              loading={isSending}
+              onPress={() => void shareDocument(selection.document, publicKey)}
+            />
+            <Button
+              label={t('sheet.chooseAnother')}
+              variant="secondary"
+              disabled={isSending}
+              onPress={() => setSelection(undefined)}
+            />
           </>
         ) : null
       }

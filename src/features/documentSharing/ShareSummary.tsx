@@ -20,13 +20,21 @@ export function ShareSummary({ document, name, publicKey }: ShareSummaryProps): 
   return (
     <>
       <RowGroup variant="inset">
-        <Row icon={DOCUMENT_ICONS[document.type]} label={document.title} detail={formatFileSize(document.sizeBytes)} />
+        <Row
+          icon={DOCUMENT_ICONS[document.type]}
+          label={document.title}
+          detail={formatFileSize(document.sizeBytes)}
+        />
       </RowGroup>
       <Text variant="callout" color="secondary">
         {t('summary.access')}
       </Text>
       <Notice tone="warning" message={t('summary.copyWarning')} />
-      <KeyFingerprint publicKey={publicKey} label={t('fingerprint.recipient', { name })} hint={t('fingerprint.recipientHint')} />
+      <KeyFingerprint
+        publicKey={publicKey}
+        label={t('fingerprint.recipient', { name })}
+        hint={t('fingerprint.recipientHint')}
+      />
     </>
   );
 }

@@ -56,7 +56,13 @@ export function SharedDocumentBubble({ share, isOwn }: SharedDocumentBubbleProps
           onPress={() => setIsRevokeSheetOpen(true)}
         />
       )}
-      {isOwn && <RevokeShareSheet share={share} isOpen={isRevokeSheetOpen} onClose={() => setIsRevokeSheetOpen(false)} />}
+      {isOwn && (
+        <RevokeShareSheet
+          share={share}
+          isOpen={isRevokeSheetOpen}
+          onClose={() => setIsRevokeSheetOpen(false)}
+        />
+      )}
     </Card>
   );
 }

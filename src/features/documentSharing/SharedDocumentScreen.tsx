@@ -18,10 +18,24 @@ export function SharedDocumentScreen({ shareId }: { shareId: string }): ReactEle
 
   function renderFallback(): ReactElement {
     if (isUnavailable) {
-      return <EmptyView icon="eye-off-outline" title={t('unavailable.title')} message={t('unavailable.message')} action={{ label: t('unavailable.action'), onPress: goBack }} />;
+      return (
+        <EmptyView
+          icon="eye-off-outline"
+          title={t('unavailable.title')}
+          message={t('unavailable.message')}
+          action={{ label: t('unavailable.action'), onPress: goBack }}
+        />
+      );
     }
     if (error) {
-      return <RequestErrorView title={t('viewer.openFailed')} error={error} retrying={isFetching} onRetry={() => void refetch()} />;
+      return (
+        <RequestErrorView
+          title={t('viewer.openFailed')}
+          error={error}
+          retrying={isFetching}
+          onRetry={() => void refetch()}
+        />
+      );
     }
     return (
       <SkeletonGroup>

@@ -6,4 +6,4 @@ export { DocumentsSection } from './DocumentsSection';
 export { DOCUMENT_ICONS, findMissingSaleTypes } from './documentTypes';
 export { DocumentViewerPage } from './DocumentViewerPage';
 export { EditDocumentScreen } from './EditDocumentScreen';
-export { getDocumentHref, getNewDocumentHref } from './hrefs';
+export { getDocumentHref } from './hrefs';
