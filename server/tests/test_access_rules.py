@@ -5,6 +5,7 @@ import re
 import pytest
 
 from soglia.accounts.models import PassportStatus, Role
+from soglia.core.clock import get_current_time
 from tests.support.database import dump_rows
 from tests.support.homes import create_home
 from tests.support.operations import build_request, list_operations
@@ -36,7 +37,7 @@ PUBLISHED_LISTING_OPERATION_NAMES = {
     "delete_favourite",
     "open_chat",
 }
-RECIPIENT_OPERATION_NAMES = {"get_document_share", "get_shared_document_content"}
+RECIPIENT_OPERATION_NAMES = {"get_document_share", "get_shared_document_content", "create_report"}
 
 
 @pytest.fixture
@@ -99,6 +100,21 @@ def test_anonymous_user_gets_401(anonymous_client, ids):
     assert find_unexpected_statuses(anonymous_client, operations, ids, {401}) == {}
 
 
+@pytest.mark.parametrize(
+    "user_fields",
+    [{}, {"role": Role.MODERATOR, "suspended_at": get_current_time()}],
+    ids=["user", "suspended moderator"],
+)
+def test_non_moderator_gets_403(create_stranger, ids, user_fields):
+    operations = [
+        operation
+        for operation in OPERATIONS
+        if operation.access == "moderator" or operation.path.startswith("/moderation/")
+    ]
+
+    assert find_unexpected_statuses(create_stranger(**user_fields), operations, ids, {403}) == {}
+
+
 @pytest.mark.parametrize("role", Role)
 def test_stranger_gets_404_and_changes_nothing(app, create_stranger, ids, role):
     stranger = create_stranger(role=role)
@@ -147,7 +163,7 @@ def test_private_requests_are_valid_for_the_entitled_user(populated_account, ids
     received = [item for item in operations if item.name in RECIPIENT_OPERATION_NAMES]
     owned = [item for item in operations if item not in received]
 
-    assert find_unexpected_statuses(populated_account.buyer, received, ids, {200}) == {}
+    assert find_unexpected_statuses(populated_account.buyer, received, ids, {200, 204}) == {}
     assert (
         find_unexpected_statuses(populated_account.owner, owned, ids, {200, 201, 202, 204, 409})
         == {}

@@ -9,6 +9,7 @@ from tests.support.populated_account import BUYER_TEXT, OWNER_EMAIL
 from tests.support.vault import CIPHERTEXT, post_document
 
 EXCLUSION_REASONS = {
+    "audit_entries": "Identifies moderators and reporters; decisions are exported as alerts",
     "client_id_claims": "Ids that make a replayed request idempotent",
     "coin_reservations": "Exists only while a job runs",
     "device_sockets": "Exists only while a socket is open",

@@ -30,6 +30,7 @@ CONSTANT_PATH_PARAMETERS = {
 QUERIES = {
     "search_addresses": {"query": "pigneto"},
     "find_nearest_address": {"lat": PIGNETO["lat"], "lng": PIGNETO["lng"]},
+    "get_passport_image": {"kind": "front"},
     "list_zones": {"city": "H501"},
 }
 
@@ -134,4 +135,9 @@ def _build_bodies(ids, public_key):
         "open_chat": {"listingId": ids["listing_id"]},
         "send_chat_message": {"id": ids["message_id"], "body": "Buongiorno"},
         "mark_chat_read": {"sequenceNumber": 1},
+        "create_report": {"kind": "message", "targetId": ids["message_id"], "reason": "scam"},
+        "decide_passport": {"action": "approve_passport"},
+        "decide_listing": {"action": "approve_listing", "heldAt": "2026-03-01T10:00:00Z"},
+        "decide_report": {"action": "suspend_user", "reason": "scam"},
+        "lift_suspension": {"action": "lift_suspension", "reason": "suspension_ended"},
     }

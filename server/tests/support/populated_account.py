@@ -4,10 +4,12 @@ from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
 from soglia.accounts.models import PassportStatus, User
 from soglia.core.database import db
 from soglia.homes.models import Home
+from soglia.moderation.models import Report
 from soglia.passports.service import find_submission
 from tests.support.ai_jobs import run_job
 from tests.support.appraisals import appraise_home
@@ -17,6 +19,7 @@ from tests.support.expenses import build_bill_body, build_entry_body
 from tests.support.homes import list_valuations, update_home
 from tests.support.images import create_image_file
 from tests.support.listings import add_listing_photo, create_published_listing
+from tests.support.moderation import post_report
 from tests.support.passports import submit_passport
 from tests.support.renovation import WHOLE_HOME
 from tests.support.vault import build_share_body, create_document, set_up_vault
@@ -53,16 +56,19 @@ def populated_account(app, create_client, sample_rome):
     home = {"id": listing["homeId"]}
     search = save_search(owner, name=PRIVATE_TEXT, alert=True)
     other_listing = create_published_listing(other_seller)
+    _add_account_records(app, owner)
     ids = {
         "home_id": home["id"],
         "listing_id": listing["id"],
         "search_id": search["id"],
         "alert_id": owner.get("/alerts").json["items"][0]["id"],
-        **_add_account_records(app, owner),
+        "user_id": str(owner.user_id),
+        "device_id": owner.get("/me/devices").json["items"][0]["id"],
         **_add_home_records(owner, home),
         **_add_seller_records(owner, buyer, home, listing),
     }
     _add_buyer_records(owner, other_listing)
+    ids |= _load_internal_ids(app, owner, home)
     return SimpleNamespace(
         clients=[owner, buyer, other_seller],
         owner=owner,
@@ -81,11 +87,6 @@ def _add_account_records(app, owner):
     with app.app_context():
         db.session.get(User, owner.user_id).passport_status = PassportStatus.VERIFIED
         db.session.commit()
-        submission_id = find_submission(owner.user_id).id
-    return {
-        "device_id": owner.get("/me/devices").json["items"][0]["id"],
-        "submission_id": str(submission_id),
-    }
 
 
 def _add_home_records(owner, home):
@@ -107,13 +108,7 @@ def _add_home_records(owner, home):
             item["id"] for item in list_valuations(owner, home) if item["source"] == "ai"
         ),
         "quote_id": run_job(owner, "/ai/renovation", home, 3, **RENOVATION_PLAN)["result"]["id"],
-        "photo_id": _get_cover_id(owner.application, home),
     }
-
-
-def _get_cover_id(app, home):
-    with app.app_context():
-        return str(db.session.get(Home, home["id"]).cover_photo_id)
 
 
 def _add_seller_records(owner, buyer, home, listing):
@@ -126,6 +121,7 @@ def _add_seller_records(owner, buyer, home, listing):
     set_up_vault(owner)
     document = create_document(owner, home, title=PRIVATE_TEXT)
     message = send_message(owner, chat, PRIVATE_TEXT, share=build_share_body(document, buyer))
+    post_report(buyer, "message", message["id"], note=BUYER_TEXT)
     return {
         "thread_id": chat["id"],
         "message_id": message["id"],
@@ -138,4 +134,15 @@ def _add_buyer_records(owner, other_listing):
     owner.put("/match-profile", json={"budgetMax": 300_000})
     owner.get(f"/listings/{other_listing['id']}")
     add_favourite(owner, other_listing)
+    post_report(owner, "listing", other_listing["id"])
     owner.put(f"/chats/{open_chat(owner, other_listing)['id']}/block")
+
+
+def _load_internal_ids(app, owner, home):
+    with app.app_context():
+        report_id = db.session.scalars(select(Report.id).filter_by(subject_id=owner.user_id)).one()
+        return {
+            "photo_id": str(db.session.get(Home, home["id"]).cover_photo_id),
+            "submission_id": str(find_submission(owner.user_id).id),
+            "report_id": str(report_id),
+        }

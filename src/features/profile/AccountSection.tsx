@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage, useGetAccountQuery } from '@/api';
+import { ModerationRow } from '@/features/moderation';
 import { PassportRow } from '@/features/passport';
 import { Notice, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
@@ -10,7 +12,7 @@ import { IdentifiersGroup } from './IdentifiersGroup';
 
 /** The parts of the profile that depend on `GET /me`. */
 export function AccountSection(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'profile']);
   const getErrorMessage = useErrorMessage();
   const { data: user, error, isFetching, refetch } = useGetAccountQuery();
 
@@ -18,8 +20,20 @@ export function AccountSection(): ReactElement {
     return (
       <>
         <AccountCard displayName={user.displayName} />
+        {user.suspendedAt ? (
+          <Notice
+            tone="warning"
+            title={t('profile:suspension.title')}
+            message={t('profile:suspension.message')}
+            action={{
+              label: t('profile:suspension.action'),
+              onPress: () => router.navigate('/alerts'),
+            }}
+          />
+        ) : null}
         <RowGroup>
           <PassportRow />
+          {user.role === 'moderator' && !user.suspendedAt && <ModerationRow />}
         </RowGroup>
         <IdentifiersGroup user={user} />
       </>

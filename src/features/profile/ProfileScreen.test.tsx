@@ -54,25 +54,30 @@ test('the selected theme is shown in its row', async () => {
   expect(await screen.findByRole('button', { name: /Theme/ })).toHaveTextContent(/Dark/);
 });
 
-test.each([
-  ['saved', { ...TEST_USER, unreadMessageEmails: false }, false],
-  ['failed', failNetwork(), true],
-])(
-  'the email switch shows the stored value after a %s change',
-  async (_name, response, checked) => {
-    const server = createFakeServer()
-      .on('GET /me', { ...TEST_USER, unreadMessageEmails: true })
-      .on('PATCH /me', response);
-    await renderScreen(PROFILE_SCREEN, { server });
+test('the email switch saves the preference', async () => {
+  const user = { ...TEST_USER, unreadMessageEmails: true };
+  const server = createFakeServer()
+    .on('GET /me', () => user)
+    .on('PATCH /me', ({ body }) => Object.assign(user, body));
+  await renderScreen(PROFILE_SCREEN, { server });
 
-    await userEvent.press(screen.getByRole('switch', { name: /Message emails/ }));
+  await userEvent.press(screen.getByRole('switch', { name: /Message emails/ }));
 
-    expect(
-      await screen.findByRole('switch', { name: /Message emails/, checked }),
-    ).toBeOnTheScreen();
-    expect(server.getBodies('PATCH /me')).toEqual([{ unreadMessageEmails: false }]);
-  },
-);
+  expect(screen.getByRole('switch', { name: /Message emails/ })).not.toBeChecked();
+  expect(user.unreadMessageEmails).toBe(false);
+});
+
+test('the email switch reverts after a failed save', async () => {
+  const server = createFakeServer()
+    .on('GET /me', { ...TEST_USER, unreadMessageEmails: true })
+    .on('PATCH /me', failNetwork());
+  await renderScreen(PROFILE_SCREEN, { server });
+
+  await userEvent.press(screen.getByRole('switch', { name: /Message emails/ }));
+
+  expect(await screen.findByText(/can’t reach Soglia/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: /Message emails/ })).toBeChecked();
+});
 
 test.each([
   ['queued', false],

@@ -19,12 +19,14 @@ from soglia.homes.models import Home, Valuation
 from soglia.homes.mortgage_models import Mortgage, Prepayment, RateChange
 from soglia.listings.models import Listing, ListingPrice, ListingView
 from soglia.market.models import MatchProfile
+from soglia.moderation.models import Report
 from soglia.passports.models import PassportSubmission
 from soglia.renovation.models import RenovationQuote
 from soglia.vault.models import Document, DocumentShare, VaultKeys
 
 _OMITTED_COLUMNS: dict[type[Base], set[str]] = {
     AiJob: {"file_content", "idempotency_key", "request_digest"},
+    Report: {"snapshot", "subject_id"},  # The reported user's data.
 }
 
 
@@ -75,4 +77,5 @@ def _build_ownership_conditions(user_id: UUID) -> dict[type[Base], ColumnElement
         ChatParticipant: is_in_inbox,
         ChatMessage: ChatMessage.sender_id == user_id,
         UserBlock: UserBlock.blocker_id == user_id,
+        Report: Report.reporter_id == user_id,
     }
