@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { RequestErrorView } from '@/api';
 import { Page, Skeleton, SkeletonGroup } from '@/ui';
 
-import { RecoveryCodeSetup } from './RecoveryCodeSetup';
 import { OtherPhonePage } from './OtherPhonePage';
+import { RecoveryCodeSetup } from './RecoveryCodeSetup';
 import { UnlockPage } from './UnlockPage';
 import { useVaultState } from './useVaultState';
 
