@@ -19,6 +19,8 @@ export const VAULT_DOCUMENT = {
   mimeType: VAULT_FILE.mimeType,
   sizeBytes: 42,
   pageCount: null,
+  recipientCount: 0,
+  sharedUntil: null,
   wrappedKey: vector.wrappedKey,
   contentUrl: `/homes/home-1/documents/${vector.documentId}/content`,
 };

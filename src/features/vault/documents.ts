@@ -60,6 +60,8 @@ export const documentCollection = defineCollection<
     pageCount: input.pageCount ?? null,
     createdAt,
     contentUrl: null,
+    recipientCount: 0,
+    sharedUntil: null,
   }),
   subresources: { content: ['contentUrl'] },
   describeRecord: ({ title }) => title,
