@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { Account } from '../support/accounts';
-import { chooseBillFile, READING_TIMEOUT_MS, renderBillFile } from '../support/billFiles';
+import { READING_TIMEOUT_MS, renderBillFile } from '../support/billFiles';
 import { failNextJob, setCoinBalance } from '../support/coins';
+import { chooseFile } from '../support/fileDialog';
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 
@@ -30,7 +31,7 @@ test('an engine error costs nothing and offers manual entry', async ({ page, acc
   await failNextJob(account);
   await openScanSheet(page, account);
 
-  await chooseBillFile(
+  await chooseFile(
     page.getByRole('button', { name: 'Camera' }),
     await renderBillFile(page, 'png'),
   );
@@ -51,7 +52,7 @@ for (const [source, format, sourceText] of [
     account,
   }) => {
     const home = await openScanSheet(page, account);
-    await chooseBillFile(
+    await chooseFile(
       page.getByRole('button', { name: source }),
       await renderBillFile(page, format),
     );

@@ -1,4 +1,5 @@
-import { chooseBillFile, READING_TIMEOUT_MS, renderBillFile } from '../support/billFiles';
+import { READING_TIMEOUT_MS, renderBillFile } from '../support/billFiles';
+import { chooseFile } from '../support/fileDialog';
 import { test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 import { API_URL } from '../support/urls';
@@ -21,7 +22,7 @@ test('scanning a photo', async ({ page, account, translate, saveScreenshot }) =>
     const job = { ...(await response.json()), status: 'running', progress: 0.5, revision: 99 };
     await route.fulfill({ response, json: job });
   });
-  await chooseBillFile(getButton('billScan:picker.camera'), await renderBillFile(page, 'png'));
+  await chooseFile(getButton('billScan:picker.camera'), await renderBillFile(page, 'png'));
   await getButton('jobs:background').waitFor();
   await saveScreenshot('billScan-03-progress');
 
@@ -41,16 +42,16 @@ test('scanning incomplete PDFs', async ({ page, account, translate, saveScreensh
   const fileWithoutAmount = await renderBillFile(page, 'pdf', ['amount']);
   await page.goto(`/homes/${id}/bills`);
   await getButton('billScan:scan').click();
-  await chooseBillFile(pdfButton, { ...fileWithoutAmount, buffer: Buffer.from('%PDF-1.7') });
+  await chooseFile(pdfButton, { ...fileWithoutAmount, buffer: Buffer.from('%PDF-1.7') });
   await page.getByText(translate('errors:unreadable_file')).waitFor();
   await saveScreenshot('billScan-06-refused');
 
-  await chooseBillFile(pdfButton, fileWithoutAmount);
+  await chooseFile(pdfButton, fileWithoutAmount);
   await getButton('common:retry').waitFor({ timeout: READING_TIMEOUT_MS });
   await saveScreenshot('billScan-07-failed');
 
   await getButton('common:retry').click();
-  await chooseBillFile(pdfButton, await renderBillFile(page, 'pdf', ['period', 'consumption']));
+  await chooseFile(pdfButton, await renderBillFile(page, 'pdf', ['period', 'consumption']));
   await getButton('bills:form.submit').waitFor({ timeout: READING_TIMEOUT_MS });
   await saveScreenshot('billScan-08-uncertain');
 });

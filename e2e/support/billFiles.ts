@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 /** Covers the first load of the OCR models. */
 export const READING_TIMEOUT_MS = 90_000;
@@ -45,14 +45,4 @@ export async function renderBillFile(
     mimeType: format === 'pdf' ? 'application/pdf' : 'image/png',
     buffer,
   };
-}
-
-/** Presses `sourceButton` in the scan sheet, and answers the file dialog with `file`. */
-export async function chooseBillFile(
-  sourceButton: Locator,
-  file: Awaited<ReturnType<typeof renderBillFile>>,
-) {
-  const fileChooserPromise = sourceButton.page().waitForEvent('filechooser');
-  await sourceButton.click();
-  await (await fileChooserPromise).setFiles(file);
 }
