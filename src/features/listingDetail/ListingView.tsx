@@ -6,6 +6,7 @@ import type { MarketListingDetail } from '@/api';
 import { FavouriteButton, FavouriteNote } from '@/features/favourites';
 import { ListingContent, ListingGallery, useListingText, type Listing } from '@/features/listings';
 import { MatchSheet } from '@/features/matchProfile';
+import { ReportListingButton } from '@/features/reports';
 import { useFormatter } from '@/format';
 import { ActionBar, Button, Notice } from '@/ui';
 
@@ -88,6 +89,7 @@ export function ListingView({
         note={!isOwn && <FavouriteNote listing={listing} />}
         onPressMatch={isAvailableToBuy ? () => setIsMatchSheetOpen(true) : undefined}
       />
+      {detail && !isOwn && <ReportListingButton listingId={listing.id} />}
       <MatchSheet
         listing={{ matchScore: null, ...listing }}
         visible={isMatchSheetOpen}
