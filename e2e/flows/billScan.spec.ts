@@ -31,10 +31,7 @@ test('an engine error costs nothing and offers manual entry', async ({ page, acc
   await failNextJob(account);
   await openScanSheet(page, account);
 
-  await chooseFile(
-    page.getByRole('button', { name: 'Camera' }),
-    await renderBillFile(page, 'png'),
-  );
+  await chooseFile(page.getByRole('button', { name: 'Camera' }), await renderBillFile(page, 'png'));
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('button', { name: 'Add it manually, free' }).click();

@@ -3,7 +3,11 @@ import { expect, test } from '../support/fixtures';
 import { createPublishedListing } from '../support/listings';
 import { decidePassport, takePassportPhoto } from '../support/passport';
 
-test('Chat sends an unverified buyer to the passport, and opens after approval', async ({ page, account, translate }) => {
+test('Chat sends an unverified buyer to the passport, and opens after approval', async ({
+  page,
+  account,
+  translate,
+}) => {
   const listing = await createPublishedListing(await createAccount());
   await page.goto(`/listings/${listing.id}`);
 

@@ -3,11 +3,17 @@ import { expect, test } from '../support/fixtures';
 import { createPublishedListing } from '../support/listings';
 import { decidePassport, takePassportPhoto, verifyAccount } from '../support/passport';
 
-test('from the listing to a decision', async ({ page, account, translate, saveScreenshot }) => {
+test('from the listing to a rejection', async ({ page, account, translate, saveScreenshot }) => {
   test.slow();
-  const pressButton = (key: string) => page.getByRole('button', { name: translate(key) }).last().click();
+  const pressButton = (key: string) =>
+    page
+      .getByRole('button', { name: translate(key) })
+      .last()
+      .click();
   const expectStatus = (status: string) =>
-    expect(page.getByRole('heading', { name: translate(`passport:summary.${status}.title`) })).toBeVisible();
+    expect(
+      page.getByRole('heading', { name: translate(`passport:summary.${status}.title`) }),
+    ).toBeVisible();
   await account.callApi('PATCH', '/me', { displayName: 'Giulia Bianchi' });
   const listing = await createPublishedListing(await createAccount(), { hasPhotos: true });
 
@@ -34,10 +40,20 @@ test('from the listing to a decision', async ({ page, account, translate, saveSc
   await expectStatus('pending');
   await saveScreenshot('passport-6-pending');
 
-  await decidePassport(account, { action: 'reject_passport', reason: 'unreadable', note: 'Un riflesso copre la data di scadenza.' });
+  await decidePassport(account, {
+    action: 'reject_passport',
+    reason: 'unreadable',
+    note: 'Un riflesso copre la data di scadenza.',
+  });
   await expectStatus('rejected');
   await saveScreenshot('passport-7-rejected');
+});
+
+test('verified', async ({ page, account, translate, saveScreenshot }) => {
   await verifyAccount(account);
-  await expectStatus('verified');
+  await page.goto('/passport');
+  await expect(
+    page.getByRole('heading', { name: translate('passport:summary.verified.title') }),
+  ).toBeVisible();
   await saveScreenshot('passport-8-verified');
 });
