@@ -35,7 +35,6 @@ export function createDevicePdfView(): ComponentType<PdfViewProps> {
       try {
         copyDirectory.create({ idempotent: true });
         copy.write(base64, { encoding: 'base64' });
-        // eslint-disable-next-line react-hooks/set-state-in-effect -- The native view must mount after the write.
         setCopyUri(copy.uri);
       } catch {
         reportError();
