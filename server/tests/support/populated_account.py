@@ -9,6 +9,7 @@ from sqlalchemy import select
 from soglia.accounts.models import PassportStatus, User
 from soglia.core.database import db
 from soglia.homes.models import Home
+from soglia.listings.models import ListingRemoval
 from soglia.moderation.models import Report
 from soglia.passports.service import find_submission
 from tests.support.ai_jobs import run_job
@@ -68,6 +69,7 @@ def populated_account(app, create_client, sample_rome):
         **_add_seller_records(owner, buyer, home, listing),
     }
     _add_buyer_records(owner, other_listing)
+    _add_listing_removal(app, owner)
     ids |= _load_internal_ids(app, owner, home)
     return SimpleNamespace(
         clients=[owner, buyer, other_seller],
@@ -136,6 +138,12 @@ def _add_buyer_records(owner, other_listing):
     add_favourite(owner, other_listing)
     post_report(owner, "listing", other_listing["id"])
     owner.put(f"/chats/{open_chat(owner, other_listing)['id']}/block")
+
+
+def _add_listing_removal(app, owner):
+    with app.app_context():
+        db.session.add(ListingRemoval(seller_id=owner.user_id))
+        db.session.commit()
 
 
 def _load_internal_ids(app, owner, home):

@@ -17,7 +17,7 @@ from soglia.expenses.models import Bill, Entry
 from soglia.homes.appraisal_models import AppraisalRecord
 from soglia.homes.models import Home, Valuation
 from soglia.homes.mortgage_models import Mortgage, Prepayment, RateChange
-from soglia.listings.models import Listing, ListingPrice, ListingView
+from soglia.listings.models import Listing, ListingPrice, ListingRemoval, ListingView
 from soglia.market.models import MatchProfile
 from soglia.moderation.models import Report
 from soglia.passports.models import PassportSubmission
@@ -69,6 +69,7 @@ def _build_ownership_conditions(user_id: UUID) -> dict[type[Base], ColumnElement
         DocumentShare: DocumentShare.owner_id == user_id,
         Listing: Listing.seller_id == user_id,
         ListingPrice: ListingPrice.listing_id.in_(listing_ids),
+        ListingRemoval: ListingRemoval.seller_id == user_id,
         ListingView: ListingView.viewer_id == user_id,
         Favourite: Favourite.user_id == user_id,
         SavedSearch: SavedSearch.user_id == user_id,
