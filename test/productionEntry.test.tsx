@@ -4,6 +4,9 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { advanceTime } from './render';
 
+// Metro resolves the package's `react-native` field; Jest resolves `main`, which codegen rejects.
+jest.mock('react-native-pdf-renderer', () => jest.requireActual('react-native-pdf-renderer/src'));
+
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
   return {
