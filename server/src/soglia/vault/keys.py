@@ -15,11 +15,6 @@ def find_keys(user_id: UUID) -> VaultKeys | None:
     return db.session.get(VaultKeys, user_id)
 
 
-def find_public_key(user_id: UUID) -> str | None:
-    keys = find_keys(user_id)
-    return keys.public_key if keys else None
-
-
 def create_keys(user_id: UUID, public_key: str) -> VaultKeys:
     """Return the stored record under a row lock; if one exists, `public_key` is ignored."""
     db.session.execute(
