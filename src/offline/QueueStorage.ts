@@ -67,6 +67,12 @@ export class QueueStorage {
     return update;
   }
 
+  /** Removes the queue, its files and its key, which contains `userId`. */
+  async deleteQueue(userId: string): Promise<void> {
+    await this.updateQueue(userId, () => EMPTY_QUEUE);
+    await this.storage.removeItem(getQueueKey(userId));
+  }
+
   private writeFile(userId: string, { editId, file }: Attachment): Promise<void> {
     const key = getFileKey(userId, editId);
     return file.mimeType === CIPHERTEXT_MIME_TYPE

@@ -1,5 +1,5 @@
 import { api, selectUserId, sessionEnded, sessionStarted, type UserResponse } from '@/api';
-import { EMPTY_QUEUE, queueChanged, type OfflineThunk } from '@/offline';
+import { queueChanged, type OfflineThunk } from '@/offline';
 
 import { getAccountKeyName, selectHasRecoveryCode } from './accountKey';
 
@@ -27,7 +27,7 @@ function removeUserData(userId: string): OfflineThunk {
   return async (dispatch, _getState, { apiClient, queueStorage }) => {
     await apiClient.endSession();
     dispatch(sessionEnded('signedOut'));
-    await queueStorage.updateQueue(userId, () => EMPTY_QUEUE);
+    await queueStorage.deleteQueue(userId);
   };
 }
 
