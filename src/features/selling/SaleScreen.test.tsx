@@ -48,3 +48,9 @@ test('a draft is deleted after a confirmation', async () => {
 
   expect(server.getRequests('DELETE /listings/listing-1')).toHaveLength(1);
 });
+
+test('a removed listing shows the reason', async () => {
+  await openSale({ status: 'removed', removalReason: 'misleading', removalNote: null });
+
+  expect(screen.getByText('False details or photos')).toBeOnTheScreen();
+});
