@@ -20,5 +20,7 @@ test('a moderator releases a held listing', async ({ page, account }) => {
 
   await expect(page.getByRole('tab', { name: /^Listings/ })).toBeVisible();
   await expect(page.getByRole('button', { name: displayName })).toBeHidden();
-  expect(await account.callApi('GET', `/listings/${listing.id}`)).toMatchObject({ status: 'active' });
+  expect(await account.callApi('GET', `/listings/${listing.id}`)).toMatchObject({
+    status: 'active',
+  });
 });

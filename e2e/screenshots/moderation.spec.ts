@@ -45,9 +45,18 @@ test('a report and a suspension', async ({ page, account, translate, saveScreens
   const buyer = await createNamedAccount('Anna Russo');
   await Promise.all([makeModerator(account), verifyAccount(buyer)]);
   const chat = await openChat(buyer, (await createPublishedListing(seller)).id);
-  const message = await sendChatMessage(seller, chat.id, 'Sono all’estero: mandami 2.000 € e ti spedisco le chiavi.');
+  const message = await sendChatMessage(
+    seller,
+    chat.id,
+    'Sono all’estero: mandami 2.000 € e ti spedisco le chiavi.',
+  );
   const note = 'Chiede soldi prima della visita.';
-  await buyer.callApi('POST', '/reports', { kind: 'message', targetId: message.id, reason: 'scam', note });
+  await buyer.callApi('POST', '/reports', {
+    kind: 'message',
+    targetId: message.id,
+    reason: 'scam',
+    note,
+  });
   await page.goto(`/moderation/cases/${(await findCase(account, 'reports', seller)).id}`);
   const suspendButton = getButton(page, translate('moderation:decisions.suspend_user.label'));
   await expect(suspendButton).toBeVisible();
@@ -58,6 +67,8 @@ test('a report and a suspension', async ({ page, account, translate, saveScreens
   await saveScreenshot('moderation-decision');
 
   await suspendButton.click();
+  await expect(suspendButton).toBeHidden();
+  await page.goto('/moderation');
   await getButton(page, translate('moderation:suspensions.title')).click();
   await saveScreenshot('moderation-suspensions');
 

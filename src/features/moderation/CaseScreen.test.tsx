@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, createFakeServer, pressButton, refuse, renderScreen, respondWithFile } from '@test/index';
+import {
+  advanceTime,
+  createFakeServer,
+  pressButton,
+  refuse,
+  renderScreen,
+  respondWithFile,
+} from '@test/index';
 
 import { CaseScreen } from './CaseScreen';
 
@@ -15,7 +22,9 @@ const PASSPORT_CASE = {
 async function openCase(queues = { passports: [PASSPORT_CASE], reports: [], listings: [] }) {
   const server = createFakeServer()
     .on('GET /moderation/queues', queues)
-    .on('GET /moderation/passports/:id/image', () => respondWithFile({ base64: 'AAAA', mimeType: 'image/jpeg' }));
+    .on('GET /moderation/passports/:id/image', () =>
+      respondWithFile({ base64: 'AAAA', mimeType: 'image/jpeg' }),
+    );
   const view = await renderScreen(<CaseScreen caseId="case-1" />, { server });
   await advanceTime(100);
   await advanceTime(100);

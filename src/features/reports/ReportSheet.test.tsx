@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, createFakeServer, fillFields, pressButton, pressControl, refuse, renderScreen } from '@test/index';
+import {
+  advanceTime,
+  createFakeServer,
+  fillFields,
+  pressButton,
+  pressControl,
+  refuse,
+  renderScreen,
+} from '@test/index';
 
 import { ReportListingButton } from './ReportListingButton';
 

@@ -9,6 +9,7 @@ from soglia.accounts.models import User
 from soglia.alerts.decision_codes import ModerationAction
 from soglia.alerts.schemas import DecisionAlertPayload
 from soglia.alerts.service import create_decision_alert
+from soglia.chats.threads import invalidate_user_threads
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
 from soglia.core.errors import ApiError, NotFoundError
@@ -78,7 +79,8 @@ def lift_suspension(moderator_id: UUID, user_id: UUID, decision: DecisionRequest
         raise AlreadyDecidedError(user_id)
     options.validate_decision(decision, options.SUSPENSION_ACTIONS)
     user.suspended_at = None
-    invalidate_user_caches([user_id], "accounts", "chats")
+    invalidate_user_caches([user_id], "accounts")
+    invalidate_user_threads(user_id)
     _alert_user(user_id, decision)
     _log_decision(moderator_id, user_id, user_id, decision)
 
@@ -109,7 +111,8 @@ def _apply_decision(subject: User, listing: Listing | None, decision: DecisionRe
             reason = RemovalReason(str(decision.reason))
             listing_review.remove_listing(listing, reason, decision.note)
         _alert_user(subject.id, decision, listing.home)
-    invalidate_user_caches([subject.id], "accounts", "chats", "listings", "market")
+    invalidate_user_caches([subject.id], "accounts", "listings", "market")
+    invalidate_user_threads(subject.id)
 
 
 def _uphold_target_reports(moderator_id: UUID, report: Report) -> None:
