@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DecisionOption } from '@/api';
 import { ActionBar, Button, Page, Row, RowGroup, useGoBack } from '@/ui';
 
+import { ACTION_STYLES } from './actionStyles';
 import { DecisionSheet, type DecisionAction } from './DecisionSheet';
 import { HoldEvidence } from './ListingEvidence';
 import { PassportEvidence } from './PassportEvidence';
@@ -12,7 +13,6 @@ import { ReportEvidence } from './ReportEvidence';
 import { useDecideCase } from './useDecideCase';
 import { UserRow } from './UserRow';
 import { useUserName } from './useUserName';
-import { ACTION_STYLES } from './actionStyles';
 
 /** A case's options run from the most severe; the bar has the last ones, and rows have the rest. */
 const BAR_BUTTON_COUNT = 2;
