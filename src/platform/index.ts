@@ -3,9 +3,7 @@ export type { Cipher } from './cipher';
 export type { Connectivity } from './connectivity';
 export type { DatePickerProps } from './DatePicker';
 export type { FileSharer } from './fileSharer';
-export type { Haptics } from './haptics';
 export type { KeyValueStorage, StorageProvider } from './keyValueStorage';
-export type { LocationProvider, LocationResult } from './locationProvider';
 export type {
   LngLat,
   MapBounds,
@@ -18,7 +16,7 @@ export type {
 } from './mapSurface';
 export type { PdfPicker } from './pdfPicker';
 export type { PdfViewProps } from './PdfView';
-export type { PhotoPicker, PhotoResult, PhotoSource } from './photoPicker';
+export type { PhotoPicker, PhotoSource } from './photoPicker';
 export type { SecureStore } from './secureStore';
 export { ServicesContext, useServices, type Services } from './services';
 export type { PurchaseResult, StoreBilling, StorePurchase } from './storeBilling';

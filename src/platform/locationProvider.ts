@@ -4,7 +4,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-export type LocationResult =
+type LocationResult =
   { status: 'located'; lat: number; lng: number } | { status: 'denied' | 'unavailable' };
 
 export interface LocationProvider {

@@ -12,8 +12,7 @@ import type { FileContent } from './uploadEncoder';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-export type PhotoResult =
-  { status: 'picked'; photo: FileContent } | { status: 'cancelled' | 'denied' };
+type PhotoResult = { status: 'picked'; photo: FileContent } | { status: 'cancelled' | 'denied' };
 
 export interface PhotoPicker {
   /** Returns an upright JPEG, whatever the source format, and leaves no copy on disk. */

@@ -33,7 +33,7 @@ export { Skeleton, SkeletonGroup } from './Skeleton';
 export { StatusStripLayout } from './StatusStripLayout';
 export { StepBar } from './StepBar';
 export { Text } from './Text';
-export { TextField, type TextFieldProps } from './TextField';
+export { TextField } from './TextField';
 export { ToastProvider, useShowToast } from './Toast';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';

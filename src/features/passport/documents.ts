@@ -1,7 +1,7 @@
 import type { IdentityDocumentType } from '@/api';
 import type { FileContent } from '@/platform';
 
-export type ImageKind = 'front' | 'back' | 'selfie';
+type ImageKind = 'front' | 'back' | 'selfie';
 export type Photos = Partial<Record<ImageKind, FileContent>>;
 
 export interface CaptureStep {
