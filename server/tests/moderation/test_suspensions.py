@@ -1,8 +1,17 @@
+from io import BytesIO
+from zipfile import ZipFile
+
 import pytest
 
 from tests.support.chats import open_chat, post_message, send_message
+from tests.support.database import dump_rows
 from tests.support.listings import post_listing_action
-from tests.support.moderation import decide_oldest_case, post_decision, post_report
+from tests.support.moderation import (
+    decide_oldest_case,
+    list_audit_entries,
+    post_decision,
+    post_report,
+)
 from tests.support.vault import build_share_body, create_document, set_up_vault
 
 
@@ -61,3 +70,26 @@ def test_lifted_suspension_allows_publishing(moderator, suspended_seller, listin
     post_decision(moderator, "suspensions", case, "lift_suspension", reason="moderator_error")
 
     assert post_listing_action(suspended_seller, listing, "publish")["status"] == "active"
+
+
+def test_suspended_user_exports_their_data(suspended_seller, listing):
+    archive = ZipFile(BytesIO(suspended_seller.get("/me/export").data))
+
+    assert listing["homeId"] in archive.read("records/homes.json").decode()
+
+
+def test_suspended_user_deletes_their_account(app, suspended_seller):
+    response = suspended_seller.delete("/me")
+
+    assert response.status_code == 204
+    assert [row for row in dump_rows(app) if str(suspended_seller.user_id) in row] == []
+
+
+def test_lifted_suspension_leaves_no_user_id_after_deletion(app, moderator, suspended_seller):
+    [case] = moderator.get("/moderation/suspensions").json["items"]
+    post_decision(moderator, "suspensions", case, "lift_suspension", reason="moderator_error")
+
+    suspended_seller.delete("/me")
+
+    assert list_audit_entries(moderator)[0]["action"] == "lift_suspension"
+    assert [row for row in dump_rows(app) if str(suspended_seller.user_id) in row] == []

@@ -13,6 +13,7 @@ from soglia.chats.threads import leave_threads
 from soglia.core.database import db
 from soglia.homes.models import Home
 from soglia.homes.service import delete_home
+from soglia.moderation.anonymization import anonymize_moderation_records
 from soglia.passports.service import delete_submission
 
 
@@ -24,6 +25,7 @@ def delete_user(user: User) -> None:
     _delete_homes(user.id)
     delete_submission(user.id)
     anonymize_codes(user)
+    anonymize_moderation_records(user.id)
     for device in list_devices(user):
         revoke_session(device.id)
     db.session.execute(delete(User).filter_by(id=user.id))

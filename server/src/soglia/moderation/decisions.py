@@ -82,7 +82,7 @@ def lift_suspension(moderator_id: UUID, user_id: UUID, decision: DecisionRequest
     invalidate_user_caches([user_id], "accounts")
     invalidate_user_threads(user_id)
     _alert_user(user_id, decision)
-    _log_decision(moderator_id, user_id, user_id, decision)
+    _log_decision(moderator_id, user_id, None, decision)
 
 
 def _lock_subject(moderator_id: UUID, subject_ids: Select[UUID], case_id: UUID) -> UUID:
@@ -141,7 +141,7 @@ def _alert_user(user_id: UUID, decision: DecisionRequest, home: Home | None = No
 
 
 def _log_decision(
-    moderator_id: UUID, subject_id: UUID, case_id: UUID, decision: DecisionRequest
+    moderator_id: UUID, subject_id: UUID, case_id: UUID | None, decision: DecisionRequest
 ) -> None:
     db.session.add(
         AuditEntry(

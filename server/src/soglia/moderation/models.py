@@ -75,7 +75,10 @@ Index(
 
 
 class AuditEntry(Base):
-    """Append-only. `case_id` is the submission, listing, report or user that was acted on."""
+    """Append-only, except that account deletion clears user ids, `case_id` and `note`.
+
+    `case_id` is the submission, listing or report that was acted on; null for a lifted suspension.
+    """
 
     __tablename__ = "audit_entries"
 
@@ -86,7 +89,7 @@ class AuditEntry(Base):
     subject_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(User.id, ondelete="SET NULL"), index=True
     )
-    case_id: Mapped[UUID]
+    case_id: Mapped[UUID | None]
     action: Mapped[ModerationAction]
     reason: Mapped[DecisionReason | None]
     note: Mapped[str | None]
