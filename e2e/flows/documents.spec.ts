@@ -4,7 +4,8 @@ import type { Page } from '@playwright/test';
 
 import { renderBillFile } from '../support/billFiles';
 import { createBill } from '../support/bills';
-import { buildPdfFile, chooseFile, importDocument } from '../support/documents';
+import { buildPdfFile, importDocument } from '../support/documents';
+import { chooseFile } from '../support/fileDialog';
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 import { confirmRecoveryCode, setUpVault } from '../support/vault';

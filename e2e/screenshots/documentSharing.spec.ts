@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { english } from '../../src/i18n/en';
 import { italian } from '../../src/i18n/it';
 import { sendChatMessage } from '../support/chats';
-import { buildPdfFile, importDocument } from '../support/documents';
+import { buildPdfFile, importDocument, waitForPdfViewer } from '../support/documents';
 import { openBuyerApp, test } from '../support/documentSharing';
 import { expect } from '../support/fixtures';
 import { confirmRecoveryCode, setUpVault } from '../support/vault';
@@ -48,6 +48,7 @@ test('sharing, opening and revoking', async ({ page, chat, locale, translate, sa
   await buyerPage.getByRole('button', { name: documentName }).click();
   await confirmRecoveryCode(buyerPage);
   await expect(buyerPage.getByRole('document', { name: documentName })).toBeVisible();
+  await waitForPdfViewer(buyerPage);
   await saveScreenshot('sharing-viewer', buyerPage);
 
   await page.getByText(translate('documentSharing:revoke.action')).click();

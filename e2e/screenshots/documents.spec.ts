@@ -1,12 +1,11 @@
 import { english } from '../../src/i18n/en';
 import { italian } from '../../src/i18n/it';
 import { renderBillFile } from '../support/billFiles';
-import { buildPdfFile, chooseFile, importDocument } from '../support/documents';
+import { buildPdfFile, importDocument, waitForPdfViewer } from '../support/documents';
+import { chooseFile } from '../support/fileDialog';
 import { test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 import { setUpVault } from '../support/vault';
-
-const PDF_VIEWER_STARTUP_MS = 4000;
 
 test('documents', async ({ page, account, locale, translate, saveScreenshot }) => {
   test.slow();
@@ -38,7 +37,7 @@ test('documents', async ({ page, account, locale, translate, saveScreenshot }) =
   await getButton(texts.form.submit).click();
   await getButton(texts.types.deed).click();
   await page.getByRole('document', { name: texts.types.deed }).waitFor();
-  await page.waitForTimeout(PDF_VIEWER_STARTUP_MS);
+  await waitForPdfViewer(page);
   await saveScreenshot('documents-05-pdf');
 
   await getButton(translate('common:back')).click();

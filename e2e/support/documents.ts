@@ -1,7 +1,10 @@
 import { PDFDocument, rgb } from '@cantoo/pdf-lib';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { chooseFile } from './fileDialog';
 import { english } from '../../src/i18n/en';
+
+const PDF_VIEWER_STARTUP_MS = 4000;
 
 interface PickedFile {
   name: string;
@@ -32,13 +35,6 @@ export async function buildPdfFile(heading: string, pageCount = 1): Promise<Pick
   };
 }
 
-/** Presses `sourceButton`, and answers the file dialog with `file`. */
-export async function chooseFile(sourceButton: Locator, file: PickedFile) {
-  const fileChooserPromise = sourceButton.page().waitForEvent('filechooser');
-  await sourceButton.click();
-  await (await fileChooserPromise).setFiles(file);
-}
-
 /** Imports `file` from the open Documents section of a ready vault. Its title is the type's name. */
 export async function importDocument(
   page: Page,
@@ -53,4 +49,9 @@ export async function importDocument(
   await page.getByRole('radio', { name: texts.types[type], exact: true }).click();
   await getButton(texts.form.submit).click();
   await page.waitForURL(/section=documents/);
+}
+
+/** Delays a screenshot, since Chromium's PDF viewer emits no event when it has rendered a page. */
+export async function waitForPdfViewer(page: Page) {
+  await page.waitForTimeout(PDF_VIEWER_STARTUP_MS);
 }
