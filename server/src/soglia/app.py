@@ -53,14 +53,18 @@ from soglia.listings.publication import listing_price_cut, listing_published
 from soglia.maps import routes as maps_routes
 from soglia.market import routes as market_routes
 from soglia.moderation import routes as moderation_routes
+from soglia.neighbourhoods import routes as neighbourhoods_routes
 from soglia.passports import routes as passports_routes
 from soglia.passports.tasks import schedule_image_deletion
+from soglia.price_checks import routes as price_checks_routes
 from soglia.renovation import routes as renovation_routes
+from soglia.sales import routes as sales_routes
 from soglia.taxes import routes as taxes_routes
 from soglia.value_watch import commands as value_watch_commands
 from soglia.value_watch.tasks import schedule_daily_check
 from soglia.vault import routes as vault_routes
 from soglia.vault.documents import delete_home_documents
+from soglia.visits import routes as visits_routes
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 
@@ -90,11 +94,15 @@ BLUEPRINTS = (
     maps_routes.blueprint,
     market_routes.blueprint,
     moderation_routes.blueprint,
+    neighbourhoods_routes.blueprint,
     passports_routes.blueprint,
+    price_checks_routes.blueprint,
     renovation_routes.blueprint,
+    sales_routes.blueprint,
     taxes_routes.blueprint,
     value_watch_commands.blueprint,
     vault_routes.blueprint,
+    visits_routes.blueprint,
 )
 
 

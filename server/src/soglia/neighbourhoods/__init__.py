@@ -1,0 +1,1 @@
+"""The neighbourhood report: prices, rents and amenities around a point."""

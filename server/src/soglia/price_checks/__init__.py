@@ -1,0 +1,1 @@
+"""The free estimate and verdict for a home that is advertised elsewhere."""

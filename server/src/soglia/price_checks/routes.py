@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("price_checks", __name__)

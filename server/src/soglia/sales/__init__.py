@@ -1,0 +1,1 @@
+"""Offers, and the sale that follows an accepted one."""

@@ -1,0 +1,1 @@
+"""Visits that the two sides of a chat arrange."""
