@@ -1,0 +1,1 @@
+export { getNeighbourhoodHref } from './hrefs';
