@@ -12,6 +12,8 @@ export function buildMessage(sequenceNumber, fields = {}) {
     body: `Text ${sequenceNumber}`,
     share: null,
     warning: null,
+    event: null,
+    subjectId: null,
     sentAt: '2026-03-16T12:00:00Z',
     ...fields,
   };

@@ -2352,7 +2352,20 @@ export type ChatCounterpart = {
   isVerified: boolean;
   publicKey: string | null;
 };
-export type MessageKind = "text" | "document" | "deleted";
+export type ChatEvent =
+  | "visit_proposed"
+  | "visit_confirmed"
+  | "visit_rescheduled"
+  | "visit_cancelled"
+  | "offer_made"
+  | "offer_countered"
+  | "offer_accepted"
+  | "offer_declined"
+  | "offer_withdrawn"
+  | "sale_advanced"
+  | "sale_completed"
+  | "sale_cancelled";
+export type MessageKind = "text" | "document" | "event" | "deleted";
 export type DocumentMimeType = "application/pdf" | "image/jpeg" | "image/png";
 export type ShareStatus = "active" | "expired" | "revoked";
 export type DocumentType =
@@ -2382,12 +2395,14 @@ export type ShareResponse = {
 export type PaymentWarning = "iban" | "deposit";
 export type ChatMessageResponse = {
   body: string;
+  event: ChatEvent | null;
   id: string;
   kind: MessageKind;
   senderId: string | null;
   sentAt: string;
   sequenceNumber: number;
   share: ShareResponse | null;
+  subjectId: string | null;
   threadId: string;
   warning: PaymentWarning | null;
 };

@@ -20,7 +20,25 @@ class MessageKind(StrEnum):
 
     TEXT = auto()
     DOCUMENT = auto()
+    EVENT = auto()
     DELETED = auto()
+
+
+class ChatEvent(StrEnum):
+    """What the sender of an event message did to the visit, offer or sale `subject_id`."""
+
+    VISIT_PROPOSED = auto()
+    VISIT_CONFIRMED = auto()
+    VISIT_RESCHEDULED = auto()
+    VISIT_CANCELLED = auto()
+    OFFER_MADE = auto()
+    OFFER_COUNTERED = auto()
+    OFFER_ACCEPTED = auto()
+    OFFER_DECLINED = auto()
+    OFFER_WITHDRAWN = auto()
+    SALE_ADVANCED = auto()
+    SALE_COMPLETED = auto()
+    SALE_CANCELLED = auto()
 
 
 class ChatThread(Base):
@@ -105,6 +123,8 @@ class ChatMessage(Base):
         ForeignKey(DocumentShare.id, ondelete="SET NULL"), index=True
     )
     warning: Mapped[PaymentWarning | None]
+    event: Mapped[ChatEvent | None]
+    subject_id: Mapped[UUID | None]
     sent_at: Mapped[datetime]
 
     share: Mapped[DocumentShare | None] = relationship(lazy="joined")

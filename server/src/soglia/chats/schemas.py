@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from soglia.chats.models import MessageKind
+from soglia.chats.models import ChatEvent, MessageKind
 from soglia.chats.payment_warnings import PaymentWarning
 from soglia.chats.permissions import ReadOnlyReason
 from soglia.core.pagination import PageQuery, PageResponse
@@ -40,7 +40,10 @@ class ChatMessageQuery(PageQuery):
 
 
 class ChatMessageResponse(ResponseSchema):
-    """`senderId` is null once the sender's account is deleted, and `share` once either one is."""
+    """`senderId` is null once the sender's account is deleted, and `share` once either one is.
+
+    Only an `event` message has `event` and `subjectId`, the id of its visit, offer or sale.
+    """
 
     id: UUID
     thread_id: UUID
@@ -50,6 +53,8 @@ class ChatMessageResponse(ResponseSchema):
     body: str
     share: ShareResponse | None
     warning: PaymentWarning | None
+    event: ChatEvent | None
+    subject_id: UUID | None
     sent_at: datetime
 
 

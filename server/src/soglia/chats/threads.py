@@ -83,7 +83,14 @@ def leave_threads(user_id: UUID) -> None:
     db.session.execute(
         update(ChatMessage)
         .filter_by(sender_id=user_id)
-        .values(kind=MessageKind.DELETED, body="", share_id=None, warning=None)
+        .values(
+            kind=MessageKind.DELETED,
+            body="",
+            share_id=None,
+            warning=None,
+            event=None,
+            subject_id=None,
+        )
     )
     invalidate_user_threads(user_id)
     db.session.execute(

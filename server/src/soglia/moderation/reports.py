@@ -49,7 +49,8 @@ def _capture_message(reporter_id: UUID, message_id: UUID) -> tuple[UUID, ReportS
         .join(ChatParticipant, ChatParticipant.thread_id == ChatMessage.thread_id)
         .where(ChatMessage.id == message_id, ChatParticipant.user_id == reporter_id)
     )
-    if message is None or message.sender_id is None:
+    # An event message contains nothing that its sender wrote.
+    if message is None or message.sender_id is None or message.event is not None:
         raise NotFoundError("Message", message_id)
     return message.sender_id, ReportSnapshot(
         text=message.body,
