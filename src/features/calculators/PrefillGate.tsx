@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Page, Skeleton, SkeletonGroup } from '@/ui';
 
-import { usePrefill, type Prefill, type PrefillParams } from './usePrefill';
+import { usePrefill, type Prefill } from './usePrefill';
 
 interface PrefillGateProps {
   title: string;
@@ -29,6 +29,6 @@ function InitialPrefillGate({ title, children }: PrefillGateProps): ReactElement
 
 /** Renders `children` once the route's home or listing has loaded or failed to load. */
 export function PrefillGate(props: PrefillGateProps): ReactElement {
-  const { homeId, listingId } = useLocalSearchParams<PrefillParams>();
-  return <InitialPrefillGate key={listingId ?? homeId} {...props} />;
+  const { homeId, listingId, price } = useLocalSearchParams();
+  return <InitialPrefillGate key={String(listingId ?? homeId ?? price)} {...props} />;
 }
