@@ -75,6 +75,7 @@ export function createFakeServices({
       getEnrollment: jest.fn(async () => 'face'),
       authenticate: jest.fn(async () => 'authenticated'),
     },
+    calendar: { openEventDialog: jest.fn(async () => 'opened') },
     cipher: nodeCipher,
     connectivity,
     DatePicker: FakeDatePicker,
@@ -83,6 +84,7 @@ export function createFakeServices({
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     httpAdapter: (config) =>
       connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),
+    links: { shareRoute: jest.fn(async () => {}), openDirections: jest.fn(async () => {}) },
     locationProvider: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
     MapSurface: createFakeMapSurface(),
     offlineMaps: { downloadRegion: jest.fn(async () => {}) },

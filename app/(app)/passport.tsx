@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PassportScreen } from '@/features/passport';
+import { PassportScreen, type ChatIntent } from '@/features/passport';
 
 export default function PassportPage(): ReactElement {
-  const { listingId } = useLocalSearchParams<{ listingId?: string }>();
-  return <PassportScreen listingId={listingId} />;
+  const { listingId, intent } = useLocalSearchParams<{ listingId?: string; intent?: ChatIntent }>();
+  return <PassportScreen listingId={listingId} intent={intent} />;
 }

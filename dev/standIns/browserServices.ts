@@ -7,10 +7,12 @@ import { deviceLocationProvider } from '@/platform/locationProvider';
 import { createSocketFactory } from '@/platform/socketFactory';
 
 import { browserBiometrics } from './biometrics';
+import { browserCalendar } from './calendar';
 import { webCryptoCipher } from './cipher';
 import { browserConnectivity } from './connectivity';
 import { BrowserDatePicker } from './DatePicker';
 import { browserFileSharer } from './fileSharer';
+import { browserLinks } from './links';
 import { browserPdfPicker } from './pdfPicker';
 import { BrowserPdfView } from './PdfView';
 import { browserPhotoPicker } from './photoPicker';
@@ -30,6 +32,7 @@ export function createBrowserServices(): Services {
     apiUrl,
     deviceName: 'Browser preview',
     biometrics: browserBiometrics,
+    calendar: browserCalendar,
     cipher: webCryptoCipher,
     connectivity: browserConnectivity,
     DatePicker: BrowserDatePicker,
@@ -37,6 +40,7 @@ export function createBrowserServices(): Services {
     fileStorageProvider: browserStorageProvider,
     haptics: { playImpact: noop, playSuccess: noop },
     httpAdapter: getAdapter('xhr'),
+    links: browserLinks,
     locationProvider: deviceLocationProvider,
     MapSurface: LazyMapSurface,
     offlineMaps: { downloadRegion: () => Promise.resolve() },

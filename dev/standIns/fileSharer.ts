@@ -2,7 +2,7 @@ import type { FileSharer } from '@/platform';
 
 import { createBlob } from './blob';
 
-function downloadBlob(blob: Blob, fileName: string): void {
+export function downloadBlob(blob: Blob, fileName: string): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);
   link.download = fileName;

@@ -13,6 +13,10 @@ export interface DateFormatter {
   formatDate: (date: Optional<string>) => string;
   /** As `formatDate`, without the year: `1 Mar`. */
   formatDayAndMonth: (date: Optional<string>) => string;
+  /** `Sun` */
+  formatWeekday: (date: Optional<string>) => string;
+  /** `Sun 1 Mar` */
+  formatWeekdayAndDate: (date: Optional<string>) => string;
   /** `2026-03` or `2026-03-01` is `March 2026`. */
   formatMonth: (month: Optional<string>) => string;
   /** `March` */
@@ -61,6 +65,8 @@ export function createDateFormatter(language: Language): DateFormatter {
   return {
     formatDate: createPatternFormatter('D MMM YYYY'),
     formatDayAndMonth: createPatternFormatter('D MMM'),
+    formatWeekday: createPatternFormatter('ddd'),
+    formatWeekdayAndDate: createPatternFormatter('ddd D MMM'),
     formatMonth: createPatternFormatter('MMMM YYYY'),
     formatMonthName: createPatternFormatter('MMMM'),
     formatShortMonth: createPatternFormatter('MMM YYYY'),

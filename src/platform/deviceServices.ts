@@ -3,6 +3,7 @@ import { modelName } from 'expo-device';
 import { lazy } from 'react';
 
 import { deviceBiometrics } from './biometrics';
+import { deviceCalendar } from './calendar';
 import { deviceCipher } from './cipher';
 import { createDeviceConnectivity } from './connectivity';
 import { DeviceDatePicker } from './DatePicker';
@@ -10,6 +11,7 @@ import { createDeviceFileSharer } from './fileSharer';
 import { deviceFileStorageProvider } from './fileStorage';
 import { deviceHaptics } from './haptics';
 import { createEncryptedStorageProvider } from './keyValueStorage';
+import { deviceLinks } from './links';
 import { deviceLocationProvider } from './locationProvider';
 import { deviceOfflineMaps } from './offlineMaps';
 import { devicePdfPicker } from './pdfPicker';
@@ -35,6 +37,7 @@ export function createDeviceServices(): Services {
     apiUrl,
     deviceName: modelName,
     biometrics: deviceBiometrics,
+    calendar: deviceCalendar,
     cipher: deviceCipher,
     connectivity: createDeviceConnectivity(apiUrl),
     DatePicker: DeviceDatePicker,
@@ -42,6 +45,7 @@ export function createDeviceServices(): Services {
     fileStorageProvider: deviceFileStorageProvider,
     haptics: deviceHaptics,
     httpAdapter: getAdapter('xhr'),
+    links: deviceLinks,
     locationProvider: deviceLocationProvider,
     MapSurface: DeviceMapSurface,
     offlineMaps: deviceOfflineMaps,

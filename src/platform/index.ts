@@ -1,9 +1,11 @@
 export type { BiometricEnrollment, Biometrics } from './biometrics';
+export type { Calendar } from './calendar';
 export type { Cipher } from './cipher';
 export type { Connectivity } from './connectivity';
 export type { DatePickerProps } from './DatePicker';
 export type { FileSharer } from './fileSharer';
 export type { KeyValueStorage, StorageProvider } from './keyValueStorage';
+export type { Links } from './links';
 export type {
   LngLat,
   MapBounds,

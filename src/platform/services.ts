@@ -2,12 +2,14 @@ import type { AxiosAdapter } from 'axios';
 import { type ComponentType, createContext, use } from 'react';
 
 import type { Biometrics } from './biometrics';
+import type { Calendar } from './calendar';
 import type { Cipher } from './cipher';
 import type { Connectivity } from './connectivity';
 import type { DatePickerProps } from './DatePicker';
 import type { FileSharer } from './fileSharer';
 import type { Haptics } from './haptics';
 import type { StorageProvider } from './keyValueStorage';
+import type { Links } from './links';
 import type { LocationProvider } from './locationProvider';
 import type { MapSurfaceProps } from './mapSurface';
 import type { OfflineMaps } from './offlineMaps';
@@ -25,6 +27,7 @@ export interface Services {
   apiUrl: string;
   deviceName: string | null;
   biometrics: Biometrics;
+  calendar: Calendar;
   cipher: Cipher;
   connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
@@ -32,6 +35,7 @@ export interface Services {
   fileStorageProvider: StorageProvider;
   haptics: Haptics;
   httpAdapter: AxiosAdapter;
+  links: Links;
   locationProvider: LocationProvider;
   MapSurface: ComponentType<MapSurfaceProps>;
   offlineMaps: OfflineMaps;

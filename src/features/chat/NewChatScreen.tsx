@@ -2,13 +2,18 @@ import { Redirect } from 'expo-router';
 import { useCallback, useEffect, type ReactElement } from 'react';
 
 import { toApiError, useOpenChatMutation } from '@/api';
-import { getPassportHref } from '@/features/passport';
+import { getPassportHref, type ChatIntent } from '@/features/passport';
 
 import { ThreadFallback } from './ThreadFallback';
 import { useInboxRow } from './useInbox';
 
+interface NewChatScreenProps {
+  listingId: string;
+  intent?: ChatIntent;
+}
+
 /** Opens the user's thread about `listingId`, and replaces itself with it. */
-export function NewChatScreen({ listingId }: { listingId: string }): ReactElement {
+export function NewChatScreen({ listingId, intent }: NewChatScreenProps): ReactElement {
   const cachedChat = useInboxRow({ listingId, role: 'buyer' });
   const [openChat, { data: chat = cachedChat, error }] = useOpenChatMutation();
   const isCached = cachedChat !== undefined;
@@ -21,8 +26,8 @@ export function NewChatScreen({ listingId }: { listingId: string }): ReactElemen
     if (!isCached) requestChat();
   }, [isCached, requestChat]);
 
-  if (chat) return <Redirect href={`/chats/${chat.id}`} />;
+  if (chat) return <Redirect href={`/chats/${chat.id}${intent ? `?intent=${intent}` : ''}`} />;
   if (toApiError(error).code === 'passport_required')
-    return <Redirect href={getPassportHref(listingId)} />;
+    return <Redirect href={getPassportHref(listingId, intent)} />;
   return <ThreadFallback error={error} onRetry={requestChat} />;
 }

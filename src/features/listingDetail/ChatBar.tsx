@@ -9,14 +9,20 @@ import { ActionBar, Button } from '@/ui';
 export function ChatBar({ listingId }: { listingId: string }): ReactElement {
   const { t } = useTranslation('listing');
   const status = useGetAccountQuery().data?.passportStatus;
-  const href = status === 'verified' ? getNewChatHref(listingId) : getPassportHref(listingId);
+  const getHref = status === 'verified' ? getNewChatHref : getPassportHref;
   return (
     <ActionBar caption={t(`chat.requirement.${status ?? 'unknown'}`)}>
       <Button
-        className="flex-1"
+        className="shrink"
+        variant="secondary"
+        label={t('chat.bookVisit')}
+        onPress={() => router.navigate(getHref(listingId, 'visit'))}
+      />
+      <Button
+        className="grow"
         icon="chatbubble"
         label={t('chat.open')}
-        onPress={() => router.navigate(href)}
+        onPress={() => router.navigate(getHref(listingId))}
       />
     </ActionBar>
   );

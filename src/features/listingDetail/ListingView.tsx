@@ -12,6 +12,7 @@ import { ActionBar, Button, Notice } from '@/ui';
 
 import { ChatBar } from './ChatBar';
 import { HeroLayout } from './HeroLayout';
+import { ShareButton } from './ShareButton';
 
 interface ListingViewProps {
   listing: Listing;
@@ -56,16 +57,27 @@ export function ListingView({
   const [isMatchSheetOpen, setIsMatchSheetOpen] = useState(false);
   const isOwn = detail?.isOwn ?? false;
   const isAvailableToBuy = !isOwn && listing.status === 'active';
+  const price = formatEuros(listing.priceEur);
+  const subtitle = `${getTitle(listing)} · ${listing.zoneName}`;
 
   return (
     <HeroLayout
       parentHref={parentHref}
-      title={formatEuros(listing.priceEur)}
-      subtitle={`${getTitle(listing)} · ${listing.zoneName}`}
+      title={price}
+      subtitle={subtitle}
       hero={<ListingGallery listing={listing} />}
-      renderTrailing={(variant) =>
-        !isOwn && <FavouriteButton listing={listing} variant={variant} />
-      }
+      renderTrailing={(variant) => (
+        <>
+          {listing.status === 'active' && (
+            <ShareButton
+              listingId={listing.id}
+              summary={`${subtitle} · ${price}`}
+              variant={variant}
+            />
+          )}
+          {!isOwn && <FavouriteButton listing={listing} variant={variant} />}
+        </>
+      )}
       onRefresh={onRefresh}
       footer={
         isOwn ? (

@@ -1,5 +1,3 @@
-import type { Href } from 'expo-router';
-
-export function getListingHref(listingId: string): Href {
+export function getListingHref(listingId: string): `/listings/${string}` {
   return `/listings/${listingId}`;
 }

@@ -6,7 +6,7 @@ import { RequestErrorView, useGetPassportQuery, type PassportResponse } from '@/
 import { ActionBar, Button, Skeleton, SkeletonGroup } from '@/ui';
 
 import { CaptureFlow } from './CaptureFlow';
-import { getNewChatHref } from './hrefs';
+import { getNewChatHref, type ChatIntent } from './hrefs';
 import { PassportCard } from './PassportCard';
 import { Heading, PassportPage } from './PassportPage';
 import { StatusDetails } from './StatusDetails';
@@ -73,13 +73,18 @@ function PassportView({
   );
 }
 
+interface PassportScreenProps {
+  listingId?: string;
+  intent?: ChatIntent;
+}
+
 /** With `listingId`, the screen is replaced by that listing's chat once the user is verified. */
-export function PassportScreen({ listingId }: { listingId?: string }): ReactElement {
+export function PassportScreen({ listingId, intent }: PassportScreenProps): ReactElement {
   const { t } = useTranslation('passport');
   const { data: passport, error, isFetching, refetch } = useGetPassportQuery();
 
   if (passport?.status === 'verified' && listingId)
-    return <Redirect href={getNewChatHref(listingId)} />;
+    return <Redirect href={getNewChatHref(listingId, intent)} />;
   if (passport) {
     return (
       <PassportView

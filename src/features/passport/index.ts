@@ -1,3 +1,3 @@
-export { getNewChatHref, getPassportHref } from './hrefs';
+export { getNewChatHref, getPassportHref, type ChatIntent } from './hrefs';
 export { PassportRow } from './PassportRow';
 export { PassportScreen } from './PassportScreen';
