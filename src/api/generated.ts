@@ -9,6 +9,7 @@ export const addTagTypes = [
   "alerts",
   "accounts",
   "chats",
+  "visits",
   "cities",
   "coins",
   "billing",
@@ -287,6 +288,54 @@ const injectedRtkApi = api
           invalidatesTags: ["chats"],
         },
       ),
+      listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/visits`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["visits"],
+      }),
+      proposeVisit: build.mutation<ProposeVisitApiResponse, ProposeVisitApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/chats/${queryArg.threadId}/visits`,
+            method: "POST",
+            body: queryArg.proposeVisitRequest,
+          }),
+          invalidatesTags: ["visits"],
+        },
+      ),
+      cancelVisit: build.mutation<CancelVisitApiResponse, CancelVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/visits/${queryArg.visitId}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      confirmVisit: build.mutation<ConfirmVisitApiResponse, ConfirmVisitApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/chats/${queryArg.threadId}/visits/${queryArg.visitId}/confirm`,
+            method: "POST",
+            body: queryArg.confirmVisitRequest,
+          }),
+          invalidatesTags: ["visits"],
+        },
+      ),
+      rescheduleVisit: build.mutation<
+        RescheduleVisitApiResponse,
+        RescheduleVisitApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/visits/${queryArg.visitId}/reschedule`,
+          method: "POST",
+          body: queryArg.proposeVisitRequest,
+        }),
+        invalidatesTags: ["visits"],
+      }),
       listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
         query: () => ({ url: `/cities` }),
         providesTags: ["cities"],
@@ -1345,6 +1394,35 @@ export type MarkChatReadApiResponse = unknown;
 export type MarkChatReadApiArg = {
   threadId: string;
   markChatReadRequest: MarkChatReadRequest;
+};
+export type ListVisitsApiResponse = /** status 200 OK */ VisitPage;
+export type ListVisitsApiArg = {
+  threadId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ProposeVisitApiResponse = /** status 201 Created */ VisitResponse;
+export type ProposeVisitApiArg = {
+  threadId: string;
+  proposeVisitRequest: ProposeVisitRequest;
+};
+export type CancelVisitApiResponse = /** status 200 OK */ VisitResponse;
+export type CancelVisitApiArg = {
+  threadId: string;
+  visitId: string;
+};
+export type ConfirmVisitApiResponse = /** status 200 OK */ VisitResponse;
+export type ConfirmVisitApiArg = {
+  threadId: string;
+  visitId: string;
+  confirmVisitRequest: ConfirmVisitRequest;
+};
+export type RescheduleVisitApiResponse =
+  /** status 201 Created */ VisitResponse;
+export type RescheduleVisitApiArg = {
+  threadId: string;
+  visitId: string;
+  proposeVisitRequest: ProposeVisitRequest;
 };
 export type ListCitiesApiResponse = /** status 200 OK */ CityList;
 export type ListCitiesApiArg = void;
@@ -2454,6 +2532,40 @@ export type SendMessageRequest = {
 export type MarkChatReadRequest = {
   sequenceNumber: number;
 };
+export type VisitLocation = {
+  address: string;
+  lat: number | null;
+  lng: number | null;
+};
+export type VisitStatus =
+  | "proposed"
+  | "confirmed"
+  | "rescheduled"
+  | "cancelled"
+  | "expired"
+  | "completed";
+export type VisitResponse = {
+  createdAt: string;
+  endsAt: string | null;
+  id: string;
+  location: VisitLocation | null;
+  proposedTimes: string[];
+  proposerId: string;
+  startsAt: string | null;
+  status: VisitStatus;
+  threadId: string;
+};
+export type VisitPage = {
+  items: VisitResponse[];
+  nextCursor: string | null;
+};
+export type ProposeVisitRequest = {
+  id: string;
+  times: string[];
+};
+export type ConfirmVisitRequest = {
+  startsAt: string;
+};
 export type CityBounds = {
   east: number;
   north: number;
@@ -3554,6 +3666,12 @@ export const {
   useLazyListChatMessagesQuery,
   useSendChatMessageMutation,
   useMarkChatReadMutation,
+  useListVisitsQuery,
+  useLazyListVisitsQuery,
+  useProposeVisitMutation,
+  useCancelVisitMutation,
+  useConfirmVisitMutation,
+  useRescheduleVisitMutation,
   useListCitiesQuery,
   useLazyListCitiesQuery,
   useGetWalletQuery,

@@ -15,6 +15,7 @@ from tests.support.populated_account import (
     build_photo_form,
 )
 from tests.support.vault import generate_key
+from tests.support.visits import build_proposal_body, get_future_time
 
 CONSTANT_PATH_PARAMETERS = {
     "city_id": "H501",
@@ -132,6 +133,9 @@ def _build_bodies(ids, public_key):
         },
         "update_document": {"title": "Atto"},
         "upload_document_content": photo,
+        "propose_visit": build_proposal_body(),
+        "reschedule_visit": build_proposal_body(),
+        "confirm_visit": {"startsAt": get_future_time()},
         "open_chat": {"listingId": ids["listing_id"]},
         "send_chat_message": {"id": ids["message_id"], "body": "Buongiorno"},
         "mark_chat_read": {"sequenceNumber": 1},

@@ -24,6 +24,7 @@ from tests.support.moderation import post_report
 from tests.support.passports import submit_passport
 from tests.support.renovation import WHOLE_HOME
 from tests.support.vault import build_share_body, create_document, set_up_vault
+from tests.support.visits import propose_visit
 
 PRIVATE_TEXT = "riservato"
 OWNER_EMAIL = f"{PRIVATE_TEXT}@example.com"
@@ -126,6 +127,7 @@ def _add_seller_records(owner, buyer, home, listing):
     post_report(buyer, "message", message["id"], note=BUYER_TEXT)
     return {
         "thread_id": chat["id"],
+        "visit_id": propose_visit(owner, chat)["id"],
         "message_id": message["id"],
         "document_id": document["id"],
         "share_id": message["share"]["id"],

@@ -15,12 +15,14 @@ from soglia.homes.models import Home
 from soglia.homes.service import delete_home
 from soglia.moderation.anonymization import anonymize_moderation_records
 from soglia.passports.service import delete_submission
+from soglia.visits.service import delete_user_visits
 
 
 def delete_user(user: User) -> None:
     # The row lock blocks new references to the user, whose files the cascade would leave behind.
     db.session.execute(select(User.id).filter_by(id=user.id).with_for_update())
     leave_threads(user.id)
+    delete_user_visits(user.id)
     _delete_favourites(user.id)
     _delete_homes(user.id)
     delete_submission(user.id)

@@ -23,6 +23,7 @@ from soglia.moderation.models import Report
 from soglia.passports.models import PassportSubmission
 from soglia.renovation.models import RenovationQuote
 from soglia.vault.models import Document, DocumentShare, VaultKeys
+from soglia.visits.models import Visit, build_participant_condition
 
 _OMITTED_COLUMNS: dict[type[Base], set[str]] = {
     AiJob: {"file_content", "idempotency_key", "request_digest"},
@@ -76,6 +77,7 @@ def _build_ownership_conditions(user_id: UUID) -> dict[type[Base], ColumnElement
         MatchProfile: MatchProfile.user_id == user_id,
         ChatThread: ChatThread.id.in_(select(ChatParticipant.thread_id).where(is_in_inbox)),
         ChatParticipant: is_in_inbox,
+        Visit: build_participant_condition(user_id),
         ChatMessage: ChatMessage.sender_id == user_id,
         UserBlock: UserBlock.blocker_id == user_id,
         Report: Report.reporter_id == user_id,
