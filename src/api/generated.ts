@@ -3540,6 +3540,19 @@ export type UpdateSavedSearchRequest = {
   alert?: boolean;
   name?: string;
 };
+export type AgencyFees = {
+  commissionPct: number;
+  source: string;
+  vatPct: number;
+  year: number;
+};
+export type CapitalGainsRules = {
+  flatRatePct: number;
+  source: string;
+  superbonusTaxableYears: number;
+  taxableYears: number;
+  year: number;
+};
 export type MunicipalImuRate = {
   cityId: string;
   mainResidenceRatePct: number;
@@ -3555,8 +3568,32 @@ export type ImuRules = {
   revaluationPct: number;
   source: string;
 };
+export type NotaryFees = {
+  loanDeedFee: number;
+  saleDeedFee: number;
+  source: string;
+  year: number;
+};
+export type PurchaseRates = {
+  cadastralMultiplier: number;
+  loanTaxRatePct: number;
+  registrationRatePct: number;
+};
+export type PurchaseRules = {
+  firstHome: PurchaseRates;
+  fixedTaxes: number;
+  luxuryCategories: string[];
+  minimumRegistrationTax: number;
+  otherHome: PurchaseRates;
+  source: string;
+  year: number;
+};
 export type TaxRates = {
+  agency: AgencyFees;
+  capitalGains: CapitalGainsRules;
   imu: ImuRules;
+  notary: NotaryFees;
+  purchase: PurchaseRules;
 };
 export type VaultKeysResponse = {
   publicKey: string | null;

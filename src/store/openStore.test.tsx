@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Text } from 'react-native';
 
-import { api, useGetAccountQuery } from '@/api';
+import { api, useGetAccountQuery, useGetTaxRatesQuery } from '@/api';
 import { i18n } from '@/i18n';
 import { ServicesContext } from '@/platform';
 import { HOME, launchApp, NEW_HOME, OTHER_USER, readStorageText } from '@test/dataLayer';
@@ -114,6 +114,23 @@ test('the files of storage version 0 open whole', async () => {
     rejectedEdits: [{ input: { areaM2: 5 } }],
     preferences: { theme: 'dark' },
   });
+});
+
+test('a cache of version 0 loses its incomplete tax rates and keeps the other queries', async () => {
+  const services = createFakeServices({ isOnline: false });
+  const queries = [
+    { endpointName: 'getAccount', value: TEST_USER },
+    { endpointName: 'getTaxRates', value: { imu: {} } },
+  ];
+  const cache = { ...storedFilesOfVersion0.cache['persist:cache'], api: JSON.stringify(queries) };
+  await writeStorage(services, 'cache', 'persist:cache', JSON.stringify(cache));
+
+  const { result } = await renderStoreHook(
+    () => ({ account: useGetAccountQuery().data, taxRates: useGetTaxRatesQuery().data }),
+    { services },
+  );
+
+  expect(result.current).toEqual({ account: TEST_USER, taxRates: undefined });
 });
 
 test('tokens are in no storage file', async () => {

@@ -1,5 +1,6 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import omit from 'lodash/omit';
+import omitBy from 'lodash/omitBy';
 import {
   createMigrate,
   createTransform,
@@ -22,8 +23,24 @@ import type { KeyValueStorage } from '@/platform';
 
 import { preferencesSlice } from './preferencesSlice';
 
+/** Creates a migration that drops the persisted responses of `endpointNames`, which are then refetched. */
+function createQueryEviction(endpointNames: string[]): MigrationManifest[string] {
+  return (state) => {
+    // `queriesTransform` has already converted the stored list to RTK Query's state.
+    const apiState = (state as Partial<RootState> | undefined)?.api;
+    if (!state || !apiState) return state;
+    const queries = omitBy(apiState.queries, (query) =>
+      endpointNames.includes(query?.endpointName ?? ''),
+    );
+    return { ...state, api: { ...apiState, queries } };
+  };
+}
+
 /** The entry `n` converts stored state from version `n - 1` to `n`, starting at 1. */
-const CACHE_MIGRATIONS: MigrationManifest = {};
+const CACHE_MIGRATIONS: MigrationManifest = {
+  // Version 0 of the tax rates has only the `imu` table.
+  1: createQueryEviction(['getTaxRates']),
+};
 const PREFERENCES_MIGRATIONS: MigrationManifest = {};
 
 const reducers = {

@@ -24,5 +24,56 @@ class ImuRules(ResponseSchema):
     municipal_rates: list[MunicipalImuRate]
 
 
+class SourcedTable(ResponseSchema):
+    """`year` is the last year for which the figures were checked against `source`."""
+
+    year: int
+    source: str
+
+
+class PurchaseRates(ResponseSchema):
+    """`cadastralMultiplier` converts cadastral income to the registration tax base."""
+
+    registration_rate_pct: float
+    cadastral_multiplier: float
+    loan_tax_rate_pct: float
+
+
+class PurchaseRules(SourcedTable):
+    """Taxes on a dwelling bought from a private seller."""
+
+    first_home: PurchaseRates
+    other_home: PurchaseRates
+    luxury_categories: list[str]
+    minimum_registration_tax: Euros
+    fixed_taxes: Euros
+
+
+class CapitalGainsRules(SourcedTable):
+    """The periods in which a private seller's gain is taxed, and the optional flat rate."""
+
+    flat_rate_pct: float
+    taxable_years: int
+    superbonus_taxable_years: int
+
+
+class NotaryFees(SourcedTable):
+    """Typical prices of the deeds."""
+
+    sale_deed_fee: Euros
+    loan_deed_fee: Euros
+
+
+class AgencyFees(SourcedTable):
+    """The typical commission that an estate agency charges each party, before VAT."""
+
+    commission_pct: float
+    vat_pct: float
+
+
 class TaxRates(ResponseSchema):
     imu: ImuRules
+    purchase: PurchaseRules
+    capital_gains: CapitalGainsRules
+    notary: NotaryFees
+    agency: AgencyFees

@@ -1,0 +1,2 @@
+export { getClosingCostsHref } from './hrefs';
+export { computePurchaseCosts, estimateAgencyFee } from './purchaseCosts';

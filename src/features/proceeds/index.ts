@@ -1,0 +1,1 @@
+export { getProceedsHref } from './hrefs';
