@@ -43,7 +43,10 @@ class CadastralCategory(StrEnum):
 
 
 class Home(Base):
-    """A null feature is unknown. `energy_performance_index` is EPgl,nren in kWh/m² a year."""
+    """A null feature is unknown. `energy_performance_index` is EPgl,nren in kWh/m² a year.
+
+    `is_sold_by_deed` means that a buyer confirmed the sale, so the owner cannot undo it.
+    """
 
     __tablename__ = "homes"
     __table_args__ = (
@@ -79,6 +82,9 @@ class Home(Base):
     is_main_residence: Mapped[bool | None]
     ownership_share_pct: Mapped[Decimal | None] = mapped_column(Numeric(5, 2))
     has_no_mortgage: Mapped[bool] = mapped_column(default=False, server_default="false")
+    sold_on: Mapped[datetime.date | None]
+    sold_price_eur: Mapped[Decimal | None]
+    is_sold_by_deed: Mapped[bool] = mapped_column(default=False, server_default="false")
     cover_photo_id: Mapped[UUID | None] = mapped_column(ForeignKey(Photo.id), unique=True)
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_time)
 
@@ -97,6 +103,9 @@ class Home(Base):
     @property
     def features(self) -> HomeFeatures:
         return read_features(self)
+
+
+IS_UNSOLD = Home.sold_on.is_(None)
 
 
 class Valuation(Base):

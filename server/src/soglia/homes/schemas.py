@@ -204,6 +204,9 @@ class StoredHomeFields(ResponseSchema):
     is_main_residence: bool | None
     ownership_share_pct: float | None
     has_no_mortgage: bool
+    sold_on: datetime.date | None
+    sold_price_eur: Euros | None
+    is_sold_by_deed: bool
     mortgage: MortgageResponse | None
     created_at: datetime.datetime
     valuation: ValuationResponse | None

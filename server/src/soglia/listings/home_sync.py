@@ -66,12 +66,15 @@ def copy_zones_and_estimates(home_ids: Sequence[UUID]) -> None:
 
 
 def withdraw_listings(home: Home) -> None:
+    """Raise 409 if `home` has a sale in progress."""
     for listing in db.session.scalars(select(Listing).where(Listing.home_id == home.id)).all():
+        publication.check_not_under_offer(listing)
         withdraw_listing(listing)
 
 
 def withdraw_listing(listing: Listing) -> None:
     """Keep the row if it was ever published, without its text, photos or address."""
+    publication.listing_closing.send(listing)
     remove_all_photos(listing)
     if listing.published_at is None:
         db.session.delete(listing)

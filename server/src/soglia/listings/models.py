@@ -18,13 +18,17 @@ from soglia.valuation.features import Condition, EnergyClass, PropertyType
 
 
 class ListingStatus(StrEnum):
-    """Moderators review a held listing and can remove any. A withdrawn one's home was deleted."""
+    """Moderators review a held listing and can remove any. A withdrawn one's home was deleted.
+
+    A listing is under offer while a sale is in progress.
+    """
 
     DRAFT = auto()
     ACTIVE = auto()
     PAUSED = auto()
     HELD = auto()
     REMOVED = auto()
+    UNDER_OFFER = auto()
     SOLD = auto()
     WITHDRAWN = auto()
 
@@ -38,7 +42,7 @@ class RemovalReason(StrEnum):
 
 
 CLOSED_STATUSES = (ListingStatus.SOLD, ListingStatus.WITHDRAWN)
-PUBLIC_STATUSES = (ListingStatus.ACTIVE, ListingStatus.SOLD)
+PUBLIC_STATUSES = (ListingStatus.ACTIVE, ListingStatus.UNDER_OFFER, ListingStatus.SOLD)
 
 
 class Listing(Base):

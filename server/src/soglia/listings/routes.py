@@ -8,6 +8,9 @@ from flask import Blueprint, Response
 from soglia.accounts.authentication import get_authenticated_user
 from soglia.core.endpoint import Access, endpoint
 from soglia.core.pagination import PageQuery
+from soglia.homes.responses import build_home_response
+from soglia.homes.schemas import HomeResponse
+from soglia.homes.service import lock_owned_home
 from soglia.listings import photos, publication, service
 from soglia.listings.models import Listing
 from soglia.listings.responses import build_seller_listing
@@ -86,10 +89,19 @@ def pause_listing(listing_id: UUID) -> SellerListing:
 @blueprint.post("/listings/<uuid:listing_id>/sold")
 @endpoint(Access.USER)
 def mark_listing_sold(listing_id: UUID, json: MarkSoldRequest) -> SellerListing:
-    """Close a published listing with its final price."""
+    """Close a published listing with its final price, and mark its home as sold."""
     listing = _lock_listing(listing_id)
     publication.mark_listing_sold(listing, json.sold_price_eur)
     return build_seller_listing(listing)
+
+
+@blueprint.delete("/homes/<uuid:home_id>/sale")
+@endpoint(Access.USER)
+def undo_home_sale(home_id: UUID) -> HomeResponse:
+    """Undo `POST /listings/{id}/sold`. The listing becomes paused."""
+    home = lock_owned_home(get_authenticated_user().id, home_id)
+    service.undo_manual_sale(home)
+    return build_home_response(home)
 
 
 @blueprint.post("/listings/<uuid:listing_id>/photos")

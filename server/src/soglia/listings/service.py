@@ -13,12 +13,18 @@ from soglia.core.client_ids import claim_client_id
 from soglia.core.database import db
 from soglia.core.errors import ApiError, NotFoundError
 from soglia.core.pagination import Page, PageQuery, fetch_page
+from soglia.core.realtime import invalidate_user_caches
 from soglia.homes.models import Home
 from soglia.homes.service import lock_owned_home
 from soglia.listings.home_sync import copy_home_facts, find_open_listing
 from soglia.listings.models import CLOSED_STATUSES, Listing, ListingStatus
 from soglia.listings.photos import remove_all_photos
-from soglia.listings.publication import SUBMITTED_STATUSES, ListingStatusError, publish_listing
+from soglia.listings.publication import (
+    SUBMITTED_STATUSES,
+    ListingStatusError,
+    check_not_under_offer,
+    publish_listing,
+)
 from soglia.listings.schemas import CreateListingRequest, UpdateListingRequest
 
 
@@ -53,6 +59,8 @@ def create_listing(seller_id: UUID, request: CreateListingRequest) -> Listing:
     home = lock_owned_home(seller_id, request.home_id)
     if not claim_client_id(Listing, request.id, seller_id):
         return get_own_listing(seller_id, request.id)
+    if home.sold_on is not None:
+        raise ApiError(HTTPStatus.CONFLICT, "home_sold", f"Home {home.id} is sold")
     if home.zone is None:
         raise ApiError(
             HTTPStatus.UNPROCESSABLE_ENTITY, "home_outside_market", f"Home {home.id} has no zone"
@@ -70,6 +78,8 @@ def create_listing(seller_id: UUID, request: CreateListingRequest) -> Listing:
 
 def update_listing(listing: Listing, request: UpdateListingRequest) -> None:
     """Apply the fields that `request` sets. A submitted listing must remain publishable."""
+    if "price_eur" in request.model_fields_set and request.price_eur != listing.price_eur:
+        check_not_under_offer(listing)
     for field_name, value in request.model_dump(exclude_unset=True).items():
         setattr(listing, field_name, value)
     copy_home_facts(db.session.get_one(Home, listing.home_id), listing)
@@ -83,6 +93,24 @@ def delete_draft(listing: Listing) -> None:
         raise ListingStatusError(listing)
     remove_all_photos(listing)
     db.session.delete(listing)
+
+
+def undo_manual_sale(home: Home) -> None:
+    """Mark the locked `home` as unsold and pause its sold listing. A deed raises 409."""
+    if home.is_sold_by_deed:
+        raise ApiError(HTTPStatus.CONFLICT, "home_sold", f"Home {home.id} was sold by a deed")
+    if home.sold_on is None:
+        return
+    home.sold_on = home.sold_price_eur = None
+    # A listing that a moderator withdrew stays withdrawn.
+    listing = db.session.scalar(
+        select(Listing).filter_by(home_id=home.id).order_by(Listing.created_at.desc()).limit(1)
+    )
+    if listing is not None and listing.status is ListingStatus.SOLD:
+        listing.status = ListingStatus.PAUSED
+        listing.sold_at = listing.sold_price_eur = None
+        copy_home_facts(home, listing)
+    invalidate_user_caches([home.owner_id], "homes", "listings", "market")
 
 
 def _select_listings(seller_id: UUID) -> Select[Listing]:

@@ -9,7 +9,7 @@ from sqlalchemy.orm import selectinload
 from soglia.cities.models import Zone
 from soglia.core.database import db
 from soglia.core.realtime import invalidate_user_caches
-from soglia.homes.models import Home
+from soglia.homes.models import IS_UNSOLD, Home
 from soglia.homes.valuations import record_quick_estimate
 
 
@@ -17,7 +17,7 @@ def select_homes_awaiting_estimate() -> Select[UUID]:
     return (
         select(Home.id)
         .join(Home.zone)
-        .where(Zone.median_eur_m2.is_not(None), ~Home.current_valuations.any())
+        .where(IS_UNSOLD, Zone.median_eur_m2.is_not(None), ~Home.current_valuations.any())
     )
 
 

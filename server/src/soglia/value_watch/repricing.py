@@ -12,7 +12,7 @@ from soglia.cities.models import Zone
 from soglia.core.clock import get_current_date, get_current_time
 from soglia.core.database import db
 from soglia.core.realtime import invalidate_user_caches
-from soglia.homes.models import Home, Valuation
+from soglia.homes.models import IS_UNSOLD, Home, Valuation
 from soglia.valuation.estimate import RANGE_STEP_EUROS
 
 ALERT_THRESHOLD = Decimal("0.02")
@@ -33,6 +33,7 @@ def select_homes_with_stale_price() -> Select[UUID]:
         .join(Home.zone)
         .join(latest, true())
         .where(
+            IS_UNSOLD,
             Zone.median_eur_m2.is_not(None),
             tuple_(*latest.c) != tuple_(Zone.median_eur_m2, Zone.semester),
         )
