@@ -9,6 +9,7 @@ export const addTagTypes = [
   "alerts",
   "accounts",
   "chats",
+  "sales",
   "visits",
   "cities",
   "coins",
@@ -278,6 +279,49 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["chats"],
       }),
+      getNegotiation: build.query<
+        GetNegotiationApiResponse,
+        GetNegotiationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/negotiation`,
+        }),
+        providesTags: ["sales"],
+      }),
+      createOffer: build.mutation<CreateOfferApiResponse, CreateOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/offers`,
+          method: "POST",
+          body: queryArg.createOfferRequest,
+        }),
+        invalidatesTags: ["sales"],
+      }),
+      acceptOffer: build.mutation<AcceptOfferApiResponse, AcceptOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/offers/${queryArg.offerId}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["sales"],
+      }),
+      declineOffer: build.mutation<DeclineOfferApiResponse, DeclineOfferApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/chats/${queryArg.threadId}/offers/${queryArg.offerId}/decline`,
+            method: "POST",
+          }),
+          invalidatesTags: ["sales"],
+        },
+      ),
+      withdrawOffer: build.mutation<
+        WithdrawOfferApiResponse,
+        WithdrawOfferApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/offers/${queryArg.offerId}/withdraw`,
+          method: "POST",
+        }),
+        invalidatesTags: ["sales"],
+      }),
       markChatRead: build.mutation<MarkChatReadApiResponse, MarkChatReadApiArg>(
         {
           query: (queryArg) => ({
@@ -288,6 +332,47 @@ const injectedRtkApi = api
           invalidatesTags: ["chats"],
         },
       ),
+      cancelSale: build.mutation<CancelSaleApiResponse, CancelSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/sales/${queryArg.saleId}/cancel`,
+          method: "POST",
+          body: queryArg.cancelSaleRequest,
+        }),
+        invalidatesTags: ["sales"],
+      }),
+      setSaleChecklistItem: build.mutation<
+        SetSaleChecklistItemApiResponse,
+        SetSaleChecklistItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/sales/${queryArg.saleId}/checklist`,
+          method: "PUT",
+          body: queryArg.checklistItemRequest,
+        }),
+        invalidatesTags: ["sales"],
+      }),
+      setSaleStepConfirmation: build.mutation<
+        SetSaleStepConfirmationApiResponse,
+        SetSaleStepConfirmationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/sales/${queryArg.saleId}/confirmation`,
+          method: "PUT",
+          body: queryArg.saleStepConfirmationRequest,
+        }),
+        invalidatesTags: ["sales"],
+      }),
+      updateSaleStep: build.mutation<
+        UpdateSaleStepApiResponse,
+        UpdateSaleStepApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${queryArg.threadId}/sales/${queryArg.saleId}/step`,
+          method: "PATCH",
+          body: queryArg.updateSaleStepRequest,
+        }),
+        invalidatesTags: ["sales"],
+      }),
       listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
         query: (queryArg) => ({
           url: `/chats/${queryArg.threadId}/visits`,
@@ -698,6 +783,15 @@ const injectedRtkApi = api
         }),
         providesTags: ["renovation"],
       }),
+      undoHomeSale: build.mutation<UndoHomeSaleApiResponse, UndoHomeSaleApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/homes/${queryArg.homeId}/sale`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["listings"],
+        },
+      ),
       listValuations: build.query<
         ListValuationsApiResponse,
         ListValuationsApiArg
@@ -1390,10 +1484,63 @@ export type SendChatMessageApiArg = {
   threadId: string;
   sendMessageRequest: SendMessageRequest;
 };
+export type GetNegotiationApiResponse =
+  /** status 200 OK */ NegotiationResponse;
+export type GetNegotiationApiArg = {
+  threadId: string;
+};
+export type CreateOfferApiResponse =
+  /** status 201 Created */ NegotiationResponse;
+export type CreateOfferApiArg = {
+  threadId: string;
+  createOfferRequest: CreateOfferRequest;
+};
+export type AcceptOfferApiResponse = /** status 200 OK */ NegotiationResponse;
+export type AcceptOfferApiArg = {
+  threadId: string;
+  offerId: string;
+};
+export type DeclineOfferApiResponse = /** status 200 OK */ NegotiationResponse;
+export type DeclineOfferApiArg = {
+  threadId: string;
+  offerId: string;
+};
+export type WithdrawOfferApiResponse = /** status 200 OK */ NegotiationResponse;
+export type WithdrawOfferApiArg = {
+  threadId: string;
+  offerId: string;
+};
 export type MarkChatReadApiResponse = unknown;
 export type MarkChatReadApiArg = {
   threadId: string;
   markChatReadRequest: MarkChatReadRequest;
+};
+export type CancelSaleApiResponse = /** status 200 OK */ NegotiationResponse;
+export type CancelSaleApiArg = {
+  threadId: string;
+  saleId: string;
+  cancelSaleRequest: CancelSaleRequest;
+};
+export type SetSaleChecklistItemApiResponse =
+  /** status 200 OK */ NegotiationResponse;
+export type SetSaleChecklistItemApiArg = {
+  threadId: string;
+  saleId: string;
+  checklistItemRequest: ChecklistItemRequest;
+};
+export type SetSaleStepConfirmationApiResponse =
+  /** status 200 OK */ NegotiationResponse;
+export type SetSaleStepConfirmationApiArg = {
+  threadId: string;
+  saleId: string;
+  saleStepConfirmationRequest: SaleStepConfirmationRequest;
+};
+export type UpdateSaleStepApiResponse =
+  /** status 200 OK */ NegotiationResponse;
+export type UpdateSaleStepApiArg = {
+  threadId: string;
+  saleId: string;
+  updateSaleStepRequest: UpdateSaleStepRequest;
 };
 export type ListVisitsApiResponse = /** status 200 OK */ VisitPage;
 export type ListVisitsApiArg = {
@@ -1613,6 +1760,10 @@ export type GetRenovationQuotePdfApiArg = {
   homeId: string;
   quoteId: string;
   language?: "en" | "it";
+};
+export type UndoHomeSaleApiResponse = /** status 200 OK */ HomeResponse;
+export type UndoHomeSaleApiArg = {
+  homeId: string;
 };
 export type ListValuationsApiResponse = /** status 200 OK */ ValuationPage;
 export type ListValuationsApiArg = {
@@ -2269,7 +2420,14 @@ export type RecentPriceCut = {
   previousPriceEur: number;
 };
 export type ListingStatus =
-  "draft" | "active" | "paused" | "held" | "removed" | "sold" | "withdrawn";
+  | "draft"
+  | "active"
+  | "paused"
+  | "held"
+  | "removed"
+  | "under_offer"
+  | "sold"
+  | "withdrawn";
 export type ListingCard = {
   address: string | null;
   areaM2: number;
@@ -2440,6 +2598,8 @@ export type ChatEvent =
   | "offer_accepted"
   | "offer_declined"
   | "offer_withdrawn"
+  | "offer_closed"
+  | "sale_updated"
   | "sale_advanced"
   | "sale_completed"
   | "sale_cancelled";
@@ -2529,8 +2689,142 @@ export type SendMessageRequest = {
   id: string;
   share?: CreateShareRequest | null;
 };
+export type SaleSide = "buyer" | "seller";
+export type OfferStatus =
+  | "open"
+  | "accepted"
+  | "countered"
+  | "declined"
+  | "withdrawn"
+  | "expired"
+  | "closed";
+export type OfferResponse = {
+  amountEur: number;
+  author: SaleSide;
+  counteredOfferId: string | null;
+  createdAt: string;
+  expiresAt: string;
+  hasMortgageCondition: boolean;
+  id: string;
+  status: OfferStatus;
+};
+export type BuyerHomePrefill = {
+  address: string;
+  areaM2: number;
+  balcony: boolean | null;
+  bathrooms: number | null;
+  cellar: boolean | null;
+  condition: Condition | null;
+  energyClass: EnergyClass | null;
+  energyPerformanceIndex: number | null;
+  floor: number | null;
+  garden: boolean | null;
+  id: string;
+  lat: number | null;
+  lift: boolean | null;
+  lng: number | null;
+  parking: boolean | null;
+  propertyType: PropertyType | null;
+  purchaseDate: string;
+  purchasePriceEur: number;
+  rooms: number | null;
+  terrace: boolean | null;
+  year: number | null;
+};
+export type CancellationReason =
+  | "mortgage_refused"
+  | "document_problem"
+  | "no_agreement"
+  | "no_response"
+  | "changed_mind"
+  | "other"
+  | "listing_unavailable"
+  | "account_deleted";
+export type ChecklistItemId =
+  | "energy_certificate"
+  | "title_deed"
+  | "cadastral_record"
+  | "cadastral_plan"
+  | "seller_identity"
+  | "buyer_identity"
+  | "building_permit"
+  | "planning_conformity"
+  | "habitability_certificate"
+  | "systems_certificates"
+  | "condominium_papers"
+  | "mortgage_approval"
+  | "seller_marital_status"
+  | "buyer_marital_status";
+export type SaleStepKind = "proposal" | "preliminary_contract" | "deed";
+export type ChecklistItemResponse = {
+  documentType: DocumentType | null;
+  id: ChecklistItemId;
+  isChecked: boolean;
+  isRequiredByLaw: boolean;
+  owedBy: SaleSide;
+  step: SaleStepKind;
+};
+export type SaleStatus = "in_progress" | "completed" | "cancelled";
+export type SaleStepStatus = "upcoming" | "current" | "done" | "skipped";
+export type SaleStepResponse = {
+  buyerConfirmedAt: string | null;
+  kind: SaleStepKind;
+  plannedOn: string | null;
+  sellerConfirmedAt: string | null;
+  status: SaleStepStatus;
+};
+export type SaleResponse = {
+  buyerHome: BuyerHomePrefill | null;
+  cancellationReason: CancellationReason | null;
+  cancelledBy: SaleSide | null;
+  checklist: ChecklistItemResponse[];
+  createdAt: string;
+  endedAt: string | null;
+  hasMortgageCondition: boolean;
+  id: string;
+  isBuyerHomeAdded: boolean;
+  offerId: string;
+  priceEur: number;
+  soldOn: string | null;
+  status: SaleStatus;
+  steps: SaleStepResponse[];
+};
+export type NegotiationResponse = {
+  offers: OfferResponse[];
+  sales: SaleResponse[];
+  threadId: string;
+};
+export type CreateOfferRequest = {
+  amountEur: number;
+  counteredOfferId?: string | null;
+  hasMortgageCondition: boolean;
+  id: string;
+  validityDays: number;
+};
 export type MarkChatReadRequest = {
   sequenceNumber: number;
+};
+export type CancelSaleRequest = {
+  reason:
+    | "mortgage_refused"
+    | "document_problem"
+    | "no_agreement"
+    | "no_response"
+    | "changed_mind"
+    | "other";
+};
+export type ChecklistItemRequest = {
+  isChecked: boolean;
+  itemId: ChecklistItemId;
+};
+export type SaleStepConfirmationRequest = {
+  isConfirmed: boolean;
+  kind: SaleStepKind;
+};
+export type UpdateSaleStepRequest = {
+  isSkipped?: boolean;
+  kind: SaleStepKind;
+  plannedOn?: string | null;
 };
 export type VisitLocation = {
   address: string;
@@ -2712,6 +3006,7 @@ export type HomeResponse = {
   hasNoMortgage: boolean;
   id: string;
   isMainResidence: boolean | null;
+  isSoldByDeed: boolean;
   lat: number | null;
   lift: boolean | null;
   lng: number | null;
@@ -2724,6 +3019,8 @@ export type HomeResponse = {
   purchaseDate: string | null;
   purchasePriceEur: number | null;
   rooms: number | null;
+  soldOn: string | null;
+  soldPriceEur: number | null;
   terrace: boolean | null;
   valuation: ValuationResponse | null;
   valueHistory: ValueHistoryPoint[];
@@ -3702,7 +3999,17 @@ export const {
   useListChatMessagesQuery,
   useLazyListChatMessagesQuery,
   useSendChatMessageMutation,
+  useGetNegotiationQuery,
+  useLazyGetNegotiationQuery,
+  useCreateOfferMutation,
+  useAcceptOfferMutation,
+  useDeclineOfferMutation,
+  useWithdrawOfferMutation,
   useMarkChatReadMutation,
+  useCancelSaleMutation,
+  useSetSaleChecklistItemMutation,
+  useSetSaleStepConfirmationMutation,
+  useUpdateSaleStepMutation,
   useListVisitsQuery,
   useLazyListVisitsQuery,
   useProposeVisitMutation,
@@ -3765,6 +4072,7 @@ export const {
   useDeleteRenovationQuoteMutation,
   useGetRenovationQuotePdfQuery,
   useLazyGetRenovationQuotePdfQuery,
+  useUndoHomeSaleMutation,
   useListValuationsQuery,
   useLazyListValuationsQuery,
   useGetAppraisalReportQuery,

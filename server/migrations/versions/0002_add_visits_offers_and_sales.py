@@ -10,6 +10,50 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "author",
+            sa.Enum("buyer", "seller", name="saleside", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "stored_status",
+            sa.Enum(
+                "open",
+                "accepted",
+                "countered",
+                "declined",
+                "withdrawn",
+                "expired",
+                "closed",
+                name="offerstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_eur", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("has_mortgage_condition", sa.Boolean(), nullable=False),
+        sa.Column("countered_offer_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["chat_threads.id"], name=op.f("fk_offers_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(op.f("ix_offers_thread_id"), "offers", ["thread_id"], unique=False)
+    op.create_index(
+        "uq_offers_open_thread_id",
+        "offers",
+        ["thread_id"],
+        unique=True,
+        postgresql_where=sa.text("stored_status = 'open'"),
+    )
+    op.create_table(
         "visits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -48,6 +92,98 @@ def upgrade() -> None:
         ["thread_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "sales",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "in_progress",
+                "completed",
+                "cancelled",
+                name="salestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("checked_item_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sold_on", sa.Date(), nullable=True),
+        sa.Column(
+            "cancelled_by",
+            sa.Enum("buyer", "seller", name="saleside", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum(
+                "mortgage_refused",
+                "document_problem",
+                "no_agreement",
+                "no_response",
+                "changed_mind",
+                "other",
+                "listing_unavailable",
+                "account_deleted",
+                name="cancellationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "buyer_home", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_sales_listing_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["offer_id"], ["offers.id"], name=op.f("fk_sales_offer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["chat_threads.id"], name=op.f("fk_sales_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
+        sa.UniqueConstraint("offer_id", name=op.f("uq_sales_offer_id")),
+    )
+    op.create_index(op.f("ix_sales_listing_id"), "sales", ["listing_id"], unique=False)
+    op.create_index(op.f("ix_sales_thread_id"), "sales", ["thread_id"], unique=False)
+    op.create_index(
+        "uq_sales_in_progress_listing_id",
+        "sales",
+        ["listing_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'in_progress'"),
+    )
+    op.create_table(
+        "sale_steps",
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "proposal",
+                "preliminary_contract",
+                "deed",
+                name="salestepkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("planned_on", sa.Date(), nullable=True),
+        sa.Column("is_skipped", sa.Boolean(), nullable=False),
+        sa.Column("buyer_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("seller_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["sale_id"], ["sales.id"], name=op.f("fk_sale_steps_sale_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("sale_id", "kind", name=op.f("pk_sale_steps")),
+    )
     op.add_column(
         "chat_messages",
         sa.Column(
@@ -62,6 +198,8 @@ def upgrade() -> None:
                 "offer_accepted",
                 "offer_declined",
                 "offer_withdrawn",
+                "offer_closed",
+                "sale_updated",
                 "sale_advanced",
                 "sale_completed",
                 "sale_cancelled",
@@ -73,11 +211,37 @@ def upgrade() -> None:
         ),
     )
     op.add_column("chat_messages", sa.Column("subject_id", sa.Uuid(), nullable=True))
+    op.add_column("homes", sa.Column("sold_on", sa.Date(), nullable=True))
+    op.add_column(
+        "homes", sa.Column("sold_price_eur", sa.Numeric(precision=12, scale=2), nullable=True)
+    )
+    op.add_column(
+        "homes", sa.Column("is_sold_by_deed", sa.Boolean(), server_default="false", nullable=False)
+    )
 
 
 def downgrade() -> None:
+    op.drop_column("homes", "is_sold_by_deed")
+    op.drop_column("homes", "sold_price_eur")
+    op.drop_column("homes", "sold_on")
     op.drop_column("chat_messages", "subject_id")
     op.drop_column("chat_messages", "event")
+    op.drop_table("sale_steps")
+    op.drop_index(
+        "uq_sales_in_progress_listing_id",
+        table_name="sales",
+        postgresql_where=sa.text("status = 'in_progress'"),
+    )
+    op.drop_index(op.f("ix_sales_thread_id"), table_name="sales")
+    op.drop_index(op.f("ix_sales_listing_id"), table_name="sales")
+    op.drop_table("sales")
     op.drop_index(op.f("ix_visits_thread_id_created_at_id"), table_name="visits")
     op.drop_index(op.f("ix_visits_proposer_id"), table_name="visits")
     op.drop_table("visits")
+    op.drop_index(
+        "uq_offers_open_thread_id",
+        table_name="offers",
+        postgresql_where=sa.text("stored_status = 'open'"),
+    )
+    op.drop_index(op.f("ix_offers_thread_id"), table_name="offers")
+    op.drop_table("offers")

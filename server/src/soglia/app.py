@@ -49,7 +49,7 @@ from soglia.homes.service import home_changed, home_deleting
 from soglia.listing_drafts import routes as listing_drafts_routes
 from soglia.listings import routes as listings_routes
 from soglia.listings.home_sync import update_open_listing, withdraw_listings
-from soglia.listings.publication import listing_price_cut, listing_published
+from soglia.listings.publication import listing_closing, listing_price_cut, listing_published
 from soglia.maps import routes as maps_routes
 from soglia.market import routes as market_routes
 from soglia.moderation import routes as moderation_routes
@@ -59,6 +59,7 @@ from soglia.passports.tasks import schedule_image_deletion
 from soglia.price_checks import routes as price_checks_routes
 from soglia.renovation import routes as renovation_routes
 from soglia.sales import routes as sales_routes
+from soglia.sales.offers import close_listing_offers
 from soglia.taxes import routes as taxes_routes
 from soglia.value_watch import commands as value_watch_commands
 from soglia.value_watch.tasks import schedule_daily_check
@@ -141,6 +142,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     home_deleting.connect(withdraw_listings)
     home_deleting.connect(invalidate_home_threads)
     home_deleting.connect(delete_home_documents)
+    listing_closing.connect(close_listing_offers)
     listing_published.connect(request_publication_scan)
     listing_price_cut.connect(request_price_cut_scan)
 

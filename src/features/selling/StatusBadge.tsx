@@ -10,6 +10,7 @@ export const STATUS_STYLES: Record<ListingStatus, { tone: Tone; icon: IconName }
   held: { tone: 'warning', icon: 'hourglass-outline' },
   removed: { tone: 'danger', icon: 'eye-off' },
   paused: { tone: 'warning', icon: 'pause' },
+  under_offer: { tone: 'warning', icon: 'ribbon-outline' },
   sold: { tone: 'accent', icon: 'key' },
   withdrawn: { tone: 'neutral', icon: 'close' },
 };

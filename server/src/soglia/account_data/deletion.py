@@ -15,6 +15,7 @@ from soglia.homes.models import Home
 from soglia.homes.service import delete_home
 from soglia.moderation.anonymization import anonymize_moderation_records
 from soglia.passports.service import delete_submission
+from soglia.sales.lifecycle import leave_negotiations
 from soglia.visits.service import delete_user_visits
 
 
@@ -22,6 +23,7 @@ def delete_user(user: User) -> None:
     # The row lock blocks new references to the user, whose files the cascade would leave behind.
     db.session.execute(select(User.id).filter_by(id=user.id).with_for_update())
     leave_threads(user.id)
+    leave_negotiations(user.id)
     delete_user_visits(user.id)
     _delete_favourites(user.id)
     _delete_homes(user.id)

@@ -22,12 +22,14 @@ from soglia.market.models import MatchProfile
 from soglia.moderation.models import Report
 from soglia.passports.models import PassportSubmission
 from soglia.renovation.models import RenovationQuote
+from soglia.sales.models import Offer, Sale, SaleStep
 from soglia.vault.models import Document, DocumentShare, VaultKeys
 from soglia.visits.models import Visit, build_participant_condition
 
 _OMITTED_COLUMNS: dict[type[Base], set[str]] = {
     AiJob: {"file_content", "idempotency_key", "request_digest"},
     Report: {"snapshot", "subject_id"},  # The reported user's data.
+    Sale: {"buyer_home"},  # The seller must not learn the id of the buyer's home.
 }
 
 
@@ -44,6 +46,8 @@ def build_export_queries(user_id: UUID) -> dict[str, Select[*tuple[Any, ...]]]:
 def _build_ownership_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[bool]]:
     home_ids = select(Home.id).filter_by(owner_id=user_id)
     listing_ids = select(Listing.id).filter_by(seller_id=user_id)
+    own_thread_ids = select(ChatParticipant.thread_id).filter_by(user_id=user_id)
+    sale_ids = select(Sale.id).where(Sale.thread_id.in_(own_thread_ids))
     # A seller learns of a thread only with its first message.
     is_in_inbox = (ChatParticipant.user_id == user_id) & ChatParticipant.last_activity_at.is_not(
         None
@@ -79,6 +83,9 @@ def _build_ownership_conditions(user_id: UUID) -> dict[type[Base], ColumnElement
         ChatParticipant: is_in_inbox,
         Visit: build_participant_condition(user_id),
         ChatMessage: ChatMessage.sender_id == user_id,
+        Offer: Offer.thread_id.in_(own_thread_ids),
+        Sale: Sale.id.in_(sale_ids),
+        SaleStep: SaleStep.sale_id.in_(sale_ids),
         UserBlock: UserBlock.blocker_id == user_id,
         Report: Report.reporter_id == user_id,
     }

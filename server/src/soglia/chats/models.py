@@ -36,6 +36,8 @@ class ChatEvent(StrEnum):
     OFFER_ACCEPTED = auto()
     OFFER_DECLINED = auto()
     OFFER_WITHDRAWN = auto()
+    OFFER_CLOSED = auto()
+    SALE_UPDATED = auto()
     SALE_ADVANCED = auto()
     SALE_COMPLETED = auto()
     SALE_CANCELLED = auto()

@@ -23,6 +23,7 @@ from soglia.moderation.models import IS_UNDECIDED, AuditEntry, Report
 from soglia.moderation.schemas import DecisionRequest, ListingDecisionRequest
 from soglia.passports.models import PassportSubmission, RejectionReason
 from soglia.passports.review import approve_submission, reject_submission
+from soglia.sales.lifecycle import cancel_moderated_sales
 from soglia.vault.models import DocumentShare
 from soglia.vault.shares import revoke_shares
 
@@ -101,6 +102,7 @@ def _lock_subject(moderator_id: UUID, subject_ids: Select[UUID], case_id: UUID) 
 def _apply_decision(subject: User, listing: Listing | None, decision: DecisionRequest) -> None:
     if decision.action is ModerationAction.SUSPEND_USER:
         subject.suspended_at = get_current_time()
+        cancel_moderated_sales(subject.id)
         listing_review.pause_seller_listings(subject.id)
         revoke_shares(DocumentShare.recipient_id == subject.id)
         _alert_user(subject.id, decision)
@@ -109,6 +111,7 @@ def _apply_decision(subject: User, listing: Listing | None, decision: DecisionRe
             listing_review.approve_listing(listing)
         else:
             reason = RemovalReason(str(decision.reason))
+            cancel_moderated_sales(subject.id, listing.id)
             listing_review.remove_listing(listing, reason, decision.note)
         _alert_user(subject.id, decision, listing.home)
     invalidate_user_caches([subject.id], "accounts", "listings", "market")

@@ -22,9 +22,12 @@ def lock_negotiation(user_id: UUID, thread_id: UUID) -> ChatParticipant:
 
     The home's lock serializes the writes of all threads about its listing, and the seller's edits.
     """
-    if db.session.scalar(
-        select(ChatParticipant.user_id).filter_by(thread_id=thread_id, user_id=user_id)
-    ) is None:
+    if (
+        db.session.scalar(
+            select(ChatParticipant.user_id).filter_by(thread_id=thread_id, user_id=user_id)
+        )
+        is None
+    ):
         raise NotFoundError("ChatThread", thread_id)
     lock_sender(user_id)
     db.session.execute(
