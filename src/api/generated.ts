@@ -25,6 +25,7 @@ export const addTagTypes = [
   "account_data",
   "moderation",
   "passports",
+  "price_checks",
   "taxes",
 ] as const;
 const injectedRtkApi = api
@@ -1235,6 +1236,23 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["passports"],
       }),
+      checkPrice: build.query<CheckPriceApiResponse, CheckPriceApiArg>({
+        query: (queryArg) => ({
+          url: `/price-check`,
+          params: {
+            address: queryArg.address,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            areaM2: queryArg.areaM2,
+            askingPriceEur: queryArg.askingPriceEur,
+            floor: queryArg.floor,
+            lift: queryArg.lift,
+            condition: queryArg.condition,
+            energyClass: queryArg.energyClass,
+          },
+        }),
+        providesTags: ["price_checks"],
+      }),
       createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
         {
           query: (queryArg) => ({
@@ -1969,6 +1987,18 @@ export type SubmitPassportApiResponse =
   /** status 201 Created */ PassportResponse;
 export type SubmitPassportApiArg = {
   passportForm: PassportForm;
+};
+export type CheckPriceApiResponse = /** status 200 OK */ PriceCheckResponse;
+export type CheckPriceApiArg = {
+  address?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  areaM2: number;
+  askingPriceEur?: number | null;
+  floor?: number | null;
+  lift?: boolean | null;
+  condition?: Condition | null;
+  energyClass?: EnergyClass | null;
 };
 export type CreateReportApiResponse = unknown;
 export type CreateReportApiArg = {
@@ -3781,6 +3811,32 @@ export type PassportForm = {
   requestedListingId?: string | null;
   selfie: Blob;
 };
+export type PriceCheckEstimate = {
+  high: number;
+  low: number;
+  typicalAskingPrice: number;
+  value: number;
+};
+export type PriceLevel =
+  "suspicious" | "bargain" | "fair" | "high" | "very_high";
+export type PriceBandResponse = {
+  level: PriceLevel;
+  maxPriceEur: number | null;
+};
+export type PriceVerdict = {
+  askingPriceEur: number;
+  bands: PriceBandResponse[];
+  level: PriceLevel;
+};
+export type PriceCheckResponse = {
+  estimate: PriceCheckEstimate | null;
+  lat: number;
+  lng: number;
+  noEstimateReason: NoValuationReason | null;
+  resolvedAddress: AddressResponse | null;
+  verdict: PriceVerdict | null;
+  zone: ZoneSummary | null;
+};
 export type CreateReportRequest = {
   kind: ReportKind;
   note?: string | null;
@@ -4144,6 +4200,8 @@ export const {
   useGetPassportQuery,
   useLazyGetPassportQuery,
   useSubmitPassportMutation,
+  useCheckPriceQuery,
+  useLazyCheckPriceQuery,
   useCreateReportMutation,
   useListSavedSearchesQuery,
   useLazyListSavedSearchesQuery,

@@ -31,6 +31,7 @@ CONSTANT_PATH_PARAMETERS = {
 QUERIES = {
     "search_addresses": {"query": "pigneto"},
     "find_nearest_address": {"lat": PIGNETO["lat"], "lng": PIGNETO["lng"]},
+    "check_price": {"lat": PIGNETO["lat"], "lng": PIGNETO["lng"], "areaM2": 80},
     "get_passport_image": {"kind": "front"},
     "list_zones": {"city": "H501"},
 }

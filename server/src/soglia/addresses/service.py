@@ -1,6 +1,7 @@
 """Address search and reverse geocoding."""
 
 from collections.abc import Collection, Mapping, Sequence
+from http import HTTPStatus
 from operator import itemgetter
 
 from soglia.addresses.city_indexes import CityIndex, get_city_indexes
@@ -13,6 +14,7 @@ from soglia.addresses.localities import format_locality
 from soglia.addresses.query_parsing import ParsedQuery, parse_query
 from soglia.addresses.schemas import AddressPrecision, AddressResponse, AddressSearchResponse
 from soglia.addresses.street_index import StreetMatch
+from soglia.core.errors import ApiError
 
 _MAX_RESULT_COUNT = 6
 _MAX_CANDIDATE_COUNT = 12
@@ -20,25 +22,33 @@ _MAX_CANDIDATE_COUNT = 12
 # On the scale of `StreetMatch.cost`.
 _MAX_COST_ABOVE_BEST = 1.5
 _INEXACT_NUMBER_COST = 0.3
+_MIN_UNAMBIGUOUS_COST_MARGIN = 0.35
 
 
 def search_addresses(query: str) -> AddressSearchResponse:
     """Return the best matches first."""
-    city_indexes = get_city_indexes()
-    city_words = {word for index in city_indexes.values() for word in index.localities.city_words}
-    parsed_queries = parse_query(query, city_words)
-    if not parsed_queries:
-        return AddressSearchResponse(items=[], is_query_incomplete=True)
-    matches = _find_best_streets(parsed_queries, city_indexes.values())
-    if not matches:
-        unknown_locality = _find_unknown_locality(parsed_queries, city_indexes.values())
-        return AddressSearchResponse(items=[], unknown_locality=unknown_locality)
+    response, _costs = _rank_addresses(query)
+    return response
 
-    items = _locate_matches(matches, city_indexes)
-    return AddressSearchResponse(
-        items=items[:_MAX_RESULT_COUNT],
-        unknown_locality=None if items else format_locality(matches[0].query.locality_words),
-    )
+
+def resolve_address(query: str) -> AddressResponse:
+    """Return the one address that `query` names. Raise a 422 if it names none or several."""
+    response, costs = _rank_addresses(query)
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    if response.unknown_locality:
+        message = f"No addresses are known for locality {response.unknown_locality!r}"
+        raise ApiError(status, "address_outside_coverage", message)
+    if not response.items:
+        raise ApiError(status, "address_not_found", f"No address matches {query!r}")
+    closest_addresses = [
+        item.address
+        for item, cost in zip(response.items, costs, strict=True)
+        if cost - costs[0] < _MIN_UNAMBIGUOUS_COST_MARGIN
+    ]
+    if len(closest_addresses) > 1:
+        message = f"Several addresses match {query!r}: {', '.join(closest_addresses)}"
+        raise ApiError(status, "address_ambiguous", message)
+    return response.items[0]
 
 
 def find_nearest_address(lat: float, lng: float) -> AddressResponse | None:
@@ -53,6 +63,26 @@ def find_nearest_address(lat: float, lng: float) -> AddressResponse | None:
         entrance_lng,
         AddressPrecision.EXACT,
     )
+
+
+def _rank_addresses(query: str) -> tuple[AddressSearchResponse, list[float]]:
+    """Return the search result and the cost of each of its items."""
+    city_indexes = get_city_indexes()
+    city_words = {word for index in city_indexes.values() for word in index.localities.city_words}
+    parsed_queries = parse_query(query, city_words)
+    if not parsed_queries:
+        return AddressSearchResponse(items=[], is_query_incomplete=True), []
+    matches = _find_best_streets(parsed_queries, city_indexes.values())
+    if not matches:
+        unknown_locality = _find_unknown_locality(parsed_queries, city_indexes.values())
+        return AddressSearchResponse(items=[], unknown_locality=unknown_locality), []
+
+    candidates = _locate_matches(matches, city_indexes)[:_MAX_RESULT_COUNT]
+    response = AddressSearchResponse(
+        items=[address for _cost, address in candidates],
+        unknown_locality=None if candidates else format_locality(matches[0].query.locality_words),
+    )
+    return response, [cost for cost, _address in candidates]
 
 
 def _find_best_streets(
@@ -90,7 +120,7 @@ def _find_unknown_locality(
 
 def _locate_matches(
     matches: Sequence[StreetMatch], city_indexes: Mapping[str, CityIndex]
-) -> list[AddressResponse]:
+) -> list[tuple[float, AddressResponse]]:
     """Drop addresses outside the typed zone, and prefer streets that have the typed number."""
     entrances = locate_house_numbers(
         {match.street.id: match.query.house_number for match in matches if match.query.house_number}
@@ -102,7 +132,7 @@ def _locate_matches(
         if city_index.localities.matches_zone(match.query.locality_words, address.zone_name):
             is_inexact = match.query.house_number and address.precision != AddressPrecision.EXACT
             candidates.append((match.cost + (_INEXACT_NUMBER_COST if is_inexact else 0), address))
-    return [address for _cost, address in sorted(candidates, key=itemgetter(0))]
+    return sorted(candidates, key=itemgetter(0))
 
 
 def _locate_match(

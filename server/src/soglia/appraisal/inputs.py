@@ -10,7 +10,6 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import lazyload
 
-from soglia.appraisal.model.appraise import SALE_TO_ASKING_RATIO
 from soglia.appraisal.model.comparables import (
     MAX_COMPARABLE_COUNT,
     MAX_DISTANCE_METERS,
@@ -25,6 +24,7 @@ from soglia.homes.schemas import AppraisalComparable
 from soglia.listings.location import extract_street_name, project_point
 from soglia.listings.models import PROJECTED_POINT, PUBLIC_STATUSES, Listing, ListingStatus
 from soglia.market.filters import HAS_VERIFIED_SELLER
+from soglia.valuation.estimate import SALE_TO_ASKING_RATIO
 from soglia.valuation.features import read_features
 
 MIN_PUBLICATION_DURATION = timedelta(days=7)

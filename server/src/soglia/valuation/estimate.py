@@ -8,6 +8,7 @@ from math import prod
 from typing import TypedDict
 
 RANGE_STEP_EUROS = 1000
+SALE_TO_ASKING_RATIO = 0.925
 
 
 class FactorName(StrEnum):

@@ -8,6 +8,7 @@ from soglia.appraisal.model.factors import compute_effects
 from soglia.appraisal.model.parameters import load_model
 from soglia.appraisal.model.records import Appraisal, Comparable, LocatedHome
 from soglia.valuation.estimate import (
+    SALE_TO_ASKING_RATIO,
     Estimate,
     Factor,
     FactorName,
@@ -16,7 +17,6 @@ from soglia.valuation.estimate import (
     round_to_thousand_euros,
 )
 
-SALE_TO_ASKING_RATIO = 0.925
 """Italy's average negotiated discount was 7.5% in the third quarter of 2025."""
 
 
