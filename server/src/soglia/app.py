@@ -28,6 +28,7 @@ from soglia.billing.verification import Billing
 from soglia.buyers import routes as buyers_routes
 from soglia.buyers.tasks import request_price_cut_scan, request_publication_scan
 from soglia.chats import routes as chats_routes
+from soglia.chats.blocks import user_blocked
 from soglia.chats.threads import invalidate_home_threads
 from soglia.cities import routes as cities_routes
 from soglia.city_import import commands as city_import_commands
@@ -66,6 +67,7 @@ from soglia.value_watch.tasks import schedule_daily_check
 from soglia.vault import routes as vault_routes
 from soglia.vault.documents import delete_home_documents
 from soglia.visits import routes as visits_routes
+from soglia.visits.tasks import request_seller_visit_checks, request_visit_checks
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 
@@ -145,6 +147,8 @@ def create_app(settings: Settings, services: Services) -> Flask:
     listing_closing.connect(close_listing_offers)
     listing_published.connect(request_publication_scan)
     listing_price_cut.connect(request_price_cut_scan)
+    listing_closing.connect(request_seller_visit_checks)
+    user_blocked.connect(request_visit_checks)
 
     register_error_handlers(app)
     app.after_request(add_common_headers)

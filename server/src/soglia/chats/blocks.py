@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from blinker import Signal
 from sqlalchemy import delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -10,6 +11,8 @@ from soglia.chats.models import UserBlock
 from soglia.core.database import db
 from soglia.core.realtime import invalidate_user_caches
 from soglia.vault.shares import revoke_shares_between
+
+user_blocked = Signal("Sent with the id of the blocker, inside the transaction.")
 
 
 @dataclass(frozen=True)
@@ -33,6 +36,7 @@ def block_user(blocker_id: UUID, blocked_id: UUID) -> None:
     statement = insert(UserBlock).values(blocker_id=blocker_id, blocked_id=blocked_id)
     db.session.execute(statement.on_conflict_do_nothing())
     revoke_shares_between(blocker_id, blocked_id)
+    user_blocked.send(blocker_id)
     invalidate_user_caches([blocker_id, blocked_id], "chats")
 
 

@@ -26,6 +26,7 @@ from soglia.passports.review import approve_submission, reject_submission
 from soglia.sales.lifecycle import cancel_moderated_sales
 from soglia.vault.models import DocumentShare
 from soglia.vault.shares import revoke_shares
+from soglia.visits.tasks import request_visit_checks
 
 
 def decide_passport(moderator_id: UUID, submission_id: UUID, decision: DecisionRequest) -> None:
@@ -116,6 +117,7 @@ def _apply_decision(subject: User, listing: Listing | None, decision: DecisionRe
         _alert_user(subject.id, decision, listing.home)
     invalidate_user_caches([subject.id], "accounts", "listings", "market")
     invalidate_user_threads(subject.id)
+    request_visit_checks(subject.id)
 
 
 def _uphold_target_reports(moderator_id: UUID, report: Report) -> None:

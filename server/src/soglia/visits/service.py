@@ -108,7 +108,15 @@ def cancel_visit(participant: ChatParticipant, visit: Visit) -> None:
     _publish_event(participant, ChatEvent.VISIT_CANCELLED, visit)
 
 
+def invalidate_user_visits(user_id: UUID) -> None:
+    """Make both sides of each visit of `user_id` refetch it, and so drop a withdrawn address."""
+    thread_ids = select(Visit.thread_id).where(build_participant_condition(user_id))
+    statement = select(ChatParticipant.user_id).where(ChatParticipant.thread_id.in_(thread_ids))
+    invalidate_user_caches(db.session.scalars(statement.distinct()), "visits")
+
+
 def delete_user_visits(user_id: UUID) -> None:
+    invalidate_user_visits(user_id)
     db.session.execute(delete(Visit).where(build_participant_condition(user_id)))
 
 
