@@ -1,10 +1,19 @@
 export { EquityCard } from './EquityCard';
 export { formatRate } from './formatRate';
 export { getMortgageHref } from './hrefs';
-export { getDebt, getEquity } from './loanStatus';
+export { getDebt, getEquity, getLoanStatus } from './loanStatus';
 export { MortgageFormScreen } from './MortgageFormScreen';
 export { MortgageRoute } from './MortgageRoute';
 export { MortgageScreen } from './MortgageScreen';
 export { PaymentPreview } from './PaymentPreview';
-export { buildSchedule, computeLoanCost } from './schedule';
+export { buildSchedule, computeLoanCost, type LoanTerms, type ScheduleEntry } from './schedule';
+export { SchedulePage } from './SchedulePage';
+export { buildScheduleRows } from './scheduleRows';
 export { ScheduleScreen } from './ScheduleScreen';
+export {
+  amountSchema,
+  MAX_TERM_YEARS,
+  rateSchema,
+  termMonthsSchema,
+  termYearsSchema,
+} from './schemas';

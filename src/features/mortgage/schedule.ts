@@ -14,6 +14,8 @@ export interface ScheduleEntry {
   annualRatePct: number;
 }
 
+export type LoanTerms = Omit<MortgageTermsRequest, 'startDate'>;
+
 export interface LoanCost {
   payment: number;
   totalInterest: number;
@@ -34,7 +36,7 @@ function computePayment(principal: number, annualRatePct: number, monthCount: nu
 }
 
 /** Returns the cost of a loan without rate changes or prepayments. */
-export function computeLoanCost(terms: Omit<MortgageTermsRequest, 'startDate'>): LoanCost {
+export function computeLoanCost(terms: LoanTerms): LoanCost {
   const payment = computePayment(terms.principal, terms.annualRatePct, terms.termMonths);
   const totalRepaid = payment * terms.termMonths;
   return { payment, totalRepaid, totalInterest: totalRepaid - terms.principal };

@@ -17,17 +17,20 @@ import { getLoanStatus } from './loanStatus';
 export const MIN_START_DATE = '1950-01-01';
 export const MAX_START_DATE = '2099-12-31';
 const MAX_TERM_MONTHS = 600;
+export const MAX_TERM_YEARS = MAX_TERM_MONTHS / 12;
 const MONTHS_PER_UNIT = { years: 12, months: 1 };
 
-const amountSchema = requiredNumber({ kind: 'amount', min: 1, max: 100_000_000 });
-const rateSchema = requiredNumber({ kind: 'rate', max: 30 });
+export const amountSchema = requiredNumber({ kind: 'amount', min: 1, max: 100_000_000 });
+export const rateSchema = requiredNumber({ kind: 'rate', max: 30 });
+export const termYearsSchema = requiredNumber({ kind: 'integer', min: 1, max: MAX_TERM_YEARS });
+export const termMonthsSchema = requiredNumber({ kind: 'integer', min: 1, max: MAX_TERM_MONTHS });
 
 /** The fields that determine the payment, which the form previews before a date is chosen. */
 export const paymentInputsSchema = z
   .object({
     principal: amountSchema,
     annualRatePct: rateSchema,
-    term: requiredNumber({ kind: 'integer', min: 1, max: MAX_TERM_MONTHS }),
+    term: termMonthsSchema,
     termUnit: z.enum(['years', 'months']),
   })
   .transform(({ term, termUnit, ...fields }) => ({

@@ -1,1 +1,3 @@
 export { getSimulatorHref } from './hrefs';
+export { SimulatedScheduleScreen } from './SimulatedScheduleScreen';
+export { SimulatorScreen } from './SimulatorScreen';

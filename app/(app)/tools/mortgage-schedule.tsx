@@ -1,0 +1,1 @@
+export { SimulatedScheduleScreen as default } from '@/features/simulator';

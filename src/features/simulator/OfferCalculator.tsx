@@ -1,0 +1,121 @@
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BreakdownList,
+  CalculatorPage,
+  EstimateNote,
+  FieldRow,
+  getPrefillPrice,
+  LENDING_DEFAULTS,
+  ResultCard,
+  type Prefill,
+} from '@/features/calculators';
+import { useFormatter } from '@/format';
+import { Card, SectionHeading } from '@/ui';
+import { NumberField } from '@/ui/form';
+
+import { computeOfferCost, type LoanOffer } from './loanOffer';
+import { Projections } from './Projections';
+import { offerSchema, type OfferValues } from './schemas';
+
+interface OfferCalculatorProps {
+  control: Control<OfferValues, unknown, LoanOffer>;
+  prefill: Prefill;
+  modeSwitch: ReactNode;
+}
+
+export function OfferCalculator({
+  control,
+  prefill,
+  modeSwitch,
+}: OfferCalculatorProps): ReactElement {
+  const { t } = useTranslation(['simulator', 'mortgage']);
+  const { formatEuros, formatPercent } = useFormatter();
+  const values = useWatch({ control });
+  const offer = useMemo(() => offerSchema.safeParse(values).data, [values]);
+  // The schedule and its chart may lag behind a keystroke; the result card may not.
+  const deferredOffer = useDeferredValue(offer);
+  const cost = offer && computeOfferCost(offer);
+  const price = getPrefillPrice(prefill);
+
+  return (
+    <CalculatorPage
+      title={t('title')}
+      prefill={prefill}
+      result={
+        <ResultCard
+          label={t('mortgage:monthlyPayment')}
+          value={formatEuros(cost?.payment, { cents: true })}
+          figures={[
+            { label: t('offer.taeg'), value: formatPercent(cost?.taeg, { fractionDigits: 2 }) },
+            { label: t('mortgage:totalInterest'), value: formatEuros(cost?.totalInterest) },
+          ]}
+        />
+      }
+    >
+      {modeSwitch}
+      <Card className="gap-2">
+        <NumberField
+          control={control}
+          name="principal"
+          kind="amount"
+          unit="€"
+          label={t('offer.principal')}
+          hint={
+            price === undefined
+              ? undefined
+              : t('offer.principalHint', {
+                  percent: LENDING_DEFAULTS.loanToValuePct,
+                  price: formatEuros(price),
+                })
+          }
+        />
+        <FieldRow>
+          <NumberField
+            control={control}
+            name="annualRatePct"
+            kind="rate"
+            unit="%"
+            label={t('offer.rate')}
+            hint={t('offer.rateHint')}
+          />
+          <NumberField control={control} name="termYears" kind="integer" label={t('offer.term')} />
+        </FieldRow>
+      </Card>
+      <Card className="gap-2">
+        <SectionHeading title={t('offer.costsTitle')} subtitle={t('offer.costsSubtitle')} />
+        <FieldRow>
+          <NumberField
+            control={control}
+            name="upfrontCosts"
+            kind="amount"
+            unit="€"
+            label={t('offer.upfrontCosts')}
+            hint={t('offer.upfrontCostsHint')}
+          />
+          <NumberField
+            control={control}
+            name="monthlyCosts"
+            kind="amount"
+            unit="€"
+            label={t('offer.monthlyCosts')}
+            hint={t('offer.monthlyCostsHint')}
+          />
+        </FieldRow>
+      </Card>
+      <BreakdownList
+        title={t('offer.breakdown')}
+        items={[
+          { label: t('mortgage:form.principal'), value: formatEuros(offer?.principal) },
+          { label: t('mortgage:totalInterest'), value: formatEuros(cost?.totalInterest) },
+          { label: t('offer.totalFees'), value: formatEuros(cost?.totalFees) },
+        ]}
+        total={{ label: t('offer.totalPaid'), value: formatEuros(cost?.totalPaid) }}
+      />
+      {deferredOffer && <Projections terms={deferredOffer} />}
+      <EstimateNote message={t('offer.note')} sources={[t('offer.source')]} />
+    </CalculatorPage>
+  );
+}
