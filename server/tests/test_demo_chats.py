@@ -8,6 +8,8 @@ from dev.demo.moderation import load_demo_moderation
 from soglia.accounts.models import Role
 from soglia.chats.models import ChatThread
 from soglia.core.database import db
+from soglia.sales.models import Offer
+from soglia.visits.models import Visit
 
 
 @pytest.fixture(autouse=True)
@@ -24,6 +26,23 @@ def test_each_conversation_is_loaded_once(app):
         load_demo_chats()
 
         assert db.session.scalar(select(func.count(ChatThread.id))) == 4
+
+
+def test_visits_are_completed_confirmed_and_proposed(app):
+    with app.app_context():
+        visits = db.session.scalars(select(Visit).order_by(Visit.created_at))
+
+        assert [visit.status for visit in visits] == ["completed", "confirmed", "proposed"]
+
+
+def test_sellers_counter_offer_is_open(app):
+    with app.app_context():
+        offers = db.session.scalars(select(Offer).order_by(Offer.amount_eur))
+
+        assert [(offer.author, offer.status) for offer in offers] == [
+            ("buyer", "countered"),
+            ("seller", "open"),
+        ]
 
 
 def test_each_moderation_queue_has_one_case_after_two_loads(app, create_client):
