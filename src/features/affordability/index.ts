@@ -1,1 +1,2 @@
+export { AffordabilityScreen } from './AffordabilityScreen';
 export { getAffordabilityHref } from './hrefs';

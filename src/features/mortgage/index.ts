@@ -12,7 +12,6 @@ export { buildScheduleRows } from './scheduleRows';
 export { ScheduleScreen } from './ScheduleScreen';
 export {
   amountSchema,
-  MAX_TERM_YEARS,
   rateSchema,
   termMonthsSchema,
   termYearsSchema,

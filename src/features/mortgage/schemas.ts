@@ -17,7 +17,7 @@ import { getLoanStatus } from './loanStatus';
 export const MIN_START_DATE = '1950-01-01';
 export const MAX_START_DATE = '2099-12-31';
 const MAX_TERM_MONTHS = 600;
-export const MAX_TERM_YEARS = MAX_TERM_MONTHS / 12;
+const MAX_TERM_YEARS = MAX_TERM_MONTHS / 12;
 const MONTHS_PER_UNIT = { years: 12, months: 1 };
 
 export const amountSchema = requiredNumber({ kind: 'amount', min: 1, max: 100_000_000 });

@@ -1,3 +1,5 @@
+import round from 'lodash/round';
+
 import { findLargestValue } from '@/features/calculators';
 import {
   buildSchedule,
@@ -50,7 +52,8 @@ export function computeOfferCost(offer: LoanOffer): OfferCost {
     totalInterest,
     totalFees,
     totalPaid: totalRepaid + totalFees,
-    taeg: computeTaeg(offer, payment + offer.monthlyCosts),
+    // The TAEG discounts the payment as it is charged, in whole cents.
+    taeg: computeTaeg(offer, round(payment, 2) + offer.monthlyCosts),
   };
 }
 

@@ -1,0 +1,1 @@
+export { AffordabilityScreen as default } from '@/features/affordability';
