@@ -1,6 +1,10 @@
 import { expect, test } from '../support/fixtures';
 
-test('the simulator reproduces the published TAEG offline and lists its payments', async ({ page, context, account: _account }) => {
+test('the simulator reproduces the published TAEG offline and lists its payments', async ({
+  page,
+  context,
+  account: _account,
+}) => {
   await page.goto('/tools/mortgage');
   await page.getByLabel('Loan amount').fill('200.000');
   await context.setOffline(true);

@@ -4,9 +4,13 @@ import { createHome } from '../support/homes';
 const TERMS = { principal: 200_000, annualRatePct: 4.2, termMonths: 300, startDate: '2023-06-08' };
 
 test('simulator and affordability', async ({ page, account, translate, saveScreenshot }) => {
-  const fillField = (key: string, text: string) => page.getByLabel(translate(key), { exact: true }).fill(text);
+  const fillField = (key: string, text: string) =>
+    page.getByLabel(translate(key), { exact: true }).fill(text);
   const scrollToText = (key: string) =>
-    page.getByText(translate(key), { exact: true }).last().evaluate((element) => element.scrollIntoView());
+    page
+      .getByText(translate(key), { exact: true })
+      .last()
+      .evaluate((element) => element.scrollIntoView());
   const home = await createHome(account);
   await account.callApi('PUT', `/homes/${home.id}/mortgage`, TERMS);
 

@@ -2,7 +2,14 @@ import { act, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildHome, buildValuation } from '@test/homeFixtures';
-import { advanceTime, createFakeServer, failNetwork, fillFields, pressButton, renderScreen } from '@test/index';
+import {
+  advanceTime,
+  createFakeServer,
+  failNetwork,
+  fillFields,
+  pressButton,
+  renderScreen,
+} from '@test/index';
 import { buildListingDetail } from '@test/listingFixtures';
 import { TAX_RATES } from '@test/taxFixtures';
 
@@ -11,7 +18,9 @@ import { AffordabilityScreen } from './AffordabilityScreen';
 const FIELDS = { 'Net income': '4000', 'Savings for the purchase': '71.200' };
 
 function createServer(homes = []) {
-  return createFakeServer().on('GET /tax-rates', TAX_RATES).on('GET /homes', { items: homes, nextCursor: null });
+  return createFakeServer()
+    .on('GET /tax-rates', TAX_RATES)
+    .on('GET /homes', { items: homes, nextCursor: null });
 }
 
 async function openCalculator(server = createServer(), params = {}) {
@@ -55,7 +64,10 @@ test('opens the market at the budget', async () => {
 });
 
 test('compares the budget with the asking price of a listing', async () => {
-  const server = createServer().on('GET /listings/listing-1', buildListingDetail({ priceEur: 320_000 }));
+  const server = createServer().on(
+    'GET /listings/listing-1',
+    buildListingDetail({ priceEur: 320_000 }),
+  );
   await openCalculator(server, { listingId: 'listing-1' });
 
   await fillFields(FIELDS);

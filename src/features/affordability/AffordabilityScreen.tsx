@@ -5,7 +5,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useGetTaxRatesQuery } from '@/api';
-import { BreakdownList, CalculatorPage, EstimateNote, PrefillGate, ResultCard, type Prefill } from '@/features/calculators';
+import {
+  BreakdownList,
+  CalculatorPage,
+  EstimateNote,
+  PrefillGate,
+  ResultCard,
+  type Prefill,
+} from '@/features/calculators';
 import type { Home } from '@/features/homes';
 import { getEquity } from '@/features/mortgage';
 import { getSearchHref } from '@/features/searchFilters';
@@ -62,7 +69,11 @@ function AffordabilityCalculator({ prefill }: { prefill: Prefill }): ReactElemen
           <Button
             className="flex-1"
             icon="search"
-            label={budget?.price ? t('search.upTo', { price: formatEuros(budget.price) }) : t('search.label')}
+            label={
+              budget?.price
+                ? t('search.upTo', { price: formatEuros(budget.price) })
+                : t('search.label')
+            }
             disabled={!budget?.price}
             onPress={() => router.dismissTo(getSearchHref({ maxPriceEur: budget?.price }))}
           />
@@ -70,29 +81,51 @@ function AffordabilityCalculator({ prefill }: { prefill: Prefill }): ReactElemen
       }
     >
       {!taxRates && isError && !isFetching && (
-        <Notice tone="warning" message={t('taxRatesMissing')} action={{ label: t('common:retry'), onPress: refetch }} />
+        <Notice
+          tone="warning"
+          message={t('taxRatesMissing')}
+          action={{ label: t('common:retry'), onPress: refetch }}
+        />
       )}
       <BuyerFields
         control={control}
-        savingsHint={equity ? t('fields.equityHint', { equity: formatEuros(equity) }) : t('fields.savingsHint')}
+        savingsHint={
+          equity ? t('fields.equityHint', { equity: formatEuros(equity) }) : t('fields.savingsHint')
+        }
       />
-      {budget && askingPrice !== undefined && <PriceComparison askingPrice={askingPrice} maxPrice={budget.price} />}
+      {budget && askingPrice !== undefined && (
+        <PriceComparison askingPrice={askingPrice} maxPrice={budget.price} />
+      )}
       {budget && <LimitCard finances={finances} budget={budget} taxRates={taxRates} />}
       {budget && budget.price > 0 && (
         <BreakdownList
           title={t('breakdown.title')}
           items={[
             { label: t('breakdown.loan'), value: formatEuros(budget.loanAmount) },
-            { label: t('breakdown.deposit'), detail: t('breakdown.fromSavings'), value: formatEuros(budget.downPayment) },
-            { label: t('breakdown.costs'), detail: t('breakdown.fromSavings'), value: formatEuros(budget.purchaseCosts) },
+            {
+              label: t('breakdown.deposit'),
+              detail: t('breakdown.fromSavings'),
+              value: formatEuros(budget.downPayment),
+            },
+            {
+              label: t('breakdown.costs'),
+              detail: t('breakdown.fromSavings'),
+              value: formatEuros(budget.purchaseCosts),
+            },
           ]}
-          total={{ label: t('breakdown.total'), value: formatEuros(budget.price + budget.purchaseCosts) }}
+          total={{
+            label: t('breakdown.total'),
+            value: formatEuros(budget.price + budget.purchaseCosts),
+          }}
         />
       )}
       <AssumptionFields control={control} />
       <EstimateNote
         message={t('note')}
-        sources={taxRates && [taxRates.purchase, taxRates.notary].map(({ source, year }) => `${source} (${year})`)}
+        sources={
+          taxRates &&
+          [taxRates.purchase, taxRates.notary].map(({ source, year }) => `${source} (${year})`)
+        }
       />
     </CalculatorPage>
   );
@@ -100,5 +133,9 @@ function AffordabilityCalculator({ prefill }: { prefill: Prefill }): ReactElemen
 
 export function AffordabilityScreen(): ReactElement {
   const { t } = useTranslation('affordability');
-  return <PrefillGate title={t('title')}>{(prefill) => <AffordabilityCalculator prefill={prefill} />}</PrefillGate>;
+  return (
+    <PrefillGate title={t('title')}>
+      {(prefill) => <AffordabilityCalculator prefill={prefill} />}
+    </PrefillGate>
+  );
 }

@@ -13,21 +13,50 @@ interface FieldsProps {
   control: Control<FinancesValues, unknown, BuyerFinances>;
 }
 
-export function BuyerFields({ control, savingsHint }: FieldsProps & { savingsHint: string }): ReactElement {
+export function BuyerFields({
+  control,
+  savingsHint,
+}: FieldsProps & { savingsHint: string }): ReactElement {
   const { t } = useTranslation('affordability');
   return (
     <Card className="gap-2">
       <FieldRow>
-        <NumberField control={control} name="netIncome" kind="amount" unit="€" label={t('fields.netIncome')} hint={t('fields.netIncomeHint')} />
-        <NumberField control={control} name="otherDebts" kind="amount" unit="€" label={t('fields.otherDebts')} hint={t('fields.otherDebtsHint')} />
+        <NumberField
+          control={control}
+          name="netIncome"
+          kind="amount"
+          unit="€"
+          label={t('fields.netIncome')}
+          hint={t('fields.netIncomeHint')}
+        />
+        <NumberField
+          control={control}
+          name="otherDebts"
+          kind="amount"
+          unit="€"
+          label={t('fields.otherDebts')}
+          hint={t('fields.otherDebtsHint')}
+        />
       </FieldRow>
-      <NumberField control={control} name="savings" kind="amount" unit="€" label={t('fields.savings')} hint={savingsHint} />
+      <NumberField
+        control={control}
+        name="savings"
+        kind="amount"
+        unit="€"
+        label={t('fields.savings')}
+        hint={savingsHint}
+      />
       <RowGroup variant="plain">
         <Controller
           control={control}
           name="isFirstHome"
           render={({ field }) => (
-            <SwitchRow label={t('fields.isFirstHome')} detail={t('fields.isFirstHomeHint')} value={field.value} onValueChange={field.onChange} />
+            <SwitchRow
+              label={t('fields.isFirstHome')}
+              detail={t('fields.isFirstHomeHint')}
+              value={field.value}
+              onValueChange={field.onChange}
+            />
           )}
         />
       </RowGroup>
@@ -41,12 +70,37 @@ export function AssumptionFields({ control }: FieldsProps): ReactElement {
     <Card className="gap-2">
       <SectionHeading title={t('assumptions.title')} subtitle={t('assumptions.subtitle')} />
       <FieldRow>
-        <NumberField control={control} name="annualRatePct" kind="rate" unit="%" label={t('assumptions.rate')} />
-        <NumberField control={control} name="termYears" kind="integer" label={t('assumptions.term')} />
+        <NumberField
+          control={control}
+          name="annualRatePct"
+          kind="rate"
+          unit="%"
+          label={t('assumptions.rate')}
+        />
+        <NumberField
+          control={control}
+          name="termYears"
+          kind="integer"
+          label={t('assumptions.term')}
+        />
       </FieldRow>
       <FieldRow>
-        <NumberField control={control} name="paymentToIncomePct" kind="rate" unit="%" label={t('assumptions.paymentToIncome')} hint={t('assumptions.paymentToIncomeHint')} />
-        <NumberField control={control} name="loanToValuePct" kind="rate" unit="%" label={t('assumptions.loanToValue')} hint={t('assumptions.loanToValueHint')} />
+        <NumberField
+          control={control}
+          name="paymentToIncomePct"
+          kind="rate"
+          unit="%"
+          label={t('assumptions.paymentToIncome')}
+          hint={t('assumptions.paymentToIncomeHint')}
+        />
+        <NumberField
+          control={control}
+          name="loanToValuePct"
+          kind="rate"
+          unit="%"
+          label={t('assumptions.loanToValue')}
+          hint={t('assumptions.loanToValueHint')}
+        />
       </FieldRow>
     </Card>
   );

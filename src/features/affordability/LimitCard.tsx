@@ -6,7 +6,13 @@ import { useFormatter } from '@/format';
 import { Card, Row, RowGroup, SectionHeading, Text, type IconName } from '@/ui';
 
 import type { Budget, BuyerFinances } from './budget';
-import { EXTRA_INCOME, EXTRA_SAVINGS, HIGH_LOAN_TO_VALUE_PCT, listImprovements, LONG_TERM_YEARS } from './improvements';
+import {
+  EXTRA_INCOME,
+  EXTRA_SAVINGS,
+  HIGH_LOAN_TO_VALUE_PCT,
+  listImprovements,
+  LONG_TERM_YEARS,
+} from './improvements';
 
 const ICONS = {
   savings: 'wallet-outline',
@@ -26,12 +32,15 @@ export function LimitCard({ finances, budget, taxRates }: LimitCardProps): React
   const { t } = useTranslation('affordability');
   const { formatEuros, formatNumber } = useFormatter();
   const improvements = listImprovements(finances, taxRates);
-  const explanation = t(budget.price === 0 ? 'explanation.noBudget' : `explanation.${budget.limit}`, {
-    maxPayment: formatEuros(budget.maxPayment),
-    paymentToIncome: formatNumber(finances.paymentToIncomePct),
-    loanToValue: formatNumber(finances.loanToValuePct),
-    costs: formatEuros(budget.purchaseCosts),
-  });
+  const explanation = t(
+    budget.price === 0 ? 'explanation.noBudget' : `explanation.${budget.limit}`,
+    {
+      maxPayment: formatEuros(budget.maxPayment),
+      paymentToIncome: formatNumber(finances.paymentToIncomePct),
+      loanToValue: formatNumber(finances.loanToValuePct),
+      costs: formatEuros(budget.purchaseCosts),
+    },
+  );
 
   return (
     <Card className="gap-2">

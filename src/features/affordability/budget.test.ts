@@ -3,7 +3,16 @@ import { TAX_RATES } from '@test/taxFixtures';
 import { computeBudget } from './budget';
 import { listImprovements } from './improvements';
 
-const FINANCES = { netIncome: 4000, otherDebts: 0, savings: 70_800, isFirstHome: true, annualRatePct: 3, termYears: 25, paymentToIncomePct: 33, loanToValuePct: 80 };
+const FINANCES = {
+  netIncome: 4000,
+  otherDebts: 0,
+  savings: 70_800,
+  isFirstHome: true,
+  annualRatePct: 3,
+  termYears: 25,
+  paymentToIncomePct: 33,
+  loanToValuePct: 80,
+};
 
 function getBudget(overrides = {}) {
   return computeBudget({ ...FINANCES, ...overrides }, TAX_RATES);
@@ -15,7 +24,13 @@ function listImprovementKinds(overrides = {}) {
 
 test('savings cover the deposit, taxes and fees', () => {
   // 60,000 + 6,000 registration tax + 100 fixed taxes + 600 loan tax + 4,500 notary
-  expect(getBudget({ savings: 71_200 })).toMatchObject({ price: 300_000, loanAmount: 240_000, downPayment: 60_000, purchaseCosts: 11_200, limit: 'deposit' });
+  expect(getBudget({ savings: 71_200 })).toMatchObject({
+    price: 300_000,
+    loanAmount: 240_000,
+    downPayment: 60_000,
+    purchaseCosts: 11_200,
+    limit: 'deposit',
+  });
   expect(getBudget({ savings: 71_199 }).price).toBe(299_000);
 });
 
@@ -27,7 +42,11 @@ test('other debts reduce the payment that the income supports', () => {
 });
 
 test('purchase costs bind when the bank lends the whole price', () => {
-  expect(getBudget({ savings: 8000, loanToValuePct: 100 })).toMatchObject({ price: 151_000, downPayment: 0, limit: 'costs' });
+  expect(getBudget({ savings: 8000, loanToValuePct: 100 })).toMatchObject({
+    price: 151_000,
+    downPayment: 0,
+    limit: 'costs',
+  });
 });
 
 test('savings below the minimum costs give no budget', () => {
@@ -35,7 +54,11 @@ test('savings below the minimum costs give no budget', () => {
 });
 
 test.each([1320, 1319, 5000])('debts of %d a month leave a cash purchase', (otherDebts) => {
-  expect(getBudget({ otherDebts })).toMatchObject({ price: 66_000, loanAmount: 0, limit: 'income' });
+  expect(getBudget({ otherDebts })).toMatchObject({
+    price: 66_000,
+    loanAmount: 0,
+    limit: 'income',
+  });
 });
 
 test('a second home pays higher taxes out of the same savings', () => {
@@ -57,5 +80,10 @@ test('more income is not suggested when the deposit binds', () => {
 });
 
 test('improvements of an income limit are ordered by gain', () => {
-  expect(listImprovementKinds({ netIncome: 3000, otherDebts: 390 })).toEqual(['debts', 'income', 'term', 'savings']);
+  expect(listImprovementKinds({ netIncome: 3000, otherDebts: 390 })).toEqual([
+    'debts',
+    'income',
+    'term',
+    'savings',
+  ]);
 });

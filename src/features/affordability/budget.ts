@@ -37,7 +37,11 @@ export interface Budget {
 export function computeBudget(finances: BuyerFinances, taxRates: TaxRates): Budget {
   const { netIncome, otherDebts, savings, isFirstHome, annualRatePct, termYears } = finances;
   const maxPayment = Math.max(0, (netIncome * finances.paymentToIncomePct) / 100 - otherDebts);
-  const paymentPerEuro = computeLoanCost({ principal: 1, annualRatePct, termMonths: termYears * 12 }).payment;
+  const paymentPerEuro = computeLoanCost({
+    principal: 1,
+    annualRatePct,
+    termMonths: termYears * 12,
+  }).payment;
   const maxLoan = Math.floor(maxPayment / paymentPerEuro);
 
   function getLoanAmount(price: number, loanCap: number): number {
@@ -58,12 +62,23 @@ export function computeBudget(finances: BuyerFinances, taxRates: TaxRates): Budg
   // A very small loan costs more in fees than it adds.
   const price = Math.max(cashPrice, findMaxPrice(maxLoan));
   if (price === 0) {
-    return { price, loanAmount: 0, payment: 0, maxPayment, downPayment: 0, purchaseCosts: 0, limit: 'costs' };
+    return {
+      price,
+      loanAmount: 0,
+      payment: 0,
+      maxPayment,
+      downPayment: 0,
+      purchaseCosts: 0,
+      limit: 'costs',
+    };
   }
 
   const cappedLoan = getLoanAmount(price, maxLoan);
   const loanAmount = price > cashPrice ? cappedLoan : 0;
-  const { downPayment, totalCosts } = computePurchaseCosts({ price, loanAmount, isFirstHome }, taxRates);
+  const { downPayment, totalCosts } = computePurchaseCosts(
+    { price, loanAmount, isFirstHome },
+    taxRates,
+  );
   const savingsLimit = totalCosts > downPayment ? 'costs' : 'deposit';
   return {
     price,

@@ -29,5 +29,9 @@ export function listImprovements(finances: BuyerFinances, taxRates: TaxRates): I
     kind,
     gain: computeBudget({ ...finances, ...changes }, taxRates).price - price,
   }));
-  return orderBy(improvements.filter(({ gain }) => gain > 0), 'gain', 'desc');
+  return orderBy(
+    improvements.filter(({ gain }) => gain > 0),
+    'gain',
+    'desc',
+  );
 }

@@ -21,7 +21,10 @@ export const financesSchema = z.object({
 
 export type FinancesValues = z.input<typeof financesSchema>;
 
-export function buildFinancesValues(savings: number | undefined, { formatInput }: Formatter): FinancesValues {
+export function buildFinancesValues(
+  savings: number | undefined,
+  { formatInput }: Formatter,
+): FinancesValues {
   return {
     netIncome: '',
     otherDebts: '',

@@ -10,9 +10,4 @@ export { buildSchedule, computeLoanCost, type LoanTerms, type ScheduleEntry } fr
 export { SchedulePage } from './SchedulePage';
 export { buildScheduleRows } from './scheduleRows';
 export { ScheduleScreen } from './ScheduleScreen';
-export {
-  amountSchema,
-  rateSchema,
-  termMonthsSchema,
-  termYearsSchema,
-} from './schemas';
+export { amountSchema, rateSchema, termMonthsSchema, termYearsSchema } from './schemas';

@@ -2,13 +2,25 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildHome, buildMortgage } from '@test/homeFixtures';
-import { advanceTime, createFakeServer, failNetwork, fillFields, pressControl, renderScreen } from '@test/index';
+import {
+  advanceTime,
+  createFakeServer,
+  failNetwork,
+  fillFields,
+  pressControl,
+  renderScreen,
+} from '@test/index';
 import { buildListingDetail } from '@test/listingFixtures';
 
 import { SimulatorScreen } from './SimulatorScreen';
 
 const HOME = buildHome({
-  mortgage: buildMortgage({ principal: 200_000, annualRatePct: 3, termMonths: 300, startDate: '2017-01-08' }),
+  mortgage: buildMortgage({
+    principal: 200_000,
+    annualRatePct: 3,
+    termMonths: 300,
+    startDate: '2017-01-08',
+  }),
 });
 
 async function openSimulator(params = {}) {
@@ -29,7 +41,12 @@ function getResultCard() {
 test('recomputes on each edit and shows dashes for incomplete input', async () => {
   await openSimulator();
 
-  await fillFields({ 'Loan amount': '200.000', 'Rate (TAN)': '6', 'Term in years': '20', 'Upfront costs': '4000' });
+  await fillFields({
+    'Loan amount': '200.000',
+    'Rate (TAN)': '6',
+    'Term in years': '20',
+    'Upfront costs': '4000',
+  });
   expect(getResultCard().getByText('€1,432.86')).toBeOnTheScreen();
   expect(getResultCard().getByText('6.43%')).toBeOnTheScreen();
 
@@ -47,18 +64,24 @@ test('rejects upfront costs that consume the loan', async () => {
   expect(screen.getByText('Must be less than the loan')).toBeOnTheScreen();
 });
 
-test.each([{ listingId: 'listing-1' }, { price: '250000' }])('%o prefills 80%% of the price', async (params) => {
-  await openSimulator(params);
+test.each([{ listingId: 'listing-1' }, { price: '250000' }])(
+  '%o prefills 80%% of the price',
+  async (params) => {
+    await openSimulator(params);
 
-  expect(getResultCard().getByText('€948.42')).toBeOnTheScreen();
-});
+    expect(getResultCard().getByText('€948.42')).toBeOnTheScreen();
+  },
+);
 
-test.each([{ listingId: 'listing-2' }, { homeId: 'deleted' }])('an unavailable %o leaves an empty form', async (params) => {
-  await openSimulator(params);
+test.each([{ listingId: 'listing-2' }, { homeId: 'deleted' }])(
+  'an unavailable %o leaves an empty form',
+  async (params) => {
+    await openSimulator(params);
 
-  expect(screen.getByText(/We couldn’t load this home/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Loan amount')).toHaveDisplayValue('');
-});
+    expect(screen.getByText(/We couldn’t load this home/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Loan amount')).toHaveDisplayValue('');
+  },
+);
 
 test('a home with a mortgage opens its refinancing', async () => {
   await openSimulator({ homeId: HOME.id });

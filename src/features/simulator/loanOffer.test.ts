@@ -23,7 +23,11 @@ describe('published examples', () => {
 
   // cercamutuo.com/migliori-mutui-tasso-fisso-25-anni-23-giugno-2020
   test('150,000 at 0.74% over 300 months', () => {
-    const { payment, totalPaid } = getCost({ principal: 150_000, annualRatePct: 0.74, termMonths: 300 });
+    const { payment, totalPaid } = getCost({
+      principal: 150_000,
+      annualRatePct: 0.74,
+      termMonths: 300,
+    });
 
     expect(payment.toFixed(2)).toBe('547.83');
     expect(Math.round(totalPaid)).toBe(164_349);
@@ -35,7 +39,10 @@ describe('published examples', () => {
   });
 
   test("Microsoft's CUMPRINC and CUMIPMT examples", () => {
-    const schedule = simulateSchedule({ principal: 125_000, annualRatePct: 9, termMonths: 360 }, START_DATE);
+    const schedule = simulateSchedule(
+      { principal: 125_000, annualRatePct: 9, termMonths: 360 },
+      START_DATE,
+    );
     const secondYear = schedule.slice(12, 24);
 
     expect(schedule[0].interest).toBeCloseTo(937.5, 7);
@@ -54,7 +61,10 @@ describe('TAEG', () => {
     const { payment, taeg } = getCost({ annualRatePct, upfrontCosts: 1500, monthlyCosts: 25 });
     const months = Array.from({ length: 240 }, (_, index) => index + 1);
 
-    const presentValue = sumBy(months, (month) => (round(payment, 2) + 25) / (1 + taeg) ** (month / 12));
+    const presentValue = sumBy(
+      months,
+      (month) => (round(payment, 2) + 25) / (1 + taeg) ** (month / 12),
+    );
 
     expect(presentValue).toBeCloseTo(198_500, 3);
   });
@@ -62,11 +72,16 @@ describe('TAEG', () => {
 
 test.each([0, 60])('a rise after %d payments equals a recorded rate change', (paidCount) => {
   const schedule = simulateSchedule(TERMS, START_DATE);
-  const rateChanges = [{ id: 'rise', date: schedule[paidCount - 1]?.date ?? START_DATE, annualRatePct: 8 }];
+  const rateChanges = [
+    { id: 'rise', date: schedule[paidCount - 1]?.date ?? START_DATE, annualRatePct: 8 },
+  ];
   const expected = buildSchedule({ ...TERMS, startDate: START_DATE, rateChanges, prepayments: [] });
 
   const rise = computeRateRise(schedule, paidCount, 2);
 
   expect(rise.payment).toBeCloseTo(expected[paidCount].amount, 5);
-  expect(rise.extraInterest).toBeCloseTo(sumBy(expected, 'interest') - sumBy(schedule, 'interest'), 3);
+  expect(rise.extraInterest).toBeCloseTo(
+    sumBy(expected, 'interest') - sumBy(schedule, 'interest'),
+    3,
+  );
 });
