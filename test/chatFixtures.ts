@@ -46,3 +46,30 @@ export function buildChat(fields = {}) {
     ...fields,
   };
 }
+
+export function buildEventMessage(sequenceNumber, event, subjectId = 'visit-1') {
+  return buildMessage(sequenceNumber, { kind: 'event', body: '', event, subjectId });
+}
+
+/** A proposal of the seller, for 10:30 and 15:00 in Rome. */
+export function buildVisit(fields = {}) {
+  return {
+    id: 'visit-1',
+    threadId: 'thread-1',
+    proposerId: SELLER_ID,
+    status: 'proposed',
+    proposedTimes: ['2099-01-10T09:30:00Z', '2099-01-10T14:00:00Z'],
+    startsAt: null,
+    endsAt: null,
+    location: null,
+    createdAt: '2026-03-16T12:00:00Z',
+    ...fields,
+  };
+}
+
+export const CONFIRMED_VISIT_FIELDS = {
+  status: 'confirmed',
+  startsAt: '2099-01-10T09:30:00Z',
+  endsAt: '2099-01-10T10:00:00Z',
+  location: { address: 'Via del Pigneto 12', lat: 41.889, lng: 12.527 },
+};

@@ -25,6 +25,7 @@ test('only the buyer opens a shared document, byte for byte, until it is revoked
   await importDocument(page, file, 'floor_plan');
 
   await page.goto(`/chats/${threadId}`);
+  await page.getByRole('button', { name: 'Add to the chat' }).click();
   await page.getByRole('button', { name: 'Share a document' }).click();
   await page.getByRole('button', { name: /^Floor plan/ }).click();
   await page.getByRole('button', { name: 'Share for 30 days' }).click();

@@ -15,6 +15,10 @@ test('sharing, opening and revoking', async ({ page, chat, locale, translate, sa
   const documentName = new RegExp(`^${texts.types.floor_plan}`);
   const pressButton = (targetPage: Page, key: string) =>
     targetPage.getByRole('button', { name: translate(key), exact: true }).click();
+  const openShareSheet = async (targetPage: Page) => {
+    await pressButton(targetPage, 'chat:composer.openMenu');
+    await targetPage.getByText(translate('chat:composer.shareDocument')).click();
+  };
   const waitForText = (targetPage: Page, key: string) =>
     expect(targetPage.getByText(translate(key), { exact: true })).toBeVisible();
 
@@ -24,18 +28,18 @@ test('sharing, opening and revoking', async ({ page, chat, locale, translate, sa
   await importDocument(page, await buildPdfFile('Atto di compravendita', 14), 'deed', texts);
   await importDocument(page, await buildPdfFile('Planimetria catastale'), 'floor_plan', texts);
   await page.goto(`/chats/${threadId}`);
-  await pressButton(page, 'chat:composer.shareDocument');
+  await openShareSheet(page);
   await waitForText(page, 'documentSharing:noKey.title');
   await saveScreenshot('sharing-no-key');
   await page.keyboard.press('Escape');
 
   await openBuyerApp(chat);
-  await pressButton(buyerPage, 'chat:composer.shareDocument');
+  await openShareSheet(buyerPage);
   await waitForText(buyerPage, 'documentSharing:noHomes.title');
   await saveScreenshot('sharing-no-homes', buyerPage);
   await buyerPage.keyboard.press('Escape');
 
-  await pressButton(page, 'chat:composer.shareDocument');
+  await openShareSheet(page);
   await waitForText(page, 'documentSharing:fingerprint.own');
   await saveScreenshot('sharing-picker');
   await page.getByRole('button', { name: documentName }).click();

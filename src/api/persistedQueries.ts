@@ -12,6 +12,8 @@ const PERSISTED_ENDPOINTS = {
   getAlertFeed: { keepUnusedDataFor: Infinity },
   getChatFeed: { keepUnusedDataFor: Infinity },
   getMessageFeed: { keepUnusedDataFor: Infinity },
+  listVisits: { keepUnusedDataFor: Infinity },
+  getNegotiation: { keepUnusedDataFor: Infinity },
   listOwnListings: { keepUnusedDataFor: Infinity },
   getWallet: { keepUnusedDataFor: Infinity },
   getCoinHistory: { keepUnusedDataFor: Infinity },

@@ -1,6 +1,6 @@
 import { addListener, type UnsubscribeListener } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import type { ApiError } from '@/api';
 
@@ -59,21 +59,29 @@ export function useOutbox<Input extends StoredRecord>(
       }));
   }, [collectionPath, isDelayed, rejections, waiting]);
 
+  // Any write of the queue ends the backoff, so this also retries a delayed entry.
+  const retryEntry = useCallback(
+    (editId: string) =>
+      updateQueue((queue) => {
+        const rejection = queue.rejections.find(({ edit }) => edit.id === editId);
+        if (!rejection) return queue;
+        return { ...removeRejection(queue, editId), waiting: [...queue.waiting, rejection.edit] };
+      }),
+    [updateQueue],
+  );
+  const discardEntry = useCallback(
+    (editId: string) => updateQueue((queue) => removeRejection(removeEdit(queue, editId), editId)),
+    [updateQueue],
+  );
+
   return {
     entries,
     enqueue: createCollectionActions(dispatch, {
       collectionPath,
       getRecordName: (_state, edit) => describeInput(getChangedFields(edit) as Input),
     }).create,
-    // Any write of the queue ends the backoff, so this also retries a delayed entry.
-    retryEntry: (editId) =>
-      updateQueue((queue) => {
-        const rejection = queue.rejections.find(({ edit }) => edit.id === editId);
-        if (!rejection) return queue;
-        return { ...removeRejection(queue, editId), waiting: [...queue.waiting, rejection.edit] };
-      }),
-    discardEntry: (editId) =>
-      updateQueue((queue) => removeRejection(removeEdit(queue, editId), editId)),
+    retryEntry,
+    discardEntry,
   };
 }
 

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useErrorMessage } from '@/api';
 import { useShowToast } from '@/ui';
 
@@ -10,9 +12,12 @@ export function useQueueUpdater(): (transform: (queue: Queue) => Queue) => void 
   const dispatch = useOfflineDispatch();
   const getErrorMessage = useErrorMessage();
   const showToast = useShowToast();
-  return (transform) => {
-    dispatch(updateQueue(transform)).catch((error: unknown) =>
-      showToast({ tone: 'danger', message: getErrorMessage(error) }),
-    );
-  };
+  return useCallback(
+    (transform) => {
+      dispatch(updateQueue(transform)).catch((error: unknown) =>
+        showToast({ tone: 'danger', message: getErrorMessage(error) }),
+      );
+    },
+    [dispatch, getErrorMessage, showToast],
+  );
 }

@@ -10,6 +10,7 @@ import { useSession } from '@/store';
 import { Card, Icon, Text } from '@/ui';
 
 import { getDeliveryStatus } from './chatRules';
+import { EVENT_ICONS, getEventSubject } from './events';
 import { ListingThumbnail } from './ListingThumbnail';
 import { DeliveryMark, VerifiedMark } from './marks';
 import { useChatText } from './useChatText';
@@ -34,15 +35,19 @@ function Avatar({ counterpart }: Pick<ChatResponse, 'counterpart'>): ReactElemen
 function Preview({ chat }: { chat: ChatResponse }): ReactElement {
   const { t } = useTranslation('chat');
   const { userId } = useSession();
-  const { getMessageText } = useChatText();
+  const { getEventText, getMessageText } = useChatText();
   const { lastMessage, unreadCount } = chat;
   const isDocument = lastMessage?.kind === 'document';
-  const status = lastMessage?.senderId === userId && getDeliveryStatus(chat, lastMessage);
+  const event = lastMessage?.event;
+  const isOwn = lastMessage?.senderId === userId;
+  const status = isOwn && !event && getDeliveryStatus(chat, lastMessage);
+  const messageText = lastMessage ? getMessageText(lastMessage) : t('inbox.noMessages');
 
   return (
     <View className="flex-row items-center gap-1">
       {status && <DeliveryMark status={status} color={status === 'read' ? 'accent' : 'muted'} />}
       {isDocument && <Icon name="document-lock-outline" size={15} color="secondary" />}
+      {event && <Icon name={EVENT_ICONS[getEventSubject(event)]} size={15} color="secondary" />}
       <Text
         variant="label"
         weight={unreadCount > 0 ? 'semibold' : 'regular'}
@@ -50,7 +55,7 @@ function Preview({ chat }: { chat: ChatResponse }): ReactElement {
         numberOfLines={1}
         className="flex-1"
       >
-        {lastMessage ? getMessageText(lastMessage) : t('inbox.noMessages')}
+        {event ? getEventText(event, isOwn) : messageText}
       </Text>
       {unreadCount > 0 && (
         <View

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
@@ -36,6 +36,14 @@ export function MessageHistory({ chat, outbox }: MessageHistoryProps): ReactElem
   const items = useMemo(
     () => buildTimeline({ chat, messages, unsentMessages: outbox.entries, userId }),
     [chat, messages, outbox.entries, userId],
+  );
+  const openMenu = useCallback(
+    (item: TimelineItem) => setSelection({ item, openSheet: 'menu' }),
+    [],
+  );
+  const openReport = useCallback(
+    (item: TimelineItem) => setSelection({ item, openSheet: 'report' }),
+    [],
   );
   useMarkRead(chat, messages);
 
@@ -79,6 +87,7 @@ export function MessageHistory({ chat, outbox }: MessageHistoryProps): ReactElem
     if (items.length > 0) {
       return (
         <MessageList
+          chat={chat}
           items={items}
           header={<View className="px-6 pt-4">{renderListHeader()}</View>}
           onStartReached={() => {
@@ -86,8 +95,8 @@ export function MessageHistory({ chat, outbox }: MessageHistoryProps): ReactElem
           }}
           onRetry={outbox.retryEntry}
           onDiscard={outbox.discardEntry}
-          onOpenMenu={(item) => setSelection({ item, openSheet: 'menu' })}
-          onReport={(item) => setSelection({ item, openSheet: 'report' })}
+          onOpenMenu={openMenu}
+          onReport={openReport}
         />
       );
     }

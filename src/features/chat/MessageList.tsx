@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type NativeScrollEvent } from 'react-native';
 
+import type { ChatResponse } from '@/api';
 import { IconButton } from '@/ui';
 
 import { MessageRow, type MessageActions } from './MessageRow';
@@ -17,9 +18,15 @@ const SCROLL_ANCHORING = {
 };
 
 interface MessageListProps extends MessageActions {
+  chat: ChatResponse;
   items: TimelineItem[];
   header: ReactElement;
   onStartReached: () => void;
+}
+
+function getItemType({ event, hasCard, share }: TimelineItem): string {
+  if (event) return hasCard ? 'card' : 'note';
+  return share ? 'document' : 'text';
 }
 
 function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
@@ -28,6 +35,7 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 }
 
 export function MessageList({
+  chat,
   items,
   header,
   onStartReached,
@@ -54,8 +62,8 @@ export function MessageList({
         ref={listRef}
         data={items}
         keyExtractor={({ id }) => id}
-        getItemType={({ share }) => (share ? 'document' : 'text')}
-        renderItem={({ item }) => <MessageRow item={item} {...actions} />}
+        getItemType={getItemType}
+        renderItem={({ item }) => <MessageRow chat={chat} item={item} {...actions} />}
         ListHeaderComponent={header}
         contentContainerStyle={{ paddingBottom: 12 }}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

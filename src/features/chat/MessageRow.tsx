@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '@/api';
+import { useErrorMessage, type ChatResponse } from '@/api';
 import { SharedDocumentBubble } from '@/features/documentSharing';
 import { useFormatter } from '@/format';
 import { Button, Icon, Notice, Text, Touchable, useAnnouncement } from '@/ui';
 
+import { EventMessage } from './EventMessage';
 import { DeliveryMark } from './marks';
 import { TextBubble } from './TextBubble';
 import { isOwnMessage, type TimelineItem, type UnsentMessage } from './timeline';
@@ -21,6 +24,20 @@ export interface MessageActions extends UnsentActions {
   onOpenMenu: (item: TimelineItem) => void;
   onReport: (item: TimelineItem) => void;
 }
+
+interface MessageRowProps extends MessageActions {
+  chat: ChatResponse;
+  item: TimelineItem;
+}
+
+/** The fields of a chat that each message or read mark changes. No row reads them. */
+const ACTIVITY_FIELDS = [
+  'lastMessage',
+  'lastActivityAt',
+  'unreadCount',
+  'readSequenceNumber',
+  'counterpartReadSequenceNumber',
+] satisfies (keyof ChatResponse)[];
 
 function DaySeparator({ instant }: { instant: string }): ReactElement {
   const { formatDay } = useChatText();
@@ -74,7 +91,7 @@ function SendFailure({
   );
 }
 
-export function MessageRow({
+function MessageContent({
   item,
   onOpenMenu,
   onReport,
@@ -86,10 +103,7 @@ export function MessageRow({
   const isOwn = isOwnMessage(item);
 
   return (
-    <View
-      className={`gap-1 px-4 ${isOwn ? 'items-end' : 'items-start'} ${item.isContinuation ? 'pt-1' : 'pt-2.5'}`}
-    >
-      {item.isFirstOfDay && <DaySeparator instant={item.sentAt} />}
+    <>
       {share && <SharedDocumentBubble key={share.id} share={share} isOwn={isOwn} />}
       {share && item.body === '' ? (
         <Touchable
@@ -119,6 +133,28 @@ export function MessageRow({
         />
       )}
       {unsent && status !== 'waiting' && <SendFailure unsent={unsent} {...unsentActions} />}
-    </View>
+    </>
   );
 }
+
+function arePropsEqual(previous: MessageRowProps, next: MessageRowProps): boolean {
+  return isEqual(
+    { ...previous, chat: omit(previous.chat, ACTIVITY_FIELDS) },
+    { ...next, chat: omit(next.chat, ACTIVITY_FIELDS) },
+  );
+}
+
+export const MessageRow = memo(function MessageRow({ chat, item, ...actions }: MessageRowProps) {
+  return (
+    <View
+      className={`gap-1 px-4 ${isOwnMessage(item) ? 'items-end' : 'items-start'} ${item.isContinuation ? 'pt-1' : 'pt-2.5'}`}
+    >
+      {item.isFirstOfDay && <DaySeparator instant={item.sentAt} />}
+      {item.event ? (
+        <EventMessage chat={chat} item={item} event={item.event} />
+      ) : (
+        <MessageContent item={item} {...actions} />
+      )}
+    </View>
+  );
+}, arePropsEqual);

@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
 import truncate from 'lodash/truncate';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
 import { useGetChatQuery, type ChatResponse } from '@/api';
 import { getListingHref } from '@/features/listings';
+import type { ChatIntent } from '@/features/passport';
+import { useVisits, VisitSheet } from '@/features/visits';
 import { useOutbox } from '@/offline';
 import { Page, Touchable } from '@/ui';
 
 import { Composer } from './Composer';
+import { ComposerMenu } from './ComposerMenu';
 import { ListingThumbnail } from './ListingThumbnail';
 import { VerifiedMark } from './marks';
 import { MessageHistory } from './MessageHistory';
 import { ReadOnlyBar } from './ReadOnlyBar';
-import { ShareDocumentButton } from './ShareDocumentButton';
 import { ThreadFallback } from './ThreadFallback';
 import { ThreadMenu } from './ThreadMenu';
 import type { MessageInput } from './timeline';
@@ -23,13 +25,20 @@ import { useInboxRow } from './useInbox';
 
 const EXCERPT_LENGTH = 60;
 
-function Thread({ chat }: { chat: ChatResponse }): ReactElement {
+interface ThreadScreenProps {
+  threadId: string;
+  intent?: ChatIntent;
+}
+
+function Thread({ chat, intent }: { chat: ChatResponse; intent?: ChatIntent }): ReactElement {
   const { t } = useTranslation('chat');
   const { getCounterpartName, describeListing } = useChatText();
   const outbox = useOutbox<MessageInput>(`/chats/${chat.id}/messages`, ({ body }) =>
     t('unsent.name', { excerpt: truncate(body, { length: EXCERPT_LENGTH }) }),
   );
   const { listing, readOnlyReason } = chat;
+  useVisits(chat.id, { refetchOnMount: true });
+  const [isVisitSheetOpen, setIsVisitSheetOpen] = useState(intent === 'visit' && !readOnlyReason);
 
   return (
     <Page
@@ -54,20 +63,25 @@ function Thread({ chat }: { chat: ChatResponse }): ReactElement {
       }
       footer={
         <Composer
-          leading={<ShareDocumentButton chat={chat} />}
+          leading={<ComposerMenu chat={chat} />}
           replacement={readOnlyReason && <ReadOnlyBar chat={chat} reason={readOnlyReason} />}
           onSend={(body) => outbox.enqueue({ id: generateUuid(), body })}
         />
       }
     >
       <MessageHistory chat={chat} outbox={outbox} />
+      <VisitSheet
+        chat={chat}
+        visible={isVisitSheetOpen}
+        onClose={() => setIsVisitSheetOpen(false)}
+      />
     </Page>
   );
 }
 
-export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
+export function ThreadScreen({ threadId, intent }: ThreadScreenProps): ReactElement {
   const inboxRow = useInboxRow({ id: threadId });
   const { data: chat = inboxRow, error, isFetching, refetch } = useGetChatQuery({ threadId });
   if (!chat) return <ThreadFallback error={error} retrying={isFetching} onRetry={refetch} />;
-  return <Thread chat={chat} />;
+  return <Thread chat={chat} intent={intent} />;
 }

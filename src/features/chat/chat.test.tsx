@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import { RealtimeProvider } from '@/features/realtime';
 import { ConcealingOverlayContext } from '@/ui';
 import { changeAppState } from '@test/appState';
-import { buildChat, buildMessage } from '@test/chatFixtures';
+import {
+  buildChat,
+  buildEventMessage,
+  buildMessage,
+  buildVisit,
+  CONFIRMED_VISIT_FIELDS,
+} from '@test/chatFixtures';
 import {
   advanceTime,
   createFakeServer,
@@ -18,10 +24,12 @@ import {
 import { ChatUpdates } from './ChatUpdates';
 import { InboxScreen } from './InboxScreen';
 import { NewChatScreen } from './NewChatScreen';
+import * as textBubble from './TextBubble';
 import { ThreadScreen } from './ThreadScreen';
 
 const SEND_ROUTE = 'POST /chats/thread-1/messages';
 const READ_ROUTE = 'POST /chats/thread-1/read';
+const VISITS_ROUTE = 'GET /chats/thread-1/visits';
 const THREAD = <ThreadScreen threadId="thread-1" />;
 
 function acceptMessage({ body }) {
@@ -33,6 +41,7 @@ function createServer(chat = buildChat()) {
     .on('GET /chats', { items: [chat], nextCursor: null, unreadCount: chat.unreadCount })
     .on('GET /chats/thread-1', chat)
     .on('GET /chats/thread-1/messages', { items: [buildMessage(1)], nextCursor: null })
+    .on(VISITS_ROUTE, { items: [], nextCursor: null })
     .on(SEND_ROUTE, acceptMessage)
     .on(READ_ROUTE, null);
 }
@@ -163,4 +172,61 @@ test('an unverified buyer who opens a chat is sent to the passport', async () =>
   const view = await renderConnected(<NewChatScreen listingId="listing-1" />, { server });
 
   expect(view.getPathname()).toBe('/passport');
+});
+
+test('the inbox previews an event in words', async () => {
+  const { services } = await renderConnected(<InboxScreen />);
+
+  await emitEvent(services, 'chatMessage', buildEventMessage(2, 'offer_countered', 'offer-1'));
+
+  expect(screen.getByText('Counter-offer received')).toBeOnTheScreen();
+});
+
+async function renderConfirmedVisit(element = THREAD) {
+  const view = await renderConnected(element);
+  await emitEvent(view.services, 'chatMessage', buildEventMessage(2, 'visit_proposed'));
+  view.server.on(VISITS_ROUTE, { items: [buildVisit(CONFIRMED_VISIT_FIELDS)], nextCursor: null });
+  await emitEvent(view.services, 'chatMessage', buildEventMessage(3, 'visit_confirmed'));
+  return view;
+}
+
+test('an event refreshes its visit, and turns the earlier event into a note', async () => {
+  await renderConfirmedVisit();
+
+  expect(screen.getByText('Via del Pigneto 12')).toBeOnTheScreen();
+  expect(screen.getByText(/^Visit proposed · /)).toBeOnTheScreen();
+});
+
+test('a confirmed visit shows its address offline after a restart', async () => {
+  // Offline, a thread opens from its cached inbox row.
+  const view = await renderConfirmedVisit(
+    <>
+      <InboxScreen />
+      {THREAD}
+    </>,
+  );
+  await advanceTime(2_000);
+  act(() => view.services.connectivity.setOnline(false));
+
+  await restartApp(view, THREAD);
+
+  expect(screen.getByText('Via del Pigneto 12')).toBeOnTheScreen();
+});
+
+test('a new message renders only its own row', async () => {
+  const renderBubble = jest.spyOn(textBubble, 'TextBubble');
+  const { services } = await renderConnected(THREAD);
+  renderBubble.mockClear();
+
+  await emitEvent(services, 'chatMessage', buildMessage(2));
+
+  const renderedIds = new Set(renderBubble.mock.calls.map(([{ item }]) => item.id));
+  expect([...renderedIds]).toEqual(['message-2']);
+  renderBubble.mockRestore();
+});
+
+test('the visit intent opens the thread with the proposal sheet', async () => {
+  await renderConnected(<ThreadScreen threadId="thread-1" intent="visit" />);
+
+  expect(screen.getByRole('button', { name: 'Propose this time' })).toBeDisabled();
 });

@@ -6,12 +6,14 @@ import {
   pagedApi,
   selectUserId,
   type ApiState,
+  type ChatEvent,
   type ChatResponse,
   type ChatMessageResponse,
   type SessionState,
 } from '@/api';
 
 import { applyMessage, applyReadMark, type ReadMark } from './chatRules';
+import { getEventSubject } from './events';
 
 type CacheThunk = ThunkAction<
   void,
@@ -21,6 +23,13 @@ type CacheThunk = ThunkAction<
 >;
 
 const { endpoints, util } = pagedApi;
+
+const LISTING_STATUS_EVENTS: ChatEvent[] = [
+  'offer_accepted',
+  'offer_closed',
+  'sale_cancelled',
+  'sale_completed',
+];
 
 /** Applies `transform` to the cached thread and to its row in the inbox. */
 export function updateChat(
@@ -57,6 +66,16 @@ export function updateChat(
   };
 }
 
+type CacheTags = Parameters<typeof util.invalidateTags>[0];
+
+/** Returns the tags of the queries that `event` in the thread `threadId` makes stale. */
+function getStaleTags(event: ChatEvent, threadId: string): CacheTags {
+  if (getEventSubject(event) === 'visit') return ['visits'];
+  if (!LISTING_STATUS_EVENTS.includes(event)) return ['sales'];
+  const tags: CacheTags = ['sales', 'listings', 'market', getThreadTag(threadId), INBOX_TAG];
+  return event === 'sale_completed' ? [...tags, { type: 'collection', id: '/homes' }] : tags;
+}
+
 /** Caches a sent or received message, and refetches its thread if earlier ones are missing. */
 export function cacheMessage(message: ChatMessageResponse): CacheThunk {
   return (dispatch, getState) => {
@@ -73,6 +92,7 @@ export function cacheMessage(message: ChatMessageResponse): CacheThunk {
       );
     }
     dispatch(updateChat(threadId, (chat) => applyMessage(chat, message, userId)));
+    if (message.event) dispatch(util.invalidateTags(getStaleTags(message.event, threadId)));
     if (isLoading || sequenceNumber > nextSequenceNumber) {
       dispatch(util.invalidateTags([getThreadTag(threadId)]));
     }

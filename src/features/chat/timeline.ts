@@ -4,6 +4,7 @@ import type { ChatResponse, ChatMessageResponse } from '@/api';
 import type { OutboxEntry } from '@/offline';
 
 import { getDeliveryStatus } from './chatRules';
+import { getCardMessageIds } from './events';
 
 export type MessageInput = Pick<ChatMessageResponse, 'id' | 'body'>;
 export type UnsentMessage = OutboxEntry<MessageInput>;
@@ -11,7 +12,7 @@ export type DeliveryStatus = UnsentMessage['status'] | 'sent' | 'read';
 
 interface MessageContent extends Pick<
   ChatMessageResponse,
-  'id' | 'kind' | 'body' | 'sentAt' | 'share' | 'warning'
+  'id' | 'kind' | 'body' | 'sentAt' | 'share' | 'warning' | 'event' | 'subjectId'
 > {
   /** Null for a message of the counterpart. */
   status: DeliveryStatus | null;
@@ -20,8 +21,10 @@ interface MessageContent extends Pick<
 
 export interface TimelineItem extends MessageContent {
   isFirstOfDay: boolean;
-  /** True if the previous message has the same sender and day. */
+  /** True if the previous message has the same sender and day, and neither is an event. */
   isContinuation: boolean;
+  /** True for an event that no later one supersedes. */
+  hasCard: boolean;
 }
 
 interface TimelineSources {
@@ -44,6 +47,7 @@ export function buildTimeline({
   userId,
 }: TimelineSources): TimelineItem[] {
   const sentIds = new Set(messages.map(({ id }) => id));
+  const cardMessageIds = getCardMessageIds(messages);
   const contents: MessageContent[] = [
     ...[...messages]
       .reverse()
@@ -59,6 +63,8 @@ export function buildTimeline({
         kind: 'text' as const,
         sentAt: unsent.queuedAt,
         share: null,
+        event: null,
+        subjectId: null,
         warning: null,
         status: unsent.status,
         unsent,
@@ -72,7 +78,12 @@ export function buildTimeline({
     return {
       ...content,
       isFirstOfDay: !isSameDay,
-      isContinuation: isSameDay && isOwnMessage(previous) === isOwnMessage(content),
+      isContinuation:
+        isSameDay &&
+        !previous.event &&
+        !content.event &&
+        isOwnMessage(previous) === isOwnMessage(content),
+      hasCard: cardMessageIds.has(content.id),
     };
   });
 }

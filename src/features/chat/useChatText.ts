@@ -1,8 +1,13 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
-import type { ChatMessageResponse, ChatResponse } from '@/api';
+import type { ChatEvent, ChatMessageResponse, ChatResponse, ListingStatus } from '@/api';
 import { useFormatter } from '@/format';
+
+const LISTING_STATUS_KEYS: Partial<Record<ListingStatus, 'listingSold' | 'listingUnderOffer'>> = {
+  sold: 'listingSold',
+  under_offer: 'listingUnderOffer',
+};
 
 interface ChatText {
   /** The counterpart's name, or their role when they have none. */
@@ -11,6 +16,8 @@ interface ChatText {
   describeListing: (chat: ChatResponse) => string;
   /** The body, the title of a shared document, or a note that the content is gone. */
   getMessageText: (message: Pick<ChatMessageResponse, 'body' | 'kind' | 'share'>) => string;
+  /** `You proposed a visit`, or `Visit proposed` for an event of the counterpart. */
+  getEventText: (event: ChatEvent, isOwn: boolean) => string;
   /** `Today`, `Yesterday`, `1 Mar`, or `1 Mar 2026` in another year. */
   formatDay: (instant: string) => string;
 }
@@ -29,13 +36,14 @@ export function useChatText(): ChatText {
     describeListing({ listing }) {
       if (!listing) return t('listingUnavailable');
       const priceOrStatus =
-        'priceEur' in listing && listing.status !== 'sold'
+        'priceEur' in listing && listing.status === 'active'
           ? formatEuros(listing.priceEur)
-          : t(listing.status === 'sold' ? 'listingSold' : 'listingOffMarket');
+          : t(LISTING_STATUS_KEYS[listing.status] ?? 'listingOffMarket');
       return [listing.zoneName, formatArea(listing.areaM2), priceOrStatus].join(' · ');
     },
     getMessageText: ({ body, kind, share }) =>
       body || share?.title || t(kind === 'document' ? 'documentRemoved' : 'messageDeleted'),
+    getEventText: (event, isOwn) => t(`event.${event}.${isOwn ? 'own' : 'other'}`),
     formatDay(instant) {
       if (moment().isSame(instant, 'day')) return t('today');
       if (moment().subtract(1, 'day').isSame(instant, 'day')) return t('yesterday');

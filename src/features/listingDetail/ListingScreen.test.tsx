@@ -50,6 +50,26 @@ test('the monthly payment follows the assumptions that the user sets', async () 
   );
 });
 
+test('sharing passes the listing’s route and summary', async () => {
+  const { services } = await renderListing();
+
+  await pressButton('Share this listing');
+
+  expect(services.links.shareRoute).toHaveBeenCalledWith(
+    '/listings/listing-1',
+    expect.stringContaining('€236,000'),
+  );
+});
+
+test('booking a visit keeps its intent through the passport gate', async () => {
+  const navigate = jest.spyOn(router, 'navigate').mockImplementation(() => {});
+  await renderListing();
+
+  await pressButton('Book a visit');
+
+  expect(navigate).toHaveBeenCalledWith('/passport?listingId=listing-1&intent=visit');
+});
+
 test('a pressed photo opens full screen', async () => {
   await renderListing();
 

@@ -1,22 +1,24 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, type ReactElement } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
 import { useSendChatMessageMutation, type ChatResponse, type CreateShareRequest } from '@/api';
 import { ShareDocumentSheet } from '@/features/documentSharing';
 import { useAppDispatch } from '@/store';
-import { IconButton } from '@/ui';
 
 import { cacheMessage } from './chatCache';
 import { useChatText } from './useChatText';
 
+interface DocumentSheetProps {
+  chat: ChatResponse;
+  visible: boolean;
+  onClose: () => void;
+}
+
 /** A share bypasses the outbox, because its key is sealed to the recipient's current public key. */
-export function ShareDocumentButton({ chat }: { chat: ChatResponse }): ReactElement {
-  const { t } = useTranslation('chat');
+export function DocumentSheet({ chat, visible, onClose }: DocumentSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { getCounterpartName } = useChatText();
   const [sendChatMessage] = useSendChatMessageMutation();
-  const [isOpen, setIsOpen] = useState(false);
   // By document id. A retry after a lost response repeats the message id.
   const pendingMessageIdsRef = useRef<Record<string, string>>({});
 
@@ -31,22 +33,14 @@ export function ShareDocumentButton({ chat }: { chat: ChatResponse }): ReactElem
   }
 
   return (
-    <>
-      <IconButton
-        icon="add"
-        variant="tinted"
-        label={t('composer.shareDocument')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ShareDocumentSheet
-        isOpen={isOpen}
-        counterpart={{
-          name: getCounterpartName(chat),
-          publicKey: chat.counterpart?.publicKey ?? null,
-        }}
-        onShare={sendShare}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <ShareDocumentSheet
+      isOpen={visible}
+      counterpart={{
+        name: getCounterpartName(chat),
+        publicKey: chat.counterpart?.publicKey ?? null,
+      }}
+      onShare={sendShare}
+      onClose={onClose}
+    />
   );
 }

@@ -1,0 +1,3 @@
+export { useVisits } from './useVisits';
+export { VisitCard } from './VisitCard';
+export { VisitSheet } from './VisitSheet';
