@@ -5,3 +5,4 @@ export { getInitials } from './initials';
 export { MISSING_VALUE } from './missingValue';
 export { convertToCents, convertToEuros } from './money';
 export { MAX_FRACTION_DIGITS, type NumberKind, parseNumber } from './parseNumber';
+export { useCurrentTime } from './useCurrentTime';

@@ -29,4 +29,5 @@ export {
   type ThunkServices,
 } from './state';
 export { SyncNotice } from './SyncNotice';
+export { useOnlineAction } from './useOnlineAction';
 export { useOutbox, useOutboxDeliveries, type Outbox, type OutboxEntry } from './useOutbox';

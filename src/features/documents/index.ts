@@ -6,4 +6,4 @@ export { DocumentsSection } from './DocumentsSection';
 export { DOCUMENT_ICONS, findMissingSaleTypes } from './documentTypes';
 export { DocumentViewerPage } from './DocumentViewerPage';
 export { EditDocumentScreen } from './EditDocumentScreen';
-export { getDocumentHref } from './hrefs';
+export { getDocumentHref, getNewDocumentHref } from './hrefs';

@@ -4,16 +4,16 @@ import { View } from 'react-native';
 
 import type { SellerListing } from '@/api';
 import { ACTION_STYLES, ReasonPanel } from '@/features/moderation';
+import { useOnlineAction } from '@/offline';
 import { Button, Card, IconDisc, SectionHeading, Text } from '@/ui';
 
 import { useListingActions } from './useListingActions';
-import { useOnlineAction } from './useOnlineAction';
 
 /** Explains why a moderator removed `listing`, and resubmits it for review. */
 export function RemovalCard({ listing }: { listing: SellerListing }): ReactElement {
   const { t } = useTranslation('selling');
   const { publishListing } = useListingActions();
-  const { isRunning, runAction } = useOnlineAction();
+  const { isRunning, runAction } = useOnlineAction(t('offline'));
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">

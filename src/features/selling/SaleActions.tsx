@@ -3,19 +3,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getListingHref } from '@/features/listings';
+import { useOnlineAction } from '@/offline';
 import { Notice, Row, RowGroup } from '@/ui';
 
 import { PriceGuide } from './PriceGuide';
 import { PriceSheet } from './PriceSheet';
 import type { SaleProps } from './SaleCard';
 import { useListingActions } from './useListingActions';
-import { useOnlineAction } from './useOnlineAction';
 
 /** The actions of an active, held or paused listing. */
 export function SaleActions({ home, listing }: SaleProps): ReactElement {
   const { t } = useTranslation('selling');
   const { updateListing, publishListing, pauseListing, markSold } = useListingActions();
-  const { isRunning, runAction } = useOnlineAction();
+  const { isRunning, runAction } = useOnlineAction(t('offline'));
   const [openSheet, setOpenSheet] = useState<'changePrice' | 'markSold' | null>(null);
   const sheetProps = { initialPriceEur: listing.priceEur, onClose: () => setOpenSheet(null) };
 

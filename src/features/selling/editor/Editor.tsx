@@ -4,7 +4,7 @@ import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getHomeHref } from '@/features/homes';
-import { useIsOnline } from '@/offline';
+import { useIsOnline, useOnlineAction } from '@/offline';
 import {
   ActionBar,
   Button,
@@ -19,7 +19,6 @@ import {
 import { getSaleHref } from '../hrefs';
 import type { SaleProps } from '../SaleCard';
 import { useListingActions } from '../useListingActions';
-import { useOnlineAction } from '../useOnlineAction';
 import { DetailsStep } from './DetailsStep';
 import { PhotosStep } from './PhotosStep';
 import { PreviewStep } from './PreviewStep';
@@ -38,7 +37,7 @@ export function Editor({ home, listing }: SaleProps): ReactElement {
   const showToast = useShowToast();
   const goBack = useGoBack(getHomeHref(home.id));
   const { publishListing } = useListingActions();
-  const { isRunning, runAction } = useOnlineAction();
+  const { isRunning, runAction } = useOnlineAction(t('offline'));
   const { form, saveFields } = useListingForm({ home, listing });
   const uploads = useUploads(listing.id);
   const textDraft = useTextDraft(home.id);

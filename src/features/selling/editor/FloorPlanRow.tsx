@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import type { SellerListing } from '@/api';
 import { PhotoSourceSheet } from '@/features/homes';
 import { ListingImage } from '@/features/listings';
+import { useOnlineAction } from '@/offline';
 import { Row, RowGroup } from '@/ui';
 
 import { useListingActions } from '../useListingActions';
-import { useOnlineAction } from '../useOnlineAction';
 import { UploadTile } from './UploadTile';
 import type { Uploads } from './useUploads';
 
@@ -21,7 +21,7 @@ export function FloorPlanRow({
 }): ReactElement {
   const { t } = useTranslation('selling');
   const { removeFloorPlan } = useListingActions();
-  const { runAction } = useOnlineAction();
+  const { runAction } = useOnlineAction(t('offline'));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { floorPlan } = listing;
   const upload = uploads.items.find(({ kind }) => kind === 'floorPlan');

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListingPhoto, SellerListing } from '@/api';
+import { useOnlineAction } from '@/offline';
 import { BottomSheet, Row, RowGroup } from '@/ui';
 
 import { useListingActions } from '../useListingActions';
-import { useOnlineAction } from '../useOnlineAction';
 
 interface PhotoActionsSheetProps {
   listing: SellerListing;
@@ -24,7 +24,7 @@ export function PhotoActionsSheet({
 }: PhotoActionsSheetProps): ReactElement {
   const { t } = useTranslation('selling');
   const { reorderPhotos, removePhoto } = useListingActions();
-  const { runAction } = useOnlineAction();
+  const { runAction } = useOnlineAction(t('offline'));
 
   function movePhoto(targetIndex: number): void {
     const photos = listing.photos.filter(({ id }) => id !== photo.id);

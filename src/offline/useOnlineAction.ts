@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/api';
-import { useIsOnline } from '@/offline';
 import { useShowToast } from '@/ui';
+
+import { useIsOnline } from './hooks';
 
 interface OnlineAction {
   isRunning: boolean;
@@ -11,8 +11,8 @@ interface OnlineAction {
   runAction: (action: () => Promise<unknown>) => Promise<void>;
 }
 
-export function useOnlineAction(): OnlineAction {
-  const { t } = useTranslation('selling');
+/** For an action that bypasses the edit queue. */
+export function useOnlineAction(offlineMessage: string): OnlineAction {
   const isOnline = useIsOnline();
   const showToast = useShowToast();
   const getErrorMessage = useErrorMessage();
@@ -20,7 +20,7 @@ export function useOnlineAction(): OnlineAction {
 
   async function runAction(action: () => Promise<unknown>): Promise<void> {
     if (!isOnline) {
-      showToast({ tone: 'warning', message: t('offline') });
+      showToast({ tone: 'warning', message: offlineMessage });
       return;
     }
     setIsRunning(true);

@@ -1,0 +1,3 @@
+export { SaleEventCard } from './SaleEventCard';
+export { SaleTimelineScreen } from './SaleTimelineScreen';
+export { StageBar } from './StageBar';
