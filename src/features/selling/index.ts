@@ -3,4 +3,5 @@ export { getSaleHref } from './hrefs';
 export { SaleEntry } from './SaleEntry';
 export { SaleScreen } from './SaleScreen';
 export { SellerListings } from './SellerListings';
+export { useOwnListings } from './useOwnListings';
 export { WithdrawalNotice } from './WithdrawalNotice';
