@@ -14,6 +14,9 @@ interface AddressPickerProps {
   onQueryChange?: (query: string) => void;
   error?: string;
   autoFocus?: boolean;
+  initialQuery?: string;
+  /** Whether an unmatched text is offered as an address without coordinates. */
+  allowFreeText?: boolean;
 }
 
 /**
@@ -26,9 +29,12 @@ export function AddressPicker({
   onQueryChange,
   error,
   autoFocus = false,
+  initialQuery = '',
+  allowFreeText = true,
 }: AddressPickerProps): ReactElement {
   const { t } = useTranslation('addresses');
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
+  const [isChanging, setIsChanging] = useState(false);
 
   function updateQuery(text: string): void {
     setQuery(text);
@@ -42,8 +48,8 @@ export function AddressPicker({
         onQueryChange={updateQuery}
         onPick={onChange}
         error={error}
-        // The field mounts with text only after the card's change button.
-        autoFocus={autoFocus || query !== ''}
+        autoFocus={autoFocus || isChanging}
+        allowFreeText={allowFreeText}
       />
     );
   }
@@ -53,6 +59,7 @@ export function AddressPicker({
         address={value}
         onChangePress={() => {
           updateQuery(value.precision === 'street' ? `${value.address} ` : value.address);
+          setIsChanging(true);
           onChange(null);
         }}
       />

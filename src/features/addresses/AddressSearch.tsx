@@ -17,6 +17,7 @@ interface AddressSearchProps {
   onPick: (address: PickedAddress) => void;
   error?: string;
   autoFocus: boolean;
+  allowFreeText: boolean;
 }
 
 export function AddressSearch({
@@ -25,6 +26,7 @@ export function AddressSearch({
   onPick,
   error,
   autoFocus,
+  allowFreeText,
 }: AddressSearchProps): ReactElement {
   const { t } = useTranslation('addresses');
   const { result, isLoading } = useAddressSearch(query);
@@ -60,7 +62,7 @@ export function AddressSearch({
       <FreeTextOffer
         search={result}
         text={address}
-        onAccept={() => onPick({ address, lat: null, lng: null })}
+        onAccept={allowFreeText ? () => onPick({ address, lat: null, lng: null }) : undefined}
         onPlacePin={() => openPinPicker(address)}
       />
     );

@@ -9,7 +9,7 @@ import type { FailedAddressSearch } from './useAddressSearch';
 interface FreeTextOfferProps {
   search: FailedAddressSearch;
   text: string;
-  onAccept: () => void;
+  onAccept?: () => void;
   onPlacePin: () => void;
 }
 
@@ -58,13 +58,15 @@ export function FreeTextOffer({
             onPress={onPlacePin}
           />
         )}
-        <Row
-          icon="create-outline"
-          tone="neutral"
-          label={t('freeText.action', { text })}
-          detail={t('freeText.consequence')}
-          onPress={onAccept}
-        />
+        {onAccept && (
+          <Row
+            icon="create-outline"
+            tone="neutral"
+            label={t('freeText.action', { text })}
+            detail={t('freeText.consequence')}
+            onPress={onAccept}
+          />
+        )}
       </RowGroup>
     </View>
   );

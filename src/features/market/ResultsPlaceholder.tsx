@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { RequestErrorView } from '@/api';
 import { ListingCardSkeleton } from '@/features/listings';
 import { useFilterSummary } from '@/features/searchFilters';
 import { useIsOnline } from '@/offline';
-import { Button, Chip, EmptyView, SkeletonGroup } from '@/ui';
+import { Button, Chip, EmptyView, Row, RowGroup, SkeletonGroup } from '@/ui';
 
 import type { ListingSearch } from './useListingSearch';
 import { useMarketParams } from './useMarketParams';
@@ -58,13 +59,34 @@ function NoResults(): ReactElement {
   );
 }
 
+function PriceCheckLink(): ReactElement {
+  const { t } = useTranslation('priceCheck');
+  return (
+    <RowGroup>
+      <Row
+        icon="speedometer"
+        label={t('title')}
+        detail={t('description')}
+        onPress={() => router.push('/tools/price-check')}
+      />
+    </RowGroup>
+  );
+}
+
 /** Replaces the cards while a search has none: loading, failed, offline or without results. */
 export function ResultsPlaceholder({ search }: { search: ListingSearch }): ReactElement {
   const { t } = useTranslation('market');
   const isOnline = useIsOnline();
   const { listings, isStale, error, isFetching, retry } = search;
 
-  if (listings && !isStale) return <NoResults />;
+  if (listings && !isStale) {
+    return (
+      <View className="gap-3">
+        <NoResults />
+        <PriceCheckLink />
+      </View>
+    );
+  }
   if (!isOnline) {
     return (
       <EmptyView

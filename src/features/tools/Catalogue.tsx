@@ -1,66 +1,60 @@
-import partition from 'lodash/partition';
-import type { ReactElement } from 'react';
+import { router, type Href } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useGetWalletQuery } from '@/api';
-import { Badge, Card, Icon, IconDisc, SectionHeading, Text } from '@/ui';
+import { BottomSheet } from '@/ui';
 
-import { TOOLS, type Tool } from './tools';
+import { HomeChoices } from './HomeChoices';
+import { BuyingGroup, OwnerGroup, UpcomingGroup } from './ToolGroups';
+import { OWNING_TOOLS, SELLING_TOOLS, type OwnerTool } from './tools';
+import { useOwnedHomes } from './useOwnedHomes';
 
-const [PAID_TOOLS, FREE_TOOLS] = partition(TOOLS, 'paidAction');
-
-interface CatalogueProps {
-  onSelectTool: (tool: Tool) => void;
-}
-
-function ToolText({ tool }: { tool: Tool }): ReactElement {
+/** With `homeId`, the tools open for that home and the owner's groups come first. */
+export function Catalogue({ homeId }: { homeId?: string }): ReactElement {
   const { t } = useTranslation('tools');
-  return (
-    <View>
-      <Text weight="semibold">{t(`items.${tool.id}.title`)}</Text>
-      <Text variant="footnote" color="muted">
-        {t(`items.${tool.id}.description`)}
-      </Text>
-    </View>
-  );
-}
+  const { records: homes } = useOwnedHomes();
+  // The tool outlives `isChoosingHome`, so that the sheet keeps its content while it closes.
+  const [selectedTool, setSelectedTool] = useState<OwnerTool>();
+  const [isChoosingHome, setIsChoosingHome] = useState(false);
+  const defaultHomeId = homeId ?? (homes?.length === 1 ? homes[0]?.id : undefined);
 
-export function Catalogue({ onSelectTool }: CatalogueProps): ReactElement {
-  const { t } = useTranslation(['tools', 'coins']);
-  const { data: wallet } = useGetWalletQuery();
+  function openTool(tool: OwnerTool): void {
+    if (defaultHomeId) {
+      router.push(tool.getHref(defaultHomeId));
+    } else if (tool.standaloneHref && !homes?.length) {
+      router.push(tool.standaloneHref);
+    } else {
+      setSelectedTool(tool);
+      setIsChoosingHome(true);
+    }
+  }
+
+  function closeAndNavigate(href: Href): void {
+    setIsChoosingHome(false);
+    router.push(href);
+  }
+
+  const groups = [
+    <BuyingGroup key="buying" homeId={homeId} />,
+    <OwnerGroup key="selling" title={t('group.selling')} tools={SELLING_TOOLS} onOpen={openTool} />,
+    <OwnerGroup key="owning" title={t('group.owning')} tools={OWNING_TOOLS} onOpen={openTool} />,
+  ];
 
   return (
-    <View className="gap-3">
-      {PAID_TOOLS.map((tool) => (
-        <Card
-          key={tool.id}
-          className="flex-row items-center gap-3.5"
-          onPress={() => onSelectTool(tool)}
+    <View className="gap-5">
+      {homeId ? groups.reverse() : groups}
+      <UpcomingGroup homeId={homeId} />
+      {selectedTool && (
+        <BottomSheet
+          visible={isChoosingHome}
+          title={t('chooseHome')}
+          subtitle={t(`items.${selectedTool.id}.title`)}
+          onClose={() => setIsChoosingHome(false)}
         >
-          <IconDisc solid icon={tool.icon} size={48} />
-          <View className="flex-1 gap-1.5">
-            <ToolText tool={tool} />
-            {wallet && tool.paidAction && (
-              <Badge
-                tone="warning"
-                className="self-start"
-                label={t('coins:coinCount', { count: wallet.costs[tool.paidAction] })}
-              />
-            )}
-          </View>
-          <Icon name="chevron-forward" size={18} color="muted" />
-        </Card>
-      ))}
-      <SectionHeading title={t('freeTitle')} className="mt-2" />
-      <View className="flex-row flex-wrap gap-3">
-        {FREE_TOOLS.map((tool) => (
-          <Card key={tool.id} className="grow basis-2/5 gap-2.5" onPress={() => onSelectTool(tool)}>
-            <IconDisc icon={tool.icon} size={40} />
-            <ToolText tool={tool} />
-          </Card>
-        ))}
-      </View>
+          <HomeChoices tool={selectedTool} onNavigate={closeAndNavigate} />
+        </BottomSheet>
+      )}
     </View>
   );
 }

@@ -2,10 +2,11 @@ import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HomesErrorView, useHomes, useHomeSummary, type Home } from '@/features/homes';
+import { HomesErrorView, useHomeSummary, type Home } from '@/features/homes';
 import { Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
-import type { Tool } from './tools';
+import type { OwnerTool } from './tools';
+import { useOwnedHomes } from './useOwnedHomes';
 
 function HomeRow({ home, onPress }: { home: Home; onPress: () => void }): ReactElement {
   const summary = useHomeSummary(home);
@@ -13,13 +14,13 @@ function HomeRow({ home, onPress }: { home: Home; onPress: () => void }): ReactE
 }
 
 interface HomeChoicesProps {
-  tool: Tool;
+  tool: OwnerTool;
   onNavigate: (href: Href) => void;
 }
 
 export function HomeChoices({ tool, onNavigate }: HomeChoicesProps): ReactElement {
   const { t } = useTranslation('tools');
-  const { records: homes, error, isFetching, refetch } = useHomes();
+  const { records: homes, error, isFetching, refetch } = useOwnedHomes();
 
   if (homes) {
     return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Home } from '@/features/homes';
@@ -6,5 +5,5 @@ import type { Home } from '@/features/homes';
 import { Catalogue } from './Catalogue';
 
 export function ServicesSection({ home }: { home: Home }): ReactElement {
-  return <Catalogue onSelectTool={(tool) => router.push(tool.getHref(home.id))} />;
+  return <Catalogue homeId={home.soldOn ? undefined : home.id} />;
 }

@@ -49,3 +49,11 @@ test('the Services section opens a tool for its own home', async () => {
 
   expect(screen).toHavePathname('/homes/home-2/statement');
 });
+
+test('a sold home is not offered for prefill', async () => {
+  await openCatalogue([buildHome({ soldOn: '2026-03-01' }), buildUncoveredHome()]);
+
+  await pressButton(/Renovation quote/);
+
+  expect(screen).toHavePathname('/homes/home-2/renovation');
+});

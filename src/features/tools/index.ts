@@ -1,2 +1,3 @@
+export { ComingSoonScreen } from './ComingSoonScreen';
 export { ServicesSection } from './ServicesSection';
 export { ToolsScreen } from './ToolsScreen';

@@ -1,0 +1,2 @@
+export { getPriceCheckHref } from './hrefs';
+export { PriceCheckScreen } from './PriceCheckScreen';
