@@ -14,6 +14,7 @@ from tests.support.populated_account import (
     RENOVATION_PLAN,
     build_photo_form,
 )
+from tests.support.sales import build_offer_body
 from tests.support.vault import generate_key
 from tests.support.visits import build_proposal_body, get_future_time
 
@@ -137,6 +138,11 @@ def _build_bodies(ids, public_key):
         "propose_visit": build_proposal_body(),
         "reschedule_visit": build_proposal_body(),
         "confirm_visit": {"startsAt": get_future_time()},
+        "create_offer": build_offer_body(),
+        "update_sale_step": {"kind": "preliminary_contract", "isSkipped": True},
+        "set_sale_step_confirmation": {"kind": "proposal", "isConfirmed": True},
+        "set_sale_checklist_item": {"itemId": "title_deed", "isChecked": True},
+        "cancel_sale": {"reason": "changed_mind"},
         "open_chat": {"listingId": ids["listing_id"]},
         "send_chat_message": {"id": ids["message_id"], "body": "Buongiorno"},
         "mark_chat_read": {"sequenceNumber": 1},

@@ -23,6 +23,7 @@ from tests.support.listings import add_listing_photo, create_published_listing
 from tests.support.moderation import post_report
 from tests.support.passports import submit_passport
 from tests.support.renovation import WHOLE_HOME
+from tests.support.sales import post_cancellation, start_sale
 from tests.support.vault import build_share_body, create_document, set_up_vault
 from tests.support.visits import propose_visit
 
@@ -125,8 +126,12 @@ def _add_seller_records(owner, buyer, home, listing):
     document = create_document(owner, home, title=PRIVATE_TEXT)
     message = send_message(owner, chat, PRIVATE_TEXT, share=build_share_body(document, buyer))
     post_report(buyer, "message", message["id"], note=BUYER_TEXT)
+    sale = start_sale(owner, buyer, chat)
+    post_cancellation(buyer, sale)
     return {
         "thread_id": chat["id"],
+        "offer_id": sale["offerId"],
+        "sale_id": sale["id"],
         "visit_id": propose_visit(owner, chat)["id"],
         "message_id": message["id"],
         "document_id": document["id"],

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.homes import create_home, update_home
+from tests.support.listings import ENERGY_DATA, create_draft, post_listing_action
 from tests.support.sockets import connect_socket, list_events
 from tests.support.value_watch import IN_ZONE_B1, IN_ZONE_B2, IN_ZONE_B3, list_alerts, revalue_homes
 
@@ -21,6 +22,19 @@ def test_alert_needs_two_percent_from_the_last_notified_value(app, client, home,
         results.append((value, len(list_alerts(client))))
 
     assert results == [(305_999, 0), (306_000, 1), (306_000, 1), (300_000, 1), (299_880, 2)]
+
+
+def test_sold_home_is_neither_revalued_nor_alerted(app, client, home, import_prices):
+    update_home(client, home, **ENERGY_DATA)
+    listing = post_listing_action(client, create_draft(client, home), "publish")
+    post_listing_action(client, listing, "sold", soldPriceEur=295_000)
+    expected_valuation = client.get(f"/homes/{home['id']}").json["valuation"]
+
+    import_prices("2026-1", B1=4500)
+    revalue_homes(app)
+
+    assert client.get(f"/homes/{home['id']}").json["valuation"] == expected_valuation
+    assert list_alerts(client) == []
 
 
 def test_alert_compares_with_the_baseline_across_small_moves(app, client, home, import_prices):
