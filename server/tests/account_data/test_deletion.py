@@ -12,7 +12,7 @@ def list_stored_files(app):
 
 def test_no_row_of_the_user_remains(app, populated_account):
     owner, ids = populated_account.owner, populated_account.ids
-    retained_ids = {ids["thread_id"], ids["message_id"]}
+    retained_ids = {ids["thread_id"], ids["message_id"], ids["offer_id"], ids["sale_id"]}
     markers = {str(owner.user_id), "Giulia", PRIVATE_TEXT, *ids.values()} - retained_ids
 
     owner.delete("/me")
@@ -61,7 +61,12 @@ def test_counterpart_keeps_a_read_only_thread_with_their_own_messages(populated_
 
     assert get_chat(buyer, chat)["readOnlyReason"] == "counterpart_deleted"
     assert post_message(buyer, chat).status_code == 403
-    assert [item["body"] for item in list_messages(buyer, chat)["items"]] == ["", BUYER_TEXT]
+    messages = list_messages(buyer, chat)["items"]
+    assert {(item["kind"], item["body"]) for item in messages} == {
+        ("deleted", ""),
+        ("event", ""),
+        ("text", BUYER_TEXT),
+    }
 
 
 def test_store_transaction_is_not_credited_again(client, create_client):

@@ -105,10 +105,12 @@ def test_a_sold_listing_cannot_be_published_again(client, listing):
     assert client.post(f"/listings/{listing['id']}/publish").status_code == 409
 
 
-def test_a_sold_home_can_be_listed_again(client, home, listing):
+def test_a_sold_home_cannot_be_listed_again(client, home, listing):
     post_listing_action(client, listing, "sold", soldPriceEur=285_000)
 
-    assert create_draft(client, home)["id"] != listing["id"]
+    response = client.post("/listings", json={"homeId": home["id"], "priceEur": 300_000})
+
+    assert (response.status_code, response.json["code"]) == (409, "home_sold")
 
 
 @pytest.mark.parametrize("action", ["pause", "sold"])

@@ -64,7 +64,9 @@ def put_confirmation(client, sale, kind, is_confirmed=True):
 
 
 def put_checklist_item(client, sale, item_id, is_checked=True):
-    return client.put(f"{sale['path']}/checklist", json={"itemId": item_id, "isChecked": is_checked})
+    return client.put(
+        f"{sale['path']}/checklist", json={"itemId": item_id, "isChecked": is_checked}
+    )
 
 
 def confirm_steps(seller, buyer, sale, kinds=STEP_KINDS):
