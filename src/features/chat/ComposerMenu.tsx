@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { ChatResponse } from '@/api';
+import { OfferSheet, useCanMakeOffer } from '@/features/offers';
 import { useVisits, VisitSheet } from '@/features/visits';
 import { BottomSheet, IconButton, Row, RowGroup } from '@/ui';
 
@@ -12,6 +13,7 @@ import { DocumentSheet } from './DocumentSheet';
 export function ComposerMenu({ chat }: { chat: ChatResponse }): ReactElement {
   const { t } = useTranslation('chat');
   const { openVisit } = useVisits(chat.id);
+  const canMakeOffer = useCanMakeOffer(chat);
   const [topSheet, setTopSheet] = useState<'menu' | 'visit' | 'offer' | 'document' | null>(null);
 
   function openMenu(): void {
@@ -36,6 +38,14 @@ export function ComposerMenu({ chat }: { chat: ChatResponse }): ReactElement {
               onPress={() => setTopSheet('visit')}
             />
           )}
+          {canMakeOffer && (
+            <Row
+              icon="pricetag-outline"
+              label={t('composer.makeOffer')}
+              detail={t('composer.offerDetail')}
+              onPress={() => setTopSheet('offer')}
+            />
+          )}
           <Row
             icon="document-lock-outline"
             label={t('composer.shareDocument')}
@@ -44,6 +54,7 @@ export function ComposerMenu({ chat }: { chat: ChatResponse }): ReactElement {
           />
         </RowGroup>
         <VisitSheet chat={chat} visible={topSheet === 'visit'} onClose={closeSheets} />
+        <OfferSheet chat={chat} visible={topSheet === 'offer'} onClose={closeSheets} />
         <DocumentSheet chat={chat} visible={topSheet === 'document'} onClose={closeSheets} />
       </BottomSheet>
     </>

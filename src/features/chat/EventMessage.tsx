@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ChatEvent, ChatResponse } from '@/api';
+import { OfferCard } from '@/features/offers';
+import { SaleEventCard } from '@/features/sale';
 import { VisitCard } from '@/features/visits';
 import { useFormatter } from '@/format';
 import { Icon, Text } from '@/ui';
@@ -23,7 +25,7 @@ export function EventMessage({ chat, item, event }: EventMessageProps): ReactEle
   const subject = getEventSubject(event);
   const { subjectId } = item;
 
-  if (!item.hasCard || !subjectId || subject !== 'visit') {
+  if (!item.hasCard || !subjectId) {
     return (
       <View accessible className="flex-row items-center gap-1.5 self-center py-0.5">
         <Icon name={EVENT_ICONS[subject]} size={14} color="muted" />
@@ -37,6 +39,8 @@ export function EventMessage({ chat, item, event }: EventMessageProps): ReactEle
   return (
     <View key={subjectId} className="self-stretch">
       {subject === 'visit' && <VisitCard chat={chat} visitId={subjectId} />}
+      {subject === 'offer' && <OfferCard chat={chat} offerId={subjectId} />}
+      {subject === 'sale' && <SaleEventCard chat={chat} saleId={subjectId} />}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { v4 as generateUuid } from 'uuid';
 import { useGetChatQuery, type ChatResponse } from '@/api';
 import { getListingHref } from '@/features/listings';
 import type { ChatIntent } from '@/features/passport';
+import { StageBar } from '@/features/sale';
 import { useVisits, VisitSheet } from '@/features/visits';
 import { useOutbox } from '@/offline';
 import { Page, Touchable } from '@/ui';
@@ -37,7 +38,7 @@ function Thread({ chat, intent }: { chat: ChatResponse; intent?: ChatIntent }): 
     t('unsent.name', { excerpt: truncate(body, { length: EXCERPT_LENGTH }) }),
   );
   const { listing, readOnlyReason } = chat;
-  useVisits(chat.id, { refetchOnMount: true });
+  const { hasConfirmedVisit } = useVisits(chat.id, { refetchOnMount: true });
   const [isVisitSheetOpen, setIsVisitSheetOpen] = useState(intent === 'visit' && !readOnlyReason);
 
   return (
@@ -48,6 +49,7 @@ function Thread({ chat, intent }: { chat: ChatResponse; intent?: ChatIntent }): 
       parentHref="/chats"
       scroll={false}
       padded={false}
+      pinned={<StageBar chat={chat} hasVisit={hasConfirmedVisit} />}
       trailing={
         <>
           {listing && 'priceEur' in listing && (

@@ -41,6 +41,7 @@ function createServer(chat = buildChat()) {
     .on('GET /chats', { items: [chat], nextCursor: null, unreadCount: chat.unreadCount })
     .on('GET /chats/thread-1', chat)
     .on('GET /chats/thread-1/messages', { items: [buildMessage(1)], nextCursor: null })
+    .on('GET /chats/thread-1/negotiation', { threadId: 'thread-1', offers: [], sales: [] })
     .on(VISITS_ROUTE, { items: [], nextCursor: null })
     .on(SEND_ROUTE, acceptMessage)
     .on(READ_ROUTE, null);

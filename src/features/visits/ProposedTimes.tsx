@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useConfirmVisitMutation, type ChatResponse, type VisitResponse } from '@/api';
+import { useCurrentTime } from '@/format';
 import { useServices } from '@/platform';
 import { Button, Notice, OptionRow, Row, RowGroup } from '@/ui';
 
@@ -21,13 +22,14 @@ export function ProposedTimes({ chat, visit, canConfirm }: ProposedTimesProps): 
   const formatSlot = useSlotText();
   const { isPending, errorMessage, clearError, sendRequest } = useVisitRequest(chat.id);
   const [confirmVisit] = useConfirmVisitMutation();
-  const [nowMs] = useState(Date.now);
+  const nowMs = useCurrentTime();
   const futureTimes = visit.proposedTimes.filter((time) => Date.parse(time) > nowMs);
-  const [selectedTime, setSelectedTime] = useState(futureTimes[0]);
+  const [pressedTime, setPressedTime] = useState<string>();
+  const selectedTime = futureTimes.find((time) => time === pressedTime) ?? futureTimes[0];
 
   function selectTime(time: string): void {
     clearError();
-    setSelectedTime(time);
+    setPressedTime(time);
   }
 
   async function confirmTime(startsAt: string): Promise<void> {
