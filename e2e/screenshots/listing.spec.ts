@@ -37,7 +37,7 @@ test('for sale, then sold', async ({ page, account, translate, saveScreenshot })
     await getButton('common:close').click();
   }
 
-  await getButton('listing:payment.monthly').click();
+  await getButton('listing:payment.adjust').click();
   await saveScreenshot('listing-payment');
   await getButton('common:done').click();
 

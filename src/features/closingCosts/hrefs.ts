@@ -1,5 +1,7 @@
 import type { Href } from 'expo-router';
 
-export function getClosingCostsHref(params: { homeId?: string; listingId?: string } = {}): Href {
+import type { PrefillParams } from '@/features/calculators';
+
+export function getClosingCostsHref(params: PrefillParams = {}): Href {
   return { pathname: '/tools/cash-to-close', params };
 }

@@ -1,2 +1,6 @@
+export { AgencySaving } from './AgencySaving';
+export { CashToCloseTile } from './CashToCloseTile';
+export { ClosingCostsScreen } from './ClosingCostsScreen';
 export { getClosingCostsHref } from './hrefs';
-export { computePurchaseCosts, estimateAgencyFee } from './purchaseCosts';
+export { computePurchaseCosts } from './purchaseCosts';
+export { TaxRatesGate } from './TaxRatesGate';

@@ -1,9 +1,10 @@
+import ceil from 'lodash/ceil';
 import round from 'lodash/round';
 
 import type { AgencyFees, NotaryFees, PurchaseRates, TaxRates } from '@/api';
 
 /** A purchase from a private seller. Amounts are in euros. */
-export interface Purchase {
+interface Purchase {
   price: number;
   /** 0 without a mortgage. Any part above `price` does not offset the costs. */
   loanAmount: number;
@@ -32,15 +33,22 @@ export interface PurchaseCosts {
   cashToClose: number;
   /** The lowest `cashToClose` over all cadastral incomes; equal to it when the income is known. */
   minCashToClose: number;
+  /** True if a known cadastral income could lower `cashToClose`. */
+  isUpperBound: boolean;
 }
 
-export function estimateNotaryFees(loanAmount: number, notary: NotaryFees): number {
+function estimateNotaryFees(loanAmount: number, notary: NotaryFees): number {
   return notary.saleDeedFee + (loanAmount > 0 ? notary.loanDeedFee : 0);
 }
 
 /** Returns one party's commission in euros, including VAT. */
 export function estimateAgencyFee(price: number, { commissionPct, vatPct }: AgencyFees): number {
   return round(((price * commissionPct) / 100) * (1 + vatPct / 100));
+}
+
+/** Rounds an uncertain total up to hundreds of euros, so that it does not look exact. */
+export function getDisplayedTotal({ cashToClose, isUpperBound }: PurchaseCosts): number {
+  return isUpperBound ? ceil(cashToClose, -2) : cashToClose;
 }
 
 export function computePurchaseCosts(purchase: Purchase, taxRates: TaxRates): PurchaseCosts {
@@ -72,5 +80,6 @@ export function computePurchaseCosts(purchase: Purchase, taxRates: TaxRates): Pu
     totalCosts,
     cashToClose,
     minCashToClose: round(cashToClose - uncertainTax, 2),
+    isUpperBound: uncertainTax > 0,
   };
 }

@@ -3,10 +3,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MarketListingDetail } from '@/api';
+import { CashToCloseTile } from '@/features/closingCosts';
 import { FavouriteButton, FavouriteNote } from '@/features/favourites';
 import { ListingContent, ListingGallery, useListingText, type Listing } from '@/features/listings';
 import { MatchSheet } from '@/features/matchProfile';
 import { ReportListingButton } from '@/features/reports';
+import { getSimulatorHref } from '@/features/simulator';
 import { useFormatter } from '@/format';
 import { ActionBar, Button, Notice } from '@/ui';
 
@@ -99,6 +101,10 @@ export function ListingView({
         detail={detail}
         detailFallback={detailFallback}
         note={!isOwn && <FavouriteNote listing={listing} />}
+        calculatorLinks={{
+          onPressPayment: () => router.push(getSimulatorHref({ listingId: listing.id })),
+          cashToCloseTile: <CashToCloseTile listing={listing} />,
+        }}
         onPressMatch={isAvailableToBuy ? () => setIsMatchSheetOpen(true) : undefined}
       />
       {detail && !isOwn && <ReportListingButton listingId={listing.id} />}

@@ -8,7 +8,7 @@ import { FeaturesCard } from './sections/FeaturesCard';
 import { Headline } from './sections/Headline';
 import { KeyFacts } from './sections/KeyFacts';
 import { LocationCard } from './sections/LocationCard';
-import { PaymentCard } from './sections/PaymentCard';
+import { PaymentCard, type CalculatorLinks } from './sections/PaymentCard';
 import { PriceHistoryCard } from './sections/PriceHistoryCard';
 import { ZoneComparisonCard } from './sections/ZoneComparisonCard';
 
@@ -20,6 +20,7 @@ interface ListingContentProps {
   detailFallback?: ReactNode;
   /** The viewer's private note. */
   note?: ReactNode;
+  calculatorLinks?: CalculatorLinks;
   onPressMatch?: () => void;
 }
 
@@ -29,6 +30,7 @@ export function ListingContent({
   detail,
   detailFallback,
   note,
+  calculatorLinks,
   onPressMatch,
 }: ListingContentProps): ReactElement {
   return (
@@ -36,7 +38,7 @@ export function ListingContent({
       <Headline listing={listing} onPressMatch={onPressMatch} />
       <KeyFacts listing={listing} />
       {detail ? <ZoneComparisonCard listing={detail} /> : detailFallback}
-      {listing.status !== 'sold' && <PaymentCard priceEur={listing.priceEur} />}
+      {listing.status !== 'sold' && <PaymentCard priceEur={listing.priceEur} links={calculatorLinks} />}
       {note}
       {detail?.text ? <DescriptionCard text={detail.text} /> : null}
       <FeaturesCard listing={listing} />

@@ -8,3 +8,4 @@ export { ListingCover, ListingImage } from './ListingImage';
 export { ListingRow } from './ListingRow';
 export { useOpenedListing, useOpenListing } from './openedListing';
 export { useListingText } from './useListingText';
+export { computeLoanAmount, useLoanAssumptions } from './useLoanAssumptions';

@@ -1,5 +1,7 @@
 import type { Href } from 'expo-router';
 
-export function getProceedsHref(params: { homeId?: string; listingId?: string } = {}): Href {
+import type { PrefillParams } from '@/features/calculators';
+
+export function getProceedsHref(params: PrefillParams = {}): Href {
   return { pathname: '/tools/proceeds', params };
 }

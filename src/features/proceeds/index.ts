@@ -1,1 +1,2 @@
 export { getProceedsHref } from './hrefs';
+export { ProceedsScreen } from './ProceedsScreen';

@@ -4,50 +4,61 @@ import { View } from 'react-native';
 
 import { computeLoanCost, formatRate, PaymentPreview } from '@/features/mortgage';
 import { useFormatter } from '@/format';
-import { usePreferences, type LoanAssumptions } from '@/store';
-import { BottomSheet, Button, Card, Icon, Text } from '@/ui';
+import { usePreferences } from '@/store';
+import { BottomSheet, Button, MetricTile, Text, Touchable } from '@/ui';
 
+import { computeLoanAmount, useLoanAssumptions } from '../useLoanAssumptions';
 import { LoanFields } from './LoanFields';
 
-const EXAMPLE_LOAN: LoanAssumptions = { downPaymentPct: 20, termYears: 25, annualRatePct: 3 };
-
-function Figure({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View className="grow">
-      <Text variant="footnote" color="muted">
-        {label}
-      </Text>
-      <Text variant="title">{value}</Text>
-    </View>
-  );
+/** Injected because the calculators import this feature. */
+export interface CalculatorLinks {
+  onPressPayment: () => void;
+  cashToCloseTile: ReactElement;
 }
 
-export function PaymentCard({ priceEur }: { priceEur: number }): ReactElement {
+interface PaymentCardProps {
+  priceEur: number;
+  /** Absent from the seller's preview, which shows the down payment and opens no calculator. */
+  links?: CalculatorLinks;
+}
+
+export function PaymentCard({ priceEur, links }: PaymentCardProps): ReactElement {
   const { t } = useTranslation(['listing', 'common']);
   const formatter = useFormatter();
-  const { loanAssumptions: loan = EXAMPLE_LOAN, setLoanAssumptions } = usePreferences();
+  const { setLoanAssumptions } = usePreferences();
+  const loan = useLoanAssumptions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { downPaymentPct, termYears, annualRatePct } = loan;
-  const downPayment = (priceEur * downPaymentPct) / 100;
-  const principal = priceEur - downPayment;
+  const principal = computeLoanAmount(priceEur, loan);
   const cost = computeLoanCost({ principal, annualRatePct, termMonths: termYears * 12 });
   const rate = formatRate(annualRatePct, formatter);
 
   return (
     <>
-      <Card onPress={() => setIsSheetOpen(true)} className="gap-2">
-        <View className="flex-row flex-wrap gap-3">
-          <Figure label={t('payment.monthly')} value={formatter.formatEuros(cost.payment)} />
-          <Figure label={t('payment.downPayment')} value={formatter.formatEuros(downPayment)} />
-          <Icon name="options-outline" size={22} color="accent" />
+      <View className="-mb-2">
+        <View className="flex-row gap-3">
+          <MetricTile
+            label={t('payment.monthly')}
+            value={formatter.formatEuros(cost.payment)}
+            detail={t('payment.loan', { amount: formatter.formatEuros(principal) })}
+            onPress={links?.onPressPayment}
+          />
+          {links?.cashToCloseTile ?? (
+            <MetricTile
+              label={t('payment.downPayment')}
+              value={formatter.formatEuros(priceEur - principal)}
+            />
+          )}
         </View>
-        <Text variant="footnote" color="muted">
-          {`${t('payment.assumptions', { downPaymentPct, termYears, rate })} `}
-          <Text color="accent" weight="semibold">
-            {t('payment.adjust')}
+        <Touchable onPress={() => setIsSheetOpen(true)} className="min-h-11 justify-center p-1">
+          <Text variant="footnote" color="muted">
+            {`${t('payment.assumptions', { downPaymentPct, termYears, rate })} `}
+            <Text color="accent" weight="semibold">
+              {t('payment.adjust')}
+            </Text>
           </Text>
-        </Text>
-      </Card>
+        </Touchable>
+      </View>
       <BottomSheet
         visible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -1,0 +1,1 @@
+export { ClosingCostsScreen as default } from '@/features/closingCosts';

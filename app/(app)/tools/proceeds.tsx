@@ -1,0 +1,1 @@
+export { ProceedsScreen as default } from '@/features/proceeds';
