@@ -17,7 +17,8 @@ export function CashToCloseTile({ listing }: { listing: Listing }): ReactElement
   const { data: taxRates, isError } = useGetTaxRatesQuery();
   const price = listing.priceEur;
   const loanAmount = computeLoanAmount(price, useLoanAssumptions());
-  const costs = taxRates && computePurchaseCosts({ price, loanAmount, isFirstHome: true }, taxRates);
+  const costs =
+    taxRates && computePurchaseCosts({ price, loanAmount, isFirstHome: true }, taxRates);
 
   return (
     <MetricTile

@@ -25,7 +25,8 @@ import { TaxRatesGate } from './TaxRatesGate';
 function CostResult({ costs }: { costs: PurchaseCosts | undefined }): ReactElement {
   const { t } = useTranslation('closingCosts', { keyPrefix: 'result' });
   const { formatEuros } = useFormatter();
-  if (!costs) return <ResultCard label={t('exact')} value={MISSING_VALUE} caption={t('incomplete')} />;
+  if (!costs)
+    return <ResultCard label={t('exact')} value={MISSING_VALUE} caption={t('incomplete')} />;
   return (
     <ResultCard
       label={t(costs.isUpperBound ? 'maximum' : 'exact')}

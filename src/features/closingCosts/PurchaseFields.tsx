@@ -53,7 +53,12 @@ export function PurchaseFields({ control, rules }: PurchaseFieldsProps): ReactEl
           ]}
         />
       )}
-      <NumberField {...amountProps} name="fees" label={t('fields.fees')} hint={t('fields.feesHint')} />
+      <NumberField
+        {...amountProps}
+        name="fees"
+        label={t('fields.fees')}
+        hint={t('fields.feesHint')}
+      />
     </Card>
   );
 }

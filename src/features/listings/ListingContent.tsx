@@ -38,7 +38,9 @@ export function ListingContent({
       <Headline listing={listing} onPressMatch={onPressMatch} />
       <KeyFacts listing={listing} />
       {detail ? <ZoneComparisonCard listing={detail} /> : detailFallback}
-      {listing.status !== 'sold' && <PaymentCard priceEur={listing.priceEur} links={calculatorLinks} />}
+      {listing.status !== 'sold' && (
+        <PaymentCard priceEur={listing.priceEur} links={calculatorLinks} />
+      )}
       {note}
       {detail?.text ? <DescriptionCard text={detail.text} /> : null}
       <FeaturesCard listing={listing} />

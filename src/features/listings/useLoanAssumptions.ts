@@ -1,6 +1,10 @@
 import { usePreferences, type LoanAssumptions } from '@/store';
 
-const EXAMPLE_LOAN: LoanAssumptions = { downPaymentPct: 20, termYears: 25, annualRatePct: 3 };
+export const EXAMPLE_LOAN: LoanAssumptions = {
+  downPaymentPct: 20,
+  termYears: 25,
+  annualRatePct: 3,
+};
 
 /** Returns the loan terms that the user last set on a listing, or an example. */
 export function useLoanAssumptions(): LoanAssumptions {

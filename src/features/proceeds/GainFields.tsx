@@ -48,7 +48,11 @@ export function GainFields({ control, rules }: GainFieldsProps): ReactElement {
       {needsGainFields(values) && (
         <>
           <DateField {...dateProps} name="purchaseDate" label={t(`fields.date.${labelKey}`)} />
-          <NumberField {...amountProps} name="purchasePrice" label={t(`fields.purchasePrice.${labelKey}`)} />
+          <NumberField
+            {...amountProps}
+            name="purchasePrice"
+            label={t(`fields.purchasePrice.${labelKey}`)}
+          />
           <NumberField
             {...amountProps}
             name="deductibleCosts"

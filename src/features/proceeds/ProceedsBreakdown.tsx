@@ -46,10 +46,26 @@ export function ProceedsBreakdown({ sale, proceeds }: ProceedsBreakdownProps): R
       )}
       <BreakdownList
         items={compact([
-          { label: t('fields.price'), detail: t('breakdown.priceDetail'), value: formatEuros(sale.price) },
-          sale.debt > 0 && { label: t('fields.debt'), detail: t('breakdown.debtDetail'), value: formatEuros(-sale.debt) },
-          sale.sellingCosts > 0 && { label: t('fields.costs'), detail: t('breakdown.costsDetail'), value: formatEuros(-sale.sellingCosts) },
-          { label: t('tax.title'), detail: taxDetail, value: formatEuros(tax.amount && -tax.amount) },
+          {
+            label: t('fields.price'),
+            detail: t('breakdown.priceDetail'),
+            value: formatEuros(sale.price),
+          },
+          sale.debt > 0 && {
+            label: t('fields.debt'),
+            detail: t('breakdown.debtDetail'),
+            value: formatEuros(-sale.debt),
+          },
+          sale.sellingCosts > 0 && {
+            label: t('fields.costs'),
+            detail: t('breakdown.costsDetail'),
+            value: formatEuros(-sale.sellingCosts),
+          },
+          {
+            label: t('tax.title'),
+            detail: taxDetail,
+            value: formatEuros(tax.amount && -tax.amount),
+          },
           sale.sharePct < 100 && {
             label: t('breakdown.coOwners'),
             detail: t('breakdown.coOwnersDetail'),
@@ -59,7 +75,11 @@ export function ProceedsBreakdown({ sale, proceeds }: ProceedsBreakdownProps): R
         total={{ label: t('breakdown.total'), value: formatEuros(sellerAmount) }}
       />
       {tax.status === 'due' && tax.exemptFrom && (
-        <Notice tone="accent" icon="calendar" message={t('tax.exemptFrom', { date: formatDate(tax.exemptFrom) })} />
+        <Notice
+          tone="accent"
+          icon="calendar"
+          message={t('tax.exemptFrom', { date: formatDate(tax.exemptFrom) })}
+        />
       )}
     </>
   );

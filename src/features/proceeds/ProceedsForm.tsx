@@ -17,7 +17,8 @@ import { buildFormValues, parseSale, saleSchema } from './schema';
 function ProceedsResult({ proceeds }: { proceeds: Proceeds | undefined }): ReactElement {
   const { t } = useTranslation('proceeds', { keyPrefix: 'result' });
   const { formatEuros } = useFormatter();
-  if (!proceeds) return <ResultCard label={t('kept')} value={MISSING_VALUE} caption={t('incomplete')} />;
+  if (!proceeds)
+    return <ResultCard label={t('kept')} value={MISSING_VALUE} caption={t('incomplete')} />;
   return (
     <ResultCard
       label={t(proceeds.sellerAmount < 0 ? 'shortfall' : 'kept')}
@@ -44,7 +45,11 @@ export function ProceedsForm({ prefill, taxRates }: ProceedsFormProps): ReactEle
   const proceeds = sale && computeProceeds(sale, getToday(), rules);
 
   return (
-    <CalculatorPage title={t('title')} prefill={prefill} result={<ProceedsResult proceeds={proceeds} />}>
+    <CalculatorPage
+      title={t('title')}
+      prefill={prefill}
+      result={<ProceedsResult proceeds={proceeds} />}
+    >
       <SaleFields control={control} />
       <GainFields control={control} rules={rules} />
       {sale && proceeds && (
@@ -53,7 +58,10 @@ export function ProceedsForm({ prefill, taxRates }: ProceedsFormProps): ReactEle
           <AgencySaving price={(sale.price * sale.sharePct) / 100} agency={agency} />
         </>
       )}
-      <EstimateNote message={t('note', { year: rules.year })} sources={[rules.source, agency.source]} />
+      <EstimateNote
+        message={t('note', { year: rules.year })}
+        sources={[rules.source, agency.source]}
+      />
     </CalculatorPage>
   );
 }

@@ -18,7 +18,14 @@ export function SaleFields({ control }: { control: SaleControl }): ReactElement 
       </FieldRow>
       <FieldRow>
         <NumberField {...amountProps} name="sellingCosts" placeholder="0" label={t('costs')} />
-        <NumberField control={control} name="sharePct" kind="rate" unit="%" placeholder="100" label={t('share')} />
+        <NumberField
+          control={control}
+          name="sharePct"
+          kind="rate"
+          unit="%"
+          placeholder="100"
+          label={t('share')}
+        />
       </FieldRow>
       <Text variant="footnote" color="muted">
         {t('saleHint')}

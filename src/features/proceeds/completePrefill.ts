@@ -5,7 +5,11 @@ import type { Home } from '@/features/homes';
 const ENDED_STATUSES: ListingStatus[] = ['removed', 'sold', 'withdrawn'];
 
 /** Adds the home of the seller's own listing, or the asking price of a listed home. */
-export function completePrefill(prefill: Prefill, homes: Home[], listings: SellerListing[]): Prefill {
+export function completePrefill(
+  prefill: Prefill,
+  homes: Home[],
+  listings: SellerListing[],
+): Prefill {
   if (prefill.listing) {
     const homeId = listings.find(({ id }) => id === prefill.listing?.id)?.homeId;
     return { ...prefill, home: homes.find(({ id }) => id === homeId) };
@@ -15,4 +19,3 @@ export function completePrefill(prefill: Prefill, homes: Home[], listings: Selle
   );
   return { ...prefill, listing };
 }
-

@@ -25,12 +25,15 @@ function computeSale(overrides = {}) {
 }
 
 describe('capital gains tax', () => {
-  test.each(['purchase', 'gift'])('is 26%% of the gain within five years of a %s', (acquisition) => {
-    expect(computeSale({ acquisition })).toMatchObject({
-      tax: { gain: 50_000, amount: 13_000, exemptFrom: '2029-03-02' },
-      sellerAmount: 186_000,
-    });
-  });
+  test.each(['purchase', 'gift'])(
+    'is 26%% of the gain within five years of a %s',
+    (acquisition) => {
+      expect(computeSale({ acquisition })).toMatchObject({
+        tax: { gain: 50_000, amount: 13_000, exemptFrom: '2029-03-02' },
+        sellerAmount: 186_000,
+      });
+    },
+  );
 
   test.each([
     [{ acquisition: 'inheritance', superbonusEndDate: '2023-01-01' }, 'inherited'],
@@ -61,7 +64,10 @@ test('a debt above the price gives negative proceeds', () => {
 });
 
 test('a co-owner keeps their share', () => {
-  expect(computeSale({ sharePct: 25 })).toMatchObject({ sellerAmount: 46_500, coOwnersAmount: 139_500 });
+  expect(computeSale({ sharePct: 25 })).toMatchObject({
+    sellerAmount: 46_500,
+    coOwnersAmount: 139_500,
+  });
 });
 
 describe('the form', () => {

@@ -40,7 +40,8 @@ export function needsGainFields(values: Partial<SaleFormValues>): boolean {
 /** Returns undefined if a visible field is invalid. */
 export function parseSale(values: Partial<SaleFormValues>): Sale | undefined {
   const hiddenValues = { purchasePrice: '', deductibleCosts: '', taxRatePct: '' };
-  return saleSchema.safeParse(needsGainFields(values) ? values : { ...values, ...hiddenValues }).data;
+  return saleSchema.safeParse(needsGainFields(values) ? values : { ...values, ...hiddenValues })
+    .data;
 }
 
 export function buildFormValues(prefill: Prefill, { formatInput }: Formatter): SaleFormValues {

@@ -8,10 +8,10 @@ import {
   EstimateNote,
   FieldRow,
   getPrefillPrice,
-  LENDING_DEFAULTS,
   ResultCard,
   type Prefill,
 } from '@/features/calculators';
+import { useLoanAssumptions } from '@/features/listings';
 import { useFormatter } from '@/format';
 import { Card, SectionHeading } from '@/ui';
 import { NumberField } from '@/ui/form';
@@ -38,6 +38,7 @@ export function OfferCalculator({
   // The schedule and its chart may lag behind a keystroke; the result card may not.
   const deferredOffer = useDeferredValue(offer);
   const cost = offer && computeOfferCost(offer);
+  const { downPaymentPct } = useLoanAssumptions();
   const price = getPrefillPrice(prefill);
 
   return (
@@ -67,7 +68,7 @@ export function OfferCalculator({
             price === undefined
               ? undefined
               : t('offer.principalHint', {
-                  percent: LENDING_DEFAULTS.loanToValuePct,
+                  percent: 100 - downPaymentPct,
                   price: formatEuros(price),
                 })
           }

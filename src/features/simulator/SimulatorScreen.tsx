@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getPrefillPrice, PrefillGate, type Prefill } from '@/features/calculators';
+import { useLoanAssumptions } from '@/features/listings';
 import { getToday, useFormatter } from '@/format';
 import { SegmentedControl } from '@/ui';
 
@@ -28,7 +29,7 @@ function Simulator({ prefill }: { prefill: Prefill }): ReactElement {
   const [refinancedHome, setRefinancedHome] = useState(initialLoan && prefill.home);
   const offerForm = useForm({
     resolver: zodResolver(offerSchema),
-    defaultValues: buildOfferValues(getPrefillPrice(prefill), formatter),
+    defaultValues: buildOfferValues(getPrefillPrice(prefill), useLoanAssumptions(), formatter),
     mode: 'onTouched',
   });
   const refinancingForm = useForm({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { LENDING_DEFAULTS } from '@/features/calculators';
+import { computeLoanAmount } from '@/features/listings';
 import {
   amountSchema,
   rateSchema,
@@ -9,6 +9,7 @@ import {
   type LoanTerms,
 } from '@/features/mortgage';
 import type { Formatter } from '@/format';
+import type { LoanAssumptions } from '@/store';
 import { i18n } from '@/i18n';
 import { optionalNumber } from '@/ui/form';
 
@@ -43,11 +44,12 @@ export type RefinancingValues = z.input<typeof refinancingSchema>;
 
 export function buildOfferValues(
   price: number | undefined,
+  loan: LoanAssumptions,
   { formatInput }: Formatter,
 ): OfferValues {
-  const { annualRatePct, termYears, loanToValuePct } = LENDING_DEFAULTS;
+  const { annualRatePct, termYears } = loan;
   return {
-    principal: formatInput(price && Math.round((price * loanToValuePct) / 100), 'amount'),
+    principal: formatInput(price && computeLoanAmount(price, loan), 'amount'),
     annualRatePct: formatInput(annualRatePct, 'rate'),
     termYears: formatInput(termYears, 'integer'),
     upfrontCosts: '',
