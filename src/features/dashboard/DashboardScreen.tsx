@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HomesErrorView, useHomes } from '@/features/homes';
+import { HomesErrorView, useOwnedHomes } from '@/features/homes';
 import { JobCards } from '@/features/jobs';
 import { Card, Page } from '@/ui';
 
@@ -10,9 +10,10 @@ import { DashboardSkeleton } from './DashboardSkeleton';
 import { EmptyDashboard } from './EmptyDashboard';
 import { HomeBrowser } from './HomeBrowser';
 import { PortfolioHero } from './PortfolioHero';
+import { SoldHomes } from './SoldHomes';
 
 export function DashboardScreen(): ReactElement {
-  const { records: homes, isFetching, error, refetch } = useHomes();
+  const { records: homes, isFetching, error, refetch } = useOwnedHomes();
   const isLoading = !homes && !error;
 
   function renderContent(): ReactElement {
@@ -32,6 +33,7 @@ export function DashboardScreen(): ReactElement {
         <DashboardNotices hasRefreshFailed={Boolean(homes && error)} onRetry={refetch} />
         <JobCards homes={homes ?? []} />
         {renderContent()}
+        <SoldHomes />
       </View>
     </Page>
   );

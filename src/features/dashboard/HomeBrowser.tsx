@@ -24,7 +24,7 @@ function SelectedHome({ home }: { home: Home }): ReactElement {
 
   return (
     <>
-      <HomeSectionTabs value="home" onChange={openSection} />
+      <HomeSectionTabs home={home} value="home" onChange={openSection} />
       <NextStepCard home={home} onOpenSection={openSection} />
       <HomeMetrics home={home} onOpenSection={openSection}>
         <MetricTile

@@ -7,7 +7,7 @@ import { getEditHomeHref, useHomeSummary, type Home } from '@/features/homes';
 import { IconButton, Page } from '@/ui';
 
 import { HomeSectionTabs } from './HomeSectionTabs';
-import { SECTIONS, type SectionId } from './sections';
+import { listSections, type SectionId } from './sections';
 
 function openSection(sectionId: SectionId): void {
   router.setParams({ section: sectionId });
@@ -22,8 +22,9 @@ export function HomeScreen({ home, onRefresh }: HomeScreenProps): ReactElement {
   const { t } = useTranslation('homes');
   const summary = useHomeSummary(home);
   const { section: requestedId } = useLocalSearchParams<{ section?: string }>();
+  const sections = listSections(home);
   const { id, Content, Footer } =
-    SECTIONS.find((section) => section.id === requestedId) ?? SECTIONS[0];
+    sections.find((section) => section.id === requestedId) ?? sections[0];
 
   return (
     <Page
@@ -43,7 +44,7 @@ export function HomeScreen({ home, onRefresh }: HomeScreenProps): ReactElement {
           />
         </>
       }
-      pinned={<HomeSectionTabs value={id} onChange={openSection} />}
+      pinned={<HomeSectionTabs home={home} value={id} onChange={openSection} />}
       footer={Footer && <Footer home={home} onOpenSection={openSection} />}
       onRefresh={onRefresh}
     >

@@ -11,12 +11,13 @@ import {
 import { AddBillBar } from '@/features/billScan';
 import { AddDocumentBar, DocumentsSection } from '@/features/documents';
 import { FinancesSection } from '@/features/finances';
-import { getEditHomeHref, type Home } from '@/features/homes';
+import { getEditHomeHref, isHomeSold, type Home } from '@/features/homes';
 import { ServicesSection } from '@/features/tools';
 import { ValueSection } from '@/features/value';
 import type homesText from '@/i18n/en/homes.json';
 
 import { OverviewSection } from './OverviewSection';
+import { SoldOverview } from './SoldOverview';
 
 /** The `section` route parameter, and the key of the tab's label. */
 export type SectionId = keyof (typeof homesText)['section'];
@@ -53,10 +54,21 @@ function ValueContent({ home }: SectionProps): ReactElement {
 }
 
 /** In tab order; the first is the default. */
-export const SECTIONS: readonly [Section, ...Section[]] = [
+type Sections = readonly [Section, ...Section[]];
+
+const SECTIONS: Sections = [
   { id: 'home', Content: OverviewSection },
   { id: 'value', Content: ValueContent, Footer: AppraisalBar },
   { id: 'finances', Content: FinancesSection, Footer: AddBillBar },
   { id: 'documents', Content: DocumentsSection, Footer: AddDocumentBar },
   { id: 'services', Content: ServicesSection },
 ];
+
+const SOLD_SECTIONS: Sections = [
+  { id: 'home', Content: SoldOverview },
+  ...SECTIONS.filter(({ id }) => id === 'finances' || id === 'documents'),
+];
+
+export function listSections(home: Home): Sections {
+  return isHomeSold(home) ? SOLD_SECTIONS : SECTIONS;
+}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
+import type { BuyerHomePrefill } from '@/api';
 import { getHomeHref, useHomeActions } from '@/features/homes';
 import { useEditToCorrect } from '@/offline';
 import { useServices } from '@/platform';
@@ -10,15 +11,16 @@ import { useServices } from '@/platform';
 import { HomeForm } from './HomeForm';
 import type { HomeSubmission } from './schema';
 
-export function AddHomeScreen(): ReactElement {
+/** `purchase` prefills the form, and supplies the home's id, purchase price and purchase date. */
+export function AddHomeScreen({ purchase }: { purchase?: BuyerHomePrefill }): ReactElement {
   const { t } = useTranslation('homeForm');
   const { haptics } = useServices();
   const { createHome, setCover } = useHomeActions();
   const rejectedEdit = useEditToCorrect();
-  const [homeId] = useState(() => rejectedEdit?.recordId ?? generateUuid());
+  const [homeId] = useState(() => rejectedEdit?.recordId ?? purchase?.id ?? generateUuid());
 
   async function saveHome({ fields, cover }: HomeSubmission): Promise<void> {
-    await createHome({ id: homeId, ...fields });
+    await createHome({ ...purchase, id: homeId, ...fields });
     if (typeof cover === 'object') await setCover(homeId, cover);
   }
 
@@ -31,9 +33,9 @@ export function AddHomeScreen(): ReactElement {
     <HomeForm
       mode="add"
       homeId={homeId}
-      subtitle={t('add.subtitle')}
+      subtitle={t(purchase ? 'purchase.subtitle' : 'add.subtitle')}
       parentHref="/"
-      initialHome={rejectedEdit?.input ?? {}}
+      initialHome={rejectedEdit?.input ?? purchase ?? {}}
       coverPhotoUrl={null}
       onSave={saveHome}
       onSaved={openEstimate}

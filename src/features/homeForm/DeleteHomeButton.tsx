@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useBills } from '@/features/bills';
 import { useEntries } from '@/features/entries';
 import { useHomeActions, type Home } from '@/features/homes';
-import { WithdrawalNotice } from '@/features/selling';
+import { getSaleTimelineHref } from '@/features/offers';
+import { useHomeListing, WithdrawalNotice } from '@/features/selling';
 import { useDocuments } from '@/features/vault';
 import { useFormatter } from '@/format';
-import { DeleteButton, Row, RowGroup } from '@/ui';
+import { DeleteButton, Notice, Row, RowGroup } from '@/ui';
 
 /** Lists what is deleted with the home. The count of a list that was never fetched is missing. */
 function ChildRecordCounts({ home }: { home: Home }): ReactElement | null {
@@ -43,12 +44,25 @@ interface DeleteHomeButtonProps {
 export function DeleteHomeButton({ home, onBeforeLeave }: DeleteHomeButtonProps): ReactElement {
   const { t } = useTranslation('homeForm');
   const { deleteHome } = useHomeActions();
+  const { listing } = useHomeListing(home.id);
 
   function closeHomeScreens(): void {
     onBeforeLeave();
     router.dismissTo('/');
   }
 
+  // The server would refuse the queued deletion, after the home had left the screen.
+  if (listing?.status === 'under_offer') {
+    const href = listing.saleThreadId ? getSaleTimelineHref(listing.saleThreadId) : '/chats';
+    return (
+      <Notice
+        icon="lock-closed-outline"
+        title={t('underOffer.title')}
+        message={t('underOffer.message')}
+        action={{ label: t('underOffer.action'), onPress: () => router.push(href) }}
+      />
+    );
+  }
   return (
     <DeleteButton
       texts={t('delete', { returnObjects: true, address: home.address })}

@@ -1,2 +1,3 @@
 export { AddHomeScreen } from './AddHomeScreen';
+export { AddPurchasedHomeScreen } from './AddPurchasedHomeScreen';
 export { EditHomeScreen } from './EditHomeScreen';

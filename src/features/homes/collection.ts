@@ -1,10 +1,12 @@
+import { useMemo } from 'react';
+
 import type { CreateHomeRequest, MortgageTermsRequest, UpdateHomeRequest } from '@/api';
 import { i18n } from '@/i18n';
 import { defineCollection } from '@/offline';
 import type { FileContent } from '@/platform';
 
 import { getCorrectionPath } from './corrections';
-import { applyHomeChanges, applyMortgageTerms, buildQueuedHome, type HomeRecord } from './home';
+import { applyHomeChanges, applyMortgageTerms, buildQueuedHome, isHomeSold, type HomeRecord } from './home';
 
 export const homeCollection = defineCollection<HomeRecord, CreateHomeRequest, UpdateHomeRequest>({
   getPath: () => '/homes',
@@ -18,6 +20,13 @@ export const homeCollection = defineCollection<HomeRecord, CreateHomeRequest, Up
 });
 
 export const useHomes = homeCollection.useRecords;
+
+/** As `useHomes`, without the sold homes. */
+export function useOwnedHomes(): ReturnType<typeof useHomes> {
+  const query = useHomes();
+  const { records } = query;
+  return { ...query, records: useMemo(() => records?.filter((home) => !isHomeSold(home)), [records]) };
+}
 
 /** Each action resolves once its edit is queued on disk, and rejects only if storage fails. */
 interface HomeActions {

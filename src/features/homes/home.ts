@@ -10,6 +10,11 @@ export type HomeRecord = Omit<HomeResponse, 'ownerId'>;
 /** A home with its queued edits applied; `isWaiting` is true until the server has them all. */
 export type Home = HomeRecord & { isWaiting: boolean };
 
+/** A home that an earlier version cached has no `soldOn`. */
+export function isHomeSold({ soldOn }: Pick<HomeRecord, 'soldOn'>): boolean {
+  return Boolean(soldOn);
+}
+
 /** The fields that the server derives from a home's coordinates. */
 const UNVALUED_FIELDS = {
   zoneId: null,

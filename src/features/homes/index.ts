@@ -1,9 +1,9 @@
-export { homeCollection, useHomeActions, useHomes } from './collection';
+export { homeCollection, useHomeActions, useHomes, useOwnedHomes } from './collection';
 export { CoverImage } from './CoverImage';
 export { CoverPicker } from './CoverPicker';
 export { CoverPrompt } from './CoverPrompt';
 export { EnergyClassField } from './EnergyClassField';
-export type { Home } from './home';
+export { isHomeSold, type Home } from './home';
 export { HomeRoute } from './HomeRoute';
 export { HomesErrorView } from './HomesErrorView';
 export { getEditHomeHref, getHomeHref } from './hrefs';

@@ -38,6 +38,10 @@ function StatusNotice({ listing, isOwn }: { listing: Listing; isOwn: boolean }):
       />
     );
   }
+  if (listing.status === 'under_offer') {
+    const message = t(isOwn ? 'screen.ownUnderOffer' : 'screen.underOffer');
+    return <Notice tone="warning" icon="ribbon" message={message} />;
+  }
   if (!isOwn) return null;
   return listing.status === 'active' ? (
     <Notice tone="accent" icon="eye" message={t('screen.own')} />

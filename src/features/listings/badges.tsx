@@ -21,6 +21,9 @@ export function StatusBadge({ listing, isShort = false }: StatusBadgeProps): Rea
   const { status, isBargain, zoneDifferencePct } = listing;
 
   if (status === 'sold') return <Badge tone="neutral" icon="key" label={t('badge.sold')} />;
+  if (status === 'under_offer') {
+    return <Badge tone="warning" icon="ribbon" label={t('badge.underOffer')} />;
+  }
   if (status !== 'active' && status !== 'draft') {
     return <Badge tone="neutral" icon="eye-off" label={t('badge.unavailable')} />;
   }

@@ -16,7 +16,8 @@ export type TaxedHome = Pick<
   | 'cadastralCategory'
   | 'isMainResidence'
   | 'ownershipSharePct'
->;
+> &
+  Partial<Pick<Home, 'soldOn'>>;
 
 /** Amounts are in euros, for the owner's share. */
 interface DueImu {
@@ -33,14 +34,15 @@ type ImuEstimate =
   DueImu | { status: 'exempt' | 'incomplete' | 'notOwned' | 'noLocalRate' | 'rulesUnavailable' };
 
 /** The month of purchase is the buyer's unless the seller owned the home for more of its days. */
-function listOwnedMonths(year: number, purchaseDate: string | null): string[] {
+function isBuyerMonth(monthStart: moment.Moment, transferDate: string): boolean {
+  return moment.utc(transferDate).diff(monthStart, 'days') <= monthStart.daysInMonth() / 2;
+}
+
+function listOwnedMonths(year: number, { purchaseDate, soldOn }: TaxedHome): string[] {
   return range(12)
     .map((month) => moment.utc({ year, month }))
-    .filter(
-      (monthStart) =>
-        purchaseDate === null ||
-        moment.utc(purchaseDate).diff(monthStart, 'days') <= monthStart.daysInMonth() / 2,
-    )
+    .filter((monthStart) => !purchaseDate || isBuyerMonth(monthStart, purchaseDate))
+    .filter((monthStart) => !soldOn || !isBuyerMonth(monthStart, soldOn))
     .map((monthStart) => monthStart.format('YYYY-MM'));
 }
 
@@ -67,7 +69,7 @@ export function estimateImu(
   rules: ImuRules | undefined,
 ): ImuEstimate {
   const { cadastralIncomeEur, cadastralCategory, isMainResidence } = home;
-  const months = listOwnedMonths(year, home.purchaseDate);
+  const months = listOwnedMonths(year, home);
   if (months.length === 0) return { status: 'notOwned' };
   if (isMainResidence === null) return { status: 'incomplete' };
   if (!rules) return { status: 'rulesUnavailable' };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HomesErrorView, useHomes, type Home } from '@/features/homes';
+import { HomesErrorView, useOwnedHomes, type Home } from '@/features/homes';
 import { getToday, useFormatter } from '@/format';
 import { Card, EmptyView, Page, Skeleton, SkeletonGroup, Text } from '@/ui';
 import { HousesIllustration } from '@/ui/illustrations';
@@ -51,7 +51,7 @@ function PortfolioSkeleton(): ReactElement {
 
 export function PortfolioScreen(): ReactElement {
   const { t } = useTranslation(['portfolio', 'homes']);
-  const { records: homes, isFetching, error, refetch } = useHomes();
+  const { records: homes, isFetching, error, refetch } = useOwnedHomes();
 
   function renderContent(): ReactElement {
     if (!homes && error)

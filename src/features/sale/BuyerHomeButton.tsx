@@ -33,7 +33,7 @@ export function BuyerHomeButton({
       variant={variant}
       icon="add"
       label={t('completed.addHome')}
-      onPress={() => router.push({ pathname: '/homes/new', params: { threadId: chat.id } })}
+      onPress={() => router.push(`/chats/${chat.id}/new-home`)}
     />
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Home } from '@/features/homes';
+import { isHomeSold, type Home } from '@/features/homes';
 import { useFormatter } from '@/format';
 import { Row, RowGroup } from '@/ui';
 
@@ -16,7 +16,7 @@ export function SaleEntry({ home }: { home: Home }): ReactElement | null {
   const { t } = useTranslation('selling');
   const { formatEuros } = useFormatter();
   const { listing } = useHomeListing(home.id);
-  if (!listing && !home.zone) return null;
+  if (!listing && (!home.zone || isHomeSold(home))) return null;
   return (
     <RowGroup>
       {listing ? (

@@ -2,14 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getHomeHref, type Home } from '@/features/homes';
+import { getHomeHref, isHomeSold, type Home } from '@/features/homes';
 import { ActionBar, Button, DeleteButton, EmptyView, Page, useGoBack } from '@/ui';
 
 import { getEditorHref } from './hrefs';
 import { ListingsFallback } from './ListingsFallback';
 import { SaleActions } from './SaleActions';
 import { SaleCard } from './SaleCard';
+import { SaleLink } from './SaleLink';
 import { StatusNotice } from './StatusNotice';
+import { UndoSaleButton } from './UndoSaleButton';
 import { useListingActions } from './useListingActions';
 import { useHomeListing } from './useOwnListings';
 
@@ -49,6 +51,7 @@ export function SaleScreen({ home }: { home: Home }): ReactElement {
       {...headerProps}
       onRefresh={query.refetch}
       footer={
+ !isHomeSold(home) && 
         <ActionBar>
           <Button
             className="flex-1"
@@ -61,12 +64,14 @@ export function SaleScreen({ home }: { home: Home }): ReactElement {
     >
       <StatusNotice listing={listing} />
       <SaleCard home={home} listing={listing} />
-      {status !== 'draft' && status !== 'removed' && !isSold && (
+      <SaleLink listing={listing} />
+      {isHomeSold(home) && !home.isSoldByDeed && <UndoSaleButton homeId={home.id} />}
+      {(status === 'active' || status === 'held' || status === 'paused') && (
         <SaleActions home={home} listing={listing} />
       )}
       {listing.publishedAt === null && (
         <DeleteButton
-          texts={t('delete', { returnObjects: true })}
+          texts={t(status === 'draft' ? 'delete' : 'deleteListing', { returnObjects: true })}
           onBeforeDelete={goBack}
           onDelete={() => deleteDraft(listing.id)}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { useHomes, useHomeSummary, type Home } from '@/features/homes';
+import { isHomeSold, useHomes, useHomeSummary, type Home } from '@/features/homes';
 import {
   GradientPanel,
   Icon,
@@ -68,8 +68,8 @@ export function SellerListings(): ReactElement {
     const { listings } = listingsQuery;
     if (!homes) return <ListingsFallback {...homesQuery} />;
     if (!listings) return <ListingsFallback {...listingsQuery} />;
-    const unlistedHomes = homes.filter(({ id }) => !listings.some(({ homeId }) => homeId === id));
-    const hasListings = unlistedHomes.length < homes.length;
+    const unlistedHomes = homes.filter((home) => !isHomeSold(home) && !listings.some(({ homeId }) => homeId === home.id));
+    const hasListings = homes.some(({ id }) => listings.some(({ homeId }) => homeId === id));
     return (
       <>
         {!hasListings && <Introduction />}

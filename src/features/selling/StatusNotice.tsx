@@ -12,7 +12,7 @@ export function StatusNotice({ listing }: { listing: SellerListing }): ReactElem
   const { t } = useTranslation('selling');
   const { status } = listing;
   if (status === 'removed') return <RemovalCard listing={listing} />;
-  if (status !== 'held' && status !== 'paused' && status !== 'sold') return null;
+  if (status === 'draft' || status === 'active' || status === 'withdrawn') return null;
   const detailKey = status === 'held' && !needsPriceReview(listing) ? 'heldAfterRemoval' : status;
   return <Notice {...STATUS_STYLES[status]} message={t(`statusDetail.${detailKey}`)} />;
 }

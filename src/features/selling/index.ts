@@ -4,5 +4,5 @@ export { PRICE_RULES } from './pricing';
 export { SaleEntry } from './SaleEntry';
 export { SaleScreen } from './SaleScreen';
 export { SellerListings } from './SellerListings';
-export { useOwnListings } from './useOwnListings';
+export { useHomeListing, useOwnListings } from './useOwnListings';
 export { WithdrawalNotice } from './WithdrawalNotice';

@@ -31,6 +31,7 @@ interface ListingActions {
   publishListing: (listingId: string) => Promise<SellerListing>;
   pauseListing: (listingId: string) => Promise<SellerListing>;
   markSold: (listingId: string, soldPriceEur: number) => Promise<SellerListing>;
+  undoSale: (homeId: string) => Promise<void>;
   copyHomeCover: (listingId: string) => Promise<SellerListing>;
   uploadImage: (listingId: string, upload: ImageUpload) => Promise<SellerListing>;
   reorderPhotos: (listing: SellerListing, photos: ListingPhoto[]) => Promise<SellerListing>;
@@ -52,6 +53,10 @@ export function useListingActions(): ListingActions {
     );
   }
 
+  function refetchHomes(): void {
+    dispatch(util.invalidateTags([{ type: 'collection', id: '/homes' }]));
+  }
+
   async function cacheResult(request: {
     unwrap(): Promise<SellerListing>;
   }): Promise<SellerListing> {
@@ -69,18 +74,26 @@ export function useListingActions(): ListingActions {
       cacheResult(dispatch(endpoints.publishListing.initiate({ listingId }))),
     pauseListing: (listingId) =>
       cacheResult(dispatch(endpoints.pauseListing.initiate({ listingId }))),
-    markSold: (listingId, soldPriceEur) =>
-      cacheResult(
-        dispatch(
-          endpoints.markListingSold.initiate({ listingId, markSoldRequest: { soldPriceEur } }),
-        ),
-      ),
     copyHomeCover: (listingId) =>
       cacheResult(dispatch(endpoints.addHomeCoverToListing.initiate({ listingId }))),
     removePhoto: (listingId, photoId) =>
       cacheResult(dispatch(endpoints.removeListingPhoto.initiate({ listingId, photoId }))),
     removeFloorPlan: (listingId) =>
       cacheResult(dispatch(endpoints.removeFloorPlan.initiate({ listingId }))),
+
+    async markSold(listingId, soldPriceEur) {
+      const markSoldRequest = { soldPriceEur };
+      const listing = await cacheResult(
+        dispatch(endpoints.markListingSold.initiate({ listingId, markSoldRequest })),
+      );
+      refetchHomes();
+      return listing;
+    },
+
+    async undoSale(homeId) {
+      await dispatch(endpoints.undoHomeSale.initiate({ homeId })).unwrap();
+      refetchHomes();
+    },
 
     async deleteDraft(listingId) {
       await dispatch(endpoints.deleteListing.initiate({ listingId })).unwrap();
@@ -93,7 +106,7 @@ export function useListingActions(): ListingActions {
 
     async updateEnergyData(homeId, updateHomeRequest) {
       await dispatch(endpoints.updateHome.initiate({ homeId, updateHomeRequest })).unwrap();
-      dispatch(util.invalidateTags([{ type: 'collection', id: '/homes' }]));
+      refetchHomes();
     },
 
     async uploadImage(listingId, { id, kind, file }) {

@@ -32,8 +32,9 @@ export function listBillLines(bill: Bill, year: number): StatementLine[] {
     .map(({ month, cents }) => ({ month, category, cents, source: { kind: 'bill', bill } }));
 }
 
-export function listEntryLines(entry: Entry, year: number): StatementLine[] {
-  return listOccurrences(entry, year).map((date) => ({
+/** A recurring entry ends with the sale of `home`. */
+export function listEntryLines(entry: Entry, year: number, { soldOn }: Home): StatementLine[] {
+  return listOccurrences(entry, year).filter((date) => !soldOn || !entry.recurrence || date <= soldOn).map((date) => ({
     month: getMonth(date),
     category: entry.category,
     cents: convertToCents(entry.amount),
@@ -41,11 +42,11 @@ export function listEntryLines(entry: Entry, year: number): StatementLine[] {
   }));
 }
 
-/** Covers the whole term. Principal and prepayments become equity, so they are not costs. */
-export function listInterestLines({ mortgage }: Home): StatementLine[] {
+/** Ends with the term or the sale. Principal and prepayments become equity, so they are not costs. */
+export function listInterestLines({ mortgage, soldOn }: Home): StatementLine[] {
   if (!mortgage) return [];
   return buildSchedule(mortgage)
-    .filter(({ interest }) => interest > 0)
+    .filter(({ date, interest }) => interest > 0 && (!soldOn || date <= soldOn))
     .map(({ date, interest, amount }) => ({
       month: getMonth(date),
       category: 'mortgage_interest',

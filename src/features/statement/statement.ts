@@ -85,7 +85,7 @@ export function createStatement({
     groupBy(
       [
         ...bills.flatMap((bill) => listBillLines(bill, year)),
-        ...entries.flatMap((entry) => listEntryLines(entry, year)),
+        ...entries.flatMap((entry) => listEntryLines(entry, year, home)),
         ...interestLines,
         ...imuLines,
       ],
