@@ -3309,6 +3309,7 @@ export type SellerListing = {
   removalNote: string | null;
   removalReason: RemovalReason | null;
   rooms: number | null;
+  saleThreadId: string | null;
   saveCount: number;
   showsExactLocation: boolean;
   soldAt: string | null;

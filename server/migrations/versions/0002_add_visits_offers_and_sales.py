@@ -218,9 +218,11 @@ def upgrade() -> None:
     op.add_column(
         "homes", sa.Column("is_sold_by_deed", sa.Boolean(), server_default="false", nullable=False)
     )
+    op.add_column("listings", sa.Column("sale_thread_id", sa.Uuid(), nullable=True))
 
 
 def downgrade() -> None:
+    op.drop_column("listings", "sale_thread_id")
     op.drop_column("homes", "is_sold_by_deed")
     op.drop_column("homes", "sold_price_eur")
     op.drop_column("homes", "sold_on")

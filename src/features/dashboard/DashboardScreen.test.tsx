@@ -182,3 +182,18 @@ test('an added home becomes the selected one', async () => {
 
   expect(screen.getByRole('button', { name: /Via Toledo/ })).toBeSelected();
 });
+
+test('a sold home is listed apart, without a value or a next step', async () => {
+  await renderDashboard(buildPage(buildHome({ soldOn: '2026-03-02', soldPriceEur: 231_000 })));
+
+  expect(screen.getByText('€231,000 · 2 Mar 2026')).toBeOnTheScreen();
+  expect(screen.getByTestId('portfolio-total')).toHaveTextContent('—');
+  expect(screen.queryByText(/Next step/i)).toBeNull();
+});
+
+test('a home without the soldOn field is not sold', async () => {
+  await renderDashboard(buildPage(buildHome({ soldOn: undefined })));
+
+  expect(screen.queryByText('Sold homes')).toBeNull();
+  expect(screen.getByTestId('portfolio-total')).toHaveTextContent(/€/);
+});

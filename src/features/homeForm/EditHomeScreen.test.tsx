@@ -2,7 +2,17 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildHome } from '@test/homeFixtures';
-import { advanceTime, createFakeServer, pressControl, refuse, renderApp } from '@test/index';
+import {
+  advanceTime,
+  createFakeServer,
+  pressControl,
+  refuse,
+  renderApp,
+  renderScreen,
+} from '@test/index';
+import { buildSellerListing, createSellerServer } from '@test/sellerRoutes';
+
+import { EditHomeScreen } from './EditHomeScreen';
 
 const EDIT_PATH = '/homes/home-1/edit';
 
@@ -119,4 +129,14 @@ test('a confirmed deletion returns to the homes, even with unsaved changes', asy
 
   expect(server.getRequests('DELETE /homes/:id')).toHaveLength(1);
   expect(screen).toHavePathname('/');
+});
+
+test('a home under offer explains why it cannot be deleted', async () => {
+  const listing = buildSellerListing({ status: 'under_offer', saleThreadId: 'thread-1' });
+  const server = createSellerServer(listing);
+  await renderScreen(<EditHomeScreen home={buildHome()} />, { server });
+  await advanceTime(100);
+
+  expect(screen.getByText(/Complete or cancel the sale first/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Delete/ })).toBeNull();
 });

@@ -6,7 +6,13 @@ import { defineCollection } from '@/offline';
 import type { FileContent } from '@/platform';
 
 import { getCorrectionPath } from './corrections';
-import { applyHomeChanges, applyMortgageTerms, buildQueuedHome, isHomeSold, type HomeRecord } from './home';
+import {
+  applyHomeChanges,
+  applyMortgageTerms,
+  buildQueuedHome,
+  isHomeSold,
+  type HomeRecord,
+} from './home';
 
 export const homeCollection = defineCollection<HomeRecord, CreateHomeRequest, UpdateHomeRequest>({
   getPath: () => '/homes',
@@ -25,7 +31,10 @@ export const useHomes = homeCollection.useRecords;
 export function useOwnedHomes(): ReturnType<typeof useHomes> {
   const query = useHomes();
   const { records } = query;
-  return { ...query, records: useMemo(() => records?.filter((home) => !isHomeSold(home)), [records]) };
+  return {
+    ...query,
+    records: useMemo(() => records?.filter((home) => !isHomeSold(home)), [records]),
+  };
 }
 
 /** Each action resolves once its edit is queued on disk, and rejects only if storage fails. */

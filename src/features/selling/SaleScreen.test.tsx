@@ -54,3 +54,16 @@ test('a removed listing shows the reason', async () => {
 
   expect(screen.getByText('False details or photos')).toBeOnTheScreen();
 });
+
+test('a listing under offer links to its sale and cannot be repriced', async () => {
+  await openSale({ status: 'under_offer', saleThreadId: 'thread-1' });
+
+  expect(screen.getByText('Follow the sale')).toBeOnTheScreen();
+  expect(screen.queryByText('Change price')).toBeNull();
+});
+
+test('a removed listing is not called a draft', async () => {
+  await openSale({ status: 'removed', removalReason: 'misleading', publishedAt: null });
+
+  expect(screen.getByRole('button', { name: 'Delete listing' })).toBeOnTheScreen();
+});

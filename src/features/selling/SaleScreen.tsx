@@ -51,15 +51,16 @@ export function SaleScreen({ home }: { home: Home }): ReactElement {
       {...headerProps}
       onRefresh={query.refetch}
       footer={
- !isHomeSold(home) && 
-        <ActionBar>
-          <Button
-            className="flex-1"
-            variant={isSold ? 'secondary' : 'primary'}
-            label={isSold ? t('manage.listAgain') : editLabel}
-            onPress={openEditor}
-          />
-        </ActionBar>
+        !isHomeSold(home) && (
+          <ActionBar>
+            <Button
+              className="flex-1"
+              variant={isSold ? 'secondary' : 'primary'}
+              label={isSold ? t('manage.listAgain') : editLabel}
+              onPress={openEditor}
+            />
+          </ActionBar>
+        )
       }
     >
       <StatusNotice listing={listing} />

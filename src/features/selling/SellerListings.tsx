@@ -68,7 +68,9 @@ export function SellerListings(): ReactElement {
     const { listings } = listingsQuery;
     if (!homes) return <ListingsFallback {...homesQuery} />;
     if (!listings) return <ListingsFallback {...listingsQuery} />;
-    const unlistedHomes = homes.filter((home) => !isHomeSold(home) && !listings.some(({ homeId }) => homeId === home.id));
+    const unlistedHomes = homes.filter(
+      (home) => !isHomeSold(home) && !listings.some(({ homeId }) => homeId === home.id),
+    );
     const hasListings = homes.some(({ id }) => listings.some(({ homeId }) => homeId === id));
     return (
       <>

@@ -9,5 +9,7 @@ import { useHomeListing } from './useOwnListings';
 export function WithdrawalNotice({ homeId }: { homeId: string }): ReactElement | null {
   const { t } = useTranslation('selling');
   const { listing } = useHomeListing(homeId);
-  return listing && listing.status !== 'sold' ? <Notice tone="warning" icon="megaphone" message={t('withdrawal')} /> : null;
+  return listing && listing.status !== 'sold' ? (
+    <Notice tone="warning" icon="megaphone" message={t('withdrawal')} />
+  ) : null;
 }

@@ -34,12 +34,14 @@ export function listBillLines(bill: Bill, year: number): StatementLine[] {
 
 /** A recurring entry ends with the sale of `home`. */
 export function listEntryLines(entry: Entry, year: number, { soldOn }: Home): StatementLine[] {
-  return listOccurrences(entry, year).filter((date) => !soldOn || !entry.recurrence || date <= soldOn).map((date) => ({
-    month: getMonth(date),
-    category: entry.category,
-    cents: convertToCents(entry.amount),
-    source: { kind: 'entry', entry, date },
-  }));
+  return listOccurrences(entry, year)
+    .filter((date) => !soldOn || !entry.recurrence || date <= soldOn)
+    .map((date) => ({
+      month: getMonth(date),
+      category: entry.category,
+      cents: convertToCents(entry.amount),
+      source: { kind: 'entry', entry, date },
+    }));
 }
 
 /** Ends with the term or the sale. Principal and prepayments become equity, so they are not costs. */

@@ -145,3 +145,11 @@ test('the years of 5,000 bills add up to their amounts', () => {
 
   expect(sumBy(years, (year) => getYearStatement(year).costCents)).toBe(sumBy(samples, 'cents'));
 });
+
+test('interest, IMU and recurring entries end with the sale', () => {
+  const home = { ...SECOND_HOME, mortgage: buildMortgage(), soldOn: '2026-06-30' };
+  const statement = buildStatement({ home, entries: [RENT] });
+
+  expect(statement.getMonthStatement('2026-06').lines).toHaveLength(3);
+  expect(statement.getMonthStatement('2026-07').lines).toEqual([]);
+});

@@ -96,6 +96,8 @@ class Listing(Base):
     last_price_cut_at: Mapped[datetime | None]
     price_before_cut_eur: Mapped[Decimal | None]
     sold_at: Mapped[datetime | None]
+    # No foreign key: `chat_threads` references this table.
+    sale_thread_id: Mapped[UUID | None]
     sold_price_eur: Mapped[Decimal | None]
     view_count: Mapped[int] = mapped_column(default=0)
     save_count: Mapped[int] = mapped_column(default=0)

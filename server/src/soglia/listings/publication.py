@@ -92,6 +92,7 @@ def activate_listing(listing: Listing) -> None:
 
 def reopen_listing(listing: Listing) -> None:
     """End the under-offer status without a scan. Edits made meanwhile can pause or hold it."""
+    listing.sale_thread_id = None
     if list_missing_requirements(listing):
         listing.status = ListingStatus.PAUSED
     elif needs_review(listing):

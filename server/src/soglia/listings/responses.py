@@ -13,6 +13,7 @@ def build_seller_listing(listing: Listing) -> SellerListing:
         missing_requirements=list_missing_requirements(listing),
         removal_reason=listing.removal_reason,
         removal_note=listing.removal_note,
+        sale_thread_id=listing.sale_thread_id,
         sold_price_eur=listing.sold_price_eur,
         view_count=listing.view_count,
         save_count=listing.save_count,

@@ -72,6 +72,7 @@ class SellerListing(ListingDetail):
     missing_requirements: list[PublicationRequirement]
     removal_reason: RemovalReason | None
     removal_note: str | None
+    sale_thread_id: UUID | None
     sold_price_eur: Euros | None
     view_count: int
     save_count: int

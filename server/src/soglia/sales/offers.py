@@ -71,6 +71,7 @@ def accept_offer(recipient: ChatParticipant, offer_id: UUID) -> None:
     check_not_under_offer(listing)
 
     listing.status = ListingStatus.UNDER_OFFER
+    listing.sale_thread_id = recipient.thread_id
     steps = {kind: SaleStep(kind=kind) for kind in SaleStepKind}
     db.session.add(Sale(thread=recipient.thread, listing=listing, offer=offer, steps=steps))
     announce_event(recipient, ChatEvent.OFFER_ACCEPTED, offer.id)
