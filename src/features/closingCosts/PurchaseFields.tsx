@@ -20,7 +20,7 @@ export function PurchaseFields({ control, rules }: PurchaseFieldsProps): ReactEl
   const amountProps = { control, kind: 'amount', unit: '€' } as const;
 
   return (
-    <Card className="gap-2">
+    <Card className="gap-3">
       <FieldRow>
         <NumberField {...amountProps} name="price" label={t('fields.price')} />
         <NumberField {...amountProps} name="loanAmount" placeholder="0" label={t('fields.loan')} />

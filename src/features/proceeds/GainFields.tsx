@@ -25,8 +25,8 @@ export function GainFields({ control, rules }: GainFieldsProps): ReactElement {
   const dateProps = { control, clearable: true, min: '1900-01-01', max: getToday() };
 
   return (
-    <Card className="gap-2">
-      <SectionHeading title={t('tax.title')} className="pb-1" />
+    <Card className="gap-3">
+      <SectionHeading title={t('tax.title')} />
       <ChoiceField
         control={control}
         name="acquisition"

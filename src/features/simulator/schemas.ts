@@ -9,8 +9,8 @@ import {
   type LoanTerms,
 } from '@/features/mortgage';
 import type { Formatter } from '@/format';
-import type { LoanAssumptions } from '@/store';
 import { i18n } from '@/i18n';
+import type { LoanAssumptions } from '@/store';
 import { optionalNumber } from '@/ui/form';
 
 function createCostSchema(max: number): z.ZodType<number, string> {

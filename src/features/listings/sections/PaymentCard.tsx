@@ -50,7 +50,10 @@ export function PaymentCard({ priceEur, links }: PaymentCardProps): ReactElement
             />
           )}
         </View>
-        <Touchable onPress={() => setIsSheetOpen(true)} className="min-h-11 justify-center p-1">
+        <Touchable
+          onPress={() => setIsSheetOpen(true)}
+          className="min-h-11 justify-center px-1 py-2"
+        >
           <Text variant="footnote" color="muted">
             {`${t('payment.assumptions', { downPaymentPct, termYears, rate })} `}
             <Text color="accent" weight="semibold">
