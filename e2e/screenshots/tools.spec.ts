@@ -44,6 +44,6 @@ test('coming soon', async ({ page, account, translate, saveScreenshot }) => {
   await saveScreenshot('tools-owning');
 
   await tile.click();
-  await expect(page.getByText(translate('tools:field.lift'))).toBeVisible();
+  await expect(page.getByRole('button', { name: translate('tools:field.lift') })).toBeVisible();
   await saveScreenshot('tools-coming-soon');
 });
