@@ -20,7 +20,7 @@ const LEVEL_STYLES: Record<PriceLevel, { tone: Tone; fill: ColorName; icon: Icon
 function PriceScale({ verdict }: { verdict: PriceVerdict }): ReactElement {
   const { t } = useTranslation('priceCheck');
   const { colors } = useTheme();
-  const { formatEuros } = useFormatter();
+  const { formatEuros, formatNumber } = useFormatter();
   const { bands } = verdict;
   const description = bands
     .map(({ level, maxPriceEur }) =>
@@ -58,10 +58,13 @@ function PriceScale({ verdict }: { verdict: PriceVerdict }): ReactElement {
             maxFontSizeMultiplier={1.2}
             className="flex-1 text-center"
           >
-            {formatEuros(maxPriceEur, { compact: true })}
+            {formatNumber(maxPriceEur && Math.round(maxPriceEur / 1000))}
           </Text>
         ))}
       </View>
+      <Text variant="caption" color="muted" className="-mt-1 text-center">
+        {t('scale.unit')}
+      </Text>
     </View>
   );
 }
