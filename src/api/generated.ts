@@ -24,6 +24,7 @@ export const addTagTypes = [
   "maps",
   "account_data",
   "moderation",
+  "neighbourhoods",
   "passports",
   "price_checks",
   "taxes",
@@ -1221,6 +1222,20 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["moderation"],
       }),
+      getNeighbourhoodReport: build.query<
+        GetNeighbourhoodReportApiResponse,
+        GetNeighbourhoodReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/neighbourhood-report`,
+          params: {
+            zoneId: queryArg.zoneId,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ["neighbourhoods"],
+      }),
       getPassport: build.query<GetPassportApiResponse, GetPassportApiArg>({
         query: () => ({ url: `/passport` }),
         providesTags: ["passports"],
@@ -1980,6 +1995,13 @@ export type LiftSuspensionApiResponse = unknown;
 export type LiftSuspensionApiArg = {
   userId: string;
   decisionRequest: DecisionRequest;
+};
+export type GetNeighbourhoodReportApiResponse =
+  /** status 200 OK */ NeighbourhoodResponse;
+export type GetNeighbourhoodReportApiArg = {
+  zoneId?: string | null;
+  lat?: number | null;
+  lng?: number | null;
 };
 export type GetPassportApiResponse = /** status 200 OK */ PassportResponse;
 export type GetPassportApiArg = void;
@@ -3784,6 +3806,70 @@ export type SuspensionPage = {
   items: SuspensionCase[];
   nextCursor: string | null;
 };
+export type QuotationResponse = {
+  medianEurM2: number;
+  semester: string;
+};
+export type NeighbourhoodPrices = {
+  cityGrossYieldPct: number | null;
+  cityHistory: QuotationResponse[];
+  cityMedianEurM2: number | null;
+  cityMonthlyRentEurM2: number | null;
+  grossYieldPct: number | null;
+  history: QuotationResponse[];
+  rank: number | null;
+  rankedZoneCount: number;
+};
+export type PointCategory =
+  | "metro_station"
+  | "rail_station"
+  | "park_or_playground"
+  | "preschool"
+  | "primary_school"
+  | "middle_school"
+  | "market"
+  | "supermarket"
+  | "pharmacy"
+  | "tram_stop"
+  | "bus_stop"
+  | "nursery"
+  | "high_school"
+  | "emergency_room"
+  | "community_health_centre"
+  | "convenience_store";
+export type NeighbourhoodPlace = {
+  detail: string;
+  distanceM: number;
+  lat: number;
+  lng: number;
+  name: string;
+};
+export type AmenityCategoryReport = {
+  category: PointCategory;
+  nearbyCount: number | null;
+  places: NeighbourhoodPlace[];
+};
+export type AmenityTopic =
+  "transport" | "schools" | "health" | "green_space" | "shops";
+export type AmenityTopicReport = {
+  categories: AmenityCategoryReport[];
+  cityMedianCount: number | null;
+  nearbyCount: number | null;
+  topic: AmenityTopic;
+  zonesWithFewerPct: number | null;
+};
+export type NeighbourhoodReport = {
+  city: CityResponse;
+  lat: number;
+  lng: number;
+  prices: NeighbourhoodPrices;
+  topics: AmenityTopicReport[];
+  walkingRadiusM: number;
+  zone: ZoneSummary;
+};
+export type NeighbourhoodResponse = {
+  report: NeighbourhoodReport | null;
+};
 export type RejectionReason =
   | "unreadable"
   | "incomplete"
@@ -3996,10 +4082,6 @@ export type ZoneList = {
   city: CityResponse;
   items: ZoneResponse[];
 };
-export type QuotationResponse = {
-  medianEurM2: number;
-  semester: string;
-};
 export type ZoneDetail = {
   centerLat: number;
   centerLng: number;
@@ -4198,6 +4280,8 @@ export const {
   useListSuspensionsQuery,
   useLazyListSuspensionsQuery,
   useLiftSuspensionMutation,
+  useGetNeighbourhoodReportQuery,
+  useLazyGetNeighbourhoodReportQuery,
   useGetPassportQuery,
   useLazyGetPassportQuery,
   useSubmitPassportMutation,

@@ -12,6 +12,7 @@ from soglia.core.tables import read_table
 from soglia.maps.features import Feature, FeatureKind, build_feature
 from soglia.maps.loading import BasemapSource
 from soglia.points_of_interest.loading import PointOfInterestRow
+from soglia.points_of_interest.models import PointCategory
 
 ATTRIBUTION = "© OpenStreetMap contributors"
 AREA_KINDS = (FeatureKind.SEA, FeatureKind.PARK)
@@ -50,7 +51,8 @@ def _build_metro_line(letter: str, points: Sequence[PointOfInterestRow]) -> Feat
     remaining = [
         shapely.Point(point.lng, point.lat)
         for point in points
-        if re.search(rf"\b{letter}\d?\b", point.detail)
+        if point.category == PointCategory.METRO_STATION
+        and re.search(rf"\b{letter}\d?\b", point.detail)
     ]
     connected = [remaining.pop()]
     segments = []

@@ -31,6 +31,13 @@ from soglia.points_of_interest.models import PointCategory
 
 STREETS_PER_ZONE = 2
 ENTRANCES_PER_STREET = 4
+COMPLETE_CATEGORIES = (
+    PointCategory.METRO_STATION,
+    PointCategory.RAIL_STATION,
+    PointCategory.EMERGENCY_ROOM,
+    PointCategory.COMMUNITY_HEALTH_CENTRE,
+    PointCategory.MARKET,
+)
 
 EXAMPLE_ENTRANCES = {
     "CORSO TRIESTE": [],
@@ -69,15 +76,15 @@ def write_tables(directory: Path) -> None:
 
 
 def _select_points(points: Sequence[PointOfInterestRow]) -> list[PointOfInterestRow]:
-    """Return the metro stations, and one point for each park that the sample draws."""
+    """Return the points of `COMPLETE_CATEGORIES`, and one for each park that the sample draws."""
     drawn_names = {row.get_text("name") for row in read_table(WAYPOINTS_PATH, ["kind", "name"])}
-    selected = {
-        (point.category, point.name): point
+    parks = {
+        point.name: point
         for point in points
-        if point.category == PointCategory.METRO_STATION
-        or (point.category == PointCategory.PARK_OR_PLAYGROUND and point.name in drawn_names)
+        if point.category == PointCategory.PARK_OR_PLAYGROUND and point.name in drawn_names
     }
-    return sorted(selected.values())
+    other_points = [point for point in points if point.category in COMPLETE_CATEGORIES]
+    return sorted([*parks.values(), *other_points])
 
 
 def _build_zone_row(zone: ZoneRecord, semesters: Sequence[str]) -> list[object]:

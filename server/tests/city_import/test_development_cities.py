@@ -46,3 +46,13 @@ def test_a_relative_directory_starts_at_the_repository_root(city_directory, monk
     monkeypatch.setenv("CITY_DATA_DIRECTORY", relative_path)
 
     assert [path.resolve() for path in find_city_directories()] == [city_directory]
+
+
+def test_a_city_of_an_earlier_importer_is_loaded_again(
+    city_directory, import_city, load_cities, monkeypatch
+):
+    with monkeypatch.context() as patch:
+        patch.setattr("soglia.city_import.files.IMPORTER_VERSION", 1)
+        import_city(city_directory)
+
+    assert "Reading Testville" in load_cities(city_directory.parent)

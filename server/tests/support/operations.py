@@ -34,6 +34,7 @@ QUERIES = {
     "find_nearest_address": {"lat": PIGNETO["lat"], "lng": PIGNETO["lng"]},
     "check_price": {"lat": PIGNETO["lat"], "lng": PIGNETO["lng"], "areaM2": 80},
     "get_passport_image": {"kind": "front"},
+    "get_neighbourhood_report": {"zoneId": "H501-B31"},
     "list_zones": {"city": "H501"},
 }
 

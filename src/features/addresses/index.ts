@@ -1,3 +1,3 @@
 export { AddressPicker } from './AddressPicker';
-export type { PickedAddress } from './pickedAddress';
+export { MAX_ADDRESS_LENGTH, type PickedAddress } from './pickedAddress';
 export { useAddressSearch } from './useAddressSearch';

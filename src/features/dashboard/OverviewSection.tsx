@@ -37,7 +37,7 @@ export function OverviewSection({ home, onOpenSection }: SectionProps): ReactEle
       </HomeMetrics>
       <SaleEntry home={home} />
       <HomeFacts home={home} />
-      {home.zone && <ZoneCard zone={home.zone} />}
+      {home.zone && <ZoneCard homeId={home.id} zone={home.zone} />}
     </>
   );
 }

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ZoneSummary } from '@/api';
+import { ReportLinkRow } from '@/features/neighbourhood';
 import { useFormatter } from '@/format';
 import { Card, Row, RowGroup, SectionHeading, Text } from '@/ui';
 
 import { YearChangeBadge } from './YearChangeBadge';
 
-export function ZoneCard({ zone }: { zone: ZoneSummary }): ReactElement {
+export function ZoneCard({ homeId, zone }: { homeId: string; zone: ZoneSummary }): ReactElement {
   const { t } = useTranslation('homes');
   const { formatEuros, formatSemester } = useFormatter();
   return (
@@ -37,6 +38,7 @@ export function ZoneCard({ zone }: { zone: ZoneSummary }): ReactElement {
           )}
         </RowGroup>
       )}
+      <ReportLinkRow subject={{ homeId }} />
       <Text variant="caption" color="muted">
         {t('zone.source', { semester: formatSemester(zone.semester) })}
       </Text>

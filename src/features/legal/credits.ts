@@ -10,6 +10,7 @@ export interface Credit {
     | 'priceList'
     | 'openStreetMap'
     | 'tileSchema'
+    | 'transit'
     | 'schools'
     | 'health';
 }
@@ -53,6 +54,13 @@ export const DATA_CREDITS: Credit[] = [
     usage: 'health',
     license: 'IODL 2.0',
     url: 'https://www.dati.salute.gov.it',
+  },
+  { name: 'AGENAS', usage: 'health', url: 'https://www.agenas.gov.it' },
+  {
+    name: 'Roma Servizi per la Mobilità',
+    usage: 'transit',
+    license: 'CC BY-SA 4.0',
+    url: 'https://romamobilita.it',
   },
 ];
 

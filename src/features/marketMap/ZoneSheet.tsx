@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCountListingsQuery, type ZoneResponse, type SearchFilters } from '@/api';
+import { ReportLinkRow } from '@/features/neighbourhood';
 import { useFormatter } from '@/format';
 import { BottomSheet, Button, Notice, Text } from '@/ui';
 
@@ -63,6 +64,7 @@ export function ZoneSheet({
           <ZoneHistory zoneId={zone.id} />
         </>
       )}
+      <ReportLinkRow subject={{ zoneId: zone.id }} onOpen={onClose} />
       <Text variant="caption" color="muted">
         {t('zone.source', { semester: formatSemester(zone.semester) })}
       </Text>

@@ -1,10 +1,6 @@
 import type { Href } from 'expo-router';
 
-export type NeighbourhoodSubject =
-  | { homeId: string }
-  | { listingId: string }
-  | { zoneId: string }
-  | { lat: number; lng: number; label?: string };
+import type { NeighbourhoodSubject } from './subject';
 
 /** Without `subject`, the screen starts with a search and the user's homes. */
 export function getNeighbourhoodHref(subject?: NeighbourhoodSubject): Href {

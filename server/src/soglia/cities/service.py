@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import undefer
+from sqlalchemy.orm.interfaces import ORMOption
 
 from soglia.cities.models import City, Quotation, Zone
 from soglia.cities.schemas import ZoneDetail, ZoneSummary
@@ -27,12 +28,16 @@ def get_city(name_or_id: str) -> City:
     return city
 
 
-def get_zone_detail(zone_id: str) -> ZoneDetail:
-    options = [undefer(Zone.simplified_outline)]
+def get_zone(zone_id: str, *options: ORMOption) -> Zone:
     # PostgreSQL rejects a parameter that contains NUL.
     zone = None if "\0" in zone_id else db.session.get(Zone, zone_id, options=options)
     if zone is None:
         raise NotFoundError("Zone", zone_id)
+    return zone
+
+
+def get_zone_detail(zone_id: str) -> ZoneDetail:
+    zone = get_zone(zone_id, undefer(Zone.simplified_outline))
     return ZoneDetail(
         **dict(ZoneSummary.model_validate(zone)),
         polygon=zone.simplified_outline,

@@ -13,6 +13,9 @@ from soglia.core.tables import InputFileError
 
 Schema = TypeVar("Schema", bound=BaseModel)
 
+IMPORTER_VERSION = 2
+"""Part of every digest. Increment it when the importer stores more from the same files."""
+
 
 def find_files(directory: Path, pattern: str) -> list[Path]:
     """Return the visible files under `directory` whose names match `pattern` in any case."""
@@ -25,7 +28,7 @@ def find_files(directory: Path, pattern: str) -> list[Path]:
 
 
 def compute_digest(paths: Iterable[Path]) -> str:
-    digest = sha256()
+    digest = sha256(str(IMPORTER_VERSION).encode())
     for path in paths:
         with path.open("rb") as file:
             digest.update(path.name.encode() + file_digest(file, "sha256").digest())

@@ -11,6 +11,8 @@ from soglia.points_of_interest.loading import PointOfInterestRow
 from soglia.points_of_interest.models import PointCategory
 
 POINT_COLUMNS = ("category", "name", "detail", "lat", "lng")
+STOP_COLUMNS = ("name", "lat", "lng", "modes", "routes", "departures_per_hour_07_10")
+DEPARTURES_PER_HOUR_LIMITS = (0, 999)
 
 
 def read_points_of_interest(city_directory: Path) -> PointOfInterestSource | None:
@@ -19,8 +21,11 @@ def read_points_of_interest(city_directory: Path) -> PointOfInterestSource | Non
     if not paths:
         return None
     green_areas = read_features(city_directory / "basemap", "green_areas.geojson", "Polygon")
+    stop_paths = find_files(city_directory / "poi", "transit_stops.csv")
+    points = [point for path in paths for point in read_point_table(path)]
+    bus_stops = [stop for path in stop_paths for stop in _read_bus_stops(path)]
     return PointOfInterestSource(
-        rows=[point for path in paths for point in read_point_table(path)],
+        rows=points + bus_stops,
         green_areas=[geometry for geometry, _properties in green_areas],
     )
 
@@ -38,3 +43,18 @@ def read_point_table(path: Path) -> list[PointOfInterestRow]:
     if {point.category for point in points}.isdisjoint(PointCategory):
         raise InputFileError(path, f"no row has a category among {', '.join(PointCategory)}")
     return points
+
+
+def _read_bus_stops(path: Path) -> list[PointOfInterestRow]:
+    """Return the stops that a bus serves in the morning peak, with their routes as `detail`."""
+    return [
+        PointOfInterestRow(
+            PointCategory.BUS_STOP,
+            row.get_optional_text("name"),
+            row.get_optional_text("routes").replace(";", ", "),
+            *parse_position(row, "lat", "lng"),
+        )
+        for row in read_table(path, STOP_COLUMNS)
+        if "bus" in row.get_text("modes").lower().split(";")
+        and row.get_number("departures_per_hour_07_10", *DEPARTURES_PER_HOUR_LIMITS) > 0
+    ]

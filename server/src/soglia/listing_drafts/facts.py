@@ -25,6 +25,7 @@ SCHOOL_CATEGORIES = (
 )
 SHOP_CATEGORIES = (PointCategory.MARKET, PointCategory.SUPERMARKET, PointCategory.PHARMACY)
 _DESTINATION_CATEGORIES = (*STATION_CATEGORIES, PointCategory.PARK_OR_PLAYGROUND)
+_NAMED_CATEGORIES = (*_DESTINATION_CATEGORIES, *SCHOOL_CATEGORIES, *SHOP_CATEGORIES)
 
 # Public registers mix proper names with addresses, abbreviations and administrative descriptions.
 _NAME_WORD = r"(?:[A-Za-z]+['’])?[A-Z][a-zà-ù]+"
@@ -58,7 +59,7 @@ def collect_facts(home: Home) -> DraftFacts:
     nearby_points: NearbyPoints = {}
     if home.lat is not None and home.lng is not None:
         lat, lng = compute_cell_center(home.lat, home.lng)
-        nearby_points = find_nearby_points(lat, lng, _DESTINATION_RADIUS_M)
+        nearby_points = find_nearby_points(lat, lng, _DESTINATION_RADIUS_M, _NAMED_CATEGORIES)
     zone_name = home.zone.name if home.zone else None
     return DraftFacts(home.features, zone_name, select_places(nearby_points))
 

@@ -19,6 +19,13 @@ class PointCategory(StrEnum):
     MARKET = auto()
     SUPERMARKET = auto()
     PHARMACY = auto()
+    TRAM_STOP = auto()
+    BUS_STOP = auto()
+    NURSERY = auto()
+    HIGH_SCHOOL = auto()
+    EMERGENCY_ROOM = auto()
+    COMMUNITY_HEALTH_CENTRE = auto()
+    CONVENIENCE_STORE = auto()
 
 
 class PointOfInterest(Base):

@@ -1,6 +1,7 @@
 """Lookup of the points of interest around a location."""
 
 import math
+from collections.abc import Collection
 from dataclasses import dataclass
 
 import shapely
@@ -26,12 +27,18 @@ class NearbyPoint:
 NearbyPoints = dict[PointCategory, list[NearbyPoint]]
 
 
-def find_nearby_points(lat: float, lng: float, radius_m: float) -> NearbyPoints:
-    """Return the points within `radius_m` by category, nearest first."""
+def find_nearby_points(
+    lat: float,
+    lng: float,
+    radius_m: float,
+    categories: Collection[PointCategory] = tuple(PointCategory),
+) -> NearbyPoints:
+    """Return the points of `categories` within `radius_m` by category, nearest first."""
     lng_scale = METERS_PER_LATITUDE_DEGREE * math.cos(math.radians(lat))
     lat_margin = (radius_m + _MAX_PARK_RADIUS_M) / METERS_PER_LATITUDE_DEGREE
     lng_margin = (radius_m + _MAX_PARK_RADIUS_M) / lng_scale
     statement = select(PointOfInterest).where(
+        PointOfInterest.category.in_(categories),
         PointOfInterest.lat.between(lat - lat_margin, lat + lat_margin),
         PointOfInterest.lng.between(lng - lng_margin, lng + lng_margin),
     )

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LocationMap } from '@/features/map';
+import { ReportLinkRow } from '@/features/neighbourhood';
 import { Card, Text } from '@/ui';
 
 import type { ListingDetail } from '../listing';
@@ -31,6 +32,7 @@ export function LocationCard({ listing }: { listing: ListingDetail }): ReactElem
           {t('location.approximate')}
         </Text>
       )}
+      <ReportLinkRow subject={{ listingId: listing.id }} zoneName={listing.zone.name} />
     </Card>
   );
 }

@@ -1,0 +1,1 @@
+export { NeighbourhoodScreen as default } from '@/features/neighbourhood';

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { MAX_ADDRESS_LENGTH, useAddressSearch } from '@/features/addresses';
+import { useHomes } from '@/features/homes';
+import { findZones, useCityZones, ZoneResults } from '@/features/searchFilters';
+import { EmptyView, Notice, Page, Row, RowGroup, SearchField, Skeleton, SkeletonGroup } from '@/ui';
+
+import { getNeighbourhoodHref } from './hrefs';
+import type { NeighbourhoodSubject } from './subject';
+
+function openReport(subject: NeighbourhoodSubject): void {
+  Keyboard.dismiss();
+  router.push(getNeighbourhoodHref(subject));
+}
+
+function StartView(): ReactElement {
+  const { t } = useTranslation('neighbourhood');
+  const { records: homes = [] } = useHomes();
+  return (
+    <>
+      {homes.length > 0 && (
+        <RowGroup title={t('search.homes')}>
+          {homes.map(({ id, address, zone }) => (
+            <Row
+              key={id}
+              icon="home"
+              label={address}
+              detail={zone?.name}
+              onPress={() => openReport({ homeId: id })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <EmptyView icon="compass" title={t('search.introTitle')} message={t('search.intro')} />
+    </>
+  );
+}
+
+function SearchResults({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation(['neighbourhood', 'common']);
+  const zones = findZones(useCityZones(), query);
+  const { result, isLoading } = useAddressSearch(query);
+
+  function renderAddresses(): ReactElement | null {
+    if (result.status === 'found') {
+      return (
+        <RowGroup title={t('search.addresses')}>
+          {result.suggestions.map(({ address, lat, lng, zoneName }) => (
+            <Row
+              key={`${address} ${lat} ${lng}`}
+              icon="location-outline"
+              label={address}
+              detail={zoneName ?? undefined}
+              onPress={() => openReport({ lat, lng, label: address })}
+            />
+          ))}
+        </RowGroup>
+      );
+    }
+    if (isLoading) {
+      return (
+        <SkeletonGroup>
+          <Skeleton shape="card" className="h-16" />
+        </SkeletonGroup>
+      );
+    }
+    if (result.status === 'offline') return <Notice tone="warning" message={t('search.offline')} />;
+    if (result.status === 'error') {
+      const action = { label: t('common:retry'), onPress: result.retry };
+      return <Notice tone="warning" message={t('search.failed')} action={action} />;
+    }
+    if (zones.length > 0) return null;
+    return (
+      <Notice message={t(result.status === 'idle' ? 'search.keepTyping' : 'search.noMatch')} />
+    );
+  }
+
+  return (
+    <>
+      <ZoneResults
+        title={t('search.zones')}
+        zones={zones}
+        onSelect={(zoneId) => openReport({ zoneId })}
+      />
+      {renderAddresses()}
+    </>
+  );
+}
+
+export function SubjectSearchPage(): ReactElement {
+  const { t } = useTranslation('neighbourhood');
+  const [query, setQuery] = useState('');
+  return (
+    <Page
+      title={t('title')}
+      parentHref="/tools"
+      pinned={
+        <SearchField
+          placeholder={t('search.placeholder')}
+          value={query}
+          onChangeText={setQuery}
+          autoCapitalize="words"
+          maxLength={MAX_ADDRESS_LENGTH}
+        />
+      }
+    >
+      {query.trim() ? <SearchResults query={query} /> : <StartView />}
+    </Page>
+  );
+}
