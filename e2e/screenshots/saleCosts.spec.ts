@@ -13,7 +13,7 @@ function scrollToHeading(page: Page, name: string) {
 test('cash to close', async ({ page, account: _account, translate, saveScreenshot }) => {
   const listing = await createPublishedListing(await createAccount(), { priceEur: 300_000 });
   await page.goto(`/listings/${listing.id}`);
-  const tile = page.getByRole('button', { name: translate('closingCosts:title') });
+  const tile = page.getByRole('button', { name: translate('closingCosts:tileLabel') });
   await expect(page.getByText(translate('listing:description.title'))).toBeVisible();
   await tile.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await saveScreenshot('cash-to-close-tile');

@@ -22,7 +22,7 @@ export function CashToCloseTile({ listing }: { listing: Listing }): ReactElement
 
   return (
     <MetricTile
-      label={t('title')}
+      label={t('tileLabel')}
       value={formatEuros(costs && getDisplayedTotal(costs))}
       detail={t(!costs && isError ? 'tileUnavailable' : 'tileDetail')}
       onPress={() => router.push(getClosingCostsHref({ listingId: listing.id }))}
