@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useGetTaxRatesQuery } from '@/api';
+import type { TaxRates } from '@/api';
 import {
   BreakdownList,
   CalculatorPage,
@@ -13,11 +13,13 @@ import {
   ResultCard,
   type Prefill,
 } from '@/features/calculators';
+import { TaxRatesGate } from '@/features/closingCosts';
 import type { Home } from '@/features/homes';
+import { useLoanAssumptions } from '@/features/listings';
 import { getEquity } from '@/features/mortgage';
 import { getSearchHref } from '@/features/searchFilters';
 import { getToday, useFormatter } from '@/format';
-import { ActionBar, Button, Notice } from '@/ui';
+import { ActionBar, Button } from '@/ui';
 
 import { computeBudget } from './budget';
 import { AssumptionFields, BuyerFields } from './FinancesFields';
@@ -32,25 +34,25 @@ function getOwnEquity(home: Home | undefined): number | undefined {
   return Math.floor((equity * (home.ownershipSharePct ?? 100)) / 100);
 }
 
-function AffordabilityCalculator({ prefill }: { prefill: Prefill }): ReactElement {
-  const { t } = useTranslation(['affordability', 'common']);
+interface AffordabilityCalculatorProps {
+  prefill: Prefill;
+  taxRates: TaxRates;
+}
+
+function AffordabilityCalculator({ prefill, taxRates }: AffordabilityCalculatorProps): ReactElement {
+  const { t } = useTranslation('affordability');
   const formatter = useFormatter();
   const { formatEuros } = formatter;
-  const { data: taxRates, isError, isFetching, refetch } = useGetTaxRatesQuery();
+  const loanAssumptions = useLoanAssumptions();
   const [equity] = useState(() => getOwnEquity(prefill.home));
   const { control } = useForm({
     resolver: zodResolver(financesSchema),
-    defaultValues: buildFinancesValues(equity, formatter),
+    defaultValues: buildFinancesValues(equity, loanAssumptions, formatter),
     mode: 'onTouched',
   });
   const finances = financesSchema.safeParse(useWatch({ control })).data;
-  const budget = finances && taxRates && computeBudget(finances, taxRates);
+  const budget = finances && computeBudget(finances, taxRates);
   const askingPrice = prefill.listing?.priceEur ?? prefill.price;
-
-  function getCaption(): string {
-    if (budget) return t(`limitTitle.${budget.limit}`);
-    return t(finances ? 'result.noTaxRates' : 'result.incomplete');
-  }
 
   return (
     <CalculatorPage
@@ -60,7 +62,7 @@ function AffordabilityCalculator({ prefill }: { prefill: Prefill }): ReactElemen
         <ResultCard
           label={t('result.label')}
           value={formatEuros(budget?.price)}
-          caption={getCaption()}
+          caption={t(budget ? `limitTitle.${budget.limit}` : 'result.incomplete')}
           figures={[{ label: t('result.payment'), value: formatEuros(budget?.payment) }]}
         />
       }
@@ -80,19 +82,14 @@ function AffordabilityCalculator({ prefill }: { prefill: Prefill }): ReactElemen
         </ActionBar>
       }
     >
-      {!taxRates && isError && !isFetching && (
-        <Notice
-          tone="warning"
-          message={t('taxRatesMissing')}
-          action={{ label: t('common:retry'), onPress: refetch }}
-        />
-      )}
       <BuyerFields
         control={control}
         savingsHint={
           equity ? t('fields.equityHint', { equity: formatEuros(equity) }) : t('fields.savingsHint')
         }
       />
+      {/* Results follow every field, so that their changing height never moves a focused one. */}
+      <AssumptionFields control={control} />
       {budget && askingPrice !== undefined && (
         <PriceComparison askingPrice={askingPrice} maxPrice={budget.price} />
       )}
@@ -101,7 +98,7 @@ function AffordabilityCalculator({ prefill }: { prefill: Prefill }): ReactElemen
         <BreakdownList
           title={t('breakdown.title')}
           items={[
-            { label: t('breakdown.loan'), value: formatEuros(budget.loanAmount) },
+            { label: t('breakdown.loan'), detail: t('breakdown.fromBank'), value: formatEuros(budget.loanAmount) },
             {
               label: t('breakdown.deposit'),
               detail: t('breakdown.fromSavings'),
@@ -119,11 +116,9 @@ function AffordabilityCalculator({ prefill }: { prefill: Prefill }): ReactElemen
           }}
         />
       )}
-      <AssumptionFields control={control} />
       <EstimateNote
         message={t('note')}
         sources={
-          taxRates &&
           [taxRates.purchase, taxRates.notary].map(({ source, year }) => `${source} (${year})`)
         }
       />
@@ -135,7 +130,7 @@ export function AffordabilityScreen(): ReactElement {
   const { t } = useTranslation('affordability');
   return (
     <PrefillGate title={t('title')}>
-      {(prefill) => <AffordabilityCalculator prefill={prefill} />}
+      {(prefill) => <TaxRatesGate title={t('title')}>{(taxRates) => <AffordabilityCalculator prefill={prefill} taxRates={taxRates} />}</TaxRatesGate>}
     </PrefillGate>
   );
 }

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
-import { LENDING_DEFAULTS } from '@/features/calculators';
 import { rateSchema, termYearsSchema } from '@/features/mortgage';
 import type { Formatter } from '@/format';
+import type { LoanAssumptions } from '@/store';
 import { optionalNumber, requiredNumber } from '@/ui/form';
+
+// Editable assumptions about a bank's lending rules, not market data.
+const DEFAULT_PAYMENT_TO_INCOME_PCT = 33;
+const DEFAULT_LOAN_TO_VALUE_PCT = 80;
 
 const MONTHLY_AMOUNT_RULES = { kind: 'amount', max: 100_000 } as const;
 const ratioSchema = requiredNumber({ kind: 'rate', min: 1, max: 100 });
@@ -22,7 +26,7 @@ export const financesSchema = z.object({
 export type FinancesValues = z.input<typeof financesSchema>;
 
 export function buildFinancesValues(
-  savings: number | undefined,
+  savings: number | undefined, { annualRatePct, termYears }: LoanAssumptions,
   { formatInput }: Formatter,
 ): FinancesValues {
   return {
@@ -30,9 +34,9 @@ export function buildFinancesValues(
     otherDebts: '',
     savings: formatInput(savings, 'amount'),
     isFirstHome: true,
-    annualRatePct: formatInput(LENDING_DEFAULTS.annualRatePct, 'rate'),
-    termYears: formatInput(LENDING_DEFAULTS.termYears, 'integer'),
-    paymentToIncomePct: formatInput(LENDING_DEFAULTS.paymentToIncomePct, 'rate'),
-    loanToValuePct: formatInput(LENDING_DEFAULTS.loanToValuePct, 'rate'),
+    annualRatePct: formatInput(annualRatePct, 'rate'),
+    termYears: formatInput(termYears, 'integer'),
+    paymentToIncomePct: formatInput(DEFAULT_PAYMENT_TO_INCOME_PCT, 'rate'),
+    loanToValuePct: formatInput(DEFAULT_LOAN_TO_VALUE_PCT, 'rate'),
   };
 }

@@ -3,7 +3,6 @@ export { BreakdownList, type BreakdownItem } from './BreakdownList';
 export { CalculatorPage } from './CalculatorPage';
 export { EstimateNote } from './EstimateNote';
 export { FieldRow } from './FieldRow';
-export { LENDING_DEFAULTS } from './lendingDefaults';
 export { PrefillGate } from './PrefillGate';
 export { ResultCard } from './ResultCard';
 export { getPrefillPrice, type Prefill, type PrefillParams } from './usePrefill';

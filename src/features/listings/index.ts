@@ -8,4 +8,4 @@ export { ListingCover, ListingImage } from './ListingImage';
 export { ListingRow } from './ListingRow';
 export { useOpenedListing, useOpenListing } from './openedListing';
 export { useListingText } from './useListingText';
-export { computeLoanAmount, EXAMPLE_LOAN, useLoanAssumptions } from './useLoanAssumptions';
+export { computeLoanAmount, useLoanAssumptions } from './useLoanAssumptions';

@@ -1,6 +1,6 @@
 import { usePreferences, type LoanAssumptions } from '@/store';
 
-export const EXAMPLE_LOAN: LoanAssumptions = {
+const EXAMPLE_LOAN: LoanAssumptions = {
   downPaymentPct: 20,
   termYears: 25,
   annualRatePct: 3,

@@ -111,3 +111,13 @@ test('a change of mode keeps the input', async () => {
 
   expect(getResultCard().getByText('€948.42')).toBeOnTheScreen();
 });
+
+test('validates the upfront costs again when the loan changes', async () => {
+  await openSimulator();
+  await fillFields({ 'Upfront costs': '4000', 'Loan amount': '2000' });
+  expect(screen.getByText('Must be less than the loan')).toBeOnTheScreen();
+
+  await fillFields({ 'Loan amount': '200000' });
+
+  expect(screen.queryByText('Must be less than the loan')).toBeNull();
+});

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -41,6 +41,20 @@ function Simulator({ prefill }: { prefill: Prefill }): ReactElement {
     },
     mode: 'onTouched',
   });
+
+  // The upper bound of `upfrontCosts` depends on `principal`.
+  useEffect(
+    () =>
+      offerForm.subscribe({
+        name: 'principal',
+        formState: { values: true },
+        callback: ({ type }) => {
+          if (type === 'change') void offerForm.trigger('upfrontCosts');
+        },
+      }),
+    [offerForm],
+  );
+
   const modeSwitch = (
     <SegmentedControl
       label={t('mode.label')}
