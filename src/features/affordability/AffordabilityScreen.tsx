@@ -39,7 +39,10 @@ interface AffordabilityCalculatorProps {
   taxRates: TaxRates;
 }
 
-function AffordabilityCalculator({ prefill, taxRates }: AffordabilityCalculatorProps): ReactElement {
+function AffordabilityCalculator({
+  prefill,
+  taxRates,
+}: AffordabilityCalculatorProps): ReactElement {
   const { t } = useTranslation('affordability');
   const formatter = useFormatter();
   const { formatEuros } = formatter;
@@ -98,7 +101,11 @@ function AffordabilityCalculator({ prefill, taxRates }: AffordabilityCalculatorP
         <BreakdownList
           title={t('breakdown.title')}
           items={[
-            { label: t('breakdown.loan'), detail: t('breakdown.fromBank'), value: formatEuros(budget.loanAmount) },
+            {
+              label: t('breakdown.loan'),
+              detail: t('breakdown.fromBank'),
+              value: formatEuros(budget.loanAmount),
+            },
             {
               label: t('breakdown.deposit'),
               detail: t('breakdown.fromSavings'),
@@ -118,9 +125,9 @@ function AffordabilityCalculator({ prefill, taxRates }: AffordabilityCalculatorP
       )}
       <EstimateNote
         message={t('note')}
-        sources={
-          [taxRates.purchase, taxRates.notary].map(({ source, year }) => `${source} (${year})`)
-        }
+        sources={[taxRates.purchase, taxRates.notary].map(
+          ({ source, year }) => `${source} (${year})`,
+        )}
       />
     </CalculatorPage>
   );
@@ -130,7 +137,11 @@ export function AffordabilityScreen(): ReactElement {
   const { t } = useTranslation('affordability');
   return (
     <PrefillGate title={t('title')}>
-      {(prefill) => <TaxRatesGate title={t('title')}>{(taxRates) => <AffordabilityCalculator prefill={prefill} taxRates={taxRates} />}</TaxRatesGate>}
+      {(prefill) => (
+        <TaxRatesGate title={t('title')}>
+          {(taxRates) => <AffordabilityCalculator prefill={prefill} taxRates={taxRates} />}
+        </TaxRatesGate>
+      )}
     </PrefillGate>
   );
 }

@@ -26,7 +26,8 @@ export const financesSchema = z.object({
 export type FinancesValues = z.input<typeof financesSchema>;
 
 export function buildFinancesValues(
-  savings: number | undefined, { annualRatePct, termYears }: LoanAssumptions,
+  savings: number | undefined,
+  { annualRatePct, termYears }: LoanAssumptions,
   { formatInput }: Formatter,
 ): FinancesValues {
   return {

@@ -16,6 +16,7 @@ import { useFormatter } from '@/format';
 import { Card, SectionHeading } from '@/ui';
 import { NumberField } from '@/ui/form';
 
+import { STATUTE_DATE } from './legalBasis';
 import { computeOfferCost, type LoanOffer } from './loanOffer';
 import { Projections } from './Projections';
 import { offerSchema, type OfferValues } from './schemas';
@@ -116,7 +117,7 @@ export function OfferCalculator({
         total={{ label: t('offer.totalPaid'), value: formatEuros(cost?.totalPaid) }}
       />
       {deferredOffer && <Projections terms={deferredOffer} />}
-      <EstimateNote message={t('offer.note')} sources={[t('offer.source')]} />
+      <EstimateNote date={STATUTE_DATE} message={t('offer.note')} sources={[t('offer.source')]} />
     </CalculatorPage>
   );
 }

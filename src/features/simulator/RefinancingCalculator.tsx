@@ -15,6 +15,7 @@ import { useFormatter } from '@/format';
 import { Card, SectionHeading } from '@/ui';
 import { NumberField } from '@/ui/form';
 
+import { STATUTE_DATE } from './legalBasis';
 import { OwnLoanChips } from './OwnLoanChips';
 import { computeRefinancing, type Refinancing, type RefinancingInputs } from './refinancing';
 import { buildRemainingLoanValues, refinancingSchema, type RefinancingValues } from './schemas';
@@ -141,7 +142,11 @@ export function RefinancingCalculator({
         ]}
         total={{ label: t('refinancing.netSaving'), value: formatEuros(result?.totalSaving) }}
       />
-      <EstimateNote message={t('refinancing.note')} sources={[t('refinancing.source')]} />
+      <EstimateNote
+        date={STATUTE_DATE}
+        message={t('refinancing.note')}
+        sources={[t('refinancing.source')]}
+      />
     </CalculatorPage>
   );
 }
