@@ -69,6 +69,8 @@ export function MessageList({
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
+        // A card changes height when its record loads or changes, after the list has scrolled.
+        onContentSizeChange={lastItem?.hasCard ? keepEndVisible : undefined}
         onStartReached={onStartReached}
         onStartReachedThreshold={0.5}
         onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
