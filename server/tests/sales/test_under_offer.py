@@ -142,3 +142,11 @@ def test_deleting_the_seller_cancels_the_sale(seller, buyer, chat, sale):
     assert seller.delete("/me").status_code == 204
 
     assert get_latest_sale(buyer, chat)["cancellationReason"] == "account_deleted"
+
+
+def test_seller_listing_names_the_thread_until_the_sale_is_cancelled(seller, chat, listing, sale):
+    assert get_own_listing(seller, listing)["saleThreadId"] == chat["id"]
+
+    post_cancellation(seller, sale)
+
+    assert get_own_listing(seller, listing)["saleThreadId"] is None
