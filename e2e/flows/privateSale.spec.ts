@@ -104,7 +104,7 @@ test('a private sale goes from publication to the buyer’s portfolio', async ({
   });
 
   await test.step('the home moves from the seller’s portfolio to the buyer’s', async () => {
-    await pressButtons(buyerPage, 'Add it to my homes', 'See the estimate');
+    await pressButtons(buyerPage, 'Add it to my homes', 'Save home');
     await expect
       .poll(async () => (await buyer.callApi('GET', '/homes')).items)
       .toMatchObject([{ address: home.address, rooms: 3, purchasePriceEur: 292_000 }]);

@@ -18,7 +18,15 @@ export function DashboardScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (isLoading) return <DashboardSkeleton />;
-    if (homes) return homes.length > 0 ? <HomeBrowser homes={homes} /> : <EmptyDashboard />;
+    if (homes) {
+      return (
+        <>
+          {homes.length > 0 && <HomeBrowser homes={homes} />}
+          <SoldHomes />
+          {homes.length === 0 && <EmptyDashboard />}
+        </>
+      );
+    }
     return (
       <Card>
         <HomesErrorView error={error} retrying={isFetching} onRetry={refetch} />
@@ -33,7 +41,6 @@ export function DashboardScreen(): ReactElement {
         <DashboardNotices hasRefreshFailed={Boolean(homes && error)} onRetry={refetch} />
         <JobCards homes={homes ?? []} />
         {renderContent()}
-        <SoldHomes />
       </View>
     </Page>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHomes } from '@/features/homes';
 import { Button, Card, EmptyView, Row, RowGroup } from '@/ui';
 import { HousesIllustration } from '@/ui/illustrations';
 
@@ -13,6 +14,7 @@ const BENEFITS = [
 
 export function EmptyDashboard(): ReactElement {
   const { t } = useTranslation('homes');
+  const actionLabel = t(useHomes().records?.length ? 'list.add' : 'empty.action');
   return (
     <>
       <Card>
@@ -20,7 +22,7 @@ export function EmptyDashboard(): ReactElement {
           illustration={<HousesIllustration />}
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('empty.action'), onPress: () => router.navigate('/homes/new') }}
+          action={{ label: actionLabel, onPress: () => router.navigate('/homes/new') }}
           className="-mb-3"
         >
           <Button

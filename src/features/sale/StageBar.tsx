@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useGetNegotiationQuery, type ChatResponse } from '@/api';
 import { getSaleTimelineHref } from '@/features/offers';
 import { useCurrentTime } from '@/format';
-import { Icon, StepBar, Touchable } from '@/ui';
+import { StepBar, Touchable } from '@/ui';
 
 import { getStage, STAGES } from './saleRules';
 
@@ -25,16 +25,15 @@ export function StageBar({ chat, hasVisit }: StageBarProps): ReactElement {
       feedback="row"
       aria-label={t('stageBar', { stage: t(`stages.${stage}`) })}
       onPress={() => router.push(getSaleTimelineHref(chat.id))}
-      className="-mb-1 min-h-11 flex-row items-center gap-1.5"
+      className="-mb-1 min-h-11 justify-center"
     >
-      <View aria-hidden className="flex-1">
+      <View aria-hidden>
         <StepBar
           stepCount={STAGES.length}
           completedCount={STAGES.indexOf(stage) + 1}
           labels={STAGES.map((name) => t(`stages.${name}`))}
         />
       </View>
-      <Icon name="chevron-forward" size={16} color="muted" />
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useHomes, type Home } from '@/features/homes';
+import { useOwnedHomes, type Home } from '@/features/homes';
 import type { LoanTerms } from '@/features/mortgage';
 import { getToday } from '@/format';
 import { Chip, FieldFrame } from '@/ui';
@@ -17,7 +17,7 @@ interface OwnLoanChipsProps {
 /** Offers each of the user's homes whose mortgage is not repaid. */
 export function OwnLoanChips({ selectedHomeId, onSelect }: OwnLoanChipsProps): ReactElement | null {
   const { t } = useTranslation('simulator');
-  const { records: homes } = useHomes();
+  const { records: homes } = useOwnedHomes();
   const today = getToday();
   const options = useMemo(
     () =>

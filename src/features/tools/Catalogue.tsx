@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOwnedHomes } from '@/features/homes';
 import { BottomSheet } from '@/ui';
 
 import { HomeChoices } from './HomeChoices';
 import { BuyingGroup, OwnerGroup, UpcomingGroup } from './ToolGroups';
 import { OWNING_TOOLS, SELLING_TOOLS, type OwnerTool } from './tools';
-import { useOwnedHomes } from './useOwnedHomes';
 
 /** With `homeId`, the tools open for that home and the owner's groups come first. */
 export function Catalogue({ homeId }: { homeId?: string }): ReactElement {

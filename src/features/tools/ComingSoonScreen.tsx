@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HomesErrorView, type Home } from '@/features/homes';
+import { HomesErrorView, useOwnedHomes, type Home } from '@/features/homes';
 import { MISSING_VALUE } from '@/format';
 import {
   Badge,
@@ -22,7 +22,6 @@ import {
 } from '@/ui';
 
 import { UPCOMING_SERVICES, type UpcomingService } from './upcomingServices';
-import { useOwnedHomes } from './useOwnedHomes';
 import { usePrefillFields } from './usePrefillFields';
 
 interface ServiceProps {

@@ -2,11 +2,10 @@ import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HomesErrorView, useHomeSummary, type Home } from '@/features/homes';
+import { HomesErrorView, useHomeSummary, useOwnedHomes, type Home } from '@/features/homes';
 import { Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 import type { OwnerTool } from './tools';
-import { useOwnedHomes } from './useOwnedHomes';
 
 function HomeRow({ home, onPress }: { home: Home; onPress: () => void }): ReactElement {
   const summary = useHomeSummary(home);
