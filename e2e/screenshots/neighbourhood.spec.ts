@@ -13,7 +13,7 @@ function scrollToTop(locator: Locator) {
 test('search and report', async ({ page, account, translate, saveScreenshot }) => {
   const home = await createHome(account);
   await page.goto(PATH);
-  await expect(page.getByText(home.address)).toBeVisible();
+  await expect(page.getByRole('button', { name: home.address })).toBeVisible();
   await saveScreenshot('neighbourhood-start');
 
   await page.getByRole('searchbox').fill('pigneto');
@@ -24,7 +24,7 @@ test('search and report', async ({ page, account, translate, saveScreenshot }) =
   await waitForMap(page);
   await saveScreenshot('neighbourhood-prices');
 
-  await scrollToTop(page.getByText(translate('neighbourhood:prices.rent')));
+  await scrollToTop(page.getByText(translate('neighbourhood:prices.yield'), { exact: true }));
   await saveScreenshot('neighbourhood-comparison');
 
   await scrollToTop(page.getByText(translate('neighbourhood:nearby.title')));

@@ -15,6 +15,9 @@ function TopicRow({ topic, city }: { topic: AmenityTopicReport; city: string }):
   const { nearbyCount, zonesWithFewerPct: percent, cityMedianCount: median } = topic;
   const name = t(`topics.${topic.topic}`);
 
+  const isPartial =
+    nearbyCount !== null && topic.categories.some((item) => item.nearbyCount === null);
+
   function describeComparison(): string {
     if (nearbyCount === null || percent === null) return t('noData', { city });
     if (nearbyCount === 0) return t('comparison.none', { median });
@@ -40,6 +43,7 @@ function TopicRow({ topic, city }: { topic: AmenityTopicReport; city: string }):
         {percent !== null && <ProgressBar progress={percent / 100} label={name} />}
         <Text variant="footnote" color="muted">
           {describeComparison()}
+          {isPartial && ` · ${t('comparison.partial')}`}
         </Text>
       </View>
     </View>

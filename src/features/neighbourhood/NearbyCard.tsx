@@ -32,16 +32,22 @@ export function NearbyCard({ report, origin }: NearbyCardProps): ReactElement {
   function renderPlace({ id, category, place }: PlaceEntry, count: number): ReactElement {
     const categoryName = t(`categories.${category}`);
     const isSelected = id === selection.entryId;
-    const countText = count ? t('nearby.count', { total: count, radius }) : t('nearby.beyond');
-    const isSingleCategory = topic?.categories.length === 1;
-    const summary = compact([place.name && categoryName, !isSingleCategory && countText]);
+    const label = place.name || categoryName;
+    const isCategoryNamed = [label, place.detail].some((text) =>
+      text.toLowerCase().startsWith(categoryName.toLowerCase()),
+    );
+    const hasCount = count > 0 && topic?.categories.length !== 1;
+    const description = compact([!isCategoryNamed && categoryName, place.detail]).join(' · ');
     return (
       <Row
         key={id}
         icon={CATEGORY_ICONS[category]}
         tone={isSelected ? 'warning' : 'accent'}
-        label={place.name || categoryName}
-        detail={compact([summary.join(' · '), place.detail]).join('\n')}
+        label={label}
+        detail={compact([
+          description,
+          hasCount && t('nearby.count', { total: count, radius }),
+        ]).join('\n')}
         value={formatDistance(place.distanceM)}
         trailing={false}
         onPress={() => setSelection({ ...selection, entryId: isSelected ? undefined : id })}

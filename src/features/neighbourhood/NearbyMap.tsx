@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { NeighbourhoodReport } from '@/api';
-import { CityMap, computeBounds, fitCamera, LocationPin, MAX_ZOOM } from '@/features/map';
+import { CityMap, computeBounds, fitCamera, MAX_ZOOM } from '@/features/map';
 import type { LngLat, MapHandle, MapMarker, MapOverlay } from '@/platform';
 import { shadows, useTheme } from '@/theme';
 import { Icon } from '@/ui';
@@ -40,11 +40,21 @@ function PlaceMarker({
   );
 }
 
+/** Smaller than a pin, which would cover the nearest places. */
+function OriginDot(): ReactElement {
+  return (
+    <View
+      className="h-4 w-4 rounded-full border-[3px] border-white bg-brand-navy"
+      style={{ boxShadow: shadows.raised }}
+    />
+  );
+}
+
 interface NearbyMapProps {
   report: NeighbourhoodReport;
   entries: PlaceEntry[];
   selectedEntry: PlaceEntry | undefined;
-  /** Whether the report's point is an address, which gets a pin. */
+  /** Whether the report's point is an address, which gets a dot. */
   isExact: boolean;
 }
 
@@ -104,7 +114,7 @@ export function NearbyMap({
     position: [entry.place.lng, entry.place.lat],
     content: <PlaceMarker entry={entry} isSelected={entry.id === selectedEntry?.id} />,
   }));
-  if (isExact) markers.push({ id: 'origin', position: [lng, lat], content: <LocationPin /> });
+  if (isExact) markers.push({ id: 'origin', position: [lng, lat], content: <OriginDot /> });
 
   return (
     <View className="h-[290px] overflow-hidden rounded-control">

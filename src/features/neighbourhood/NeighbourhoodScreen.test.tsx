@@ -92,6 +92,14 @@ test('missing data differs from none nearby', async () => {
   expect(screen.getByText(/None nearby/)).toBeOnTheScreen();
 });
 
+test('a topic that lacks a category is marked as partial', async () => {
+  const topic = buildTopic('health', 'emergency_room', 0);
+  topic.categories.push({ category: 'pharmacy', nearbyCount: null, places: [] });
+  await openScreen(ZONE_PARAMS, { report: { ...REPORT, topics: [topic] } });
+
+  expect(screen.getByText(/partial data/)).toBeOnTheScreen();
+});
+
 test('a chip changes the listed places', async () => {
   await openScreen(ZONE_PARAMS);
 
