@@ -34,7 +34,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['index.ts', '{app,src,dev}/**/*.{ts,tsx}'],
+    files: ['index.ts', '{app,src,dev,widgets}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -43,7 +43,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.ts', '{app,src}/**/*.{ts,tsx}'],
+    files: ['index.ts', '{app,src,widgets}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -51,7 +51,10 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            { target: ['./index.ts', './app', './src'], from: ['./dev', './test', './e2e'] },
+            {
+              target: ['./index.ts', './app', './src', './widgets'],
+              from: ['./dev', './test', './e2e'],
+            },
             ...layerZones,
           ],
         },

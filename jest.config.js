@@ -19,7 +19,7 @@ const esModulePackages = [
 
 module.exports = {
   preset: 'jest-expo',
-  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
+  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test', '<rootDir>/widgets'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: {

@@ -59,6 +59,18 @@ function createFakeSocketFactory() {
   };
 }
 
+function createFakeLiveActivities() {
+  const contentById = new Map();
+  return {
+    /** What the lock screen shows. */
+    contentById,
+    showActivity: async (id, content) => void contentById.set(id, content),
+    endActivity: async (id, finalContent) =>
+      void (finalContent ? contentById.set(id, finalContent) : contentById.delete(id)),
+    endAllActivities: async () => contentById.clear(),
+  };
+}
+
 /** The services of a phone in memory. To restart the app, pass them as `services` again. */
 export function createFakeServices({
   server = createFakeServer(),
@@ -85,8 +97,10 @@ export function createFakeServices({
     httpAdapter: (config) =>
       connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),
     links: { shareRoute: jest.fn(async () => {}), openDirections: jest.fn(async () => {}) },
+    liveActivities: createFakeLiveActivities(),
     locationProvider: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
     MapSurface: createFakeMapSurface(),
+    marketWidget: { showSnapshot: jest.fn(async () => {}) },
     offlineMaps: { downloadRegion: jest.fn(async () => {}) },
     pdfPicker: { pickPdf: jest.fn(async () => ({ status: 'picked', file: TEST_PDF })) },
     PdfView: jest.fn(() => null),

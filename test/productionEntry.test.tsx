@@ -19,6 +19,10 @@ jest.mock('expo-secure-store', () => ({
   getItemAsync: async () => null,
   setItemAsync: async () => {},
 }));
+jest.mock('expo-widgets', () => ({
+  createWidget: () => ({ updateSnapshot: jest.fn() }),
+  createLiveActivity: () => ({ getInstances: () => [] }),
+}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('@/routeContext', () => ({
   routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./app'),

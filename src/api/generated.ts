@@ -22,6 +22,7 @@ export const addTagTypes = [
   "listings",
   "market",
   "maps",
+  "market_pulse",
   "account_data",
   "moderation",
   "neighbourhoods",
@@ -1037,6 +1038,18 @@ const injectedRtkApi = api
         }),
         providesTags: ["maps"],
       }),
+      getMarketPulse: build.query<
+        GetMarketPulseApiResponse,
+        GetMarketPulseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/market-pulse`,
+          params: {
+            cityId: queryArg.cityId,
+          },
+        }),
+        providesTags: ["market_pulse"],
+      }),
       deleteMatchProfile: build.mutation<
         DeleteMatchProfileApiResponse,
         DeleteMatchProfileApiArg
@@ -1918,6 +1931,11 @@ export type GetMapTileApiArg = {
   zoom: number;
   x: number;
   y: number;
+};
+export type GetMarketPulseApiResponse =
+  /** status 200 OK */ MarketPulseResponse;
+export type GetMarketPulseApiArg = {
+  cityId?: string | null;
 };
 export type DeleteMatchProfileApiResponse = unknown;
 export type DeleteMatchProfileApiArg = void;
@@ -3613,6 +3631,22 @@ export type PhotoOrderRequest = {
 export type MarkSoldRequest = {
   soldPriceEur: number;
 };
+export type QuotationResponse = {
+  medianEurM2: number;
+  semester: string;
+};
+export type PriceTrend = {
+  growthPct: number | null;
+  history: QuotationResponse[];
+  medianEurM2: number;
+  name: string;
+  semester: string;
+};
+export type MarketPulseResponse = {
+  city: PriceTrend | null;
+  newMatchCount: number;
+  zone: PriceTrend | null;
+};
 export type MatchProfileResponse = {
   budgetMax: number | null;
   drawnArea: DrawnArea | null;
@@ -3805,10 +3839,6 @@ export type SuspensionCase = {
 export type SuspensionPage = {
   items: SuspensionCase[];
   nextCursor: string | null;
-};
-export type QuotationResponse = {
-  medianEurM2: number;
-  semester: string;
 };
 export type NeighbourhoodPrices = {
   cityGrossYieldPct: number | null;
@@ -4250,6 +4280,8 @@ export const {
   useLazyGetMapStyleQuery,
   useGetMapTileQuery,
   useLazyGetMapTileQuery,
+  useGetMarketPulseQuery,
+  useLazyGetMarketPulseQuery,
   useDeleteMatchProfileMutation,
   useGetMatchProfileQuery,
   useLazyGetMatchProfileQuery,

@@ -17,6 +17,7 @@ const PERSISTED_ENDPOINTS = {
   listOwnListings: { keepUnusedDataFor: Infinity },
   getWallet: { keepUnusedDataFor: Infinity },
   getCoinHistory: { keepUnusedDataFor: Infinity },
+  getMarketPulse: { keepUnusedDataFor: Infinity },
   listAiJobs: { keepUnusedDataFor: Infinity },
 } satisfies Parameters<typeof pagedApi.enhanceEndpoints>[0]['endpoints'];
 

@@ -23,6 +23,7 @@ import type { Services } from './services';
 import { createSocketFactory } from './socketFactory';
 import { createDeviceStoreBilling } from './storeBilling';
 import { createDeviceUploadEncoder } from './uploadEncoder';
+import { liveActivities, marketWidget } from '../../widgets';
 
 /** Loaded on first render, which keeps MapLibre out of the app's startup. */
 const DeviceMapSurface = lazy(async () => {
@@ -46,8 +47,10 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     httpAdapter: getAdapter('xhr'),
     links: deviceLinks,
+    liveActivities,
     locationProvider: deviceLocationProvider,
     MapSurface: DeviceMapSurface,
+    marketWidget,
     offlineMaps: deviceOfflineMaps,
     pdfPicker: devicePdfPicker,
     PdfView: createDevicePdfView(),

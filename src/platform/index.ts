@@ -6,6 +6,7 @@ export type { DatePickerProps } from './DatePicker';
 export type { FileSharer } from './fileSharer';
 export type { KeyValueStorage, StorageProvider } from './keyValueStorage';
 export type { Links } from './links';
+export type { LiveActivities, LiveActivityContent } from './liveActivities';
 export type {
   LngLat,
   MapBounds,
@@ -16,6 +17,7 @@ export type {
   MapSurfaceProps,
   MapViewport,
 } from './mapSurface';
+export type { MarketFigures, MarketSnapshot, MarketWidget } from './marketWidget';
 export type { PdfPicker } from './pdfPicker';
 export type { PdfViewProps } from './PdfView';
 export type { PhotoPicker, PhotoSource } from './photoPicker';

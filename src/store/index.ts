@@ -1,4 +1,5 @@
 export { getAccountKeyName } from './accountKey';
 export { useAppDispatch, usePreferences, useSession } from './hooks';
 export type { LoanAssumptions } from './preferencesSlice';
+export type { RootState } from './rootReducer';
 export { StoreProvider } from './StoreProvider';

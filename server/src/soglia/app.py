@@ -53,6 +53,7 @@ from soglia.listings.home_sync import update_open_listing, withdraw_listings
 from soglia.listings.publication import listing_closing, listing_price_cut, listing_published
 from soglia.maps import routes as maps_routes
 from soglia.market import routes as market_routes
+from soglia.market_pulse import routes as market_pulse_routes
 from soglia.moderation import routes as moderation_routes
 from soglia.neighbourhoods import routes as neighbourhoods_routes
 from soglia.passports import routes as passports_routes
@@ -96,6 +97,7 @@ BLUEPRINTS = (
     listings_routes.blueprint,
     maps_routes.blueprint,
     market_routes.blueprint,
+    market_pulse_routes.blueprint,
     moderation_routes.blueprint,
     neighbourhoods_routes.blueprint,
     passports_routes.blueprint,

@@ -1,4 +1,5 @@
 export { getJobHref, type Job } from './job';
+export { JobActivities } from './JobActivities';
 export { JobCards } from './JobCards';
 export { JobPage } from './JobPage';
 export { JobProgress, type JobStep } from './JobProgress';

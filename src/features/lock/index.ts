@@ -1,3 +1,4 @@
 export { LockGate } from './LockGate';
-export { LockProvider } from './LockProvider';
+export { LockProvider, useLock } from './LockProvider';
 export { LockRow } from './LockRow';
+export { readLockSetting } from './useLockSetting';

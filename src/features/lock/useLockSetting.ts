@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useServices } from '@/platform';
+import { useServices, type SecureStore } from '@/platform';
 
 /** The lock is enabled while the secure store holds this key, whatever its value. */
 export const LOCK_KEY = 'lock';
@@ -12,15 +12,20 @@ export interface LockSetting {
   saveSetting: (isEnabled: boolean) => Promise<void>;
 }
 
+/** Resolves to whether the lock is enabled, and to true if the secure store fails. */
+export function readLockSetting(secureStore: SecureStore): Promise<boolean> {
+  return secureStore.getItem(LOCK_KEY).then(
+    (value) => value !== null,
+    () => true,
+  );
+}
+
 export function useLockSetting(): LockSetting {
   const { secureStore, screenPrivacy } = useServices();
   const [isEnabled, setIsEnabled] = useState<boolean | null>(null);
 
   useEffect(() => {
-    secureStore.getItem(LOCK_KEY).then(
-      (value) => setIsEnabled(value !== null),
-      () => setIsEnabled(true),
-    );
+    void readLockSetting(secureStore).then(setIsEnabled);
   }, [secureStore]);
 
   useEffect(() => {

@@ -3,7 +3,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { BillPhotoCleanup } from '@/features/billScan';
+import { JobActivities } from '@/features/jobs';
 import { LockGate, LockProvider } from '@/features/lock';
+import { MarketWidgetUpdates } from '@/features/marketPulse';
 import { StoreProvider, usePreferences } from '@/store';
 import { ThemeProvider } from '@/theme';
 import { ToastProvider } from '@/ui';
@@ -23,6 +25,8 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
         <LockProvider>
           <StoreProvider renderError={(retry) => <FailureScreen cause="storage" onRetry={retry} />}>
             <BillPhotoCleanup />
+            <JobActivities />
+            <MarketWidgetUpdates />
             <PreferredThemeProvider>
               <SplashGate>
                 <LockGate>

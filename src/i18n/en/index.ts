@@ -46,6 +46,7 @@ import tools from './tools.json';
 import value from './value.json';
 import vault from './vault.json';
 import visits from './visits.json';
+import widget from './widget.json';
 
 export const english = {
   account,
@@ -96,4 +97,5 @@ export const english = {
   value,
   vault,
   visits,
+  widget,
 };

@@ -1,0 +1,1 @@
+"""The figures of the home-screen widget."""

@@ -1,0 +1,2 @@
+export { MarketWidgetUpdates } from './MarketWidgetUpdates';
+export { refreshMarketPulse } from './refreshMarketPulse';

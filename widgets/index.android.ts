@@ -1,0 +1,2 @@
+export { liveActivities } from './android/liveActivities';
+export { marketWidget, registerWidgetTask } from './android/marketWidget';
