@@ -1,9 +1,13 @@
 import '@/platform/polyfills';
 
+import { runBackgroundRefresh } from '@/features/backgroundRefresh';
+import { defineBackgroundTask } from '@/platform/backgroundTask';
 import { createDeviceServices } from '@/platform/deviceServices';
 import { registerApp } from '@/registerApp';
 
 import { registerWidgetTask } from './widgets';
 
-registerApp(createDeviceServices());
+const services = createDeviceServices();
+defineBackgroundTask(() => runBackgroundRefresh(services));
+registerApp(services);
 registerWidgetTask();

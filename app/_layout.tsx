@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { DeepLinkNavigator } from '@/features/deepLinks';
 import { AppProviders } from '@/features/shell';
 import { useSession } from '@/store';
 
@@ -24,6 +25,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <RootStack />
+      <DeepLinkNavigator />
     </AppProviders>
   );
 }

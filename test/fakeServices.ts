@@ -4,6 +4,7 @@ import { SESSION_KEY } from '@/api/ApiClient';
 
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeMapSurface } from './fakeMapSurface';
+import { createFakeNotifications, createLaunchEmitter } from './fakeNotifications';
 import { createFakeServer, failNetwork, TEST_USER } from './fakeServer';
 import { createFakeStoreBilling } from './fakeStoreBilling';
 import { nodeCipher } from './nodeCipher';
@@ -79,10 +80,12 @@ export function createFakeServices({
   services = {},
 } = {}) {
   const connectivity = createFakeConnectivity(isOnline);
+  const urls = createLaunchEmitter();
   const session = JSON.stringify({ userId: TEST_USER.id, tokens: TEST_TOKENS });
   return {
     apiUrl: 'https://api.soglia.test',
     deviceName: 'Test phone',
+    backgroundTask: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
     biometrics: {
       getEnrollment: jest.fn(async () => 'face'),
       authenticate: jest.fn(async () => 'authenticated'),
@@ -96,7 +99,16 @@ export function createFakeServices({
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     httpAdapter: (config) =>
       connectivity.isOnline() ? server.handleRequest(config) : Promise.reject(failNetwork()),
-    links: { shareRoute: jest.fn(async () => {}), openDirections: jest.fn(async () => {}) },
+    installation: { hasAppFiles: () => true },
+    links: {
+      shareRoute: jest.fn(async () => {}),
+      openDirections: jest.fn(async () => {}),
+      addUrlListener: urls.addListener,
+      emitUrl: urls.emit,
+    },
+    locationProvider: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
+    MapSurface: createFakeMapSurface(),
+    notifications: createFakeNotifications(),
     liveActivities: createFakeLiveActivities(),
     locationProvider: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
     MapSurface: createFakeMapSurface(),

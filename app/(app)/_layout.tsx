@@ -2,9 +2,11 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NewAlertToast } from '@/features/alerts';
+import { SeenActivityTracker } from '@/features/backgroundRefresh';
 import { ChatUpdates } from '@/features/chat';
 import { useResumePurchases } from '@/features/coins';
 import { JobUpdates } from '@/features/jobs';
+import { NotificationOfferProvider } from '@/features/notificationPermission';
 import { useSyncAccountLanguage } from '@/features/profile';
 import { RealtimeProvider } from '@/features/realtime';
 import { OfflineStripLayout } from '@/features/shell';
@@ -21,9 +23,12 @@ export default function SignedInLayout(): ReactElement {
         <NewAlertToast />
         <JobUpdates />
         <ChatUpdates />
-        <OfflineStripLayout>
-          <Stack screenOptions={{ headerShown: false }} />
-        </OfflineStripLayout>
+        <SeenActivityTracker />
+        <NotificationOfferProvider>
+          <OfflineStripLayout>
+            <Stack screenOptions={{ headerShown: false }} />
+          </OfflineStripLayout>
+        </NotificationOfferProvider>
       </RealtimeProvider>
     </SyncProvider>
   );

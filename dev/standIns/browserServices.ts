@@ -13,6 +13,7 @@ import { browserConnectivity } from './connectivity';
 import { BrowserDatePicker } from './DatePicker';
 import { browserFileSharer } from './fileSharer';
 import { browserLinks } from './links';
+import { browserNotifications } from './notifications';
 import { browserPdfPicker } from './pdfPicker';
 import { BrowserPdfView } from './PdfView';
 import { browserPhotoPicker } from './photoPicker';
@@ -31,6 +32,7 @@ export function createBrowserServices(): Services {
   return {
     apiUrl,
     deviceName: 'Browser preview',
+    backgroundTask: { register: () => Promise.resolve(), unregister: () => Promise.resolve() },
     biometrics: browserBiometrics,
     calendar: browserCalendar,
     cipher: webCryptoCipher,
@@ -40,6 +42,7 @@ export function createBrowserServices(): Services {
     fileStorageProvider: browserStorageProvider,
     haptics: { playImpact: noop, playSuccess: noop },
     httpAdapter: getAdapter('xhr'),
+    installation: { hasAppFiles: () => true },
     links: browserLinks,
     liveActivities: {
       showActivity: () => Promise.resolve(),
@@ -49,6 +52,7 @@ export function createBrowserServices(): Services {
     locationProvider: deviceLocationProvider,
     MapSurface: LazyMapSurface,
     marketWidget: { showSnapshot: () => Promise.resolve() },
+    notifications: browserNotifications,
     offlineMaps: { downloadRegion: () => Promise.resolve() },
     pdfPicker: browserPdfPicker,
     PdfView: BrowserPdfView,

@@ -2,6 +2,7 @@ import { getAdapter } from 'axios';
 import { modelName } from 'expo-device';
 import { lazy } from 'react';
 
+import { deviceBackgroundTask } from './backgroundTask';
 import { deviceBiometrics } from './biometrics';
 import { deviceCalendar } from './calendar';
 import { deviceCipher } from './cipher';
@@ -10,9 +11,11 @@ import { DeviceDatePicker } from './DatePicker';
 import { createDeviceFileSharer } from './fileSharer';
 import { deviceFileStorageProvider } from './fileStorage';
 import { deviceHaptics } from './haptics';
+import { deviceInstallation } from './installation';
 import { createEncryptedStorageProvider } from './keyValueStorage';
 import { deviceLinks } from './links';
 import { deviceLocationProvider } from './locationProvider';
+import { createDeviceNotifications } from './notifications';
 import { deviceOfflineMaps } from './offlineMaps';
 import { devicePdfPicker } from './pdfPicker';
 import { createDevicePdfView } from './PdfView';
@@ -37,6 +40,7 @@ export function createDeviceServices(): Services {
   return {
     apiUrl,
     deviceName: modelName,
+    backgroundTask: deviceBackgroundTask,
     biometrics: deviceBiometrics,
     calendar: deviceCalendar,
     cipher: deviceCipher,
@@ -46,11 +50,13 @@ export function createDeviceServices(): Services {
     fileStorageProvider: deviceFileStorageProvider,
     haptics: deviceHaptics,
     httpAdapter: getAdapter('xhr'),
+    installation: deviceInstallation,
     links: deviceLinks,
     liveActivities,
     locationProvider: deviceLocationProvider,
     MapSurface: DeviceMapSurface,
     marketWidget,
+    notifications: createDeviceNotifications(),
     offlineMaps: deviceOfflineMaps,
     pdfPicker: devicePdfPicker,
     PdfView: createDevicePdfView(),

@@ -18,6 +18,7 @@ export type {
   MapViewport,
 } from './mapSurface';
 export type { MarketFigures, MarketSnapshot, MarketWidget } from './marketWidget';
+export type { LocalNotification, NotificationPermission, Notifications } from './notifications';
 export type { PdfPicker } from './pdfPicker';
 export type { PdfViewProps } from './PdfView';
 export type { PhotoPicker, PhotoSource } from './photoPicker';

@@ -1,4 +1,4 @@
-import { createURL } from 'expo-linking';
+import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { Linking, Platform, Share } from 'react-native';
 
 export interface Links {
@@ -6,6 +6,8 @@ export interface Links {
   shareRoute(path: string, text: string): Promise<void>;
   /** Opens `address` in the system's maps app. */
   openDirections(address: string): Promise<void>;
+  /** Reports each URL that opens the app, starting with the launch URL. Returns the unsubscriber. */
+  addUrlListener(listener: (url: string) => void): () => void;
 }
 
 export const deviceLinks: Links = {
@@ -19,5 +21,18 @@ export const deviceLinks: Links = {
     await Linking.openURL(
       Platform.OS === 'ios' ? `https://maps.apple.com/?daddr=${query}` : `geo:0,0?q=${query}`,
     );
+  },
+
+  addUrlListener(listener) {
+    function reportUrl(url: string | null): void {
+      if (url === null) return;
+      // The native module would return the same URL to the next subscriber.
+      clearInitialURL();
+      listener(url);
+    }
+
+    reportUrl(getLinkingURL());
+    const subscription = Linking.addEventListener('url', ({ url }) => reportUrl(url));
+    return () => subscription.remove();
   },
 };

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import { type ComponentType, createContext, use } from 'react';
 
+import type { BackgroundTask } from './backgroundTask';
 import type { Biometrics } from './biometrics';
 import type { Calendar } from './calendar';
 import type { Cipher } from './cipher';
@@ -8,12 +9,14 @@ import type { Connectivity } from './connectivity';
 import type { DatePickerProps } from './DatePicker';
 import type { FileSharer } from './fileSharer';
 import type { Haptics } from './haptics';
+import type { Installation } from './installation';
 import type { StorageProvider } from './keyValueStorage';
 import type { Links } from './links';
 import type { LiveActivities } from './liveActivities';
 import type { LocationProvider } from './locationProvider';
 import type { MapSurfaceProps } from './mapSurface';
 import type { MarketWidget } from './marketWidget';
+import type { Notifications } from './notifications';
 import type { OfflineMaps } from './offlineMaps';
 import type { PdfPicker } from './pdfPicker';
 import type { PdfViewProps } from './PdfView';
@@ -28,6 +31,7 @@ import type { UploadEncoder } from './uploadEncoder';
 export interface Services {
   apiUrl: string;
   deviceName: string | null;
+  backgroundTask: BackgroundTask;
   biometrics: Biometrics;
   calendar: Calendar;
   cipher: Cipher;
@@ -37,11 +41,13 @@ export interface Services {
   fileStorageProvider: StorageProvider;
   haptics: Haptics;
   httpAdapter: AxiosAdapter;
+  installation: Installation;
   links: Links;
   liveActivities: LiveActivities;
   locationProvider: LocationProvider;
   MapSurface: ComponentType<MapSurfaceProps>;
   marketWidget: MarketWidget;
+  notifications: Notifications;
   offlineMaps: OfflineMaps;
   pdfPicker: PdfPicker;
   PdfView: ComponentType<PdfViewProps>;

@@ -1,10 +1,10 @@
-import noop from 'lodash/noop';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import { useServices } from '@/platform';
 
-import { openStore, type OpenedStore } from './openStore';
+import type { OpenedStore } from './openStore';
+import { acquireStore } from './sharedStore';
 
 interface StoreProviderProps {
   children: ReactNode;
@@ -20,9 +20,16 @@ export function StoreProvider({ children, renderError }: StoreProviderProps): Re
 
   useEffect(() => {
     if (hasFailed) return undefined;
-    const opening = openStore(services);
-    opening.then(setOpenedStore, () => setHasFailed(true));
-    return () => void opening.then(({ close }) => close(), noop);
+    const { opening, release } = acquireStore(services);
+    opening.then(
+      (sharedStore) => {
+        // A headless task may have opened it, with services that the lock does not track.
+        sharedStore.setServices(services);
+        setOpenedStore(sharedStore);
+      },
+      () => setHasFailed(true),
+    );
+    return () => void release();
   }, [services, hasFailed]);
 
   if (openedStore) return <Provider store={openedStore.store}>{children}</Provider>;

@@ -39,6 +39,7 @@ interface PreferenceActions {
   setTheme(theme: Preferences['theme']): void;
   setCityId(cityId: string): void;
   setLoanAssumptions(loanAssumptions: LoanAssumptions): void;
+  markNotificationsOffered(): void;
 }
 
 export function usePreferences(): Preferences & PreferenceActions {
@@ -49,5 +50,6 @@ export function usePreferences(): Preferences & PreferenceActions {
     setTheme: (theme) => dispatch(preferencesChanged({ theme })),
     setCityId: (cityId) => dispatch(preferencesChanged({ cityId })),
     setLoanAssumptions: (loanAssumptions) => dispatch(preferencesChanged({ loanAssumptions })),
+    markNotificationsOffered: () => dispatch(preferencesChanged({ hasOfferedNotifications: true })),
   };
 }

@@ -4,6 +4,8 @@ import {
   isAnyOf,
   type ListenerMiddlewareInstance,
   type Store,
+  type ThunkDispatch,
+  type UnknownAction,
 } from '@reduxjs/toolkit';
 import { persistStore, type Persistor } from 'redux-persist';
 
@@ -24,8 +26,14 @@ import { subscribeToDeviceEvents } from './deviceEvents';
 import { preferencesChanged } from './preferencesSlice';
 import { createRootReducer, type RootState } from './rootReducer';
 
+export type AppStore = Store<RootState> & {
+  dispatch: ThunkDispatch<RootState, ThunkServices, UnknownAction>;
+};
+
 export interface OpenedStore {
-  store: Store<RootState>;
+  store: AppStore;
+  /** Replaces the services that thunks receive. */
+  setServices(services: Services): void;
   /** Stops the store's listeners, timers and writes. */
   close(): void;
 }
@@ -37,7 +45,7 @@ export interface OpenedStore {
 export async function openStore(services: Services): Promise<OpenedStore> {
   const { storageProvider, fileStorageProvider, connectivity } = services;
   const apiClient = new ApiClient(services);
-  const userId = await apiClient.restoreSession();
+  const userId = await restoreInstalledSession(apiClient, services);
   const [cacheStorage, ciphertextStorage, imageStorage, preferencesStorage, queueStorage] =
     await Promise.all([
       storageProvider.openStorage('cache'),
@@ -82,6 +90,7 @@ export async function openStore(services: Services): Promise<OpenedStore> {
 
   return {
     store,
+    setServices: (newServices) => void Object.assign(extraArgument, newServices),
     close() {
       unsubscribeFromDevice();
       listenerMiddleware.clearListeners();
@@ -90,6 +99,18 @@ export async function openStore(services: Services): Promise<OpenedStore> {
       store.dispatch(api.util.resetApiState());
     },
   };
+}
+
+/** iOS keeps the keychain after an uninstall, so a new installation can find an earlier session. */
+async function restoreInstalledSession(
+  apiClient: ApiClient,
+  { installation }: Services,
+): Promise<string | null> {
+  const userId = await apiClient.restoreSession();
+  if (userId === null || installation.hasAppFiles()) return userId;
+  // The vault's account key stays: it may be the only copy.
+  await apiClient.endSession();
+  return null;
 }
 
 async function openQueueStorage(services: Services): Promise<QueueStorage> {

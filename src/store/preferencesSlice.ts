@@ -17,6 +17,8 @@ export interface Preferences {
   cityId?: string;
   /** The basis of a listing's monthly payment; absent until the user adjusts it. */
   loanAssumptions?: LoanAssumptions;
+  /** True once the app has explained notifications by itself. */
+  hasOfferedNotifications?: boolean;
 }
 
 const initialState: Preferences = { language: 'system', theme: 'system' };

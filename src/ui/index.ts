@@ -42,5 +42,6 @@ export { useBottomClearance } from './useBottomClearance';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useGoBack } from './useGoBack';
+export { useIsAppVisible } from './useIsAppVisible';
 export { useRefreshControl } from './useRefreshControl';
 export { ZoomableView } from './ZoomableView';

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestErrorView } from '@/api';
+import { useOfferNotifications } from '@/features/notificationPermission';
 import { useIsOnline } from '@/offline';
 import { Button, EmptyView, Notice, Page } from '@/ui';
 
@@ -16,8 +17,11 @@ export function AlertsScreen(): ReactElement {
   const { alerts, unreadCount, error, isFetching, isFetchingNextPage, fetchNextPage, refetch } =
     useAlertFeed();
   const { markRead, markAllRead } = useAlertActions();
+  const offerNotifications = useOfferNotifications();
   const hasAlerts = alerts !== undefined && alerts.length > 0;
   const hasRefreshFailed = alerts !== undefined && error !== undefined && isOnline;
+
+  useEffect(offerNotifications, [offerNotifications]);
 
   function renderContent(): ReactElement {
     if (hasAlerts) {

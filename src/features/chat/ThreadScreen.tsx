@@ -6,6 +6,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { useGetChatQuery, type ChatResponse } from '@/api';
 import { getListingHref } from '@/features/listings';
+import { useOfferNotifications } from '@/features/notificationPermission';
 import type { ChatIntent } from '@/features/passport';
 import { StageBar } from '@/features/sale';
 import { useVisits, VisitSheet } from '@/features/visits';
@@ -37,6 +38,7 @@ function Thread({ chat, intent }: { chat: ChatResponse; intent?: ChatIntent }): 
   const outbox = useOutbox<MessageInput>(`/chats/${chat.id}/messages`, ({ body }) =>
     t('unsent.name', { excerpt: truncate(body, { length: EXCERPT_LENGTH }) }),
   );
+  const offerNotifications = useOfferNotifications();
   const { listing, readOnlyReason } = chat;
   const { hasConfirmedVisit } = useVisits(chat.id, { refetchOnMount: true });
   const [isVisitSheetOpen, setIsVisitSheetOpen] = useState(intent === 'visit' && !readOnlyReason);
@@ -67,7 +69,7 @@ function Thread({ chat, intent }: { chat: ChatResponse; intent?: ChatIntent }): 
         <Composer
           leading={<ComposerMenu chat={chat} />}
           replacement={readOnlyReason && <ReadOnlyBar chat={chat} reason={readOnlyReason} />}
-          onSend={(body) => outbox.enqueue({ id: generateUuid(), body })}
+          onSend={(body) => outbox.enqueue({ id: generateUuid(), body }).then(offerNotifications)}
         />
       }
     >

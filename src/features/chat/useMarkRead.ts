@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import {
   api,
@@ -11,25 +10,11 @@ import {
 } from '@/api';
 import { useIsOnline } from '@/offline';
 import { useAppDispatch, useSession } from '@/store';
-import { useIsConcealed } from '@/ui';
+import { useIsAppVisible } from '@/ui';
 
 import { cacheReadMark } from './chatCache';
 
 const RETRY_DELAY_MS = 5_000;
-
-/** Reports whether the screen is focused, the app is in the foreground and no lock covers it. */
-function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
-  const isConcealed = useIsConcealed();
-  const [appState, setAppState] = useState(AppState.currentState);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
-    return () => subscription.remove();
-  }, []);
-
-  return isFocused && !isConcealed && appState === 'active';
-}
 
 /** Marks `messages`, given newest first, as read while the screen is visible. */
 export function useMarkRead(
@@ -38,7 +23,8 @@ export function useMarkRead(
 ): void {
   const dispatch = useAppDispatch();
   const { userId } = useSession();
-  const isVisible = useIsScreenVisible();
+  const isFocused = useIsFocused();
+  const isVisible = useIsAppVisible() && isFocused;
   const isOnline = useIsOnline();
   const sequenceNumber = messages[0]?.sequenceNumber ?? 0;
   const hasUnread = messages.some(

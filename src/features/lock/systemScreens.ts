@@ -27,6 +27,10 @@ export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEv
     locationProvider: {
       getCurrentLocation: () => trackCall(() => locationProvider.getCurrentLocation()),
     },
+    notifications: {
+      ...services.notifications,
+      requestPermission: () => trackCall(() => services.notifications.requestPermission()),
+    },
     pdfPicker: { pickPdf: (maxBytes) => trackCall(() => pdfPicker.pickPdf(maxBytes)) },
     photoPicker: {
       pickPhoto: (source) => trackCall(() => photoPicker.pickPhoto(source)),

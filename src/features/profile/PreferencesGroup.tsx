@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetAccountQuery } from '@/api';
+import { NotificationsRow } from '@/features/notificationPermission';
 import { usePreferences } from '@/store';
 import { RowGroup } from '@/ui';
 
@@ -30,6 +31,7 @@ export function PreferencesGroup(): ReactElement {
         getOptionLabel={(option) => t(`theme.${option}`)}
         onChange={setTheme}
       />
+      <NotificationsRow />
       {user?.email ? <MessageEmailsRow isEnabled={user.unreadMessageEmails} /> : null}
     </RowGroup>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
 import type { SearchFilters } from '@/api';
+import { useOfferNotifications } from '@/features/notificationPermission';
 import { useFilterSummary } from '@/features/searchFilters';
 import { Button, ConfirmSheet, useShowToast } from '@/ui';
 
@@ -20,6 +21,7 @@ import { SavedSearchSheet, type SavedSearchValues } from './SavedSearchSheet';
 export function SaveSearchButton({ filters }: { filters: SearchFilters }): ReactElement {
   const { t } = useTranslation('buyer');
   const showToast = useShowToast();
+  const offerNotifications = useOfferNotifications();
   const summarizeFilters = useFilterSummary();
   const { records: searches = [] } = savedSearchCollection.useRecords();
   const { create } = savedSearchCollection.useActions();
@@ -39,6 +41,7 @@ export function SaveSearchButton({ filters }: { filters: SearchFilters }): React
 
   async function saveSearch(values: SavedSearchValues): Promise<void> {
     await create({ id: generateUuid(), filters, ...values });
+    if (values.alert) offerNotifications();
     showToast({
       message: t(values.alert ? 'searches.savedWithAlerts' : 'searches.savedWithoutAlerts'),
       action: { label: t('searches.view'), onPress: openSavedSearches },

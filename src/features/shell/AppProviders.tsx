@@ -2,7 +2,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { BackgroundSchedule } from '@/features/backgroundRefresh';
 import { BillPhotoCleanup } from '@/features/billScan';
+import { DeepLinkProvider } from '@/features/deepLinks';
 import { JobActivities } from '@/features/jobs';
 import { LockGate, LockProvider } from '@/features/lock';
 import { MarketWidgetUpdates } from '@/features/marketPulse';
@@ -27,13 +29,16 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
             <BillPhotoCleanup />
             <JobActivities />
             <MarketWidgetUpdates />
-            <PreferredThemeProvider>
-              <SplashGate>
-                <LockGate>
-                  <ToastProvider>{children}</ToastProvider>
-                </LockGate>
-              </SplashGate>
-            </PreferredThemeProvider>
+            <BackgroundSchedule />
+            <DeepLinkProvider>
+              <PreferredThemeProvider>
+                <SplashGate>
+                  <LockGate>
+                    <ToastProvider>{children}</ToastProvider>
+                  </LockGate>
+                </SplashGate>
+              </PreferredThemeProvider>
+            </DeepLinkProvider>
           </StoreProvider>
         </LockProvider>
       </KeyboardProvider>

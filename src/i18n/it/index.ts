@@ -29,6 +29,7 @@ import market from './market.json';
 import moderation from './moderation.json';
 import mortgage from './mortgage.json';
 import neighbourhood from './neighbourhood.json';
+import notifications from './notifications.json';
 import offers from './offers.json';
 import offline from './offline.json';
 import passport from './passport.json';
@@ -80,6 +81,7 @@ export const italian = {
   moderation,
   mortgage,
   neighbourhood,
+  notifications,
   offers,
   offline,
   passport,

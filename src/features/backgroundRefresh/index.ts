@@ -1,0 +1,3 @@
+export { BackgroundSchedule } from './BackgroundSchedule';
+export { runBackgroundRefresh } from './runBackgroundRefresh';
+export { SeenActivityTracker } from './SeenActivityTracker';

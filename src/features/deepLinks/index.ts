@@ -1,0 +1,3 @@
+export { DeepLinkNavigator } from './DeepLinkNavigator';
+export { DeepLinkProvider, useOpenLink } from './DeepLinkProvider';
+export { redirectSystemPath } from './linkRules';

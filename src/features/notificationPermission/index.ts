@@ -1,0 +1,2 @@
+export { NotificationOfferProvider, useOfferNotifications } from './NotificationOfferProvider';
+export { NotificationsRow } from './NotificationsRow';
