@@ -25,7 +25,7 @@ export const deviceLinks: Links = {
 
   addUrlListener(listener) {
     function reportUrl(url: string | null): void {
-      if (url === null) return;
+      if (!url) return;
       // The native module would return the same URL to the next subscriber.
       clearInitialURL();
       listener(url);
