@@ -6,12 +6,16 @@ export async function answerPrompt(page: Page, answer: 'Accept' | 'Refuse') {
   await prompt.getByRole('button', { name: answer }).click();
 }
 
-/** Sends the app to the background and back. `AppState` follows the document's visibility. */
+/** `AppState` follows the document's visibility. */
+export function setVisibility(page: Page, visibilityState: 'hidden' | 'visible') {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
+/** Sends the app to the background and back. */
 export async function reopenApp(page: Page) {
-  for (const visibilityState of ['hidden', 'visible']) {
-    await page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, visibilityState);
-  }
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
 }
