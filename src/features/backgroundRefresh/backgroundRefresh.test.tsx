@@ -156,13 +156,14 @@ test('with the lock on, the text holds no figure, name or message', async () => 
   ]);
 });
 
-test('without permission no alert is requested', async () => {
+test('without permission the task refreshes only the widget', async () => {
   const { server, services, notifications } = createPhone();
   notifications.permission = 'denied';
 
   await runBackgroundRefresh(services);
 
   expect(server.getRequests('GET /alerts')).toEqual([]);
+  expect(services.marketWidget.showSnapshot).toHaveBeenCalled();
 });
 
 test('a failed request delays only its own items', async () => {

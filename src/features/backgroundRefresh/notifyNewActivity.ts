@@ -25,7 +25,10 @@ export function notifyNewActivity(): OfflineThunk {
     );
     const newActivity = omitActivity(activity, await readCursor(storageProvider, userId));
 
-    for (const notification of buildNotifications(newActivity, await readLockSetting(secureStore))) {
+    for (const notification of buildNotifications(
+      newActivity,
+      await readLockSetting(secureStore),
+    )) {
       if (selectUserId(getState()) !== userId || AppState.currentState === 'active') return;
       await notifications.show(notification);
     }

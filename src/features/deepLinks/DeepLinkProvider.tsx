@@ -17,7 +17,6 @@ interface DeepLinks {
   /** The latest link that has not opened yet. */
   pendingHref: string | null;
   clearPendingHref: () => void;
-  openLink: (link: string) => void;
 }
 
 const DeepLinkContext = createContext<DeepLinks | null>(null);
@@ -26,11 +25,6 @@ export function useDeepLinks(): DeepLinks {
   const deepLinks = use(DeepLinkContext);
   if (!deepLinks) throw new Error('useDeepLinks requires a DeepLinkProvider ancestor.');
   return deepLinks;
-}
-
-/** Returns a function that opens a path or a `soglia:` URL after sign-in and unlock. */
-export function useOpenLink(): DeepLinks['openLink'] {
-  return useDeepLinks().openLink;
 }
 
 /** Collects URLs and notification taps. It is above the lock, whose children may be unmounted. */
@@ -47,8 +41,8 @@ export function DeepLinkProvider({ children }: PropsWithChildren): ReactElement 
   useEffect(() => notifications.addTapListener(openLink), [notifications, openLink]);
 
   const deepLinks = useMemo(
-    () => ({ pendingHref, clearPendingHref: () => setPendingHref(null), openLink }),
-    [pendingHref, openLink],
+    () => ({ pendingHref, clearPendingHref: () => setPendingHref(null) }),
+    [pendingHref],
   );
   return <DeepLinkContext value={deepLinks}>{children}</DeepLinkContext>;
 }

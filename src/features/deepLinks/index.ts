@@ -1,3 +1,3 @@
 export { DeepLinkNavigator } from './DeepLinkNavigator';
-export { DeepLinkProvider, useOpenLink } from './DeepLinkProvider';
+export { DeepLinkProvider } from './DeepLinkProvider';
 export { redirectSystemPath } from './linkRules';
