@@ -1,7 +1,8 @@
+import { runInNewContext } from 'node:vm';
+
 import * as swiftUi from '@expo/ui/swift-ui';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import mapValues from 'lodash/mapValues';
-import { runInNewContext } from 'node:vm';
 
 import { buildActivityContent } from '@/features/jobs/activityContent';
 import { buildSnapshot } from '@/features/marketPulse/snapshot';
