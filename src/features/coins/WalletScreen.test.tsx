@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import { serveCoins } from '@test/coinFixtures';
+import { createFakeStoreBilling } from '@test/fakeStoreBilling';
 import {
   advanceTime,
   createFakeServer,
@@ -121,6 +122,23 @@ describe('a top-up', () => {
     await pressButton('Try again');
     expect(services.storeBilling.purchaseProduct).toHaveBeenCalledTimes(1);
     expectBalance('15 coins');
+  });
+
+  test('is paid again when the previous one was credited but not finished', async () => {
+    const { services } = await renderWallet();
+    services.storeBilling.finishPurchase.mockRejectedValueOnce(new Error('Disconnected.'));
+    await pressButton(BUY_LABEL);
+    await pressButton(BUY_LABEL);
+    expect(services.storeBilling.purchaseProduct).toHaveBeenCalledTimes(2);
+    expect(await services.storeBilling.getUnfinishedPurchases()).toEqual([]);
+  });
+
+  test('shows the store’s own price text', async () => {
+    const storeBilling = createFakeStoreBilling();
+    storeBilling.getProducts.mockResolvedValue([{ productId: 'coins_10', displayPrice: 'CHF 3.00' }]);
+    await renderScreen(<WalletScreen />, { server: createServer(), services: { storeBilling } });
+    expect(screen.getByRole('button', { name: 'Buy 10 coins for CHF 3.00' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Buy 30 coins/ })).toBeNull();
   });
 
   test('is not offered for a store that the server cannot verify', async () => {

@@ -18,14 +18,14 @@ interface PackPurchase {
 export function useBuyPack(): PackPurchase {
   const { storeBilling } = useServices();
   const { userId } = useSession();
-  const { getUnfinishedPurchases, creditPurchase } = usePurchases();
+  const { getUncreditedPurchases, creditPurchase } = usePurchases();
   const [activeProductId, setActiveProductId] = useState<string | null>(null);
 
-  /** Reuses an unfinished purchase of `productId`, so that a retry does not pay twice. */
+  /** Reuses an uncredited purchase of `productId`, so that a retry does not pay twice. */
   async function obtainPurchase(productId: string): Promise<PurchaseResult> {
     if (userId === null) return { status: 'cancelled' };
     try {
-      const purchases = await getUnfinishedPurchases();
+      const purchases = await getUncreditedPurchases();
       const purchase = purchases.find((candidate) => candidate.productId === productId);
       if (purchase) return { status: 'purchased', purchase };
       return await storeBilling.purchaseProduct(productId, userId);

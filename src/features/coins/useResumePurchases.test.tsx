@@ -61,3 +61,25 @@ test('leaves the purchase of another account with the store', async () => {
   expect(server.getRequests('POST /coins/purchases')).toEqual([]);
   expect(services.storeBilling.finishPurchase).not.toHaveBeenCalled();
 });
+
+test('credits once when the store and the return to the foreground both report a payment', async () => {
+  const server = serveCoins(createFakeServer());
+  const { services } = await renderScreen(<Header />, { server });
+  await changeAppState('background');
+  services.storeBilling.completePayment('coins_10');
+  await changeAppState('active');
+  await advanceTime(100);
+  expect(server.getRequests('POST /coins/purchases')).toHaveLength(1);
+  expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
+test('retries a failed finish without announcing the coins again', async () => {
+  const { services } = await renderScreen(<Header />, { server: serveCoins(createFakeServer()) });
+  services.storeBilling.finishPurchase.mockRejectedValueOnce(new Error('Disconnected.'));
+  services.storeBilling.completePayment('coins_10');
+  await advanceTime(100);
+  await changeAppState('background', 'active');
+  await advanceTime(100);
+  expect(await services.storeBilling.getUnfinishedPurchases()).toEqual([]);
+  expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});

@@ -13,10 +13,10 @@ import { usePurchases } from './usePurchases';
 export function useResumePurchases(): void {
   const { storeBilling } = useServices();
   const isOnline = useIsOnline();
-  const { getUnfinishedPurchases, creditPurchase } = usePurchases();
+  const { getUncreditedPurchases, creditPurchase } = usePurchases();
 
   const resumePurchases = useEffectEvent(async () => {
-    const purchases = await getUnfinishedPurchases().catch(() => []);
+    const purchases = await getUncreditedPurchases().catch(() => []);
     await Promise.allSettled(purchases.map(creditPurchase));
   });
 
