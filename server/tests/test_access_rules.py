@@ -23,6 +23,7 @@ PUBLIC_OPERATION_NAMES = {
     "list_zones",
     "get_zone",
     "get_tax_rates",
+    "compose_spoken_estimate",
     "get_map_features",
     "get_map_glyphs",
     "get_map_style",

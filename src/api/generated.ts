@@ -1336,6 +1336,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["buyers"],
       }),
+      composeSpokenEstimate: build.mutation<
+        ComposeSpokenEstimateApiResponse,
+        ComposeSpokenEstimateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/spoken-estimate`,
+          method: "POST",
+          body: queryArg.spokenEstimateRequest,
+        }),
+        invalidatesTags: ["price_checks"],
+      }),
       getTaxRates: build.query<GetTaxRatesApiResponse, GetTaxRatesApiArg>({
         query: () => ({ url: `/tax-rates` }),
         providesTags: ["taxes"],
@@ -2063,6 +2074,11 @@ export type UpdateSavedSearchApiResponse =
 export type UpdateSavedSearchApiArg = {
   searchId: string;
   updateSavedSearchRequest: UpdateSavedSearchRequest;
+};
+export type ComposeSpokenEstimateApiResponse =
+  /** status 200 OK */ SpokenEstimateResponse;
+export type ComposeSpokenEstimateApiArg = {
+  spokenEstimateRequest: SpokenEstimateRequest;
 };
 export type GetTaxRatesApiResponse = /** status 200 OK */ TaxRates;
 export type GetTaxRatesApiArg = void;
@@ -4010,6 +4026,15 @@ export type UpdateSavedSearchRequest = {
   alert?: boolean;
   name?: string;
 };
+export type SpokenEstimateResponse = {
+  retryParameter: ("address" | "area") | null;
+  speech: string;
+};
+export type SpokenEstimateRequest = {
+  address: string;
+  areaM2: number;
+  language: "en" | "it";
+};
 export type AgencyFees = {
   commissionPct: number;
   source: string;
@@ -4325,6 +4350,7 @@ export const {
   useCreateSavedSearchMutation,
   useDeleteSavedSearchMutation,
   useUpdateSavedSearchMutation,
+  useComposeSpokenEstimateMutation,
   useGetTaxRatesQuery,
   useLazyGetTaxRatesQuery,
   useGetVaultKeysQuery,

@@ -44,6 +44,7 @@ ROWS = [
     AddressRow("VIA DEL PIGNETO", "102", 41.8905, 12.5223),
     AddressRow("VIA DEL PIGNETO", "103", 41.8889, 12.5267),
     AddressRow("VIA DEL MARE", "SNC", 41.0, 11.0),
+    AddressRow("VIA SACRA", "1", 41.8895, 12.486),
 ]
 
 

@@ -89,6 +89,7 @@ def _build_bodies(ids, public_key):
         "verify_sign_in_code": code,
         "add_identifier": code,
         "update_account": {"displayName": "Marco"},
+        "compose_spoken_estimate": {"address": "pigneto 83", "areaM2": 80, "language": "it"},
         "redeem_purchase": PURCHASE_BODY,
         "submit_passport": {
             "documentType": "passport",

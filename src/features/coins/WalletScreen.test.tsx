@@ -135,7 +135,9 @@ describe('a top-up', () => {
 
   test('shows the store’s own price text', async () => {
     const storeBilling = createFakeStoreBilling();
-    storeBilling.getProducts.mockResolvedValue([{ productId: 'coins_10', displayPrice: 'CHF 3.00' }]);
+    storeBilling.getProducts.mockResolvedValue([
+      { productId: 'coins_10', displayPrice: 'CHF 3.00' },
+    ]);
     await renderScreen(<WalletScreen />, { server: createServer(), services: { storeBilling } });
     expect(screen.getByRole('button', { name: 'Buy 10 coins for CHF 3.00' })).toBeVisible();
     expect(screen.queryByRole('button', { name: /Buy 30 coins/ })).toBeNull();

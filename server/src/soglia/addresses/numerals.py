@@ -1,5 +1,7 @@
 """The spellings of a number in a street name: `20`, `XX`, `venti`, `ventesimo`."""
 
+import re
+
 _UNITS = ("uno", "due", "tre", "quattro", "cinque", "sei", "sette", "otto", "nove")
 _TEENS = (
     *("dieci", "undici", "dodici", "tredici", "quattordici"),
@@ -38,8 +40,9 @@ def _spell_ordinal_stem(value: int) -> str:
 
 MASCULINE_ORDINAL_VALUES = {f"{_spell_ordinal_stem(value)}o": value for value in _ORDINAL_RANGE}
 ROMAN_NUMERAL_VALUES = {format_roman_numeral(value).lower(): value for value in _ORDINAL_RANGE}
+_CARDINAL_VALUES = {_spell_cardinal(value): value for value in range(1, 100)}
 _NUMERAL_VALUES = {
-    **{_spell_cardinal(value): value for value in range(1, 100)},
+    **_CARDINAL_VALUES,
     **{f"{_spell_cardinal(value)}cento": value * 100 for value in range(2, 10)},
     **{f"{_spell_ordinal_stem(value)}a": value for value in _ORDINAL_RANGE},
     **MASCULINE_ORDINAL_VALUES,
@@ -47,6 +50,25 @@ _NUMERAL_VALUES = {
     "cento": 100,
     "mille": 1000,
 }
+
+
+_MULTIPLIER_PATTERN = "|".join(_UNITS[1:])
+# `cento` loses its last letter before `otto` and `ottanta`.
+_CARDINAL_PATTERN = re.compile(
+    rf"(?P<thousands>mille|(?P<thousand_count>{_MULTIPLIER_PATTERN})mila)?"
+    rf"(?P<hundreds>(?P<hundred_count>{_MULTIPLIER_PATTERN})?cento?)?"
+    rf"(?P<remainder>{'|'.join(_CARDINAL_VALUES)})?"
+)
+
+
+def parse_cardinal(word: str) -> int | None:
+    """Return the number from 1 to 9999 that the normalized `word` spells in Italian, or None."""
+    match = _CARDINAL_PATTERN.fullmatch(word)
+    if match is None or not word:
+        return None
+    thousands = _CARDINAL_VALUES.get(match["thousand_count"], 1) if match["thousands"] else 0
+    hundreds = _CARDINAL_VALUES.get(match["hundred_count"], 1) if match["hundreds"] else 0
+    return thousands * 1000 + hundreds * 100 + _CARDINAL_VALUES.get(match["remainder"], 0)
 
 
 def parse_numeral(word: str) -> int | None:

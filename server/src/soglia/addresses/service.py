@@ -25,6 +25,13 @@ _INEXACT_NUMBER_COST = 0.3
 _MIN_UNAMBIGUOUS_COST_MARGIN = 0.35
 
 
+class AmbiguousAddressError(ApiError):
+    def __init__(self, query: str, addresses: list[str]) -> None:
+        message = f"Several addresses match {query!r}: {', '.join(addresses)}"
+        super().__init__(HTTPStatus.UNPROCESSABLE_ENTITY, "address_ambiguous", message)
+        self.addresses = addresses
+
+
 def search_addresses(query: str) -> AddressSearchResponse:
     """Return the best matches first."""
     response, _costs = _rank_addresses(query)
@@ -46,8 +53,7 @@ def resolve_address(query: str) -> AddressResponse:
         if cost - costs[0] < _MIN_UNAMBIGUOUS_COST_MARGIN
     ]
     if len(closest_addresses) > 1:
-        message = f"Several addresses match {query!r}: {', '.join(closest_addresses)}"
-        raise ApiError(status, "address_ambiguous", message)
+        raise AmbiguousAddressError(query, closest_addresses)
     return response.items[0]
 
 

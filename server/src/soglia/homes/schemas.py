@@ -42,8 +42,12 @@ def _check_purchase_date(date: datetime.date) -> datetime.date:
 
 
 Address = Annotated[UserText, Field(min_length=1, max_length=200)]
+MIN_AREA_M2 = 15
+MAX_AREA_M2 = 2000
 GrossArea = Annotated[
-    Decimal, Field(ge=15, le=2000, decimal_places=2), WithJsonSchema({"type": "number"})
+    Decimal,
+    Field(ge=MIN_AREA_M2, le=MAX_AREA_M2, decimal_places=2),
+    WithJsonSchema({"type": "number"}),
 ]
 ConstructionYear = Annotated[int, Field(ge=1000), AfterValidator(_check_year)]
 PurchaseDate = Annotated[

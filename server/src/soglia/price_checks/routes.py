@@ -1,10 +1,15 @@
-"""The HTTP route of the price check."""
+"""The HTTP routes of the price check."""
 
-from flask import Blueprint
+from flask import Blueprint, request
 
 from soglia.core.endpoint import Access, endpoint
-from soglia.price_checks import service
-from soglia.price_checks.schemas import PriceCheckQuery, PriceCheckResponse
+from soglia.price_checks import rate_limits, service, speech
+from soglia.price_checks.schemas import (
+    PriceCheckQuery,
+    PriceCheckResponse,
+    SpokenEstimateRequest,
+    SpokenEstimateResponse,
+)
 
 blueprint = Blueprint("price_checks", __name__)
 
@@ -14,3 +19,11 @@ blueprint = Blueprint("price_checks", __name__)
 def check_price(query: PriceCheckQuery) -> PriceCheckResponse:
     """Estimate any home and classify its asking price. Free, and nothing is stored."""
     return service.check_price(query)
+
+
+@blueprint.post("/spoken-estimate")
+@endpoint(Access.PUBLIC)
+def compose_spoken_estimate(json: SpokenEstimateRequest) -> SpokenEstimateResponse:
+    """Return the sentence that a voice assistant speaks. A POST keeps the address out of logs."""
+    rate_limits.count_spoken_estimate(request.remote_addr or "")
+    return speech.compose_spoken_estimate(json)

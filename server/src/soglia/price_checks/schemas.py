@@ -1,13 +1,14 @@
 """The query and response of a price check."""
 
-from typing import Self
+from typing import Literal, Self
 
 from pydantic import Field, model_validator
 from pydantic_core import PydanticCustomError
 
 from soglia.addresses.schemas import AddressResponse
 from soglia.cities.schemas import ZoneSummary
-from soglia.core.schemas import Euros, RequestSchema, ResponseSchema
+from soglia.core.formatting import Language
+from soglia.core.schemas import Euros, RequestSchema, ResponseSchema, UserText
 from soglia.homes.mortgage_schemas import PositiveEuros
 from soglia.homes.schemas import Address, GrossArea, NoValuationReason
 from soglia.price_checks.bands import PriceLevel
@@ -75,3 +76,18 @@ class PriceCheckResponse(ResponseSchema):
     estimate: PriceCheckEstimate | None
     no_estimate_reason: NoValuationReason | None
     verdict: PriceVerdict | None
+
+
+class SpokenEstimateRequest(RequestSchema):
+    """`address` is dictated text. An `areaM2` out of range gets a spoken answer, not a 422."""
+
+    address: UserText = Field(max_length=1000)
+    area_m2: int
+    language: Language
+
+
+class SpokenEstimateResponse(ResponseSchema):
+    """If `retryParameter` is set, `speech` is a question that asks for that parameter again."""
+
+    speech: str
+    retry_parameter: Literal["address", "area"] | None = None
