@@ -30,7 +30,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'dev/*.js'],
+    files: ['*.js', 'dev/*.js', 'plugins/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
