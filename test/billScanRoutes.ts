@@ -41,6 +41,7 @@ export async function openScanSheet({ reading = {}, job = {}, balance = 5 } = {}
 export async function scanBill(source, options) {
   const view = await openScanSheet(options);
   await pressButton(source);
+  if (source === 'Camera') await pressButton('Read the bill');
   await advanceTime(1000);
   return view;
 }

@@ -94,6 +94,13 @@ export function createFakeServices({
     cipher: nodeCipher,
     connectivity,
     DatePicker: FakeDatePicker,
+    documentScanner: {
+      scanPages: jest.fn(async () => ({
+        status: 'scanned',
+        pages: [TEST_PHOTO],
+        omittedPageCount: 0,
+      })),
+    },
     fileSharer: { shareFile: jest.fn(async () => {}), shareRemoteFile: jest.fn(async () => {}) },
     fileStorageProvider: { openStorage: memoize(async () => createMemoryStorage()) },
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
@@ -119,6 +126,10 @@ export function createFakeServices({
     photoPicker: {
       pickPhoto: jest.fn(async () => ({ status: 'picked', photo: TEST_PHOTO })),
       pickPhotos: jest.fn(async () => [TEST_PHOTO]),
+    },
+    roomScanner: {
+      isSupported: () => true,
+      scanRoom: jest.fn(async () => ({ status: 'cancelled' })),
     },
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },
     secureStore: createMemoryStorage(isSignedIn ? [[SESSION_KEY, session]] : []),

@@ -11,12 +11,14 @@ import { browserCalendar } from './calendar';
 import { webCryptoCipher } from './cipher';
 import { browserConnectivity } from './connectivity';
 import { BrowserDatePicker } from './DatePicker';
+import { browserDocumentScanner } from './documentScanner';
 import { browserFileSharer } from './fileSharer';
 import { browserLinks } from './links';
 import { browserNotifications } from './notifications';
 import { browserPdfPicker } from './pdfPicker';
 import { BrowserPdfView } from './PdfView';
 import { browserPhotoPicker } from './photoPicker';
+import { browserRoomScanner } from './roomScanner';
 import { browserSecureStore, browserStorageProvider } from './storage';
 import { browserStoreBilling } from './storeBilling';
 import { browserUploadEncoder } from './uploadEncoder';
@@ -38,6 +40,7 @@ export function createBrowserServices(): Services {
     cipher: webCryptoCipher,
     connectivity: browserConnectivity,
     DatePicker: BrowserDatePicker,
+    documentScanner: browserDocumentScanner,
     fileSharer: browserFileSharer,
     fileStorageProvider: browserStorageProvider,
     haptics: { playImpact: noop, playSuccess: noop },
@@ -57,6 +60,7 @@ export function createBrowserServices(): Services {
     pdfPicker: browserPdfPicker,
     PdfView: BrowserPdfView,
     photoPicker: browserPhotoPicker,
+    roomScanner: browserRoomScanner,
     screenPrivacy: { setEnabled: () => Promise.resolve() },
     secureStore: browserSecureStore,
     socketFactory: createSocketFactory(apiUrl),

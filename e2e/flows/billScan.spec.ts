@@ -32,12 +32,25 @@ test('an engine error costs nothing and offers manual entry', async ({ page, acc
   await openScanSheet(page, account);
 
   await chooseFile(page.getByRole('button', { name: 'Camera' }), await renderBillFile(page, 'png'));
+  await page.getByRole('button', { name: 'Read the bill' }).click();
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('button', { name: 'Add it manually, free' }).click();
 
   await expect(page.getByRole('heading', { name: 'New bill' })).toBeVisible();
   expect(await account.callApi('GET', '/coins')).toMatchObject({ balance: 5, available: 5 });
+});
+
+test('a scanned bill is read from its second page', async ({ page, account }) => {
+  await openScanSheet(page, account);
+  const firstPage = await renderBillFile(page, 'png', ['amount']);
+  await chooseFile(page.getByRole('button', { name: 'Camera' }), firstPage);
+  const secondPage = await renderBillFile(page, 'png');
+  await chooseFile(page.getByRole('button', { name: 'Add a page' }), secondPage);
+
+  await page.getByRole('button', { name: 'Read the bill' }).click();
+
+  await expect(page.getByText(/Page 2: “.*148,10/)).toBeVisible({ timeout: READING_TIMEOUT_MS });
 });
 
 for (const [source, format, sourceText] of [

@@ -23,6 +23,10 @@ test('scanning a photo', async ({ page, account, translate, saveScreenshot }) =>
     await route.fulfill({ response, json: job });
   });
   await chooseFile(getButton('billScan:picker.camera'), await renderBillFile(page, 'png'));
+  await getButton('billScan:pages.submit').waitFor();
+  await saveScreenshot('billScan-02-pages');
+
+  await getButton('billScan:pages.submit').click();
   await getButton('jobs:background').waitFor();
   await saveScreenshot('billScan-03-progress');
 

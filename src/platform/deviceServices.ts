@@ -8,6 +8,7 @@ import { deviceCalendar } from './calendar';
 import { deviceCipher } from './cipher';
 import { createDeviceConnectivity } from './connectivity';
 import { DeviceDatePicker } from './DatePicker';
+import { createDeviceDocumentScanner } from './documentScanner';
 import { createDeviceFileSharer } from './fileSharer';
 import { deviceFileStorageProvider } from './fileStorage';
 import { deviceHaptics } from './haptics';
@@ -20,6 +21,7 @@ import { deviceOfflineMaps } from './offlineMaps';
 import { devicePdfPicker } from './pdfPicker';
 import { createDevicePdfView } from './PdfView';
 import { devicePhotoPicker } from './photoPicker';
+import { createDeviceRoomScanner } from './roomScanner';
 import { deviceScreenPrivacy } from './screenPrivacy';
 import { deviceSecureStore } from './secureStore';
 import type { Services } from './services';
@@ -46,6 +48,7 @@ export function createDeviceServices(): Services {
     cipher: deviceCipher,
     connectivity: createDeviceConnectivity(apiUrl),
     DatePicker: DeviceDatePicker,
+    documentScanner: createDeviceDocumentScanner(),
     fileSharer: createDeviceFileSharer(),
     fileStorageProvider: deviceFileStorageProvider,
     haptics: deviceHaptics,
@@ -61,6 +64,7 @@ export function createDeviceServices(): Services {
     pdfPicker: devicePdfPicker,
     PdfView: createDevicePdfView(),
     photoPicker: devicePhotoPicker,
+    roomScanner: createDeviceRoomScanner(),
     screenPrivacy: deviceScreenPrivacy,
     secureStore: deviceSecureStore,
     socketFactory: createSocketFactory(apiUrl),

@@ -21,10 +21,10 @@ export interface PhotoPicker {
   pickPhotos(limit: number): Promise<FileContent[]>;
 }
 
-const MAX_WIDTH_PIXELS = 1600;
-const JPEG_QUALITY = 0.7;
+export const MAX_WIDTH_PIXELS = 1600;
+export const JPEG_QUALITY = 0.7;
 
-async function convertToJpeg(asset: ImagePickerAsset): Promise<FileContent> {
+export async function convertToJpeg(asset: ImagePickerAsset): Promise<FileContent> {
   const context = ImageManipulator.manipulate(asset.uri);
   if (asset.width > MAX_WIDTH_PIXELS) context.resize({ width: MAX_WIDTH_PIXELS });
   const image = await context.renderAsync();

@@ -1,13 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, View } from 'react-native';
 
-import { useServices, type FileContent } from '@/platform';
+import type { FileContent } from '@/platform';
 import { useTheme } from '@/theme';
-import { Icon, Notice, Text, Touchable } from '@/ui';
+import { Button, Icon, Notice, Text, Touchable } from '@/ui';
 
-/** The server's limit. */
-const MAX_FILE_MEBIBYTES = 15;
+import { ScannedPages } from './ScannedPages';
+import { MAX_FILE_MEBIBYTES, MAX_PAGE_COUNT, type BillFile, type PickAction } from './useBillFile';
 
 const SOURCES = [
   { source: 'camera', icon: 'camera' },
@@ -15,32 +15,25 @@ const SOURCES = [
   { source: 'pdf', icon: 'document-text' },
 ] as const;
 
-type FileSource = (typeof SOURCES)[number]['source'];
-type PickStatus = 'picked' | 'cancelled' | 'denied' | 'tooLarge' | 'failed';
+interface BillFilePickerProps {
+  billFile: BillFile;
+  onPick: (file: FileContent) => void;
+}
 
-export function BillFilePicker({ onPick }: { onPick: (file: FileContent) => void }): ReactElement {
+export function BillFilePicker({ billFile, onPick }: BillFilePickerProps): ReactElement {
   const { t } = useTranslation(['billScan', 'common']);
   const { colors } = useTheme();
-  const { pdfPicker, photoPicker } = useServices();
-  const [openSource, setOpenSource] = useState<FileSource | null>(null);
-  const [status, setStatus] = useState<PickStatus | null>(null);
+  const { pages, activeAction, pickError, runAction, removePage } = billFile;
+  const isBusy = activeAction !== null;
 
-  async function pickFile(source: FileSource): Promise<void> {
-    setOpenSource(source);
-    try {
-      const result = await (source === 'pdf'
-        ? pdfPicker.pickPdf(MAX_FILE_MEBIBYTES * 2 ** 20)
-        : photoPicker.pickPhoto(source));
-      setStatus(result.status);
-      if (result.status === 'picked') onPick('photo' in result ? result.photo : result.file);
-    } catch {
-      setStatus('failed');
-    }
-    setOpenSource(null);
+  async function pickFile(action: PickAction): Promise<void> {
+    const file = await runAction(action);
+    if (file) onPick(file);
   }
 
   function renderGuidance(): ReactElement {
-    if (status === 'denied') {
+    const limits = { limit: MAX_FILE_MEBIBYTES, pageLimit: MAX_PAGE_COUNT };
+    if (pickError === 'denied') {
       return (
         <Notice
           tone="warning"
@@ -49,14 +42,38 @@ export function BillFilePicker({ onPick }: { onPick: (file: FileContent) => void
         />
       );
     }
-    if (status === 'tooLarge' || status === 'failed') {
-      return (
-        <Notice tone="danger" message={t(`picker.${status}`, { limit: MAX_FILE_MEBIBYTES })} />
-      );
+    if (pickError) {
+      const tone = pickError === 'tooManyPages' ? 'warning' : 'danger';
+      return <Notice tone={tone} message={t(`picker.${pickError}`, limits)} />;
     }
-    return <Notice icon="bulb-outline" message={t('picker.advice')} />;
+    const advice = pages.length > 0 ? t('pages.advice', limits) : t('picker.advice');
+    return <Notice icon="bulb-outline" message={advice} />;
   }
 
+  if (pages.length > 0) {
+    return (
+      <>
+        <ScannedPages pages={pages} disabled={isBusy} onRemove={removePage} />
+        {renderGuidance()}
+        {pages.length < MAX_PAGE_COUNT && (
+          <Button
+            variant="tinted"
+            icon="add"
+            label={t('pages.add')}
+            loading={activeAction === 'camera'}
+            disabled={isBusy}
+            onPress={() => void pickFile('camera')}
+          />
+        )}
+        <Button
+          label={t('pages.submit')}
+          loading={activeAction === 'submitPages'}
+          disabled={isBusy}
+          onPress={() => void pickFile('submitPages')}
+        />
+      </>
+    );
+  }
   return (
     <>
       {renderGuidance()}
@@ -65,13 +82,13 @@ export function BillFilePicker({ onPick }: { onPick: (file: FileContent) => void
           <Touchable
             key={source}
             aria-label={t(`picker.${source}`)}
-            aria-busy={source === openSource}
-            disabled={openSource !== null}
+            aria-busy={source === activeAction}
+            disabled={isBusy}
             onPress={() => void pickFile(source)}
             className="flex-1 items-center gap-1 rounded-control bg-accent-fill px-1 py-3"
           >
             <View className="h-7 justify-center">
-              {source === openSource ? (
+              {source === activeAction ? (
                 <ActivityIndicator aria-hidden color={colors.white} />
               ) : (
                 <Icon name={icon} size={24} color="white" />

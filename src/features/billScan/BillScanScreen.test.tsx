@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { BILLS_PATH } from '@test/billRoutes';
@@ -12,6 +12,7 @@ import {
   TEST_PDF,
   TEST_PHOTO,
 } from '@test/index';
+import { buildJpeg } from '@test/jpegFixtures';
 
 function getSavedBills(server) {
   return server.getBodies(`POST ${BILLS_PATH}`);
@@ -40,7 +41,7 @@ describe('choosing a file', () => {
 
   test('a denied camera leaves the other sources', async () => {
     const { services } = await openScanSheet();
-    services.photoPicker.pickPhoto.mockResolvedValueOnce({ status: 'denied' });
+    services.documentScanner.scanPages.mockResolvedValueOnce({ status: 'denied' });
 
     await pressButton('Camera');
 
@@ -65,6 +66,57 @@ describe('choosing a file', () => {
     await pressButton('PDF');
 
     expect(screen.getByText(/password.*No coins were charged/)).toBeOnTheScreen();
+  });
+});
+
+describe('scanning several pages', () => {
+  async function scanPages({ documentScanner }, label, pages, omittedPageCount = 0) {
+    documentScanner.scanPages.mockResolvedValueOnce({ status: 'scanned', pages, omittedPageCount });
+    await pressButton(label);
+  }
+
+  test('uploads one PDF of the pages of every scan', async () => {
+    const { server, services } = await openScanSheet();
+    await scanPages(services, 'Camera', [buildJpeg(1, 1)]);
+    await scanPages(services, 'Add a page', [buildJpeg(2, 2)]);
+
+    await pressButton('Read the bill');
+
+    await waitFor(() =>
+      expect(server.getBodies('POST /ai/bill')).toMatchObject([
+        { file: { mimeType: 'application/pdf' } },
+      ]),
+    );
+    expect(services.documentScanner.scanPages.mock.calls).toEqual([[3], [2]]);
+  });
+
+  test('omits a removed page', async () => {
+    const { server, services } = await openScanSheet();
+    await scanPages(services, 'Camera', [buildJpeg(1, 1), TEST_PHOTO]);
+
+    await pressButton('Remove page 1');
+    await pressButton('Read the bill');
+
+    expect(server.getBodies('POST /ai/bill')).toMatchObject([{ file: TEST_PHOTO }]);
+  });
+
+  test('reports the pages beyond the limit', async () => {
+    const { services } = await openScanSheet();
+
+    await scanPages(services, 'Camera', [TEST_PHOTO, TEST_PHOTO, TEST_PHOTO], 2);
+
+    expect(screen.getByText(/we kept the first ones/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add a page' })).not.toBeOnTheScreen();
+  });
+
+  test('keeps the pages through a lost connection', async () => {
+    const { services } = await openScanSheet();
+    await pressButton('Camera');
+
+    await act(async () => services.connectivity.setOnline(false));
+    await act(async () => services.connectivity.setOnline(true));
+
+    expect(screen.getByLabelText('Page 1')).toBeOnTheScreen();
   });
 });
 

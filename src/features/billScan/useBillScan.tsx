@@ -10,6 +10,7 @@ import type { Action } from '@/ui';
 
 import { BillFilePicker } from './BillFilePicker';
 import { useBillPhotoStore } from './billPhotos';
+import { useBillFile } from './useBillFile';
 
 interface BillScan {
   scanAction: PaidAction;
@@ -24,6 +25,8 @@ export function useBillScan(
 ): BillScan {
   const { t } = useTranslation('billScan');
   const { savePhoto } = useBillPhotoStore();
+  // Owned here, because the sheet unmounts its picker while offline or closed.
+  const billFile = useBillFile();
   const pickedFileRef = useRef<FileContent>(null);
   const manualAction = {
     label: t('addManuallyFree'),
@@ -36,6 +39,7 @@ export function useBillScan(
     alternative: manualAction,
     renderInputPicker: (startJob) => (
       <BillFilePicker
+        billFile={billFile}
         onPick={(file) => {
           pickedFileRef.current = file;
           void startJob({ file });
@@ -45,6 +49,7 @@ export function useBillScan(
     async onStarted(job) {
       const file = pickedFileRef.current;
       if (file?.mimeType.startsWith('image/')) await savePhoto(job.id, file);
+      billFile.clearPages();
       navigate(getJobHref(job));
     },
   });

@@ -14,11 +14,9 @@ function renderForm() {
   return renderScreen(<AddDocumentScreen home={buildHome()} />, options);
 }
 
-async function scanPages({ photoPicker }, photos) {
-  for (const photo of photos) {
-    photoPicker.pickPhoto.mockResolvedValueOnce({ status: 'picked', photo });
-    await pressButton(/Scan/);
-  }
+async function scanPages({ documentScanner }, pages, omittedPageCount = 0) {
+  documentScanner.scanPages.mockResolvedValueOnce({ status: 'scanned', pages, omittedPageCount });
+  await pressButton(/Scan/);
 }
 
 test('the remaining scanned pages are saved as one PDF, named after its type', async () => {
@@ -48,9 +46,20 @@ test('a page can be moved earlier', async () => {
   );
 });
 
+test('a second scan is limited to the remaining pages and reports the omitted ones', async () => {
+  const { services } = await renderForm();
+  await scanPages(services, [buildJpeg(1, 1), buildJpeg(2, 2)]);
+
+  await scanPages(services, [buildJpeg(3, 3)], 1);
+
+  expect(services.documentScanner.scanPages.mock.calls).toEqual([[40], [38]]);
+  expect(screen.getByText('3 pages')).toBeOnTheScreen();
+  expect(screen.getByText(/up to 40 pages/)).toBeOnTheScreen();
+});
+
 test('a denied camera offers the import', async () => {
   const { services } = await renderForm();
-  services.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
+  services.documentScanner.scanPages.mockResolvedValue({ status: 'denied' });
 
   await pressButton(/Scan/);
 

@@ -7,3 +7,4 @@ export { DOCUMENT_ICONS, findMissingSaleTypes } from './documentTypes';
 export { DocumentViewerPage } from './DocumentViewerPage';
 export { EditDocumentScreen } from './EditDocumentScreen';
 export { getDocumentHref, getNewDocumentHref } from './hrefs';
+export { loadPdfModule } from './loadPdfModule';

@@ -8,7 +8,8 @@ import { MAX_PAGE_COUNT, type DocumentContent, type DraftPage } from './draft';
 import { loadPdfModule } from './loadPdfModule';
 
 type DraftSource = PhotoSource | 'pdf';
-export type PickError = 'denied' | 'tooLarge' | 'passwordProtected' | 'unreadable' | 'failed';
+export type PickError =
+  'denied' | 'tooLarge' | 'tooManyPages' | 'passwordProtected' | 'unreadable' | 'failed';
 
 /** The content of a new document: either `pages` or `importedPdf`. It exists in memory only. */
 export interface Draft {
@@ -23,7 +24,7 @@ export interface Draft {
 }
 
 export function useDraft(): Draft {
-  const { pdfPicker, photoPicker } = useServices();
+  const { documentScanner, pdfPicker, photoPicker } = useServices();
   const [pages, setPages] = useState<DraftPage[]>([]);
   const [importedPdf, setImportedPdf] = useState<DocumentContent | null>(null);
   const [activeSource, setActiveSource] = useState<DraftSource | null>(null);
@@ -34,10 +35,12 @@ export function useDraft(): Draft {
     setPages((currentPages) => [...currentPages, ...newPages]);
   }
 
-  async function scanPage(): Promise<void> {
-    const result = await photoPicker.pickPhoto('camera');
-    if (result.status === 'picked') appendPages('camera', [result.photo]);
+  async function scanPages(): Promise<void> {
+    const result = await documentScanner.scanPages(MAX_PAGE_COUNT - pages.length);
     if (result.status === 'denied') setPickError('denied');
+    if (result.status !== 'scanned') return;
+    appendPages('camera', result.pages);
+    if (result.omittedPageCount > 0) setPickError('tooManyPages');
   }
 
   async function importPhotos(): Promise<void> {
@@ -55,7 +58,7 @@ export function useDraft(): Draft {
   }
 
   async function pickContent(source: DraftSource): Promise<void> {
-    const pickers = { camera: scanPage, gallery: importPhotos, pdf: importPdf };
+    const pickers = { camera: scanPages, gallery: importPhotos, pdf: importPdf };
     setPickError(null);
     setActiveSource(source);
     await pickers[source]().catch(() => setPickError('failed'));

@@ -5,6 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AddressPicker } from '@/features/addresses';
+import { MeasureAreaButton } from '@/features/floorArea';
 import { useFormatter } from '@/format';
 import { Card, Page, Row, RowGroup, useDiscardGuard, useShowToast } from '@/ui';
 import { NumberField } from '@/ui/form';
@@ -47,6 +48,7 @@ export function HomeForm({
   const {
     control,
     handleSubmit,
+    setValue,
     formState: { isDirty },
   } = useForm({
     resolver: zodResolver(homeFormSchema),
@@ -56,7 +58,18 @@ export function HomeForm({
   const isPrefilled = initialHome.address !== undefined;
   const [areDetailsVisible, setAreDetailsVisible] = useState(isPrefilled);
   const [hasAddressQuery, setHasAddressQuery] = useState(false);
-  const { sheet: discardSheet, allowLeave } = useDiscardGuard(isDirty || hasAddressQuery);
+  const [measuredRoomCount, setMeasuredRoomCount] = useState(0);
+  const { sheet: discardSheet, allowLeave } = useDiscardGuard(
+    isDirty || hasAddressQuery || measuredRoomCount > 0,
+  );
+
+  function applyMeasuredArea(areaM2: number): void {
+    setValue('areaM2', formatter.formatInput(areaM2, 'measure'), {
+      shouldDirty: true,
+      shouldTouch: true,
+      shouldValidate: true,
+    });
+  }
 
   async function saveSubmission(submission: HomeSubmission): Promise<void> {
     try {
@@ -98,6 +111,7 @@ export function HomeForm({
           label={t('area.label')}
           hint={t('area.hint')}
         />
+        <MeasureAreaButton onApply={applyMeasuredArea} onRoomCountChange={setMeasuredRoomCount} />
       </Card>
       {areDetailsVisible ? (
         <>

@@ -26,7 +26,7 @@ function NoteField() {
 }
 
 function PrivateScreen() {
-  const { fileSharer, photoPicker } = useServices();
+  const { documentScanner, fileSharer, photoPicker, roomScanner } = useServices();
   const showToast = useShowToast();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -34,6 +34,8 @@ function PrivateScreen() {
       <Text>{HOME_VALUE}</Text>
       <LockRow />
       <Button label="Camera" onPress={() => photoPicker.pickPhoto('camera')} />
+      <Button label="Document" onPress={() => documentScanner.scanPages(1)} />
+      <Button label="Room" onPress={() => roomScanner.scanRoom()} />
       <Button label="Share" onPress={() => fileSharer.shareFile()} />
       <Button
         label="Toast"
@@ -219,13 +221,18 @@ describe('after an unlock', () => {
   test.each([
     ['Camera', 119_000, 0],
     ['Share', 119_000, 0],
+    ['Document', 119_000, 0],
+    ['Room', 119_000, 0],
     ['Camera', 121_000, 1],
     ['Camera', -60_000, 1],
   ])('a return from %s after %d ms opens %d prompts', async (label, elapsedMs, promptCount) => {
-    const { fileSharer, photoPicker } = services;
-    const closeSystemScreen = deferNextCall(
-      label === 'Share' ? fileSharer.shareFile : photoPicker.pickPhoto,
-    );
+    const serviceCalls = {
+      Camera: services.photoPicker.pickPhoto,
+      Document: services.documentScanner.scanPages,
+      Room: services.roomScanner.scanRoom,
+      Share: services.fileSharer.shareFile,
+    };
+    const closeSystemScreen = deferNextCall(serviceCalls[label]);
     await pressButton(label);
     await changeAppState('background');
 

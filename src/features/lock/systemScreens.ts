@@ -6,7 +6,15 @@ import type { LockEvent } from './lockState';
 
 /** Wraps each service call that can open a system screen, which backgrounds an Android app. */
 export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEvent>): Services {
-  const { fileSharer, locationProvider, pdfPicker, photoPicker, storeBilling } = services;
+  const {
+    documentScanner,
+    fileSharer,
+    locationProvider,
+    pdfPicker,
+    photoPicker,
+    roomScanner,
+    storeBilling,
+  } = services;
 
   async function trackCall<Result>(call: () => Promise<Result>): Promise<Result> {
     dispatch({ type: 'systemScreenOpened' });
@@ -19,6 +27,9 @@ export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEv
 
   return {
     ...services,
+    documentScanner: {
+      scanPages: (pageLimit) => trackCall(() => documentScanner.scanPages(pageLimit)),
+    },
     fileSharer: {
       shareFile: (file, fileName) => trackCall(() => fileSharer.shareFile(file, fileName)),
       shareRemoteFile: (file, fileName) =>
@@ -36,6 +47,7 @@ export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEv
       pickPhoto: (source) => trackCall(() => photoPicker.pickPhoto(source)),
       pickPhotos: (limit) => trackCall(() => photoPicker.pickPhotos(limit)),
     },
+    roomScanner: { ...roomScanner, scanRoom: () => trackCall(() => roomScanner.scanRoom()) },
     storeBilling: {
       ...storeBilling,
       purchaseProduct: (productId, accountId) =>

@@ -17,6 +17,7 @@ import documents from './documents.json';
 import documentSharing from './documentSharing.json';
 import errors from './errors.json';
 import finances from './finances.json';
+import floorArea from './floorArea.json';
 import forms from './forms.json';
 import homeForm from './homeForm.json';
 import homes from './homes.json';
@@ -69,6 +70,7 @@ export const italian = {
   documentSharing,
   errors,
   finances,
+  floorArea,
   forms,
   homeForm,
   homes,

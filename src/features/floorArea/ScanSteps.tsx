@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconDisc, Text } from '@/ui';
+
+const STEPS = [
+  { step: 'prepare', icon: 'bulb-outline' },
+  { step: 'scan', icon: 'scan-outline' },
+  { step: 'repeat', icon: 'grid-outline' },
+] as const;
+
+export function ScanSteps(): ReactElement {
+  const { t } = useTranslation('floorArea');
+  return (
+    <>
+      {STEPS.map(({ step, icon }) => (
+        <View key={step} className="flex-row items-center gap-3">
+          <IconDisc icon={icon} size={40} />
+          <Text variant="callout" color="secondary" className="flex-1">
+            {t(`steps.${step}`)}
+          </Text>
+        </View>
+      ))}
+    </>
+  );
+}

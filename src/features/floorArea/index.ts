@@ -1,0 +1,1 @@
+export { MeasureAreaButton } from './MeasureAreaButton';
