@@ -64,7 +64,7 @@ export function RoomsSheet({ visible, roomList, onApply, onClose }: RoomsSheetPr
           message={t('conversion', {
             netArea,
             grossArea,
-            wallShare: formatPercent(WALL_AREA_RATIO),
+            wallShare: formatPercent(WALL_AREA_RATIO, { fractionDigits: 0 }),
           })}
         />
       ) : (
