@@ -4,6 +4,7 @@ from itertools import count
 
 import pytest
 
+from soglia.addresses.dictation import normalize_dictation
 from soglia.addresses.numerals import parse_cardinal
 from soglia.price_checks.rate_limits import SPOKEN_ESTIMATE_LIMIT
 from tests.support.database import dump_rows
@@ -56,6 +57,18 @@ def test_estimate_is_spoken_without_a_session(request_estimate, language, expect
 )
 def test_dictated_address_is_resolved(request_estimate, text, expected_address):
     assert f" in {expected_address} vale " in request_estimate(text).json["speech"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("Via Stefano Sette tre", "via stefano sette 3"),
+        ("Via Stefano Sette numero 3", "via stefano sette numero 3"),
+        ("Via Torino sette 00184", "via torino 7 00184"),
+    ],
+)
+def test_number_in_a_street_name_stays_a_word(text, expected_text):
+    assert normalize_dictation(text) == expected_text
 
 
 @pytest.mark.parametrize(
