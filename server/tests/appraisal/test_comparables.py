@@ -7,8 +7,10 @@ from soglia.accounts.models import PassportStatus
 from soglia.ai_engine import LocalAiEngine
 from soglia.core.clock import get_current_time
 from tests.support.appraisals import appraise_home
+from tests.support.chats import open_chat
 from tests.support.homes import FIUMICINO, create_home, update_home
 from tests.support.listings import create_published_listing, post_listing_action, update_listing
+from tests.support.sales import confirm_steps, start_sale
 
 pytestmark = pytest.mark.usefixtures("zone_at_4000")
 
@@ -129,6 +131,21 @@ def test_the_owner_sees_a_sale_with_its_final_price_and_public_location(client, 
             "isSold": True,
         }
     ]
+
+
+def test_a_price_agreed_in_a_thread_is_neither_shown_nor_used(create_client, create_seller):
+    seller, buyer = create_seller(), create_seller()
+    listing = create_published_listing(seller, 300_000)
+    expected = appraise_after_a_week(create_client())
+    with advance_days(7):
+        sale = start_sale(seller, buyer, open_chat(buyer, listing), amountEur=200_000)
+        confirm_steps(seller, buyer, sale)
+
+    result = appraise_after_a_week(create_client())
+
+    [comparable] = result["appraisal"]["comparables"]
+    assert (comparable["priceEur"], comparable["isSold"]) == (300_000, False)
+    assert result["value"] == expected["value"]
 
 
 def test_the_value_does_not_depend_on_a_hidden_position(create_client, create_seller):

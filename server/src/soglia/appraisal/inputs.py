@@ -22,7 +22,7 @@ from soglia.core.database import db
 from soglia.homes.models import Home
 from soglia.homes.schemas import AppraisalComparable
 from soglia.listings.location import extract_street_name, project_point
-from soglia.listings.models import PROJECTED_POINT, PUBLIC_STATUSES, Listing, ListingStatus
+from soglia.listings.models import PROJECTED_POINT, PUBLIC_STATUSES, Listing
 from soglia.market.filters import HAS_VERIFIED_SELLER
 from soglia.valuation.estimate import SALE_TO_ASKING_RATIO
 from soglia.valuation.features import read_features
@@ -91,21 +91,28 @@ def _list_candidates(owner_id: UUID, home: LocatedHome) -> Sequence[Listing]:
     ).all()
 
 
+def _get_declared_price(listing: Listing) -> Decimal | None:
+    """Return the final price that the seller declared. One agreed in a thread stays private."""
+    return listing.sold_price_eur if listing.sale_thread_id is None else None
+
+
 def _compute_asking_price(listing: Listing) -> Decimal:
     """The model predicts asking prices, so a final price regains the usual negotiated discount."""
-    if listing.sold_price_eur is None:
+    declared_price = _get_declared_price(listing)
+    if declared_price is None:
         return listing.price_eur
-    return listing.sold_price_eur / Decimal(SALE_TO_ASKING_RATIO)
+    return declared_price / Decimal(SALE_TO_ASKING_RATIO)
 
 
 def _summarize_listing(listing: Listing, distance_meters: float) -> AppraisalComparable:
     """The summary outlives a seller's choice to show the exact location, so it is approximate."""
     step_count = max(1, round(distance_meters / DISTANCE_STEP_METERS))
+    declared_price = _get_declared_price(listing)
     return AppraisalComparable(
         street=extract_street_name(listing.address or ""),
         distance_meters=step_count * DISTANCE_STEP_METERS,
-        price_eur=listing.sold_price_eur or listing.price_eur,
+        price_eur=declared_price or listing.price_eur,
         area_m2=listing.area_m2,
         rooms=listing.rooms,
-        is_sold=listing.status is ListingStatus.SOLD,
+        is_sold=declared_price is not None,
     )
