@@ -16,12 +16,14 @@ from soglia.homes.service import delete_home
 from soglia.moderation.anonymization import anonymize_moderation_records
 from soglia.passports.service import delete_submission
 from soglia.sales.lifecycle import leave_negotiations
+from soglia.sales.participants import lock_user_homes
 from soglia.visits.service import delete_user_visits
 
 
 def delete_user(user: User) -> None:
     # The row lock blocks new references to the user, whose files the cascade would leave behind.
     db.session.execute(select(User.id).filter_by(id=user.id).with_for_update())
+    lock_user_homes(user.id)
     leave_threads(user.id)
     leave_negotiations(user.id)
     delete_user_visits(user.id)
@@ -42,6 +44,6 @@ def _delete_favourites(user_id: UUID) -> None:
 
 
 def _delete_homes(owner_id: UUID) -> None:
-    statement = select(Home).filter_by(owner_id=owner_id).order_by(Home.id).with_for_update()
+    statement = select(Home).filter_by(owner_id=owner_id)
     for home in db.session.scalars(statement).all():
         delete_home(home)

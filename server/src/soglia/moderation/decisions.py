@@ -96,8 +96,21 @@ def _lock_subject(moderator_id: UUID, subject_ids: Select[UUID], case_id: UUID) 
         raise OwnCaseError
     lock_key = func.hashtextextended(f"moderation:{subject_id}", 0)
     db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    _lock_case_users(subject_id)
     listing_review.lock_seller_homes(subject_id)
     return subject_id
+
+
+def _lock_case_users(subject_id: UUID) -> None:
+    """Lock the alert recipients against deletion, which also locks users before homes."""
+    reporter_ids = select(Report.reporter_id).where(Report.subject_id == subject_id, IS_UNDECIDED)
+    user_ids = {subject_id, *db.session.scalars(reporter_ids)}
+    db.session.execute(
+        select(User.id)
+        .where(User.id.in_(user_ids))
+        .order_by(User.id)
+        .with_for_update(read=True, key_share=True)
+    )
 
 
 def _apply_decision(subject: User, listing: Listing | None, decision: DecisionRequest) -> None:

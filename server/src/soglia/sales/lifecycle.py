@@ -16,12 +16,7 @@ from soglia.listings.models import Listing
 from soglia.listings.publication import record_sale, reopen_listing
 from soglia.sales.models import IS_IN_PROGRESS, CancellationReason, Sale, SaleSide, SaleStatus
 from soglia.sales.offers import close_offers
-from soglia.sales.participants import (
-    announce_event,
-    get_side,
-    invalidate_listing_status,
-    lock_thread_home,
-)
+from soglia.sales.participants import announce_event, get_side, invalidate_listing_status
 from soglia.sales.schemas import BuyerHomePrefill, TransferredHomeFields
 
 
@@ -83,9 +78,9 @@ def leave_negotiations(user_id: UUID) -> None:
 def _cancel_sales(
     user_id: UUID, thread_condition: ColumnElement[bool], reason: CancellationReason
 ) -> None:
+    """The caller holds the locks of the matching threads' homes."""
     statement = select(Sale).join(Sale.thread).where(thread_condition, IS_IN_PROGRESS)
     for sale in db.session.scalars(statement.order_by(Sale.thread_id)).all():
-        lock_thread_home(sale.thread_id)
         participant = lock_participant(user_id, sale.thread_id)
         _record_cancellation(participant, sale, reason, cancelled_by=None)
 

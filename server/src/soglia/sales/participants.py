@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, union
 
 from soglia.accounts.models import User
 from soglia.chats.messages import append_event_message
@@ -36,13 +36,24 @@ def lock_negotiation(user_id: UUID, thread_id: UUID) -> ChatParticipant:
         .order_by(User.id)
         .with_for_update(read=True, key_share=True)
     )
-    lock_thread_home(thread_id)
+    _lock_thread_home(thread_id)
     return lock_participant(user_id, thread_id)
 
 
-def lock_thread_home(thread_id: UUID) -> None:
+def _lock_thread_home(thread_id: UUID) -> None:
     home_id = select(Listing.home_id).join(ChatThread).where(ChatThread.id == thread_id)
     db.session.execute(select(Home.id).where(Home.id.in_(home_id)).with_for_update())
+
+
+def lock_user_homes(user_id: UUID) -> None:
+    """Lock the homes that `user_id` owns or has a thread about. Take this before a thread's lock."""
+    home_ids = union(
+        select(Home.id).filter_by(owner_id=user_id),
+        select(Listing.home_id).join(ChatThread).where(ChatThread.buyer_id == user_id),
+    )
+    db.session.execute(
+        select(Home.id).where(Home.id.in_(home_ids)).order_by(Home.id).with_for_update()
+    )
 
 
 def get_side(participant: ChatParticipant) -> SaleSide:
