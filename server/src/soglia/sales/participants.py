@@ -46,7 +46,7 @@ def _lock_thread_home(thread_id: UUID) -> None:
 
 
 def lock_user_homes(user_id: UUID) -> None:
-    """Lock the homes that `user_id` owns or has a thread about. Take this before a thread's lock."""
+    """Lock the homes that `user_id` owns or has a thread about. Call before locking threads."""
     home_ids = union(
         select(Home.id).filter_by(owner_id=user_id),
         select(Listing.home_id).join(ChatThread).where(ChatThread.buyer_id == user_id),
