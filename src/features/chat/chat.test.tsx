@@ -20,6 +20,7 @@ import {
   renderScreen,
   TEST_USER,
 } from '@test/index';
+import { buildNegotiation, buildOffer, buildSale } from '@test/saleFixtures';
 
 import { ChatUpdates } from './ChatUpdates';
 import { InboxScreen } from './InboxScreen';
@@ -230,4 +231,41 @@ test('the visit intent opens the thread with the proposal sheet', async () => {
   await renderConnected(<ThreadScreen threadId="thread-1" intent="visit" />);
 
   expect(screen.getByRole('button', { name: 'Propose this time' })).toBeDisabled();
+});
+
+async function emitNegotiationEvent({ server, services }, message, negotiationFields) {
+  server.on('GET /chats/thread-1/negotiation', buildNegotiation(negotiationFields));
+  await emitEvent(services, 'chatMessage', message);
+  await advanceTime(100);
+}
+
+test('an offer card follows the events of its offer', async () => {
+  const view = await renderConnected(THREAD);
+  await emitNegotiationEvent(view, buildEventMessage(2, 'offer_countered', 'offer-1'), {
+    offers: [buildOffer()],
+  });
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+
+  await emitNegotiationEvent(view, buildEventMessage(3, 'offer_withdrawn', 'offer-1'), {
+    offers: [buildOffer({ status: 'withdrawn' })],
+  });
+
+  expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+});
+
+test('a sale card follows the events of its sale', async () => {
+  const view = await renderConnected(THREAD);
+  const update = buildEventMessage(2, 'sale_updated', 'sale-1');
+  const cancellation = buildEventMessage(3, 'sale_cancelled', 'sale-1');
+  await emitNegotiationEvent(view, update, { sales: [buildSale()] });
+  // A change of the listing's status refetches the thread with its messages.
+  const items = [cancellation, update, buildMessage(1)];
+  view.server.on('GET /chats/thread-1/messages', { items, nextCursor: null });
+
+  await emitNegotiationEvent(view, cancellation, {
+    sales: [buildSale({ status: 'cancelled', cancellationReason: 'no_response' })],
+  });
+
+  expect(screen.getByText('No response')).toBeOnTheScreen();
 });

@@ -2,4 +2,4 @@ export { ChatUpdates } from './ChatUpdates';
 export { InboxScreen } from './InboxScreen';
 export { NewChatScreen } from './NewChatScreen';
 export { ThreadScreen } from './ThreadScreen';
-export { useUnreadMessageCount } from './useInbox';
+export { useInboxRow, useUnreadMessageCount } from './useInbox';

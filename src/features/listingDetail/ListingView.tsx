@@ -15,6 +15,7 @@ import { ActionBar, Button, Notice } from '@/ui';
 import { ChatBar } from './ChatBar';
 import { HeroLayout } from './HeroLayout';
 import { ShareButton } from './ShareButton';
+import { UnderOfferNotice } from './UnderOfferNotice';
 
 interface ListingViewProps {
   listing: Listing;
@@ -39,8 +40,8 @@ function StatusNotice({ listing, isOwn }: { listing: Listing; isOwn: boolean }):
     );
   }
   if (listing.status === 'under_offer') {
-    const message = t(isOwn ? 'screen.ownUnderOffer' : 'screen.underOffer');
-    return <Notice tone="warning" icon="ribbon" message={message} />;
+    if (!isOwn) return <UnderOfferNotice listingId={listing.id} />;
+    return <Notice tone="warning" icon="ribbon" message={t('screen.ownUnderOffer')} />;
   }
   if (!isOwn) return null;
   return listing.status === 'active' ? (

@@ -6,9 +6,9 @@ import { buildSellerListing, createSellerServer } from '@test/sellerRoutes';
 
 import { SaleScreen } from './SaleScreen';
 
-async function openSale(listingFields) {
+async function openSale(listingFields, homeFields = {}) {
   const server = createSellerServer(buildSellerListing(listingFields));
-  const view = await renderScreen(<SaleScreen home={buildHome()} />, { server });
+  const view = await renderScreen(<SaleScreen home={buildHome(homeFields)} />, { server });
   await advanceTime(100);
   return view;
 }
@@ -66,4 +66,27 @@ test('a removed listing is not called a draft', async () => {
   await openSale({ status: 'removed', removalReason: 'misleading', publishedAt: null });
 
   expect(screen.getByRole('button', { name: 'Delete listing' })).toBeOnTheScreen();
+});
+
+const SOLD_HOME_FIELDS = { soldOn: '2026-03-02', soldPriceEur: 231_000 };
+
+test('undoing a manual sale leaves the listing paused', async () => {
+  const { server } = await openSale({ status: 'sold' }, SOLD_HOME_FIELDS);
+  const pausedListing = buildSellerListing({ status: 'paused' });
+  server
+    .on('DELETE /homes/:id/sale', buildHome())
+    .on('GET /me/listings', { items: [pausedListing], nextCursor: null });
+
+  await pressButton('Not sold after all');
+  await pressButton('Undo the sale');
+  await advanceTime(100);
+
+  expect(server.getRequests('DELETE /homes/:id/sale')).toHaveLength(1);
+  expect(screen.getByRole('button', { name: /Resume/ })).toBeOnTheScreen();
+});
+
+test('a sale by deed cannot be undone', async () => {
+  await openSale({ status: 'sold' }, { ...SOLD_HOME_FIELDS, isSoldByDeed: true });
+
+  expect(screen.queryByRole('button', { name: 'Not sold after all' })).toBeNull();
 });

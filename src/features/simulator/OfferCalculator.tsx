@@ -21,6 +21,9 @@ import { computeOfferCost, type LoanOffer } from './loanOffer';
 import { Projections } from './Projections';
 import { offerSchema, type OfferValues } from './schemas';
 
+/** A ratio. Upfront costs near the principal give a TAEG of dozens of digits. */
+const MAX_DISPLAYED_TAEG = 1;
+
 interface OfferCalculatorProps {
   control: Control<OfferValues, unknown, LoanOffer>;
   prefill: Prefill;
@@ -42,6 +45,14 @@ export function OfferCalculator({
   const { downPaymentPct } = useLoanAssumptions();
   const price = getPrefillPrice(prefill);
 
+  function formatTaeg(taeg: number | undefined): string {
+    if (taeg !== undefined && taeg > MAX_DISPLAYED_TAEG) {
+      const limit = formatPercent(MAX_DISPLAYED_TAEG, { fractionDigits: 0 });
+      return t('offer.taegAbove', { limit });
+    }
+    return formatPercent(taeg, { fractionDigits: 2 });
+  }
+
   return (
     <CalculatorPage
       title={t('title')}
@@ -51,7 +62,7 @@ export function OfferCalculator({
           label={t('mortgage:monthlyPayment')}
           value={formatEuros(cost?.payment, { cents: true })}
           figures={[
-            { label: t('offer.taeg'), value: formatPercent(cost?.taeg, { fractionDigits: 2 }) },
+            { label: t('offer.taeg'), value: formatTaeg(cost?.taeg) },
             { label: t('mortgage:totalInterest'), value: formatEuros(cost?.totalInterest) },
           ]}
         />

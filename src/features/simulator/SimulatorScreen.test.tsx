@@ -54,6 +54,14 @@ test('recomputes on each edit and shows dashes for incomplete input', async () =
   expect(getResultCard().getAllByText('—')).toHaveLength(3);
 });
 
+test('caps the displayed TAEG when upfront costs are near the loan', async () => {
+  await openSimulator();
+
+  await fillFields({ 'Loan amount': '200.000', 'Upfront costs': '199.999' });
+
+  expect(getResultCard().getByText('Over 100%')).toBeOnTheScreen();
+});
+
 test('rejects upfront costs that consume the loan', async () => {
   await openSimulator();
   await fillFields({ 'Loan amount': '4000', 'Upfront costs': '4000' });
