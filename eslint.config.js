@@ -12,6 +12,21 @@ const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
   from: LAYERS.slice(index + 1).map((higherLayer) => `./src/${higherLayer}`),
 }));
 
+const HERMES_MESSAGE = 'Hermes lacks this on iOS or Android; see docs/phone.md.';
+const MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'crypto', allowProperties: ['getRandomValues'] },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'] },
+];
+const MISSING_GLOBALS = ['Buffer', 'document', 'FinalizationRegistry', 'Iterator', 'localStorage'];
+/** React Native ignores these, or NativeWind remounts a view that gains one after its first render. */
+const UNSUPPORTED_CLASS =
+  /(^|\s)((shadow|transition|animate|ring|space|divide|cursor|grid|fixed|sticky|truncate)\b|(hover|active|focus):)/;
+
 module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', 'ios', 'android', 'src/api/generated.ts']),
   expoConfig,
@@ -69,8 +84,35 @@ module.exports = defineConfig([
           patterns: [{ group: ['@/features/*/*'], message: 'Import a feature through its index.' }],
         },
       ],
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_PROPERTIES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+      ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector:
+            'NewExpression[callee.property.name="NumberFormat"] Property[key.name=/^(notation|compactDisplay|signDisplay|unit)$/]',
+          message: HERMES_MESSAGE,
+        },
+        {
+          selector: 'NewExpression[callee.name="Blob"]',
+          message: "React Native's Blob cannot hold bytes; use FileContent.",
+        },
+        {
+          selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=${UNSUPPORTED_CLASS}], TemplateElement[value.raw=${UNSUPPORTED_CLASS}])`,
+          message: 'This class is reliable only in a browser; use a style or a prop.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/(ScrollView|FlashList|FlatList|SectionList)$/]:not([name.name=/^(Page|Sheet)/]):not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+          message:
+            'Set keyboardShouldPersistTaps, or the first tap only closes the keyboard, also in a sheet rendered inside.',
+        },
         {
           selector: 'JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
           message: 'NativeWind discards a function-valued style.',

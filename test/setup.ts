@@ -1,3 +1,5 @@
+import './hermesGlobals';
+import '@/platform/polyfills';
 // Registers the i18next instance for components that are rendered without the app's providers.
 import '@/i18n';
 

@@ -2,6 +2,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
 import type { Services } from '@/platform';
+import { runWithoutNestedModals } from '@/ui/nestedModals';
 
 import type { ApiClient } from './ApiClient';
 import type { ApiError } from './errors';
@@ -18,7 +19,9 @@ export function sendApiRequest(
 ): ThunkAction<Promise<ApiResult>, unknown, ApiServices, UnknownAction> {
   return async (dispatch, _getState, { apiClient }) => {
     const result = await apiClient.send(request);
-    if (result.error?.code === 'refresh_refused') dispatch(sessionEnded('expired'));
+    if (result.error?.code === 'refresh_refused') {
+      await runWithoutNestedModals(async () => dispatch(sessionEnded('expired')));
+    }
     return result;
   };
 }

@@ -1,5 +1,6 @@
 import { api, selectUserId, sessionEnded, sessionStarted, type UserResponse } from '@/api';
 import { queueChanged, type OfflineThunk } from '@/offline';
+import { runWithoutNestedModals } from '@/ui/nestedModals';
 
 import { getAccountKeyName, selectHasRecoveryCode } from './accountKey';
 
@@ -26,7 +27,7 @@ export function startSession({ accessToken, refreshToken, user }: VerifiedSessio
 function removeUserData(userId: string): OfflineThunk {
   return async (dispatch, _getState, { apiClient, queueStorage }) => {
     await apiClient.endSession();
-    dispatch(sessionEnded('signedOut'));
+    await runWithoutNestedModals(async () => dispatch(sessionEnded('signedOut')));
     await queueStorage.deleteQueue(userId);
   };
 }

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { SectionHeading } from './SectionHeading';
 import { SheetModal } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 import type { Tone } from './tones';
 import { useBottomOffset } from './useBottomClearance';
 import { useSheetAnimation } from './useSheetAnimation';
@@ -93,13 +94,7 @@ export function BottomSheet({
                       </View>
                     </View>
                   </GestureDetector>
-                  <ScrollView
-                    alwaysBounceVertical={false}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerClassName="gap-3 px-4"
-                  >
-                    {children}
-                  </ScrollView>
+                  <SheetScrollView>{children}</SheetScrollView>
                   {footer ? <View className="gap-2.5 px-4 pt-4">{footer}</View> : null}
                 </View>
               </Animated.View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
+import { runWithoutNestedModals } from './nestedModals';
 import { useShowToast } from './Toast';
 
 interface DeleteButtonProps extends PropsWithChildren {
@@ -28,7 +29,7 @@ export function DeleteButton({
     setIsConfirming(false);
     onBeforeDelete();
     try {
-      await onDelete();
+      await runWithoutNestedModals(onDelete);
       showToast({ message: texts.done });
     } catch {
       showToast({ message: texts.failed, tone: 'danger' });

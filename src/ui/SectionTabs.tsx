@@ -17,7 +17,7 @@ export function SectionTabs<Value>({
       aria-label={label}
       className={`overflow-hidden rounded-sheet bg-card ${className}`}
     >
-      <ScrollView
+      <ScrollView keyboardShouldPersistTaps="handled"
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}

@@ -9,6 +9,8 @@ import {
 } from 'react';
 import { Modal, type ModalProps } from 'react-native';
 
+import { registerNestedModal, useAreNestedModalsSuspended } from './nestedModals';
+
 const SetNestedModalCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /** iOS keeps a modal's content mounted until the native dismissal has completed. */
@@ -16,8 +18,13 @@ function ParentModalRegistration(): null {
   const setNestedModalCount = use(SetNestedModalCountContext);
 
   useEffect(() => {
-    setNestedModalCount?.((count) => count + 1);
-    return () => setNestedModalCount?.((count) => count - 1);
+    if (!setNestedModalCount) return;
+    const unregisterModal = registerNestedModal();
+    setNestedModalCount((count) => count + 1);
+    return () => {
+      unregisterModal();
+      setNestedModalCount((count) => count - 1);
+    };
   }, [setNestedModalCount]);
 
   return null;
@@ -30,12 +37,14 @@ function ParentModalRegistration(): null {
  */
 export function SheetModal({ visible, children, ...props }: ModalProps): ReactElement {
   const [nestedModalCount, setNestedModalCount] = useState(0);
+  const isNested = use(SetNestedModalCountContext) !== null;
+  const isSuspended = useAreNestedModalsSuspended() && isNested;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={visible || nestedModalCount > 0}
+      visible={(visible && !isSuspended) || nestedModalCount > 0}
       {...props}
     >
       <ParentModalRegistration />

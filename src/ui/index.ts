@@ -44,4 +44,5 @@ export { useDiscardGuard } from './useDiscardGuard';
 export { useGoBack } from './useGoBack';
 export { useIsAppVisible } from './useIsAppVisible';
 export { useRefreshControl } from './useRefreshControl';
+export { useSystemBack } from './useSystemBack';
 export { ZoomableView } from './ZoomableView';

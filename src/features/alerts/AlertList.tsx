@@ -48,7 +48,7 @@ export function AlertList({
   }
 
   return (
-    <SectionList
+    <SectionList keyboardShouldPersistTaps="handled"
       sections={Object.entries(groupBy(alerts, formatDay)).map(([key, data]) => ({
         key,
         data: sortBargains(data),

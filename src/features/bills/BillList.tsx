@@ -90,7 +90,7 @@ export function BillList({ homeId, bills, header, onRefresh }: BillListProps): R
   const items = useMemo(() => buildItems(bills), [bills]);
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <FlashList
+    <FlashList keyboardShouldPersistTaps="handled"
       data={items}
       keyExtractor={({ bill }) => bill.id}
       getItemType={({ isFirstOfYear }) => (isFirstOfYear ? 'rowWithHeading' : 'row')}

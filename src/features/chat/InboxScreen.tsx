@@ -32,7 +32,7 @@ export function InboxScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (hasChats) {
       return (
-        <FlashList
+        <FlashList keyboardShouldPersistTaps="handled"
           data={chats}
           keyExtractor={({ id }) => id}
           renderItem={renderChat}

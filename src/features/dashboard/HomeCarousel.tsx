@@ -33,7 +33,7 @@ export function HomeCarousel({ homes, selectedIndex, onSelect }: HomeCarouselPro
   }
 
   return (
-    <ScrollView
+    <ScrollView keyboardShouldPersistTaps="handled"
       ref={scrollViewRef}
       testID="home-carousel"
       horizontal

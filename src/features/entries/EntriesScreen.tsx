@@ -66,7 +66,7 @@ export function EntriesScreen({ home }: { home: Home }): ReactElement {
   }
   return (
     <Page {...pageProps} scroll={false} padded={false}>
-      <FlashList
+      <FlashList keyboardShouldPersistTaps="handled"
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

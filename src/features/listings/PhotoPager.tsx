@@ -24,7 +24,7 @@ export function PhotoPager({
   renderPhoto,
 }: PhotoPagerProps): ReactElement {
   return (
-    <FlatList
+    <FlatList keyboardShouldPersistTaps="handled"
       horizontal
       pagingEnabled
       data={photos}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCurrentCity } from '@/features/searchFilters';
 import { SellerListings } from '@/features/selling';
-import { SearchField, Text } from '@/ui';
+import { SearchField, Text, useSystemBack } from '@/ui';
 
 import { ModeSwitch } from './ModeSwitch';
 import { PlaceSuggestions } from './PlaceSuggestions';
@@ -27,6 +27,7 @@ export function MarketScreen(): ReactElement {
   const isSuggesting = isBuying && query.trim() !== '';
   const isMapVisible = isBuying && view === 'map' && city !== undefined;
   useSyncCurrentCity(filters);
+  useSystemBack(isSuggesting, closeSuggestions);
 
   function closeSuggestions(): void {
     setQuery('');

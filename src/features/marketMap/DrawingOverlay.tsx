@@ -1,7 +1,6 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -9,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ScreenPoint } from '@/features/map';
 import { useTheme } from '@/theme';
+import { useSystemBack } from '@/ui';
 
 /** In points. Closer touch samples are dropped. */
 const MIN_SAMPLE_DISTANCE = 5;
@@ -49,15 +49,7 @@ export function DrawingOverlay({ onStrokeEnd, onCancel }: DrawingOverlayProps): 
       stroke.set([]);
     });
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onCancel();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onCancel]),
-  );
+  useSystemBack(true, onCancel);
 
   return (
     <GestureDetector gesture={drawGesture}>

@@ -7,7 +7,7 @@ import type { CityResponse, ListingPin, ZoneResponse, SearchFilters } from '@/ap
 import { CityMap, useOfflineMap, type ScreenPoint, type ViewSize } from '@/features/map';
 import { useIsOnline } from '@/offline';
 import type { LngLat, MapMarker } from '@/platform';
-import { useBottomClearance } from '@/ui';
+import { useBottomClearance, useSystemBack } from '@/ui';
 
 import { AreaDrawing } from './AreaDrawing';
 import { MapMessage } from './MapMessage';
@@ -70,6 +70,7 @@ export function MarketMap({
   const selectedPin = pins.find(({ id }) => id === selectedPinId);
   const failedQueries = [zonesQuery, pinsQuery].filter((query) => query.isUnavailable);
   const filtersWithoutLocation = omit(filters, 'drawnArea', 'street', 'zoneIds');
+  useSystemBack(mode === 'browsing' && selectedPin !== undefined, () => setSelectedPinId(undefined));
 
   function handlePinPress({ id, bounds: { west, south, east, north } }: ListingPin): void {
     const isSinglePoint = west === east && south === north;

@@ -41,7 +41,7 @@ export function SchedulePage({
       scroll={false}
       padded={false}
     >
-      <FlashList
+      <FlashList keyboardShouldPersistTaps="handled"
         data={rows}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         keyExtractor={({ key }) => key}

@@ -104,7 +104,7 @@ export function SellerListings(): ReactElement {
   }
 
   return (
-    <ScrollView refreshControl={refreshControl} contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={{ flexGrow: 1 }}>
       <View className="grow gap-3 px-4 pt-1" style={{ paddingBottom }}>
         {renderContent()}
       </View>

@@ -14,8 +14,7 @@ import {
   Notice,
   Page,
   StepBar,
-  useShowToast,
-} from '@/ui';
+  useShowToast, useSystemBack } from '@/ui';
 
 import { splitIntoGroups } from './crypto/keys';
 import { generateRecoveryCode } from './crypto/recoveryCode';
@@ -35,6 +34,7 @@ interface StepProps {
 export function RecoveryCodeSetup({ onSaved }: { onSaved?: () => void }): ReactElement {
   const [code] = useState(generateRecoveryCode);
   const [isConfirming, setIsConfirming] = useState(false);
+  useSystemBack(isConfirming, () => setIsConfirming(false));
   return isConfirming ? (
     <ConfirmCodeStep code={code} onComplete={() => onSaved?.()} />
   ) : (

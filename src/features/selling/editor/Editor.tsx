@@ -13,8 +13,7 @@ import {
   StepBar,
   useDiscardGuard,
   useGoBack,
-  useShowToast,
-} from '@/ui';
+  useShowToast, useSystemBack } from '@/ui';
 
 import { getSaleHref } from '../hrefs';
 import type { SaleProps } from '../SaleCard';
@@ -54,6 +53,9 @@ export function Editor({ home, listing }: SaleProps): ReactElement {
   const stepIndex = STEPS.indexOf(step);
   const previousStep = isReviewing ? undefined : STEPS[stepIndex - 1];
   const nextStep = isReviewing ? 'preview' : (STEPS[stepIndex + 1] ?? 'preview');
+  useSystemBack(previousStep !== undefined, () => {
+    if (previousStep && !isRunning) setStep(previousStep);
+  });
 
   function showInvalidStep(errors: FieldErrors<ListingValues>): void {
     setStep(STEPS.find((other) => STEP_FIELDS[other].some((name) => errors[name])) ?? step);

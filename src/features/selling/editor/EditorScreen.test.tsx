@@ -11,6 +11,7 @@ import {
   renderScreen,
 } from '@test/index';
 import { buildSellerListing, createSellerServer } from '@test/sellerRoutes';
+import { mockSystemBack } from '@test/systemBack';
 
 import { EditorScreen } from './EditorScreen';
 
@@ -36,10 +37,21 @@ async function openWithText(text) {
   return view;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test("a new draft starts with the home's cover", async () => {
   await openEditor({ homeFields: { coverPhotoUrl: '/cover' } });
 
   expect(screen.getByText('1 of 20 photos')).toBeOnTheScreen();
+});
+
+test("Android's back button returns to the previous step", async () => {
+  const pressBack = mockSystemBack();
+  await openWithText('Bright flat.');
+
+  pressBack();
+
+  expect(screen.getByText('0 of 20 photos')).toBeOnTheScreen();
 });
 
 test('a failed upload succeeds on retry', async () => {
