@@ -20,7 +20,10 @@ const MISSING_PROPERTIES = [
   { object: 'Map', property: 'groupBy' },
   { object: 'Object', property: 'groupBy' },
   { object: 'crypto', allowProperties: ['getRandomValues'] },
-  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'] },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'],
+  },
 ];
 const MISSING_GLOBALS = ['Buffer', 'document', 'FinalizationRegistry', 'Iterator', 'localStorage'];
 /** React Native ignores these, or NativeWind remounts a view that gains one after its first render. */

@@ -17,7 +17,8 @@ export function SectionTabs<Value>({
       aria-label={label}
       className={`overflow-hidden rounded-sheet bg-card ${className}`}
     >
-      <ScrollView keyboardShouldPersistTaps="handled"
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}

@@ -48,7 +48,8 @@ export function AlertList({
   }
 
   return (
-    <SectionList keyboardShouldPersistTaps="handled"
+    <SectionList
+      keyboardShouldPersistTaps="handled"
       sections={Object.entries(groupBy(alerts, formatDay)).map(([key, data]) => ({
         key,
         data: sortBargains(data),

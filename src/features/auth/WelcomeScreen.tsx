@@ -75,7 +75,11 @@ export function WelcomeScreen(): ReactElement {
     <View className="flex-1 bg-brand-navy">
       {isFocused && <StatusBar style="dark" />}
       <WelcomeBackdrop />
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top }}
+      >
         <ZonePricePills />
         <View className="gap-3 px-6" style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
           <TextScrim />

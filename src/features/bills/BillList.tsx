@@ -90,7 +90,8 @@ export function BillList({ homeId, bills, header, onRefresh }: BillListProps): R
   const items = useMemo(() => buildItems(bills), [bills]);
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <FlashList keyboardShouldPersistTaps="handled"
+    <FlashList
+      keyboardShouldPersistTaps="handled"
       data={items}
       keyExtractor={({ bill }) => bill.id}
       getItemType={({ isFirstOfYear }) => (isFirstOfYear ? 'rowWithHeading' : 'row')}

@@ -32,7 +32,8 @@ export function InboxScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (hasChats) {
       return (
-        <FlashList keyboardShouldPersistTaps="handled"
+        <FlashList
+          keyboardShouldPersistTaps="handled"
           data={chats}
           keyExtractor={({ id }) => id}
           renderItem={renderChat}

@@ -102,7 +102,10 @@ export function MessageHistory({ chat, outbox }: MessageHistoryProps): ReactElem
     }
     if (!data && !error) return <MessagesSkeleton />;
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1, padding: 16 }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, padding: 16 }}
+      >
         {renderPlaceholder()}
       </ScrollView>
     );

@@ -33,7 +33,8 @@ export function HomeCarousel({ homes, selectedIndex, onSelect }: HomeCarouselPro
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled"
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
       ref={scrollViewRef}
       testID="home-carousel"
       horizontal

@@ -66,7 +66,8 @@ export function EntriesScreen({ home }: { home: Home }): ReactElement {
   }
   return (
     <Page {...pageProps} scroll={false} padded={false}>
-      <FlashList keyboardShouldPersistTaps="handled"
+      <FlashList
+        keyboardShouldPersistTaps="handled"
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

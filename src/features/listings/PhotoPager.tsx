@@ -24,7 +24,8 @@ export function PhotoPager({
   renderPhoto,
 }: PhotoPagerProps): ReactElement {
   return (
-    <FlatList keyboardShouldPersistTaps="handled"
+    <FlatList
+      keyboardShouldPersistTaps="handled"
       horizontal
       pagingEnabled
       data={photos}

@@ -31,7 +31,11 @@ export function LockLayout({
   return (
     <GradientPanel className="flex-1">
       <StatusBar style="light" />
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         <View className="grow items-center px-6" style={{ paddingTop: TOP_PADDING, paddingBottom }}>
           <Wordmark size={28} />
           <View className="grow items-center justify-center gap-2 self-stretch py-6">

@@ -70,7 +70,9 @@ export function MarketMap({
   const selectedPin = pins.find(({ id }) => id === selectedPinId);
   const failedQueries = [zonesQuery, pinsQuery].filter((query) => query.isUnavailable);
   const filtersWithoutLocation = omit(filters, 'drawnArea', 'street', 'zoneIds');
-  useSystemBack(mode === 'browsing' && selectedPin !== undefined, () => setSelectedPinId(undefined));
+  useSystemBack(mode === 'browsing' && selectedPin !== undefined, () =>
+    setSelectedPinId(undefined),
+  );
 
   function handlePinPress({ id, bounds: { west, south, east, north } }: ListingPin): void {
     const isSinglePoint = west === east && south === north;

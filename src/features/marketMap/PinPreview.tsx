@@ -59,7 +59,8 @@ export function PinPreview({ pin, filters, onClose }: PinPreviewProps): ReactEle
 
   const cardWidth = width - 2 * GUTTER - (listings.length > 1 ? NEXT_CARD_WIDTH : 0);
   return (
-    <FlatList keyboardShouldPersistTaps="handled"
+    <FlatList
+      keyboardShouldPersistTaps="handled"
       horizontal
       data={listings}
       renderItem={({ item }) => (

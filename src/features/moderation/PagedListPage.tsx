@@ -32,7 +32,8 @@ export function PagedListPage<Item extends { id: string | number }>({
 
   return (
     <Page title={title} parentHref="/moderation" scroll={false} padded={false}>
-      <FlatList keyboardShouldPersistTaps="handled"
+      <FlatList
+        keyboardShouldPersistTaps="handled"
         data={items}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => renderItem(item)}

@@ -41,7 +41,8 @@ export function SchedulePage({
       scroll={false}
       padded={false}
     >
-      <FlashList keyboardShouldPersistTaps="handled"
+      <FlashList
+        keyboardShouldPersistTaps="handled"
         data={rows}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         keyExtractor={({ key }) => key}

@@ -104,7 +104,11 @@ export function SellerListings(): ReactElement {
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
       <View className="grow gap-3 px-4 pt-1" style={{ paddingBottom }}>
         {renderContent()}
       </View>

@@ -19,7 +19,11 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactElem
   return (
     <ThemeProvider preference="system">
       <SplashGate>
-        <ScrollView keyboardShouldPersistTaps="handled" className="bg-page" contentContainerClassName="grow px-4 py-16">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          className="bg-page"
+          contentContainerClassName="grow px-4 py-16"
+        >
           <ErrorView icon="warning-outline" message={t(`failure.${cause}`)} onRetry={onRetry} />
         </ScrollView>
       </SplashGate>

@@ -14,7 +14,9 @@ import {
   Notice,
   Page,
   StepBar,
-  useShowToast, useSystemBack } from '@/ui';
+  useShowToast,
+  useSystemBack,
+} from '@/ui';
 
 import { splitIntoGroups } from './crypto/keys';
 import { generateRecoveryCode } from './crypto/recoveryCode';

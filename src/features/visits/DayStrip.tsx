@@ -49,7 +49,12 @@ export function DayStrip({
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" horizontal showsHorizontalScrollIndicator={false} className="-mx-4">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+    >
       <View role="radiogroup" aria-label={t('sheet.day')} className="flex-row gap-2 px-4">
         {dates.map(renderDay)}
       </View>

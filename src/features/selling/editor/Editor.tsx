@@ -13,7 +13,9 @@ import {
   StepBar,
   useDiscardGuard,
   useGoBack,
-  useShowToast, useSystemBack } from '@/ui';
+  useShowToast,
+  useSystemBack,
+} from '@/ui';
 
 import { getSaleHref } from '../hrefs';
 import type { SaleProps } from '../SaleCard';

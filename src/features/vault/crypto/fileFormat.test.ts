@@ -33,13 +33,16 @@ test('a file of two chunks has the version 1 layout', async () => {
   expect(digest).toBe(vector.twoChunkCiphertextSha256);
 });
 
-test.each([1, CHUNK_BYTES, CHUNK_BYTES + 1, 3 * CHUNK_BYTES + 2])('%i bytes survive a round trip', async (byteCount) => {
-  const plaintext = randomBytes(byteCount).toString('base64');
+test.each([1, CHUNK_BYTES, CHUNK_BYTES + 1, 3 * CHUNK_BYTES + 2])(
+  '%i bytes survive a round trip',
+  async (byteCount) => {
+    const plaintext = randomBytes(byteCount).toString('base64');
 
-  const ciphertext = await encryptFile(nodeCipher, plaintext, FILE_KEY);
+    const ciphertext = await encryptFile(nodeCipher, plaintext, FILE_KEY);
 
-  expect(await decryptFile(nodeCipher, ciphertext, FILE_KEY)).toBe(plaintext);
-});
+    expect(await decryptFile(nodeCipher, ciphertext, FILE_KEY)).toBe(plaintext);
+  },
+);
 
 test('a change to any byte is detected', async () => {
   for (const index of toByteArray(vector.ciphertext).keys()) {
