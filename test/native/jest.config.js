@@ -2,7 +2,7 @@ const path = require('node:path');
 
 const appConfig = require('../../jest.config');
 
-const rootDir = path.join(__dirname, '../..');
+const rootDir = path.dirname(require.resolve('../../jest.config'));
 const { testTimeout, ...appProject } = appConfig;
 
 module.exports = {
