@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import select
 
 from soglia.accounts.models import User
 from soglia.chats.messages import append_event_message
@@ -47,10 +47,8 @@ def _lock_thread_home(thread_id: UUID) -> None:
 
 def lock_user_homes(user_id: UUID) -> None:
     """Lock the homes that `user_id` owns or has a thread about. Call before locking threads."""
-    home_ids = union(
-        select(Home.id).filter_by(owner_id=user_id),
-        select(Listing.home_id).join(ChatThread).where(ChatThread.buyer_id == user_id),
-    )
+    listed_home_ids = select(Listing.home_id).join(ChatThread).where(ChatThread.buyer_id == user_id)
+    home_ids = select(Home.id).filter_by(owner_id=user_id).union(listed_home_ids)
     db.session.execute(
         select(Home.id).where(Home.id.in_(home_ids)).order_by(Home.id).with_for_update()
     )
