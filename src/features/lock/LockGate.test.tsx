@@ -208,6 +208,17 @@ describe('after an unlock', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Boiler');
   });
 
+  test('signing out from the lock over an open sheet ends the session', async () => {
+    await pressButton('Sheet');
+    await changeAppState('background', 'active');
+    await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+    await advanceTime(100);
+
+    await pressButton('Sign out on this phone');
+
+    expect(screen.queryByText('Soglia is locked')).toBeNull();
+  });
+
   test('a toast is neither shown nor announced while locked', async () => {
     await pressButton('Toast');
     await changeAppState('background', 'active');
