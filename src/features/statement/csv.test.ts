@@ -2,12 +2,13 @@ import { parse } from 'papaparse';
 
 import { createFormatter } from '@/format';
 import { buildEntry } from '@test/entryFixtures';
+import { buildHome } from '@test/homeFixtures';
 
 import { buildCsv } from './csv';
 import { listEntryLines } from './lines';
 
 function exportEntry(fields) {
-  return buildCsv(listEntryLines(buildEntry(fields), 2026), createFormatter('en'));
+  return buildCsv(listEntryLines(buildEntry(fields), 2026, buildHome()), createFormatter('en'));
 }
 
 function readDescription(label) {
