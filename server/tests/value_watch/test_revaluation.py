@@ -1,7 +1,10 @@
+from unittest.mock import Mock
+from uuid import UUID
+
 import pytest
 
 from soglia.core.jobs import celery
-from soglia.value_watch import service
+from soglia.value_watch import repricing, service
 from tests.support.city_files import ZONE_WEST_LONGITUDES
 from tests.support.homes import FIUMICINO, create_home, list_valuations
 from tests.support.value_watch import IN_ZONE_B1, list_alerts, revalue_homes
@@ -97,7 +100,7 @@ def test_home_outside_every_zone_is_unchanged(app, client):
 
 @pytest.mark.usefixtures("home")
 def test_every_batch_is_processed(app, client, import_prices, monkeypatch):
-    monkeypatch.setattr(service, "BATCH_SIZE", 2)
+    monkeypatch.setattr(service, "BATCH_SIZE", 1)
     for _ in range(4):
         create_home(client, **IN_ZONE_B1)
     import_prices("2026-1", B1=4100)
@@ -105,6 +108,28 @@ def test_every_batch_is_processed(app, client, import_prices, monkeypatch):
     revalue_homes(app)
 
     assert len(list_alerts(client)) == 5
+
+
+def test_homes_at_the_limits_of_each_partition_are_repriced_once(app, client, import_prices):
+    import_prices("2025-2", B1=4000)
+    for first_id in range(0, 2**128, 2**126):
+        for home_id in (first_id, first_id + 2**126 - 1):
+            create_home(client, id=str(UUID(int=home_id)), **IN_ZONE_B1)
+    import_prices("2026-1", B1=4100)
+
+    output = revalue_homes(app)
+
+    assert "valuations written: 8; alerts raised: 8" in output
+    assert len({alert["payload"]["homeId"] for alert in list_alerts(client)}) == 8
+
+
+@pytest.mark.usefixtures("home")
+def test_failure_in_a_partition_fails_the_check(app, import_prices, monkeypatch):
+    import_prices("2026-1", B1=4100)
+    monkeypatch.setattr(repricing, "reprice_homes", Mock(side_effect=ConnectionError))
+
+    with pytest.raises(ConnectionError):
+        revalue_homes(app)
 
 
 @pytest.mark.usefixtures("home")

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
 
 from soglia.core.database import db
 from soglia.core.realtime import invalidate_user_caches
@@ -59,9 +59,13 @@ def copy_zones_and_estimates(home_ids: Sequence[UUID]) -> None:
     db.session.execute(
         update(Listing)
         .where(
-            IS_OPEN, Listing.home_id == Home.id, Home.id.in_(home_ids), Home.zone_id.is_not(None)
+            IS_OPEN,
+            Listing.home_id == any_(literal(home_ids, ARRAY(Uuid))),
+            Listing.home_id == Home.id,
+            Home.zone_id.is_not(None),
         )
         .values(zone_id=Home.zone_id, estimate_eur=latest_value)
+        .execution_options(synchronize_session=False)
     )
 
 

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from decimal import Decimal
 from importlib.resources import files
+from secrets import token_hex
 from uuid import UUID
 
 from sqlalchemy import Select, select, text, true, tuple_
@@ -16,6 +17,7 @@ from soglia.homes.models import IS_UNSOLD, Home, Valuation
 from soglia.valuation.estimate import RANGE_STEP_EUROS
 
 ALERT_THRESHOLD = Decimal("0.02")
+ID_PREFIX_BYTES = 3
 
 _REPRICING_STATEMENT = text((files("soglia.value_watch") / "repricing.sql").read_text("utf-8"))
 
@@ -46,6 +48,7 @@ def reprice_homes(home_ids: Sequence[UUID]) -> tuple[int, int]:
         "home_ids": home_ids,
         "first_home_id": home_ids[0],
         "last_home_id": home_ids[-1],
+        "id_prefix": token_hex(ID_PREFIX_BYTES),
         "alert_threshold": ALERT_THRESHOLD,
         "range_step": RANGE_STEP_EUROS,
         "current_date": get_current_date(),

@@ -52,6 +52,8 @@ confirmed_valuations AS (
 changed AS (
     SELECT
         priced.*,
+        -- A shared prefix puts the batch's ids on adjacent pages of the primary key indexes.
+        CAST(overlay(CAST(gen_random_uuid() AS text) PLACING :id_prefix FROM 1) AS uuid) AS new_id,
         baseline.value AS baseline_value,
         baseline.zone_eur_m2 AS baseline_zone_eur_m2,
         baseline.semester AS baseline_semester,
@@ -73,7 +75,7 @@ new_valuations AS (
         appraisal_id, asking_price, asking_price_low, asking_price_high
     )
     SELECT
-        gen_random_uuid(), home_id, value, low, high, factors, factor_product, source, :current_date,
+        new_id, home_id, value, low, high, factors, factor_product, source, :current_date,
         area_m2, zone_eur_m2, semester, model_version, false, raises_alert,
         appraisal_id, asking_price, asking_price_low, asking_price_high
     FROM changed
@@ -83,7 +85,7 @@ new_valuations AS (
 new_alerts AS (
     INSERT INTO alerts (id, user_id, home_id, kind, read, created_at, payload)
     SELECT
-        gen_random_uuid(), owner_id, home_id, 'value', false, :current_time,
+        new_id, owner_id, home_id, 'value', false, :current_time,
         jsonb_build_object(
             'home_id', home_id,
             'address', address,

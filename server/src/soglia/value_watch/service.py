@@ -1,9 +1,12 @@
 """The daily check. Each batch is one transaction, so an interrupted run resumes when repeated."""
 
 from collections.abc import Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from contextvars import copy_context
 from dataclasses import dataclass
 from uuid import UUID
 
+from flask import current_app
 from sqlalchemy import Select
 
 from soglia.core.database import commit_transaction, db
@@ -11,7 +14,11 @@ from soglia.homes.models import Home
 from soglia.listings.home_sync import copy_zones_and_estimates
 from soglia.value_watch import first_estimates, repricing, zone_assignment
 
-BATCH_SIZE = 5000
+BATCH_SIZE = 2000
+PARTITION_COUNT = 4
+"""The number of id ranges that are repriced at once, each on its own database connection."""
+
+_UUID_COUNT = 2**128
 
 
 @dataclass
@@ -27,11 +34,26 @@ def revalue_homes() -> RevaluationSummary:
         summary.zone_assignment_count += zone_assignment.assign_zones(home_ids)
     for home_ids in _lock_batches(first_estimates.select_homes_awaiting_estimate()):
         summary.valuation_count += first_estimates.record_first_estimates(home_ids)
-    for home_ids in _lock_batches(repricing.select_homes_with_stale_price()):
-        valuation_count, alert_count = repricing.reprice_homes(home_ids)
-        summary.valuation_count += valuation_count
-        summary.alert_count += alert_count
+    with ThreadPoolExecutor(PARTITION_COUNT) as executor:
+        futures = [
+            executor.submit(copy_context().run, _reprice_partition, index)
+            for index in range(PARTITION_COUNT)
+        ]
+    for future in futures:
+        for valuation_count, alert_count in future.result():
+            summary.valuation_count += valuation_count
+            summary.alert_count += alert_count
     return summary
+
+
+def _reprice_partition(index: int) -> list[tuple[int, int]]:
+    """Return each batch's counts. Home ids are random, so equal ranges have equal shares."""
+    first_id = UUID(int=_UUID_COUNT * index // PARTITION_COUNT)
+    last_id = UUID(int=_UUID_COUNT * (index + 1) // PARTITION_COUNT - 1)
+    candidates = repricing.select_homes_with_stale_price().where(Home.id.between(first_id, last_id))
+    # Each application context has its own session.
+    with current_app.app_context():
+        return [repricing.reprice_homes(home_ids) for home_ids in _lock_batches(candidates)]
 
 
 def _lock_batches(candidates: Select[UUID]) -> Iterator[Sequence[UUID]]:
