@@ -2471,25 +2471,6 @@ export type RenovationRequest = {
   rooms: number;
   works: RenovationWork[];
 };
-export type ValueAlertPayload = {
-  address: string;
-  homeId: string;
-  previousSemester: string;
-  previousValue: number;
-  previousZoneEurM2: number;
-  semester: string;
-  value: number;
-  zoneEurM2: number;
-  zoneName: string;
-};
-export type ValueAlert = {
-  createdAt: string;
-  id: string;
-  kind: "value";
-  payload: ValueAlertPayload;
-  read: boolean;
-  userId: string;
-};
 export type BargainReason =
   "needs_renovation" | "basement" | "ground_floor" | "high_floor_without_lift";
 export type Condition = "to_renovate" | "good" | "renovated" | "new";
@@ -2620,8 +2601,43 @@ export type DecisionAlert = {
   read: boolean;
   userId: string;
 };
+export type ValueAlertPayload = {
+  address: string;
+  homeId: string;
+  previousSemester: string;
+  previousValue: number;
+  previousZoneEurM2: number;
+  semester: string;
+  value: number;
+  zoneEurM2: number;
+  zoneName: string;
+};
+export type ValueAlert = {
+  createdAt: string;
+  id: string;
+  kind: "value";
+  payload: ValueAlertPayload;
+  read: boolean;
+  userId: string;
+};
 export type AlertPage = {
-  items: (ValueAlert | ListingAlert | DecisionAlert)[];
+  items: (
+    | ({
+        kind: "bargain";
+      } & ListingAlert)
+    | ({
+        kind: "decision";
+      } & DecisionAlert)
+    | ({
+        kind: "favourite";
+      } & ListingAlert)
+    | ({
+        kind: "search";
+      } & ListingAlert)
+    | ({
+        kind: "value";
+      } & ValueAlert)
+  )[];
   nextCursor: string | null;
   unreadCount: number;
 };

@@ -219,9 +219,43 @@ def upgrade() -> None:
         "homes", sa.Column("is_sold_by_deed", sa.Boolean(), server_default="false", nullable=False)
     )
     op.add_column("listings", sa.Column("sale_thread_id", sa.Uuid(), nullable=True))
+    op.create_index(
+        "ix_passport_submissions_queue",
+        "passport_submissions",
+        ["submitted_at"],
+        unique=False,
+        postgresql_where=sa.text("decided_at IS NULL"),
+    )
+    op.create_index(
+        "ix_reports_queue",
+        "reports",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("decided_at IS NULL"),
+    )
+    op.create_index(
+        "ix_users_suspensions",
+        "users",
+        ["suspended_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_users_suspensions",
+        table_name="users",
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_reports_queue", table_name="reports", postgresql_where=sa.text("decided_at IS NULL")
+    )
+    op.drop_index(
+        "ix_passport_submissions_queue",
+        table_name="passport_submissions",
+        postgresql_where=sa.text("decided_at IS NULL"),
+    )
     op.drop_column("listings", "sale_thread_id")
     op.drop_column("homes", "is_sold_by_deed")
     op.drop_column("homes", "sold_price_eur")

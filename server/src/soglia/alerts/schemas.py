@@ -1,8 +1,10 @@
 """Response bodies of alerts."""
 
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
+
+from pydantic import Field
 
 from soglia.alerts.decision_codes import DecisionReason, ModerationAction
 from soglia.alerts.models import AlertKind
@@ -77,8 +79,7 @@ class DecisionAlert(_AlertFields):
     payload: DecisionAlertPayload
 
 
-AlertResponse = ValueAlert | ListingAlert | DecisionAlert
-"""Discriminated by `kind`."""
+AlertResponse = Annotated[ValueAlert | ListingAlert | DecisionAlert, Field(discriminator="kind")]
 
 
 class AlertPage(PageResponse[AlertResponse]):

@@ -83,7 +83,7 @@ def _build_alert_response(alert: Alert, bargain_rank: int | None) -> AlertRespon
     if alert.listing is None:
         return ValueAlert.model_validate(alert)
     return ListingAlert(
-        **dict(StoredListingAlert.model_validate(alert)),
+        **vars(StoredListingAlert.model_validate(alert)),
         listing=build_followed_listing(alert.listing),
         bargain_rank=bargain_rank,
     )

@@ -33,7 +33,7 @@ def build_home_responses(homes: Sequence[Home]) -> list[HomeResponse]:
 def _serialize_home(home: Home, zone_prices: ZonePrices) -> HomeResponse:
     valuation = home.valuation
     return HomeResponse(
-        **dict(StoredHomeFields.model_validate(home)),
+        **vars(StoredHomeFields.model_validate(home)),
         no_valuation_reason=_get_no_valuation_reason(home),
         value_year_ago=compute_value_year_ago(valuation, zone_prices) if valuation else None,
         value_history=build_value_history(home.current_valuations, zone_prices),

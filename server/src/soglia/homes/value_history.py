@@ -1,5 +1,6 @@
 """A home's value over time. Only zone prices move the series; edits rescale all of it."""
 
+import datetime
 from collections.abc import Mapping, Sequence
 from decimal import Decimal
 from itertools import takewhile
@@ -27,32 +28,37 @@ def build_value_history(
     latest = valuations[-1]
     recorded = list(takewhile(lambda item: item.factors == latest.factors, reversed(valuations)))
     recorded.reverse()
-    first = recorded[0]
-
-    points = [
-        ValueHistoryPoint(
-            date=get_semester_end(semester), value=_scale_value(first, price), is_reconstructed=True
-        )
-        for semester, price in sorted(zone_prices.items())
-        # OMI publishes months late, so a newer semester can end before `first.date`.
-        if semester <= first.semester and get_semester_end(semester) < first.date
-    ]
-    last_value_by_date = {valuation.date: valuation.value for valuation in recorded}
-    points += [
-        ValueHistoryPoint(date=date, value=value, is_reconstructed=False)
-        for date, value in last_value_by_date.items()
-    ]
-
     end_date = get_semester_end(latest.semester)
     start_date = end_date.replace(year=end_date.year - HISTORY_YEARS)
-    return [point for point in points if point.date >= start_date]
+
+    last_value_by_date = {valuation.date: valuation.value for valuation in recorded}
+    return _reconstruct_points(recorded[0], zone_prices, start_date) + [
+        ValueHistoryPoint(date=date, value=value, is_reconstructed=False)
+        for date, value in last_value_by_date.items()
+        if date >= start_date
+    ]
 
 
 def compute_value_year_ago(valuation: Valuation, zone_prices: ZonePrices) -> Decimal | None:
     """Return `None` if the zone has no quotation for the same semester a year earlier."""
     price = zone_prices.get(subtract_one_year(valuation.semester))
-    return None if price is None else _scale_value(valuation, price)
+    return None if price is None else _scale_value(valuation.value, valuation.zone_eur_m2, price)
 
 
-def _scale_value(valuation: Valuation, zone_eur_m2: Decimal) -> Decimal:
-    return round_to_euro(valuation.value * zone_eur_m2 / valuation.zone_eur_m2)
+def _reconstruct_points(
+    first: Valuation, zone_prices: ZonePrices, start_date: datetime.date
+) -> list[ValueHistoryPoint]:
+    value, zone_eur_m2, first_date = first.value, first.zone_eur_m2, first.date
+    # OMI publishes months late, so a newer semester can end before `first.date`.
+    max_date = get_semester_end(first.semester)
+    return [
+        ValueHistoryPoint(
+            date=date, value=_scale_value(value, zone_eur_m2, price), is_reconstructed=True
+        )
+        for semester, price in sorted(zone_prices.items())
+        if start_date <= (date := get_semester_end(semester)) <= max_date and date < first_date
+    ]
+
+
+def _scale_value(value: Decimal, from_eur_m2: Decimal, to_eur_m2: Decimal) -> Decimal:
+    return round_to_euro(value * to_eur_m2 / from_eur_m2)

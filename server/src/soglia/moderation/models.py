@@ -72,6 +72,13 @@ Index(
     unique=True,
     postgresql_where=IS_UNDECIDED,
 )
+Index("ix_reports_queue", Report.created_at, postgresql_where=IS_UNDECIDED)
+Index(
+    "ix_users_suspensions",
+    User.suspended_at,
+    User.id,
+    postgresql_where=User.suspended_at.is_not(None),
+)
 
 
 class AuditEntry(Base):

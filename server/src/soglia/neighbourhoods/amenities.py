@@ -62,8 +62,7 @@ def _build_category_report(
 ) -> AmenityCategoryReport:
     if index is None:
         return AmenityCategoryReport(category=category, nearby_count=None, places=[])
+    search = index.find_places(lat, lng, WALKING_RADIUS_M, MAX_PLACES_PER_CATEGORY)
     return AmenityCategoryReport(
-        category=category,
-        nearby_count=index.count_places(lat, lng, WALKING_RADIUS_M),
-        places=index.find_places(lat, lng, WALKING_RADIUS_M, MAX_PLACES_PER_CATEGORY),
+        category=category, nearby_count=search.nearby_count, places=search.places
     )

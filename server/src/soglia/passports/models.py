@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from soglia.accounts.models import User
@@ -57,3 +57,10 @@ class PassportSubmission(Base):
     def image_kinds(self) -> list[ImageKind]:
         has_back = self.document_type is not IdentityDocumentType.PASSPORT
         return [kind for kind in ImageKind if has_back or kind is not ImageKind.BACK]
+
+
+Index(
+    "ix_passport_submissions_queue",
+    PassportSubmission.submitted_at,
+    postgresql_where=PassportSubmission.decided_at.is_(None),
+)

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from sqlalchemy import select
 
 from soglia.cities.models import City
@@ -26,6 +27,14 @@ class Place:
     lat: float
     lng: float
     distance_m: int
+
+
+@dataclass(frozen=True)
+class PlaceSearch:
+    """`nearby_count` is the number of places within the radius, whatever the limit."""
+
+    nearby_count: int
+    places: list[Place]
 
 
 @dataclass(frozen=True)
@@ -55,30 +64,33 @@ class PlaceIndex:
 
     def count_places(self, lat: float, lng: float, radius_m: float) -> int:
         indexes = self._tree.query(self._project(lat, lng), predicate="dwithin", distance=radius_m)
-        return len({self._place_keys[index] for index in indexes})
+        return self._count_distinct_places(indexes)
 
-    def find_places(self, lat: float, lng: float, radius_m: float, limit: int) -> list[Place]:
+    def find_places(self, lat: float, lng: float, radius_m: float, limit: int) -> PlaceSearch:
         """Return up to `limit` places within `radius_m`, nearest first, or else the nearest one."""
         origin = self._project(lat, lng)
         indexes = self._tree.query(origin, predicate="dwithin", distance=radius_m)
-        if not len(indexes):
+        nearby_count = self._count_distinct_places(indexes)
+        if not nearby_count:
             indexes = self._tree.query_nearest(origin, all_matches=False)
         lines = shapely.shortest_line(self._tree.geometries[indexes], origin)
-        distances_m = shapely.length(lines)
         positions = (shapely.get_coordinates(lines)[::2] / self._scale).round(5).tolist()
+        matches = zip(shapely.length(lines).tolist(), indexes.tolist(), positions, strict=True)
 
         places: dict[str | int, Place] = {}
-        for match in np.lexsort((indexes, distances_m)):
-            entry = self._entries[indexes[match]]
-            place_lng, place_lat = positions[match]
-            place = Place(entry.name, entry.detail, place_lat, place_lng, round(distances_m[match]))
-            places.setdefault(self._place_keys[indexes[match]], place)
+        for distance_m, index, (place_lng, place_lat) in sorted(matches):
+            entry = self._entries[index]
+            place = Place(entry.name, entry.detail, place_lat, place_lng, round(distance_m))
+            places.setdefault(self._place_keys[index], place)
             if len(places) == limit:
                 break
-        return list(places.values())
+        return PlaceSearch(nearby_count, list(places.values()))
+
+    def _count_distinct_places(self, indexes: NDArray[np.intp]) -> int:
+        return len({self._place_keys[index] for index in indexes.tolist()})
 
     def _project(self, lat: float, lng: float) -> shapely.Point:
-        return shapely.Point(self._scale * (lng, lat))
+        return shapely.points(self._scale * (lng, lat))
 
 
 def build_place_indexes(city: City) -> dict[PointCategory, PlaceIndex]:
