@@ -3,4 +3,19 @@
 Do not set `preload_app`: psycopg detects gevent at import, and blocks the worker without it.
 """
 
+import resource
+
 worker_class = "gevent"
+# Each open socket counts. At the limit, which defaults to 1,000, a worker accepts no request.
+worker_connections = 5000
+
+FILE_DESCRIPTORS_PER_CONNECTION = 2
+
+
+def on_starting(server: object) -> None:
+    """Raise the soft limit on file descriptors, often 1,024, as far as the hard limit allows."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    required_limit = worker_connections * FILE_DESCRIPTORS_PER_CONNECTION
+    if hard_limit != resource.RLIM_INFINITY:
+        required_limit = min(required_limit, hard_limit)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, required_limit), hard_limit))

@@ -27,7 +27,6 @@ pytest_plugins = [
     "tests.support.cities",
     "tests.support.listings",
     "tests.support.populated_account",
-    "tests.support.processes",
 ]
 
 
@@ -43,9 +42,14 @@ def create_fake_services():
 
 
 @pytest.fixture(scope="session")
-def migrated_app(tmp_path_factory):
+def database_url():
+    return get_database_url("_test")
+
+
+@pytest.fixture(scope="session")
+def migrated_app(database_url, tmp_path_factory):
     settings = Settings(
-        database_url=get_database_url("_test"),
+        database_url=database_url,
         secret_key="test-secret-key-0123456789-0123456789",
         storage_directory=tmp_path_factory.mktemp("storage"),
         redis_url=None,

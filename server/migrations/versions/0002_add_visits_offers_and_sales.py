@@ -10,6 +10,18 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "pending_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_name", sa.Text(), nullable=False),
+        sa.Column("arguments", sa.Text(), nullable=False),
+        sa.Column("resubmit_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resubmission_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_jobs")),
+    )
+    op.create_index(
+        op.f("ix_pending_jobs_resubmit_at"), "pending_jobs", ["resubmit_at"], unique=False
+    )
+    op.create_table(
         "offers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -281,3 +293,5 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_offers_thread_id"), table_name="offers")
     op.drop_table("offers")
+    op.drop_index(op.f("ix_pending_jobs_resubmit_at"), table_name="pending_jobs")
+    op.drop_table("pending_jobs")

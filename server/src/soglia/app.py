@@ -45,6 +45,7 @@ from soglia.core.paths import MIGRATIONS_DIRECTORY
 from soglia.core.realtime import configure_realtime
 from soglia.core.settings import Settings
 from soglia.expenses import routes as expenses_routes
+from soglia.file_sweep.tasks import schedule_file_sweep
 from soglia.homes import routes as homes_routes
 from soglia.homes.service import home_changed, home_deleting
 from soglia.listing_drafts import routes as listing_drafts_routes
@@ -136,8 +137,9 @@ def create_app(settings: Settings, services: Services) -> Flask:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
     jwt_manager.init_app(app)
-    configure_jobs(app, settings.redis_url)
+    configure_jobs(app, settings)
     schedule_daily_check()
+    schedule_file_sweep()
     schedule_image_deletion()
     configure_realtime(app, services.socket_async_mode, settings.redis_url)
     register_socket_handlers()

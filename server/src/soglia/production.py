@@ -2,7 +2,7 @@
 
 from flask import Flask
 from flask_mail import Mail
-from pydantic import Field, ValidationError
+from pydantic import Field, PositiveInt, ValidationError
 
 from soglia.accounts.code_delivery import SmsGatewayCodeSender
 from soglia.ai_engine import LocalAiEngine
@@ -17,6 +17,7 @@ class CommandSettings(BillingSettings, Settings):
     """The settings of operator commands, which send no mail and queue no job."""
 
     mail_port: int = 25
+    mail_timeout_seconds: PositiveInt = 10
     mail_use_ssl: bool = False
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)

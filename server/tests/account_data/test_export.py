@@ -13,6 +13,7 @@ EXCLUSION_REASONS = {
     "client_id_claims": "Ids that make a replayed request idempotent",
     "coin_reservations": "Exists only while a job runs",
     "device_sockets": "Exists only while a socket is open",
+    "pending_jobs": "A work queue",
     "pending_scans": "A work queue",
     "photos": "Exported as files",
     "sign_in_codes": "Anyone can request a code, so its address may be another person's",

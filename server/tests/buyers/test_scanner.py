@@ -1,7 +1,10 @@
+from datetime import timedelta
+
 import pytest
+import time_machine
 from pydantic.alias_generators import to_camel
 
-from soglia.buyers.tasks import resubmit_pending_scans
+from soglia.core.jobs import resubmit_overdue_jobs
 from soglia.market.filters import FILTER_RULES
 from tests.support.buyers import add_favourite, save_search
 from tests.support.listings import create_published_listing, post_listing_action, update_listing
@@ -209,8 +212,9 @@ def test_a_lost_job_is_resubmitted(client, seller, services):
     services.job_queue.is_paused = True
     create_published_listing(seller)
 
-    services.job_queue.pending_jobs = [resubmit_pending_scans.s()]
-    services.job_queue.run_pending_jobs()
+    services.job_queue.pending_jobs = [resubmit_overdue_jobs.s()]
+    with time_machine.travel(timedelta(minutes=1)):
+        services.job_queue.run_pending_jobs()
 
     assert list_alert_kinds(client) == ["search"]
 

@@ -1,7 +1,9 @@
 import errno
+import os
 from io import BytesIO
 
 import pytest
+from sqlalchemy import select
 
 from soglia.core.database import commit_transaction, db, roll_back_transaction
 from soglia.core.errors import ApiError
@@ -40,6 +42,32 @@ def test_rollback_deletes_a_new_file(tmp_path):
     roll_back_transaction()
 
     assert list_file_names(tmp_path) == []
+
+
+def test_commit_without_a_reply_keeps_the_file(monkeypatch, tmp_path):
+    def commit_and_disconnect(connection):
+        connection.commit()
+        raise ConnectionResetError
+
+    db.session.execute(select(1))
+    save_file(FILE_KEY, BytesIO(b"content"))
+    monkeypatch.setattr(db.engine.dialect, "do_commit", commit_and_disconnect)
+
+    with pytest.raises(ConnectionResetError):
+        commit_transaction()
+    db.session.close()
+    monkeypatch.undo()
+
+    assert list_file_names(tmp_path) == ["first.txt"]
+
+
+def test_file_and_new_directories_are_synced_before_the_commit(monkeypatch, tmp_path):
+    synced_inodes = set()
+    monkeypatch.setattr(os, "fsync", lambda file: synced_inodes.add(os.fstat(file).st_ino))
+
+    save_file(FILE_KEY, BytesIO(b"content"))
+
+    assert synced_inodes == {path.stat().st_ino for path in (tmp_path, *tmp_path.rglob("*"))}
 
 
 def test_rollback_cancels_a_deletion(tmp_path):

@@ -1,5 +1,7 @@
 """Reads the whole database, for tests of what an operation leaves or changes."""
 
+from sqlalchemy import func, select
+
 from soglia.core.database import Base, db
 
 
@@ -15,3 +17,8 @@ def dump_rows(app):
             for table in list_user_tables()
             for row in db.session.execute(table.select())
         }
+
+
+def count_rows(app, table_name):
+    with app.app_context():
+        return db.session.scalar(select(func.count()).select_from(Base.metadata.tables[table_name]))

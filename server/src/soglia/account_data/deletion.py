@@ -11,6 +11,7 @@ from soglia.buyers.favourites import delete_favourite
 from soglia.buyers.models import Favourite
 from soglia.chats.threads import leave_threads
 from soglia.core.database import db
+from soglia.core.pending_jobs import delete_jobs_with_argument
 from soglia.homes.models import Home
 from soglia.homes.service import delete_home
 from soglia.moderation.anonymization import anonymize_moderation_records
@@ -34,6 +35,9 @@ def delete_user(user: User) -> None:
     anonymize_moderation_records(user.id)
     for device in list_devices(user):
         revoke_session(device.id)
+    delete_jobs_with_argument(user.id)
+    for identifier in filter(None, (user.email, user.phone)):
+        delete_jobs_with_argument(identifier)
     db.session.execute(delete(User).filter_by(id=user.id))
 
 

@@ -43,7 +43,7 @@ class SavedSearch(Base):
 
 
 class PendingScan(Base):
-    """Commits with the listing's change, so that a broker failure only delays its alerts."""
+    """A change of a listing that awaits its scan. One scan consumes all of the listing's rows."""
 
     __tablename__ = "pending_scans"
 

@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from celery.schedules import crontab
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from soglia.buyers import scanner
 from soglia.buyers.models import PendingScan
@@ -32,12 +31,3 @@ def scan_listing(listing_id: UUID) -> None:
     price_cut_flags = db.session.scalars(statement.returning(PendingScan.is_price_cut)).all()
     if price_cut_flags:
         scanner.alert_buyers(listing_id, is_price_cut=any(price_cut_flags))
-
-
-@celery.task
-def resubmit_pending_scans() -> None:
-    for listing_id in db.session.scalars(select(PendingScan.listing_id).distinct()):
-        enqueue_job(scan_listing.s(listing_id))
-
-
-celery.add_periodic_task(crontab(), resubmit_pending_scans.s(), expires=60)

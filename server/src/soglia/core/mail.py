@@ -1,5 +1,6 @@
 """Plain-text email: the interface and its SMTP implementation."""
 
+import logging
 import smtplib
 import ssl
 from dataclasses import dataclass
@@ -8,7 +9,7 @@ from typing import Protocol, cast
 from flask import current_app
 from flask_mail import Connection, Message
 
-SMTP_TIMEOUT_SECONDS = 10
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -27,14 +28,13 @@ class _VerifiedConnection(Connection):
 
     def configure_host(self) -> smtplib.SMTP:
         mail = self.mail
+        timeout = current_app.config["MAIL_TIMEOUT_SECONDS"]
         tls_context = ssl.create_default_context()
         host: smtplib.SMTP
         if mail.use_ssl:
-            host = smtplib.SMTP_SSL(
-                mail.server, mail.port, timeout=SMTP_TIMEOUT_SECONDS, context=tls_context
-            )
+            host = smtplib.SMTP_SSL(mail.server, mail.port, timeout=timeout, context=tls_context)
         else:
-            host = smtplib.SMTP(mail.server, mail.port, timeout=SMTP_TIMEOUT_SECONDS)
+            host = smtplib.SMTP(mail.server, mail.port, timeout=timeout)
             if mail.use_tls:
                 host.starttls(context=tls_context)
         if mail.username and mail.password:
@@ -46,8 +46,13 @@ class SmtpMailer:
     """Sends through the Flask-Mail extension of the current app."""
 
     def send_email(self, email: Email) -> None:
-        with _VerifiedConnection(current_app.extensions["mail"]) as connection:
-            connection.send(Message(email.subject, [email.recipient], email.body))
+        mail = current_app.extensions["mail"]
+        try:
+            with _VerifiedConnection(mail) as connection:
+                connection.send(Message(email.subject, [email.recipient], email.body))
+        except OSError as error:
+            logger.error("Cannot send through MAIL_SERVER %s:%s: %s", mail.server, mail.port, error)
+            raise
 
 
 def get_mailer() -> Mailer:

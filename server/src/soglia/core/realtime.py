@@ -9,6 +9,7 @@ from flask import Flask
 from flask_socketio import SocketIO, disconnect
 
 from soglia.core.database import run_after_commit
+from soglia.core.socket_queue import ResynchronizingRedisManager
 
 socketio = SocketIO()
 
@@ -16,7 +17,7 @@ socketio = SocketIO()
 def configure_realtime(app: Flask, async_mode: str, redis_url: str | None) -> None:
     options: dict[str, Any] = {
         "async_mode": async_mode,
-        "message_queue": redis_url,
+        "client_manager": ResynchronizingRedisManager(redis_url) if redis_url else None,
         # Without long polling, several server processes need no sticky routing.
         "transports": ["websocket"],
         # Sockets authenticate with a token, never a cookie, so the origin grants nothing.

@@ -19,6 +19,7 @@ class Settings(BaseSettings):
     redis_url: str | None = None
     trusted_proxy_count: NonNegativeInt = 0
     hourly_codes_per_client_address: PositiveInt = 30
+    job_resubmission_seconds: PositiveInt = 30
     starting_coins: NonNegativeInt = 5
 
 

@@ -1,8 +1,9 @@
 """Files under `STORAGE_DIRECTORY`, kept consistent with the database transaction."""
 
-import errno
+import logging
+import os
+import shutil
 from functools import partial
-from http import HTTPStatus
 from pathlib import Path
 from typing import IO
 from uuid import uuid4
@@ -10,30 +11,38 @@ from uuid import uuid4
 from flask import Response, send_from_directory
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
-from werkzeug.datastructures import FileStorage
 from werkzeug.security import safe_join
 
 from soglia.core.database import db, run_after_commit
-from soglia.core.errors import ApiError
+from soglia.core.errors import STORAGE_FULL_ERRNOS, StorageFullError
 from soglia.core.settings import get_settings
+
+logger = logging.getLogger(__name__)
 
 _UNCOMMITTED_PATHS_KEY = "uncommitted_file_paths"
 
 
 def save_file(key: str, content: IO[bytes]) -> None:
-    """Write `content` atomically under the new relative path `key`. A rollback deletes it."""
+    """Write `content` atomically and durably under the new relative path `key`.
+
+    A rollback deletes the file. After a crash `file_sweep` does, so its name starts with the id of
+    its row.
+    """
     path = get_file_path(key)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     try:
-        path.parent.mkdir(parents=True, exist_ok=True)
-        FileStorage(content).save(temporary_path)
+        _create_directory(path.parent)
+        with temporary_path.open("wb") as file:
+            shutil.copyfileobj(content, file)
+            file.flush()
+            os.fsync(file.fileno())
         temporary_path.replace(path)
+        _sync_directory(path.parent)
     except OSError as error:
         temporary_path.unlink(missing_ok=True)
-        if error.errno in (errno.ENOSPC, errno.EDQUOT):
-            raise ApiError(
-                HTTPStatus.INSUFFICIENT_STORAGE, "storage_full", "File storage has no free space"
-            ) from error
+        if error.errno in STORAGE_FULL_ERRNOS:
+            logger.error("Cannot write to STORAGE_DIRECTORY: %s", error)
+            raise StorageFullError from error
         raise
     db.session.info.setdefault(_UNCOMMITTED_PATHS_KEY, []).append(path)
 
@@ -67,9 +76,28 @@ def get_file_path(key: str) -> Path:
     return Path(path)
 
 
-@event.listens_for(Session, "after_commit")
-def _keep_committed_files(session: Session) -> None:
-    session.info.pop(_UNCOMMITTED_PATHS_KEY, None)
+def _create_directory(directory: Path) -> None:
+    if not directory.is_dir():
+        _create_directory(directory.parent)
+        directory.mkdir(exist_ok=True)
+        _sync_directory(directory.parent)
+
+
+def _sync_directory(directory: Path) -> None:
+    """Make the entries of `directory` survive a power loss."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
+@event.listens_for(Session, "before_commit")
+def _keep_committing_files(session: Session) -> None:
+    """A `COMMIT` that loses its connection may have succeeded, so its files must stay."""
+    if _UNCOMMITTED_PATHS_KEY in session.info and not session.in_nested_transaction():
+        session.flush()
+        del session.info[_UNCOMMITTED_PATHS_KEY]
 
 
 @event.listens_for(Session, "after_transaction_end")

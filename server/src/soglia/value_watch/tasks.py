@@ -15,3 +15,5 @@ def revalue_homes() -> None:
 
 def schedule_daily_check() -> None:
     celery.add_periodic_task(crontab(hour=6, minute=30), revalue_homes.s(), name="revalue-homes")
+    # The check is idempotent, so a second run recovers one that was lost with Redis or a worker.
+    celery.add_periodic_task(crontab(hour=7, minute=30), revalue_homes.s(), name="revalue-again")

@@ -1,0 +1,1 @@
+"""Deletes the stored files that a crash has left without a row."""
