@@ -23,6 +23,7 @@ def create_app(database_suffix: str = "") -> Flask:
         redis_url=None,
         # Every end-to-end flow signs in from the same address.
         hourly_codes_per_client_address=10_000,
+        requests_per_minute=100_000,
     )
     sent_codes = sign_in_codes.SentCodeStore()
     job_queue = job_failures.FailureInjectingJobQueue(ThreadJobQueue())

@@ -14,6 +14,7 @@ from soglia.app import Services, create_app
 from soglia.coins.ledger import record_transaction
 from soglia.coins.models import CoinReason
 from soglia.core.database import Base, db
+from soglia.core.rate_limits import RequestLimiter
 from soglia.core.settings import Settings
 from tests.support.fakes import (
     FakeAiEngine,
@@ -65,6 +66,7 @@ def migrated_app(database_url, tmp_path_factory):
 def app(migrated_app, tmp_path):
     """The app with new fakes and empty storage; only city data outlives the test."""
     migrated_app.extensions["services"] = create_fake_services()
+    migrated_app.extensions["request_limiter"] = RequestLimiter(redis_url=None)
     migrated_app.extensions["settings"].storage_directory = tmp_path / "storage"
     yield migrated_app
     with migrated_app.app_context():

@@ -76,3 +76,22 @@ describe.each(['en', 'it'])('round trip in %s', (language) => {
     fc.assert(property, { seed: 1 });
   });
 });
+
+test.each(['amount', 'measure', 'rate', 'integer'] as const)(
+  'any %s text gives an error, or a value that survives reformatting',
+  (kind) => {
+    const { formatInput } = createFormatter('it');
+    const token = fc.oneof(
+      fc.constantFrom('.', ',', ' ', "'", '€', 'euro', 'm²', '%', '-', '−', '+', 'e', '000', '٣'),
+      fc.nat().map(String),
+      fc.string({ unit: 'binary', maxLength: 2 }),
+    );
+    const property = fc.property(fc.array(token, { maxLength: 6 }), (tokens) => {
+      const result = parseNumber(tokens.join(''), kind);
+      if (!result.ok || result.value === null) return;
+      expect(Number.isFinite(result.value)).toBe(true);
+      expect(parseNumber(formatInput(result.value, kind), kind)).toEqual(result);
+    });
+    fc.assert(property, { seed: 1, numRuns: Number(process.env.FUZZ_EXAMPLE_COUNT ?? 200) });
+  },
+);

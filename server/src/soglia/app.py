@@ -42,6 +42,7 @@ from soglia.core.headers import add_common_headers
 from soglia.core.jobs import JobQueue, configure_jobs
 from soglia.core.mail import Mailer
 from soglia.core.paths import MIGRATIONS_DIRECTORY
+from soglia.core.rate_limits import RequestLimiter
 from soglia.core.realtime import configure_realtime
 from soglia.core.settings import Settings
 from soglia.expenses import routes as expenses_routes
@@ -127,6 +128,7 @@ class Services:
 def create_app(settings: Settings, services: Services) -> Flask:
     app = Flask("soglia", static_folder=None)
     app.extensions.update(settings=settings, services=services)
+    app.extensions["request_limiter"] = RequestLimiter(settings.redis_url)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),

@@ -1,5 +1,8 @@
 import pytest
 
+from soglia.city_import.points_of_interest import STOP_COLUMNS, read_points_of_interest
+from soglia.core.tables import InputFileError
+
 
 @pytest.fixture
 def import_points(city_directory, import_city):
@@ -29,3 +32,27 @@ def test_swapped_coordinates_are_rejected(import_points):
 
 def test_a_table_of_unknown_categories_is_rejected(import_points):
     assert "no row has a category among" in import_points("subway;Duomo;;45,464;9,19").output
+
+
+@pytest.fixture
+def read_stop(tmp_path):
+    def read_stop_with_modes(modes):
+        directory = tmp_path / "poi"
+        directory.mkdir()
+        points = "category,name,detail,lat,lng\npharmacy,,,45.46,9.18"
+        (directory / "points_of_interest.csv").write_text(points)
+        stops = f'{",".join(STOP_COLUMNS)}\nDuomo,45.46,9.19,"{modes}",60,4'
+        (directory / "transit_stops.csv").write_text(stops)
+        return read_points_of_interest(tmp_path).rows[-1]
+
+    return read_stop_with_modes
+
+
+@pytest.mark.parametrize("modes", ["bus;tram", "tram; bus", "Tram, Bus", "bus."])
+def test_any_punctuation_separates_the_modes_of_a_stop(read_stop, modes):
+    assert read_stop(modes).name == "Duomo"
+
+
+def test_a_stop_table_without_a_bus_stop_is_rejected(read_stop):
+    with pytest.raises(InputFileError, match="no row has the mode bus"):
+        read_stop("autobus")

@@ -12,6 +12,7 @@ from soglia.accounts.models import SignInCode, User
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
 from soglia.core.errors import ApiError
+from soglia.core.rate_limits import normalize_client_address
 from soglia.core.settings import get_settings
 
 CODE_LIFETIME = timedelta(seconds=600)
@@ -26,7 +27,7 @@ class WrongCodeError(ApiError):
 
 
 def create_code_request(identifier: str, remote_address: str) -> SignInCode:
-    client_address = rate_limits.normalize_client_address(remote_address)
+    client_address = normalize_client_address(remote_address)
     rate_limits.check_code_request_limits(identifier, client_address)
     rate_limits.check_failure_limit(identifier)
     sign_in_code = SignInCode(identifier=identifier, client_address=client_address)

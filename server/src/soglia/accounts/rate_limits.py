@@ -4,42 +4,20 @@ Each check takes an advisory lock that lasts until the transaction ends, so that
 requests are counted one after another. A client address is always locked before an identifier.
 """
 
-from datetime import datetime, timedelta
-from http import HTTPStatus
-from ipaddress import IPv6Address, IPv6Network
-from math import ceil
+from datetime import timedelta
 
 from sqlalchemy import ColumnElement, func, select
 
 from soglia.accounts.models import SignInCode
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
-from soglia.core.errors import ApiError
+from soglia.core.rate_limits import RateLimitError
 from soglia.core.settings import get_settings
 
 CODE_REQUEST_WINDOW = timedelta(hours=1)
 FAILURE_WINDOW = timedelta(days=1)
 MAX_CODES_PER_IDENTIFIER = 5
 MAX_FAILURES_PER_IDENTIFIER = 10
-
-
-class RateLimitError(ApiError):
-    """A 429 whose `Retry-After` counts down to `retry_time`."""
-
-    def __init__(self, code: str, message: str, retry_time: datetime) -> None:
-        delay_seconds = max(1, ceil((retry_time - get_current_time()).total_seconds()))
-        super().__init__(
-            HTTPStatus.TOO_MANY_REQUESTS, code, message, retry_after_seconds=delay_seconds
-        )
-
-
-def normalize_client_address(remote_address: str) -> str:
-    """Reduce an IPv6 address to its /64 network, all of which belongs to one subscriber."""
-    try:
-        address = IPv6Address(remote_address)
-    except ValueError:
-        return remote_address
-    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 def check_code_request_limits(identifier: str, client_address: str) -> None:

@@ -44,7 +44,7 @@ class SignInCodeRequest(IdentifierRequest):
 
 
 class IdentifierCodeRequest(IdentifierRequest):
-    code: str = Field(pattern=r"^[0-9]{6}$")
+    code: str = Field(pattern=r"^[0-9]{6}$", max_length=6)
 
 
 class VerifyCodeRequest(IdentifierCodeRequest):

@@ -27,7 +27,7 @@ _STREET_TYPE_ABBREVIATIONS = {
 _HOUSE_NUMBER_PATTERN = re.compile(
     rf"\b\d{{1,5}}\b(?: [a-z]\b(?: \d\b)?)?(?: [a-z]?(?:{LATIN_SUFFIX_PATTERN})\b)?"
 )
-_NUMBER_LABEL_PATTERN = re.compile(r"(?<!\d )\b(?:(?:n|no|nr|num|numero|civ|civico) )+(?=\d|$)")
+_NUMBER_LABEL_PATTERN = re.compile(r"(?<!\d )\b(?:(?:n|no|nr|num|numero|civ|civico) ){1,4}(?=\d|$)")
 _POSTCODE_PATTERN = re.compile(r"\b(?:cap )?0\d{4}\b")
 _FLOOR_NAMES = "|".join(("terra", "rialzato", "ultimo", *MASCULINE_ORDINAL_VALUES))
 _IGNORED_DETAILS_PATTERN = re.compile(

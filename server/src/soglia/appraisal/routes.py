@@ -57,5 +57,5 @@ def list_appraisals(home_id: UUID, query: PageQuery) -> ValuationPage:
 def get_appraisal_report(home_id: UUID, valuation_id: UUID, query: PdfQuery) -> Response:
     """Send the PDF of a paid valuation. A quick estimate has none."""
     home = get_owned_home(get_authenticated_user().id, home_id)
-    report = service.build_report(home, valuation_id, query.language)
-    return send_pdf(report, "soglia-appraisal.pdf")
+    report = service.load_report(home, valuation_id, query.language)
+    return send_pdf(report.build_pdf, "soglia-appraisal.pdf")

@@ -10,7 +10,6 @@ from soglia.core.database import db
 from soglia.core.errors import NotFoundError
 from soglia.core.formatting import Language
 from soglia.core.pagination import Page, PageQuery, fetch_page
-from soglia.core.pdf import PdfReport
 from soglia.homes.models import Home, Valuation
 
 
@@ -27,8 +26,8 @@ def count_comparables(home: Home) -> int:
     return len(find_comparables(home.owner_id, located_home)) if located_home else 0
 
 
-def build_report(home: Home, valuation_id: UUID, language: Language) -> PdfReport:
+def load_report(home: Home, valuation_id: UUID, language: Language) -> AppraisalReport:
     valuation = db.session.get(Valuation, valuation_id)
     if valuation is None or valuation.home_id != home.id or valuation.appraisal is None:
         raise NotFoundError("Appraisal", valuation_id)
-    return AppraisalReport(valuation, valuation.appraisal, language).build_pdf()
+    return AppraisalReport(valuation, valuation.appraisal, language)

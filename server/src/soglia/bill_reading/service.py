@@ -18,6 +18,7 @@ from soglia.bill_reading.reading import BillReading
 from soglia.bill_reading.schemas import BillReadingResponse
 from soglia.coins.costs import PaidAction
 from soglia.core.errors import ApiError
+from soglia.core.thread_pool import run_in_thread_pool
 
 
 class BillReader(Protocol):
@@ -54,7 +55,7 @@ BILL_JOB = define_job(PaidAction.BILL, JobRequest, run_bill_reading)
 def start_bill_job(user_id: UUID, headers: JobHeaders, request: FileJobRequest) -> AiJob:
     """Queue the job. An unusable file is refused before any coin is reserved."""
     try:
-        validate_file(request.file.read())
+        run_in_thread_pool(lambda: validate_file(request.file.read()))
     except OversizedFileError as error:
         raise ApiError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, error.code, str(error)) from error
     except BillFileError as error:

@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from soglia.accounts.rate_limits import RateLimitError
 from soglia.chats.models import ChatMessage, ChatThread
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
+from soglia.core.rate_limits import RateLimitError
 
 MAX_THREADS_PER_DAY = 30
 MAX_MESSAGES_PER_MINUTE = 60

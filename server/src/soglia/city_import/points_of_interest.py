@@ -1,12 +1,14 @@
 """Reads a city's points of interest, and the green areas that give its parks their outlines."""
 
+import re
+import unicodedata
 from pathlib import Path
 
 from soglia.city_import.files import find_files
 from soglia.city_import.geojson import read_features
 from soglia.city_import.geometry import parse_position
 from soglia.city_import.records import PointOfInterestSource
-from soglia.core.tables import InputFileError, read_table
+from soglia.core.tables import InputFileError, TableRow, read_table
 from soglia.points_of_interest.loading import PointOfInterestRow
 from soglia.points_of_interest.models import PointCategory
 
@@ -47,7 +49,7 @@ def read_point_table(path: Path) -> list[PointOfInterestRow]:
 
 def _read_bus_stops(path: Path) -> list[PointOfInterestRow]:
     """Return the stops that a bus serves in the morning peak, with their routes as `detail`."""
-    return [
+    stops = [
         PointOfInterestRow(
             PointCategory.BUS_STOP,
             row.get_optional_text("name"),
@@ -55,6 +57,14 @@ def _read_bus_stops(path: Path) -> list[PointOfInterestRow]:
             *parse_position(row, "lat", "lng"),
         )
         for row in read_table(path, STOP_COLUMNS)
-        if "bus" in row.get_text("modes").lower().split(";")
+        if "bus" in _parse_modes(row)
         and row.get_number("departures_per_hour_07_10", *DEPARTURES_PER_HOUR_LIMITS) > 0
     ]
+    if not stops:
+        raise InputFileError(path, "no row has the mode bus and a departure from 07:00 to 10:00")
+    return stops
+
+
+def _parse_modes(row: TableRow) -> list[str]:
+    """Any punctuation separates modes: `bus;tram`, `Tram, Bus`."""
+    return re.findall(r"\w+", unicodedata.normalize("NFKC", row.get_text("modes")).lower())

@@ -1,4 +1,4 @@
-"""The decorator that gives a Flask view its access rule, validation and transaction."""
+"""The decorator that gives a Flask view its access rule, rate limit, validation and transaction."""
 
 from collections.abc import Callable
 from enum import StrEnum, auto
@@ -10,12 +10,15 @@ from typing import get_type_hints
 import spectree
 from flask import Response, request
 from flask_jwt_extended import get_current_user, verify_jwt_in_request
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
 from pydantic import BaseModel, ValidationError
-from werkzeug.exceptions import BadRequest, UnsupportedMediaType
+from werkzeug.exceptions import BadRequest, NotFound, RequestEntityTooLarge, UnsupportedMediaType
 
 from soglia.core.database import commit_transaction
 from soglia.core.errors import ApiError, InvalidFieldsError
 from soglia.core.openapi import SECURITY_SCHEME_NAME, api_specification
+from soglia.core.rate_limits import count_current_request
 from soglia.core.schemas import ErrorResponse
 
 View = Callable[..., BaseModel | Response | None]
@@ -35,22 +38,28 @@ def endpoint(
     status: HTTPStatus = HTTPStatus.OK,
     *,
     max_body_bytes: int | None = None,
+    requests_per_minute: int | None = None,
     prepared_schema: type[BaseModel] | None = None,
+    can_be_empty: bool = False,
 ) -> Callable[[View], Callable[..., Response]]:
     """Declare an API operation.
 
     The view's `query`, `json`, `form` and `headers` annotations are its request schemas. It
     returns a `ResponseSchema` (sent with `status`), `None` (204) or a Flask `Response` (a file).
     Its name is the `operationId`, and its domain package is the tag. The transaction commits when
-    the view returns and rolls back when it raises. `max_body_bytes` replaces the default limit.
-    `prepared_schema` documents a `Response` built from `PreparedJson`.
+    the view returns and rolls back when it raises. `max_body_bytes` and `requests_per_minute`
+    replace the default limits. `prepared_schema` documents a `Response` built from `PreparedJson`,
+    and `can_be_empty` one that may be a 204.
     """
 
     def decorate_view(view: View) -> Callable[..., Response]:
         annotations = get_type_hints(view)
+        responses = _describe_response(annotations["return"], status, prepared_schema)
+        if can_be_empty:
+            responses.codes.append("HTTP_204")
 
         @api_specification.validate(
-            resp=_describe_response(annotations["return"], status, prepared_schema),
+            resp=responses,
             tags=[view.__module__.split(".")[1]],
             security={} if access is Access.PUBLIC else {SECURITY_SCHEME_NAME: [access.value]},
             operation_id=view.__name__,
@@ -66,7 +75,9 @@ def endpoint(
 
         @wraps(call_view)
         def handle_request(**path_parameters: object) -> Response:
-            _check_access(access)
+            count_current_request(_authenticate_user(access), requests_per_minute)
+            _check_role(access)
+            _check_path(path_parameters)
             request.max_content_length = max_body_bytes
             if "form" in annotations:
                 _prepare_upload()
@@ -92,12 +103,28 @@ def _describe_response(
     return spectree.Response(**{f"HTTP_{status.value}": return_type}, HTTP_422=ErrorResponse)
 
 
-def _check_access(access: Access) -> None:
+def _authenticate_user(access: Access) -> object | None:
+    """Return the user's id, or None if `access` is public."""
     if access is Access.PUBLIC:
-        return
-    verify_jwt_in_request(refresh=access is Access.REFRESH_TOKEN)
+        return None
+    try:
+        verify_jwt_in_request(refresh=access is Access.REFRESH_TOKEN)
+    except (JWTExtendedException, PyJWTError):
+        count_current_request(user_id=None)
+        raise
+    user_id: object = get_current_user().id
+    return user_id
+
+
+def _check_role(access: Access) -> None:
     if access is Access.MODERATOR and not get_current_user().is_moderator:
         raise ApiError(HTTPStatus.FORBIDDEN, "forbidden", "The moderator role is required")
+
+
+def _check_path(path_parameters: dict[str, object]) -> None:
+    """PostgreSQL raises an error when a query parameter contains NUL."""
+    if any(isinstance(value, str) and "\0" in value for value in path_parameters.values()):
+        raise NotFound
 
 
 def _prepare_upload() -> None:
@@ -108,7 +135,10 @@ def _prepare_upload() -> None:
 
 
 def _check_json_body() -> None:
-    """Raise 415 or 400; spectree would treat either body as an empty object."""
+    """Raise 413, 415 or 400; spectree would treat such a body as an empty object."""
+    # Werkzeug silently truncates a chunked body at the limit.
+    if request.content_length is None and len(request.get_data()) == request.max_content_length:
+        raise RequestEntityTooLarge
     try:
         request.get_json()
     except RecursionError:

@@ -3,7 +3,7 @@
 import re
 from decimal import Decimal
 
-_UNGROUPED_NUMBER = re.compile(r"[+-]?\d*[.,]?\d+([eE][+-]?\d{1,2})?")
+_UNGROUPED_NUMBER = re.compile(r"[+-]?(\d*[.,])?\d+([eE][+-]?\d{1,2})?")
 _GROUPED_NUMBER = re.compile(
     r"[+-]?[1-9]\d{0,2}(?P<separator>[.,'’ ])\d{3}((?P=separator)\d{3})*"
     r"((?!(?P=separator))[.,]\d+)?"

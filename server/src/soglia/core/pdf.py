@@ -1,7 +1,7 @@
 """The branded A4 layout of the reports that users share. No text is parsed as markup."""
 
 import unicodedata
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import cast
 
@@ -12,6 +12,7 @@ from fpdf.fonts import TTFFont
 
 from soglia.core.formatting import Language
 from soglia.core.schemas import RequestSchema
+from soglia.core.thread_pool import run_in_thread_pool
 
 # The colours of the app's light theme. Lengths are in millimetres and font sizes in points.
 _NAVY = "#0F1F4B"
@@ -155,7 +156,9 @@ class PdfReport(FPDF):
         self.multi_cell(0, self.font_size * 1.45, text, align="L", new_x=XPos.LMARGIN)
 
 
-def send_pdf(report: PdfReport, file_name: str) -> Response:
-    response = Response(bytes(report.output()), mimetype="application/pdf")
+def send_pdf(build_report: Callable[[], PdfReport], file_name: str) -> Response:
+    """`build_report` runs in the thread pool, so it may read only records that are loaded."""
+    content = run_in_thread_pool(lambda: bytes(build_report().output()))
+    response = Response(content, mimetype="application/pdf")
     response.headers.set("Content-Disposition", "attachment", filename=file_name)
     return response

@@ -21,6 +21,7 @@ class Settings(BaseSettings):
     hourly_codes_per_client_address: PositiveInt = 30
     job_resubmission_seconds: PositiveInt = 30
     starting_coins: NonNegativeInt = 5
+    requests_per_minute: PositiveInt = 3000
 
 
 def get_settings() -> Settings:

@@ -41,7 +41,7 @@ def get_map_features(city_id: str) -> Response:
 @blueprint.get(
     "/<city_id>/tiles/<int(max=24):zoom>/<int(max=16777215):x>/<int(max=16777215):y>.pbf"
 )
-@endpoint(Access.PUBLIC)
+@endpoint(Access.PUBLIC, can_be_empty=True)
 def get_map_tile(city_id: str, zoom: int, x: int, y: int) -> Response:
     """Return a vector tile, or 204 where the basemap has none."""
     gzipped_tile = service.find_gzipped_tile(get_city(city_id), zoom, x, y)

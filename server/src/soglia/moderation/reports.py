@@ -7,11 +7,11 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from soglia.accounts.models import User
-from soglia.accounts.rate_limits import RateLimitError
 from soglia.chats.models import ChatMessage, ChatParticipant, ChatThread
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
 from soglia.core.errors import InvalidFieldsError, NotFoundError
+from soglia.core.rate_limits import RateLimitError
 from soglia.market.cards import get_visible_listing
 from soglia.moderation.models import Report, ReportKind
 from soglia.moderation.schemas import CreateReportRequest, ReportSnapshot

@@ -11,6 +11,7 @@ from soglia.core.clock import get_current_time
 from soglia.core.database import db
 from soglia.core.errors import ApiError, InvalidFieldsError
 from soglia.core.realtime import invalidate_user_caches
+from soglia.core.thread_pool import run_in_thread_pool
 from soglia.passports.images import delete_images, save_image
 from soglia.passports.models import ImageKind, PassportSubmission
 from soglia.passports.schemas import PassportForm
@@ -68,4 +69,6 @@ def _convert_to_jpeg(form: PassportForm, kind: ImageKind) -> bytes:
     upload = getattr(form, kind)
     if upload is None:
         raise InvalidFieldsError({kind: "missing"})
-    return encode_jpeg(decode_image(upload.stream, MAX_SIDE_PIXELS), MAX_SIDE_PIXELS).getvalue()
+    return run_in_thread_pool(
+        lambda: encode_jpeg(decode_image(upload.stream, MAX_SIDE_PIXELS), MAX_SIDE_PIXELS)
+    ).getvalue()

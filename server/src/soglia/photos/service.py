@@ -1,5 +1,6 @@
 """Storing, sending and deleting photos."""
 
+from io import BytesIO
 from os import SEEK_END
 from typing import IO
 from uuid import UUID
@@ -9,6 +10,7 @@ from sqlalchemy import delete
 
 from soglia.core.database import db
 from soglia.core.storage import copy_file, delete_file, save_file, send_stored_file
+from soglia.core.thread_pool import run_in_thread_pool
 from soglia.photos.images import ImageTooLargeError, decode_image, encode_jpeg
 from soglia.photos.models import Photo, PhotoSize
 
@@ -23,12 +25,12 @@ def store_photo(content: IO[bytes]) -> Photo:
     """Store the image in `content` in every `PhotoSize`, upright and without EXIF or XMP."""
     if content.seek(0, SEEK_END) > MAX_PHOTO_BYTES:
         raise ImageTooLargeError(f"{MAX_PHOTO_BYTES} bytes")
-    image = decode_image(content, MAX_SIDE_PIXELS[PhotoSize.DISPLAY])
-    photo = Photo(width=image.width, height=image.height)
+    (width, height), jpegs = run_in_thread_pool(lambda: _convert_photo(content))
+    photo = Photo(width=width, height=height)
     db.session.add(photo)
     db.session.flush()
-    for size, max_side_pixels in MAX_SIDE_PIXELS.items():
-        save_file(get_file_key(photo.id, size), encode_jpeg(image, max_side_pixels))
+    for size, jpeg in jpegs.items():
+        save_file(get_file_key(photo.id, size), jpeg)
     return photo
 
 
@@ -57,3 +59,9 @@ def delete_photo(photo_id: UUID) -> None:
 
 def get_file_key(photo_id: UUID, size: PhotoSize) -> str:
     return f"photos/{photo_id.hex[:2]}/{photo_id}-{size}.jpg"
+
+
+def _convert_photo(content: IO[bytes]) -> tuple[tuple[int, int], dict[PhotoSize, BytesIO]]:
+    """Return the displayed width and height, and the JPEG of each size."""
+    image = decode_image(content, MAX_SIDE_PIXELS[PhotoSize.DISPLAY])
+    return image.size, {size: encode_jpeg(image, side) for size, side in MAX_SIDE_PIXELS.items()}

@@ -1,15 +1,17 @@
 """The HTTP routes of the price check."""
 
-from flask import Blueprint, request
+from flask import Blueprint
 
 from soglia.core.endpoint import Access, endpoint
-from soglia.price_checks import rate_limits, service, speech
+from soglia.price_checks import service, speech
 from soglia.price_checks.schemas import (
     PriceCheckQuery,
     PriceCheckResponse,
     SpokenEstimateRequest,
     SpokenEstimateResponse,
 )
+
+SPOKEN_ESTIMATES_PER_MINUTE = 20
 
 blueprint = Blueprint("price_checks", __name__)
 
@@ -22,8 +24,7 @@ def check_price(query: PriceCheckQuery) -> PriceCheckResponse:
 
 
 @blueprint.post("/spoken-estimate")
-@endpoint(Access.PUBLIC)
+@endpoint(Access.PUBLIC, requests_per_minute=SPOKEN_ESTIMATES_PER_MINUTE)
 def compose_spoken_estimate(json: SpokenEstimateRequest) -> SpokenEstimateResponse:
     """Return the sentence that a voice assistant speaks. A POST keeps the address out of logs."""
-    rate_limits.count_spoken_estimate(request.remote_addr or "")
     return speech.compose_spoken_estimate(json)

@@ -61,4 +61,4 @@ def get_renovation_quote_pdf(home_id: UUID, quote_id: UUID, query: PdfQuery) -> 
     """Return a saved quote as a PDF."""
     home = get_owned_home(get_authenticated_user().id, home_id)
     quote = QuoteResponse.from_record(get_quote(home, quote_id))
-    return send_pdf(build_report(quote, home.address, query.language), "quote.pdf")
+    return send_pdf(lambda: build_report(quote, home.address, query.language), "quote.pdf")

@@ -11,7 +11,7 @@ from soglia.core.schemas import RequestSchema, ResponseSchema, UploadedFile, Use
 from soglia.homes.children import ChildResponse, CreateChildRequest
 from soglia.vault.models import DocumentMimeType, DocumentType, ShareStatus
 
-PublicKey = Annotated[str, Field(pattern=r"^[A-Za-z0-9+/]{43}=$")]
+PublicKey = Annotated[str, Field(pattern=r"^[A-Za-z0-9+/]{43}=$", max_length=44)]
 """The 32 bytes of an X25519 public key."""
 
 EncryptedKey = Annotated[str, Field(pattern=r"^[A-Za-z0-9+/]+={0,2}$", max_length=1024)]

@@ -24,8 +24,8 @@ MAX_CELL_OVERLAP = 1.0
 
 # Text that can stand between a label and its value without being another label.
 _FILLER = re.compile(
-    rf"\(.*?\)|(?<![a-z])(?:{MONTH_PATTERN}|euro?|entro(?:il)?|scadenza|con|iva|inclusa|compresa"
-    r"|importo|totale|pari|dal|del|kwh|smc)(?![a-z])"
+    rf"\(.{{0,200}}?\)|(?<![a-z])(?:{MONTH_PATTERN}|euro?|entro(?:il)?|scadenza|con|iva"
+    r"|inclusa|compresa|importo|totale|pari|dal|del|kwh|smc)(?![a-z])"
 )
 # The end of a sentence, or a value with its unit before the next capitalized label.
 CLAUSE_BOUNDARY = re.compile(r"(?:[\w€]{3}\.|€\.|;|\d ?(?:€|kWh|Smc)(?: -)?)\s[A-Z][a-z’' ]")
