@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { chooseFile } from './fileDialog';
 import { english } from '../../src/i18n/en';
+import { italian } from '../../src/i18n/it';
 
 const PDF_VIEWER_STARTUP_MS = 4000;
 
@@ -33,6 +34,11 @@ export async function buildPdfFile(heading: string, pageCount = 1): Promise<Pick
     mimeType: 'application/pdf',
     buffer: Buffer.from(await pdf.save()),
   };
+}
+
+export async function getDocumentTexts(page: Page) {
+  const language = await page.evaluate(() => navigator.language);
+  return (language.startsWith('it') ? italian : english).documents;
 }
 
 /** Imports `file` from the open Documents section of a ready vault. Its title is the type's name. */

@@ -2,8 +2,10 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createInstance } from 'i18next';
 
 import { createAccount, storeSession, type Account } from './accounts';
+import { getScreenshotPath } from './screenshots';
 import { english } from '../../src/i18n/en';
 import { italian } from '../../src/i18n/it';
+import { listScreenFaults, reportFaults } from '../checks/screen';
 
 const ANIMATION_DURATION_MS = 900;
 
@@ -12,7 +14,7 @@ interface Fixtures {
   account: Account;
   /** Returns the text of `namespace:key` in the project's language. */
   translate: (key: string, values?: object) => string;
-  /** Writes `screenshots/<theme>-<language>/<name>.png` once animations have ended. */
+  /** Once animations have ended, writes a screenshot and checks the screen for faults. */
   saveScreenshot: (name: string, targetPage?: Page) => Promise<void>;
 }
 
@@ -33,11 +35,11 @@ export const test = baseTest.extend<Fixtures>({
     const interpolation = { escapeValue: false };
     await provide(await createInstance().init({ resources, lng: locale, interpolation }));
   },
-  saveScreenshot: async ({ page }, provide, { project }) => {
-    const outputDirectory = project.name.replace('-', '/');
+  saveScreenshot: async ({ page }, provide, testInfo) => {
     await provide(async (name, targetPage = page) => {
       await targetPage.waitForTimeout(ANIMATION_DURATION_MS);
-      await targetPage.screenshot({ path: `${outputDirectory}/${name}.png` });
+      await targetPage.screenshot({ path: getScreenshotPath(testInfo, name) });
+      reportFaults(name, await listScreenFaults(targetPage));
     });
   },
 });

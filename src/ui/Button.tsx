@@ -60,7 +60,7 @@ export function Button({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      className={`min-h-11 justify-center ${disabled ? 'opacity-45' : ''} ${className}`}
+      className={`min-h-11 min-w-11 justify-center ${disabled ? 'opacity-45' : ''} ${className}`}
       {...accessibilityProps}
     >
       <View className={`flex-row items-center justify-center ${sizeClass} ${fillClass}`}>

@@ -30,8 +30,9 @@ export function Chip({
   const fillClass = selected
     ? 'border-accent-graphic bg-accent-tint'
     : 'border-border-strong bg-card';
+  // iOS and Android read a button's selected state; ARIA forbids `aria-selected` on that role.
   const stateProps =
-    role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected };
+    role === 'button' ? { accessibilityState: { selected } } : { 'aria-checked': selected };
 
   return (
     <Touchable

@@ -1,0 +1,28 @@
+import { expect, type Page } from '@playwright/test';
+
+import { listAccessibilityFaults } from './accessibility';
+import { listControlFaults } from './controls';
+import { listTextContentFaults } from './textContent';
+import { listTextLayoutFaults } from './textLayout';
+
+/** React Native Web gives the dialog role to the topmost modal only. */
+const MODAL_SELECTOR = '[role="dialog"][aria-modal="true"]';
+
+/** Returns the distinct faults of the open modal or, without one, of the screen. */
+export async function listScreenFaults(page: Page) {
+  const rootSelector = (await page.locator(MODAL_SELECTOR).count()) > 0 ? MODAL_SELECTOR : '#root';
+  const root = page.locator(rootSelector).last();
+  const faults = [
+    ...(await listControlFaults(root)),
+    ...(await listTextContentFaults(root)),
+    ...(await listTextLayoutFaults(root)),
+    ...(await listAccessibilityFaults(page, rootSelector)),
+  ];
+  return [...new Set(faults)];
+}
+
+/** Fails the test without ending it, so that one run reports every screen. */
+export function reportFaults(screenName: string, faults: string[]) {
+  const message = faults.map((fault) => `FAULT ${screenName}: ${fault}`).join('\n');
+  expect.soft(faults.length, message || `${screenName} has no fault`).toBe(0);
+}

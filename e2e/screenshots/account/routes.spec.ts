@@ -1,0 +1,4 @@
+import { accountGroup } from './routes';
+import { defineRouteTests } from '../../routes/defineRouteTests';
+
+defineRouteTests(accountGroup);

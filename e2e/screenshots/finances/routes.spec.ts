@@ -1,0 +1,4 @@
+import { financesGroup } from './routes';
+import { defineRouteTests } from '../../routes/defineRouteTests';
+
+defineRouteTests(financesGroup);

@@ -1,0 +1,89 @@
+import { createReadStream, existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Account } from '../../support/accounts';
+import { expect, test } from '../../support/fixtures';
+import { createHome } from '../../support/homes';
+import { API_URL } from '../../support/urls';
+
+const HOME_LIST_URL = `${API_URL}/homes*`;
+
+/** Leaves the placeholder when the city data has no photos. */
+async function uploadCover(account: Account, homeId: string, fileName: string) {
+  const photoPath = join(process.env.CITY_DATA_DIRECTORY ?? '', 'photos', fileName);
+  if (!existsSync(photoPath)) return;
+  const multipart = { file: createReadStream(photoPath) };
+  await account.callApi('PUT', `/homes/${homeId}/cover`, undefined, { multipart });
+}
+
+test('Homes tab while loading, failed and empty', async ({
+  page,
+  account: _account,
+  translate,
+  saveScreenshot,
+}) => {
+  let failRequest;
+  await page.route(HOME_LIST_URL, (route) => (failRequest = () => route.abort()), { times: 1 });
+  await page.goto('/');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await saveScreenshot('homes-loading');
+
+  await failRequest();
+  await expect(page.getByText(translate('homes:loadFailed'))).toBeVisible();
+  await saveScreenshot('homes-error');
+
+  await page.getByRole('button', { name: translate('common:retry') }).click();
+  await expect(page.getByText(translate('homes:empty.title'))).toBeVisible();
+  await saveScreenshot('homes-empty');
+});
+
+test('Homes tab and home page with several homes', async ({
+  page,
+  account,
+  translate,
+  saveScreenshot,
+}) => {
+  const home = await createHome(account, {
+    propertyType: 'apartment',
+    rooms: 3,
+    bathrooms: 1,
+    floor: 4,
+    lift: true,
+    year: 1958,
+    condition: 'good',
+    balcony: true,
+    cellar: true,
+  });
+  await uploadCover(account, home.id, 'facade_1.jpg');
+  await createHome(account, { address: 'Piazza di Spagna 26', areaM2: 120 });
+  await createHome(account, { address: 'Via Toledo 12, Napoli', lat: null, lng: null });
+
+  await page.goto('/');
+  const homeCard = page.getByRole('button', { name: home.address });
+  await expect(homeCard).toBeVisible();
+  await saveScreenshot('homes-portfolio');
+
+  await homeCard.click();
+  await saveScreenshot('homes-page');
+  await page.getByText(translate('homes:zone.median')).evaluate((row) => row.scrollIntoView());
+  await saveScreenshot('homes-page-zone');
+
+  await page.getByRole('button', { name: translate('common:back') }).click();
+  await page.getByTestId('home-carousel').evaluate((list) => (list.scrollLeft = list.scrollWidth));
+  await expect(page.getByText(translate('homes:estimate.outside_coverage'))).toBeVisible();
+  await saveScreenshot('homes-unvalued');
+});
+
+test('Homes tab with one new home', async ({ page, account, translate, saveScreenshot }) => {
+  await createHome(account);
+
+  await page.goto('/homes/unknown');
+  await expect(page.getByText(translate('homes:notFound.title'))).toBeVisible();
+  await saveScreenshot('homes-not-found');
+
+  await page.getByRole('button', { name: translate('homes:notFound.action') }).click();
+  await saveScreenshot('homes-single');
+
+  await page.getByRole('button', { name: translate('homes:cover.add') }).click();
+  await saveScreenshot('homes-photo-sheet');
+});

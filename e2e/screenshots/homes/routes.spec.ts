@@ -1,0 +1,4 @@
+import { homesGroup } from './routes';
+import { defineRouteTests } from '../../routes/defineRouteTests';
+
+defineRouteTests(homesGroup);

@@ -1,0 +1,4 @@
+import { marketGroup } from './routes';
+import { defineRouteTests } from '../../routes/defineRouteTests';
+
+defineRouteTests(marketGroup);
