@@ -16,6 +16,9 @@ const screenshotProjects = (['light', 'dark'] as const).flatMap((colorScheme) =>
   })),
 );
 
+// Opt-in, because a running preview may serve an outdated build.
+const reuseExistingServer = Boolean(process.env.E2E_REUSE_SERVERS);
+
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -32,12 +35,16 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [{ name: 'flows', testDir: 'e2e/flows', use: DEVICES.en }, ...screenshotProjects],
+  projects: [{ name: 'flows', testDir: 'e2e/flows', use: DEVICES.en },
+    { name: 'checks', testDir: 'e2e', testMatch: '{checks,routes}/*.spec.ts', use: DEVICES.en },
+    { name: 'routes', testDir: 'e2e/screenshots', grep: /@filled/, use: DEVICES.en },
+ ...screenshotProjects],
   webServer: [
     {
       command: `uv run python -m dev.server --end-to-end --port ${SERVER_PORT}`,
       cwd: 'server',
       url: `${API_URL}/health`,
+      reuseExistingServer,
       timeout: 300_000,
     },
     {
@@ -45,6 +52,7 @@ export default defineConfig({
       cwd: 'dev',
       env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', NO_UPDATE_CHECK: '1' },
       url: APP_URL,
+      reuseExistingServer,
       timeout: 600_000,
     },
   ],

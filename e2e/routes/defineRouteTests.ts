@@ -13,7 +13,7 @@ const STARTUP_PATHS = ['/homes', '/me', '/cities'];
 const ALLOWED_PATHS = { startupData: [], screenData: STARTUP_PATHS };
 
 /** Defines the tests that visit each route of a group in each of its states. */
-export function defineRouteTests({ routes, addRecords }: RouteGroup) {
+export function defineRouteTests({ name, routes, addRecords }: RouteGroup) {
   const signedOutRoutes = routes.filter(({ isSignedOut }) => isSignedOut);
   const signedInRoutes = routes.filter(({ isSignedOut }) => !isSignedOut);
 
@@ -25,20 +25,20 @@ export function defineRouteTests({ routes, addRecords }: RouteGroup) {
   test.use({ contextOptions: { reducedMotion: 'reduce' } });
   test.describe.configure({ timeout: TEST_TIMEOUT_MS });
 
-  test('filled routes', { tag: '@filled' }, async ({ page, account, captureRoutes }) => {
+  test(`filled ${name} routes`, { tag: '@filled' }, async ({ page, account, captureRoutes }) => {
     const parameters = await createRecords(page, account);
     await loadAppWithoutCache(page);
     await captureRoutes(signedInRoutes, 'filled', parameters);
   });
 
   if (signedOutRoutes.length > 0) {
-    test('signed-out routes', { tag: '@filled' }, async ({ page, captureRoutes }) => {
+    test(`signed-out ${name} routes`, { tag: '@filled' }, async ({ page, captureRoutes }) => {
       await loadAppWithoutCache(page);
       await captureRoutes(signedOutRoutes, 'filled');
     });
   }
 
-  test('loading, failed and offline routes', async ({ page, context, account, captureRoutes }) => {
+  test(`loading, failed and offline ${name} routes`, async ({ page, context, account, captureRoutes }) => {
     const parameters = await createRecords(page, account);
     for (const [dataSource, allowedPaths] of Object.entries(ALLOWED_PATHS)) {
       const dependentRoutes = routes.filter(({ loads }) => loads === dataSource);
@@ -59,7 +59,7 @@ export function defineRouteTests({ routes, addRecords }: RouteGroup) {
     await captureRoutes(loadingRoutes, 'offline', parameters);
   });
 
-  test('empty routes', async ({ page, account, captureRoutes }) => {
+  test(`empty ${name} routes`, async ({ page, account, captureRoutes }) => {
     const emptyRoutes = routes.filter(({ hasEmptyState }) => hasEmptyState);
     const homeRoutes = emptyRoutes.filter(({ path }) => path.includes('[homeId]'));
     const accountRoutes = emptyRoutes.filter((route) => !homeRoutes.includes(route));

@@ -23,6 +23,8 @@ export interface RouteEntry {
 export type RouteParameters = Record<string, string>;
 
 export interface RouteGroup {
+  /** The group's directory under `e2e/screenshots`. */
+  name: string;
   routes: RouteEntry[];
   /** Adds the records that only this group shows, and returns their parameters. */
   addRecords: (page: Page, account: Account, parameters: RouteParameters) => Promise<RouteParameters>;

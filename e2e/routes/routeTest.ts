@@ -1,6 +1,6 @@
 import { captureFullHeight, openRoute, waitForIdleDom } from './navigation';
 import { buildHref, type RouteEntry, type RouteParameters } from './routeGroup';
-import { listScreenFaults, reportFaults } from '../checks/screen';
+import { listScreenFaults } from '../checks/screen';
 import { expect, test as baseTest } from '../support/fixtures';
 import { getScreenshotPath, isScreenshotProject } from '../support/screenshots';
 
@@ -16,7 +16,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  captureRoutes: async ({ page, translate }, provide, testInfo) => {
+  captureRoutes: async ({ page, translate, reportFaults }, provide, testInfo) => {
     const exposedElements = page.locator(':not([aria-hidden="true"] *):visible');
     const loadingIndicators = page.locator('[aria-busy="true"]').and(exposedElements);
     const retryButtons = page.getByRole('button', { name: translate('common:retry') });

@@ -5,7 +5,7 @@ import { createAccount, storeSession, type Account } from './accounts';
 import { getScreenshotPath } from './screenshots';
 import { english } from '../../src/i18n/en';
 import { italian } from '../../src/i18n/it';
-import { listScreenFaults, reportFaults } from '../checks/screen';
+import { listScreenFaults } from '../checks/screen';
 
 const ANIMATION_DURATION_MS = 900;
 
@@ -14,6 +14,8 @@ interface Fixtures {
   account: Account;
   /** Returns the text of `namespace:key` in the project's language. */
   translate: (key: string, values?: object) => string;
+  /** Collects faults, which fail the test only at its end, so that one run reports them all. */
+  reportFaults: (screenName: string, faults: string[]) => void;
   /** Once animations have ended, writes a screenshot and checks the screen for faults. */
   saveScreenshot: (name: string, targetPage?: Page) => Promise<void>;
 }
@@ -35,7 +37,14 @@ export const test = baseTest.extend<Fixtures>({
     const interpolation = { escapeValue: false };
     await provide(await createInstance().init({ resources, lng: locale, interpolation }));
   },
-  saveScreenshot: async ({ page }, provide, testInfo) => {
+  reportFaults: async ({}, provide) => {
+    const lines: string[] = [];
+    await provide((screenName, faults) => {
+      lines.push(...faults.map((fault) => `FAULT ${screenName}: ${fault}`));
+    });
+    expect(lines.length, ['screen faults', ...lines].join('\n')).toBe(0);
+  },
+  saveScreenshot: async ({ page, reportFaults }, provide, testInfo) => {
     await provide(async (name, targetPage = page) => {
       await targetPage.waitForTimeout(ANIMATION_DURATION_MS);
       await targetPage.screenshot({ path: getScreenshotPath(testInfo, name) });

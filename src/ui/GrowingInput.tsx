@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { ThemedTextInput } from './ThemedTextInput';
 
 const MAX_FONT_SCALE = 2;
-const TEXT_STYLE = { lineHeight: 22, paddingHorizontal: 16, paddingTop: 10, paddingBottom: 10 };
+const TEXT_STYLE = { lineHeight: 22, paddingHorizontal: 16, paddingTop: 11, paddingBottom: 11 };
 
 /** A pill that fills its row and grows with `value` to five lines, then scrolls. */
 export function GrowingInput(
@@ -14,7 +14,7 @@ export function GrowingInput(
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
-      className={`max-h-[132px] flex-1 overflow-hidden rounded-[22px] border bg-inset ${isFocused ? 'border-accent-graphic' : 'border-track'}`}
+      className={`max-h-[134px] flex-1 overflow-hidden rounded-[23px] border bg-inset ${isFocused ? 'border-accent-graphic' : 'border-track'}`}
     >
       {/* An invisible copy sets the height, so it also shrinks when `value` is cleared in code. */}
       <Text aria-hidden maxFontSizeMultiplier={MAX_FONT_SCALE} style={[TEXT_STYLE, { opacity: 0 }]}>

@@ -39,6 +39,7 @@ export type { Tone } from './tones';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useBottomClearance } from './useBottomClearance';
+export { useChangeAnnouncement } from './useChangeAnnouncement';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useGoBack } from './useGoBack';

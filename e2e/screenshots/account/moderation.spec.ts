@@ -32,7 +32,6 @@ test('a passport and a held listing', async ({ page, account, translate, saveScr
   await saveScreenshot('moderation-console');
 
   await caseRow.click();
-  await saveScreenshot('moderation-passport');
 
   await page.goBack();
   await page.getByRole('tab', { name: translate('moderation:queues.listings.label') }).click();

@@ -33,6 +33,7 @@ return messages[0].share.id;
 }
 
 export const accountGroup: RouteGroup = {
+ name: 'account',
  routes: [
 { name: 'welcome', path: '/welcome', isSignedOut: true },
 { name: 'sign-in', path: '/sign-in?method=email', isSignedOut: true },

@@ -11,7 +11,6 @@ test('scanning a photo', async ({ page, account, translate, saveScreenshot }) =>
   const { id } = await createHome(account);
   await page.goto(`/homes/${id}?section=finances`);
   await getButton('billScan:scan').waitFor();
-  await saveScreenshot('billScan-01-finances');
 
   await getButton('billScan:scan').click();
   await saveScreenshot('billScan-02-sources');

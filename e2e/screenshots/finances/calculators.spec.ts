@@ -20,7 +20,6 @@ test('simulator and affordability', async ({ page, account, translate, saveScree
   await scrollToText('mortgage:schedule.title');
   await saveScreenshot('simulator-projections');
   await page.getByRole('button', { name: translate('simulator:schedule.open') }).click();
-  await saveScreenshot('simulator-schedule');
 
   await page.goto(`/tools/mortgage?homeId=${home.id}`);
   await fillField('simulator:refinancing.newRate', '3');

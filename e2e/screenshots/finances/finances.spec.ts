@@ -47,16 +47,13 @@ test('portfolio and Finances section with a mortgage and bills', async ({
   await saveScreenshot('finances-dashboard');
 
   await hero.click();
-  await saveScreenshot('finances-portfolio');
 
   await page.getByRole('button', { name: home.address }).click();
-  await saveScreenshot('finances-section');
   const gainRow = page.getByRole('button', { name: translate('finances:gain.title') });
   await gainRow.evaluate((row) => row.scrollIntoView());
   await saveScreenshot('finances-section-ownership');
 
   await gainRow.click();
-  await saveScreenshot('finances-form');
   await page
     .getByLabel(translate('finances:ownership.share'))
     .evaluate((field) => field.scrollIntoView());

@@ -43,7 +43,6 @@ test('form, overview, sheets and schedule', async ({
   await saveScreenshot('mortgage-overview');
 
   await pressButton('mortgage:schedule.title');
-  await saveScreenshot('mortgage-schedule');
 });
 
 test('equity card', async ({ page, account, translate, saveScreenshot }) => {

@@ -5,7 +5,6 @@ test('price check', async ({ page, account: _account, translate, saveScreenshot 
   const getButton = (key: string) => page.getByRole('button', { name: translate(key) });
   await page.goto('/tools/price-check?address=via+del+pigneto+83&area=80');
   await expect(getButton('priceCheck:addPrice.action')).toBeVisible();
-  await saveScreenshot('price-check-estimate');
 
   await getButton('priceCheck:addPrice.action').click();
   await page.getByRole('button', { name: /^Via del Pigneto 83/ }).click();
@@ -39,11 +38,9 @@ test('coming soon', async ({ page, account, translate, saveScreenshot }) => {
   await page.goto('/tools');
   const tile = page.getByRole('button', { name: translate('tools:services.moving.title') });
   await expect(tile).toBeVisible();
-  await saveScreenshot('tools-buying');
   await tile.scrollIntoViewIfNeeded();
   await saveScreenshot('tools-owning');
 
   await tile.click();
   await expect(page.getByRole('button', { name: translate('tools:field.lift') })).toBeVisible();
-  await saveScreenshot('tools-coming-soon');
 });

@@ -17,7 +17,6 @@ test('documents', async ({ page, account, locale, translate, saveScreenshot }) =
   await setUpVault(page);
   await page.goto(`/homes/${id}?section=documents`);
   await page.getByText(texts.list.emptyTitle).waitFor();
-  await saveScreenshot('documents-01-empty');
 
   await getButton(texts.types.deed).click();
   await chooseFile(getButton(texts.source.pdf), { ...pdf, buffer: Buffer.from('text') });
@@ -49,7 +48,6 @@ test('documents', async ({ page, account, locale, translate, saveScreenshot }) =
   await saveScreenshot('documents-07-photo');
 
   await getButton(texts.form.editTitle).click();
-  await saveScreenshot('documents-08-edit');
 
   await getButton(texts.delete.action).click();
   await saveScreenshot('documents-09-delete');

@@ -12,7 +12,6 @@ test('adding a home', async ({ page, account, translate, saveScreenshot }) => {
   await createHome(account);
   await page.goto('/homes/new');
   await getButton('homeForm:add.submit').waitFor();
-  await saveScreenshot('homeForm-1-empty');
 
   await getButton('homeForm:add.submit').click();
   await saveScreenshot('homeForm-2-invalid');
@@ -48,7 +47,6 @@ test('editing a home', async ({ page, account, translate, saveScreenshot }) => {
   const deleteButton = page.getByRole('button', { name: translate('homeForm:delete.action') });
   await page.goto(`/homes/${home.id}/edit`);
   await deleteButton.waitFor();
-  await saveScreenshot('homeForm-6-edit');
 
   await scrollToCenter(page.getByRole('checkbox').last());
   await saveScreenshot('homeForm-7-details');

@@ -14,17 +14,13 @@ test('catalogue, form, job and quote', async ({ page, account, translate, saveSc
   await createHome(account, { address: 'Piazza di Spagna 26' });
   await page.goto(`/homes/${home.id}?section=services`);
   await expect(getButton('tools:items.renovation.title')).toBeVisible();
-  await saveScreenshot('tools-services');
   await page.goto('/tools');
   await expect(getButton('tools:items.renovation.title')).toBeVisible();
-  await saveScreenshot('tools-catalogue');
   await getButton('tools:items.renovation.title').click();
   await saveScreenshot('tools-choose-home');
 
   await page.getByRole('button', { name: home.address }).click();
-  await saveScreenshot('renovation-empty');
   await getButton('renovation:list.add').click();
-  await saveScreenshot('renovation-form');
   await page.getByText(translate('renovation:form.source')).scrollIntoViewIfNeeded();
   await saveScreenshot('renovation-form-finish');
 

@@ -8,6 +8,7 @@ import { setUpVault } from '../../support/vault';
 const RENOVATION = { areaM2: 80, rooms: 3, bathrooms: 1, includesKitchen: true, works: ['floors', 'bathrooms', 'wiring', 'painting'], finish: 'standard', expectedCost: 3 };
 
 export const homesGroup: RouteGroup = {
+ name: 'homes',
  routes: [
 { name: 'dashboard', path: '/', loads: 'startupData', hasEmptyState: true },
 { name: 'alerts', path: '/alerts', loads: 'screenData', hasEmptyState: true },
@@ -17,7 +18,7 @@ export const homesGroup: RouteGroup = {
 { name: 'home-documents', path: '/homes/[homeId]?section=documents', loads: 'screenData', hasEmptyState: true },
 { name: 'home-services', path: '/homes/[homeId]?section=services' },
 { name: 'home-edit', path: '/homes/[homeId]/edit' },
-{ name: 'appraisal-job', path: '/homes/[homeId]/appraisal/jobs/[appraisalJobId]', loads: 'screenData' },
+{ name: 'appraisal-job', path: '/homes/[homeId]/appraisal/jobs/[appraisalJobId]', loads: 'screenData', redirects: true },
 { name: 'appraisal-accuracy', path: '/appraisal-accuracy', loads: 'screenData' },
 { name: 'document-new', path: '/homes/[homeId]/documents/new' },
 { name: 'document', path: '/homes/[homeId]/documents/[documentId]', loads: 'screenData' },
@@ -26,7 +27,7 @@ export const homesGroup: RouteGroup = {
 { name: 'quote-new', path: '/homes/[homeId]/renovation/new' },
 { name: 'quote', path: '/homes/[homeId]/renovation/[quoteId]', loads: 'screenData' },
 { name: 'quote-job', path: '/homes/[homeId]/renovation/jobs/[quoteJobId]', loads: 'screenData' },
-{ name: 'vault', path: '/vault', redirects: true },
+{ name: 'vault', path: '/vault', hasEmptyState: true, redirects: true },
 { name: 'recovery-code', path: '/vault/recovery-code' },
 ],
 

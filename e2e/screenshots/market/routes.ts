@@ -6,6 +6,7 @@ import { createPublishedListing } from '../../support/listings';
 import { confirmSaleStep, startSale } from '../../support/sales';
 
 export const marketGroup: RouteGroup = {
+ name: 'market',
  routes: [
 { name: 'market', path: '/market?mode=buy&view=list', loads: 'screenData' },
 { name: 'market-sell', path: '/market?mode=sell', loads: 'screenData', hasEmptyState: true },

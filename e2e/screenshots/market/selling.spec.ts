@@ -53,7 +53,6 @@ test("the seller's listings", async ({ page, account, translate, saveScreenshot 
   const getButton = (key: string) => page.getByRole('button', { name: translate(key) });
   await page.goto('/market?mode=sell');
   await expect(getButton('selling:list.addHome')).toBeVisible();
-  await saveScreenshot('selling-list-empty');
   await createPublishedListing(account);
   await createHome(account, { address: 'Piazza di Spagna 26' });
   await page.reload();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, IconDisc, Notice, Skeleton, SkeletonGroup, Text } from '@/ui';
+import { Button, Card, IconDisc, Notice, Skeleton, SkeletonGroup, Text, useChangeAnnouncement } from '@/ui';
 
 import type { PickedAddress } from './pickedAddress';
 import type { PinPosition } from './pinOutcome';
@@ -21,6 +21,8 @@ export function PinPanel({ position, unmatchedText, onPick }: PinPanelProps): Re
   const { t } = useTranslation(['addresses', 'common']);
   const lookup = usePinLookup(position, unmatchedText);
   const { address, alternative } = 'address' in lookup ? lookup : {};
+  const isUnresolved = lookup.status === 'unplaced' || lookup.status === 'outside';
+  useChangeAnnouncement(address?.address ?? (isUnresolved ? t(`pin.${lookup.status}`) : null));
 
   function renderLookup(): ReactElement {
     switch (lookup.status) {
@@ -67,7 +69,7 @@ export function PinPanel({ position, unmatchedText, onPick }: PinPanelProps): Re
 
   return (
     <Card className="gap-3 border border-border">
-      <View aria-live="polite" className="min-h-16 justify-center">
+      <View className="min-h-16 justify-center">
         {renderLookup()}
       </View>
       {alternative && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { GradientPanel, Text } from '@/ui';
+import { GradientPanel, Text, useChangeAnnouncement } from '@/ui';
 
 /** Bounds the card's height, so that a field fits between it and the keyboard. */
 const MAX_FONT_SCALE = 1.2;
@@ -23,10 +23,11 @@ interface ResultCardProps {
 }
 
 export function ResultCard({ label, value, caption, figures = [] }: ResultCardProps): ReactElement {
+  useChangeAnnouncement(`${label}: ${value}`);
   return (
     <GradientPanel testID="result-card" className="gap-1 rounded-card px-4 py-3">
       <View className="flex-row items-center gap-3">
-        <View accessible aria-live="polite" className="flex-1">
+        <View accessible className="flex-1">
           <Text variant="footnote" color="onBrandMuted" {...LINE_PROPS}>
             {label}
           </Text>

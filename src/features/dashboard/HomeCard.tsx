@@ -47,7 +47,7 @@ export function HomeCard({
       <Touchable
         feedback="card"
         aria-label={[home.address, summary, value].join(', ')}
-        aria-selected={isSelected}
+        accessibilityState={{ selected: isSelected }}
         onPress={onPress}
         className="grow justify-end overflow-hidden rounded-card"
         style={{ minHeight: MIN_HEIGHT * Math.max(1, fontScale) }}

@@ -25,7 +25,7 @@ export function PricePin({ pin: { count, priceEur }, isSelected }: PricePinProps
       accessible
       role="button"
       aria-label={t('pin', { count, price: formatEuros(priceEur) })}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       className="min-h-11 min-w-11 items-center justify-center px-1"
     >
       <View

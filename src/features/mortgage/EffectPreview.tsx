@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { MortgageResponse } from '@/api';
 import { useFormatter } from '@/format';
-import { Icon, Text } from '@/ui';
+import { Icon, Text, useChangeAnnouncement } from '@/ui';
 
 import { getLoanStatus } from './loanStatus';
 
@@ -56,19 +56,21 @@ export function EffectPreview({ baseline, changes, date }: EffectPreviewProps): 
   const before = useMemo(() => getLoanStatus(baseline, date), [baseline, date]);
   const after = changes ? getLoanStatus({ ...baseline, ...changes }, date) : before;
   const interestSaved = Math.round(before.interestLeft - after.interestLeft);
+  const effectLabel = t(interestSaved < 0 ? 'event.extraInterest' : 'event.interestSaved');
+  const effectAmount = formatEuros(changes && Math.abs(interestSaved));
+  useChangeAnnouncement(changes ? `${effectLabel}: ${effectAmount}` : null);
 
   return (
     <View className="gap-2 rounded-control bg-inset p-3.5">
       <View
         accessible
-        aria-live="polite"
         className="flex-row flex-wrap items-center justify-between gap-x-3"
       >
         <Text variant="callout" weight="semibold">
-          {t(interestSaved < 0 ? 'event.extraInterest' : 'event.interestSaved')}
+          {effectLabel}
         </Text>
         <Text variant="title" color={interestSaved > 0 ? 'success' : 'foreground'}>
-          {formatEuros(changes && Math.abs(interestSaved))}
+          {effectAmount}
         </Text>
       </View>
       <ComparisonRow

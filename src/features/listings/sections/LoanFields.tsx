@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { formatRate } from '@/features/mortgage';
 import { useFormatter } from '@/format';
 import type { LoanAssumptions } from '@/store';
-import { FieldFrame, IconButton, SegmentedControl, Text } from '@/ui';
+import { FieldFrame, IconButton, SegmentedControl, Text, useChangeAnnouncement } from '@/ui';
 
 const DOWN_PAYMENT_OPTIONS = [10, 20, 30, 40, 50].map((value) => ({ value, label: `${value}%` }));
 const TERM_OPTIONS = [10, 15, 20, 25, 30].map((value) => ({ value, label: String(value) }));
@@ -22,6 +22,8 @@ export function LoanFields({ loan, onChange }: LoanFieldsProps): ReactElement {
   const { t } = useTranslation(['listing', 'forms']);
   const formatter = useFormatter();
   const rateLabel = t('payment.rate');
+  const rateText = formatRate(loan.annualRatePct, formatter);
+  useChangeAnnouncement(rateText);
 
   function changeRate(deltaPct: number): void {
     onChange({ ...loan, annualRatePct: round(loan.annualRatePct + deltaPct, 1) });
@@ -54,8 +56,8 @@ export function LoanFields({ loan, onChange }: LoanFieldsProps): ReactElement {
             disabled={loan.annualRatePct <= 0}
             onPress={() => changeRate(-RATE_STEP_PCT)}
           />
-          <Text weight="semibold" aria-live="polite" className="flex-1 text-center">
-            {formatRate(loan.annualRatePct, formatter)}
+          <Text weight="semibold" className="flex-1 text-center">
+            {rateText}
           </Text>
           <IconButton
             icon="add"
