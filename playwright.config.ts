@@ -35,10 +35,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [{ name: 'flows', testDir: 'e2e/flows', use: DEVICES.en },
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows', use: DEVICES.en },
     { name: 'checks', testDir: 'e2e', testMatch: '{checks,routes}/*.spec.ts', use: DEVICES.en },
     { name: 'routes', testDir: 'e2e/screenshots', grep: /@filled/, use: DEVICES.en },
- ...screenshotProjects],
+    ...screenshotProjects,
+  ],
   webServer: [
     {
       command: `uv run python -m dev.server --end-to-end --port ${SERVER_PORT}`,

@@ -6,7 +6,9 @@ const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 
 /** Returns one line per node under `rootSelector` with a serious or critical axe violation. */
 export async function listAccessibilityFaults(page: Page, rootSelector: string) {
-  const { violations } = await new AxeBuilder({ page })
+  // By default, each analysis evaluates axe's 1.3 MB source again.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? '/* injected */' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The default mode opens a second page for each analysis.
     .setLegacyMode()
     .options({ resultTypes: ['violations'], iframes: false, selectors: false })

@@ -70,7 +70,8 @@ function measureTexts(root: HTMLElement) {
   while (walker.nextNode()) {
     const node = walker.currentNode as Text;
     const block = node.parentElement?.closest<HTMLElement>('[dir]');
-    if (!block?.checkVisibility({ opacityProperty: true }) || !/[\p{L}\d]/u.test(node.data)) continue;
+    if (!block?.checkVisibility({ opacityProperty: true }) || !/[\p{L}\d]/u.test(node.data))
+      continue;
     // A map clips its markers by design.
     if (block.closest('.maplibregl-map')) continue;
     measurements.push({

@@ -38,7 +38,12 @@ export function defineRouteTests({ name, routes, addRecords }: RouteGroup) {
     });
   }
 
-  test(`loading, failed and offline ${name} routes`, async ({ page, context, account, captureRoutes }) => {
+  test(`loading, failed and offline ${name} routes`, async ({
+    page,
+    context,
+    account,
+    captureRoutes,
+  }) => {
     const parameters = await createRecords(page, account);
     for (const [dataSource, allowedPaths] of Object.entries(ALLOWED_PATHS)) {
       const dependentRoutes = routes.filter(({ loads }) => loads === dataSource);

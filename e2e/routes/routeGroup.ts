@@ -27,7 +27,11 @@ export interface RouteGroup {
   name: string;
   routes: RouteEntry[];
   /** Adds the records that only this group shows, and returns their parameters. */
-  addRecords: (page: Page, account: Account, parameters: RouteParameters) => Promise<RouteParameters>;
+  addRecords: (
+    page: Page,
+    account: Account,
+    parameters: RouteParameters,
+  ) => Promise<RouteParameters>;
 }
 
 export function buildHref({ path }: RouteEntry, parameters: RouteParameters) {

@@ -37,7 +37,7 @@ export const test = baseTest.extend<Fixtures>({
     const interpolation = { escapeValue: false };
     await provide(await createInstance().init({ resources, lng: locale, interpolation }));
   },
-  reportFaults: async ({}, provide) => {
+  reportFaults: async ({ page: _page }, provide) => {
     const lines: string[] = [];
     await provide((screenName, faults) => {
       lines.push(...faults.map((fault) => `FAULT ${screenName}: ${fault}`));

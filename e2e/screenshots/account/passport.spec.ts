@@ -1,7 +1,7 @@
 import { createAccount } from '../../support/accounts';
 import { expect, test } from '../../support/fixtures';
 import { createPublishedListing } from '../../support/listings';
-import { decidePassport, takePassportPhoto, verifyAccount } from '../../support/passport';
+import { decidePassport, takePassportPhoto } from '../../support/passport';
 
 test('from the listing to a rejection', async ({ page, account, translate, saveScreenshot }) => {
   test.slow();

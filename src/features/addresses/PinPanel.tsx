@@ -2,7 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, IconDisc, Notice, Skeleton, SkeletonGroup, Text, useChangeAnnouncement } from '@/ui';
+import {
+  Button,
+  Card,
+  IconDisc,
+  Notice,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  useChangeAnnouncement,
+} from '@/ui';
 
 import type { PickedAddress } from './pickedAddress';
 import type { PinPosition } from './pinOutcome';
@@ -21,8 +30,9 @@ export function PinPanel({ position, unmatchedText, onPick }: PinPanelProps): Re
   const { t } = useTranslation(['addresses', 'common']);
   const lookup = usePinLookup(position, unmatchedText);
   const { address, alternative } = 'address' in lookup ? lookup : {};
-  const isUnresolved = lookup.status === 'unplaced' || lookup.status === 'outside';
-  useChangeAnnouncement(address?.address ?? (isUnresolved ? t(`pin.${lookup.status}`) : null));
+  const { status } = lookup;
+  const hint = status === 'unplaced' || status === 'outside' ? t(`pin.${status}`) : null;
+  useChangeAnnouncement(address?.address ?? hint);
 
   function renderLookup(): ReactElement {
     switch (lookup.status) {
@@ -69,9 +79,7 @@ export function PinPanel({ position, unmatchedText, onPick }: PinPanelProps): Re
 
   return (
     <Card className="gap-3 border border-border">
-      <View className="min-h-16 justify-center">
-        {renderLookup()}
-      </View>
+      <View className="min-h-16 justify-center">{renderLookup()}</View>
       {alternative && (
         <Button
           variant="tinted"

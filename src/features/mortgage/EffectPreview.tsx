@@ -62,10 +62,7 @@ export function EffectPreview({ baseline, changes, date }: EffectPreviewProps): 
 
   return (
     <View className="gap-2 rounded-control bg-inset p-3.5">
-      <View
-        accessible
-        className="flex-row flex-wrap items-center justify-between gap-x-3"
-      >
+      <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="callout" weight="semibold">
           {effectLabel}
         </Text>
