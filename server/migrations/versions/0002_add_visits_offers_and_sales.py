@@ -223,6 +223,12 @@ def upgrade() -> None:
         ),
     )
     op.add_column("chat_messages", sa.Column("subject_id", sa.Uuid(), nullable=True))
+    op.create_index(
+        op.f("ix_favourites_user_id_created_at_listing_id"),
+        "favourites",
+        ["user_id", "created_at", "listing_id"],
+        unique=False,
+    )
     op.add_column("homes", sa.Column("sold_on", sa.Date(), nullable=True))
     op.add_column(
         "homes", sa.Column("sold_price_eur", sa.Numeric(precision=12, scale=2), nullable=True)
@@ -230,7 +236,112 @@ def upgrade() -> None:
     op.add_column(
         "homes", sa.Column("is_sold_by_deed", sa.Boolean(), server_default="false", nullable=False)
     )
+    op.add_column(
+        "listings",
+        sa.Column(
+            "address_words",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', translate(lower(address), 'àèéìòù’.', 'aeeiou  '))",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+    )
     op.add_column("listings", sa.Column("sale_thread_id", sa.Uuid(), nullable=True))
+    op.drop_index(op.f("ix_listings_address_words"), table_name="listings", postgresql_using="gin")
+    op.drop_index(
+        op.f("ix_listings_newest"),
+        table_name="listings",
+        postgresql_where="((status)::text = 'active'::text)",
+    )
+    op.drop_index(
+        op.f("ix_listings_price"),
+        table_name="listings",
+        postgresql_where="((status)::text = 'active'::text)",
+    )
+    op.create_index(
+        "ix_listings_address_tsvector",
+        "listings",
+        ["address_words"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_listings_last_price_cut_at",
+        "listings",
+        ["last_price_cut_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND last_price_cut_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_listings_search_area",
+        "listings",
+        ["y_meters", "x_meters", "price_eur", "area_m2", "rooms"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "published_at",
+            "zone_id",
+            "bathrooms",
+            "floor",
+            "property_type",
+            "condition",
+            "energy_class",
+            "lift",
+            "balcony",
+            "terrace",
+            "garden",
+            "cellar",
+            "parking",
+            "lat",
+            "lng",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_listings_search_newest",
+        "listings",
+        ["published_at", "id", "y_meters", "x_meters", "price_eur", "area_m2", "rooms"],
+        unique=False,
+        postgresql_include=[
+            "zone_id",
+            "bathrooms",
+            "floor",
+            "property_type",
+            "condition",
+            "energy_class",
+            "lift",
+            "balcony",
+            "terrace",
+            "garden",
+            "cellar",
+            "parking",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_listings_search_price",
+        "listings",
+        ["price_eur", "id", "y_meters", "x_meters", "area_m2", "rooms"],
+        unique=False,
+        postgresql_include=[
+            "published_at",
+            "zone_id",
+            "bathrooms",
+            "floor",
+            "property_type",
+            "condition",
+            "energy_class",
+            "lift",
+            "balcony",
+            "terrace",
+            "garden",
+            "cellar",
+            "parking",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.create_index(
         "ix_passport_submissions_queue",
         "passport_submissions",
@@ -268,10 +379,105 @@ def downgrade() -> None:
         table_name="passport_submissions",
         postgresql_where=sa.text("decided_at IS NULL"),
     )
+    op.drop_index(
+        "ix_listings_search_price",
+        table_name="listings",
+        postgresql_include=[
+            "published_at",
+            "zone_id",
+            "bathrooms",
+            "floor",
+            "property_type",
+            "condition",
+            "energy_class",
+            "lift",
+            "balcony",
+            "terrace",
+            "garden",
+            "cellar",
+            "parking",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_listings_search_newest",
+        table_name="listings",
+        postgresql_include=[
+            "zone_id",
+            "bathrooms",
+            "floor",
+            "property_type",
+            "condition",
+            "energy_class",
+            "lift",
+            "balcony",
+            "terrace",
+            "garden",
+            "cellar",
+            "parking",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_listings_search_area",
+        table_name="listings",
+        postgresql_include=[
+            "id",
+            "published_at",
+            "zone_id",
+            "bathrooms",
+            "floor",
+            "property_type",
+            "condition",
+            "energy_class",
+            "lift",
+            "balcony",
+            "terrace",
+            "garden",
+            "cellar",
+            "parking",
+            "lat",
+            "lng",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_listings_last_price_cut_at",
+        table_name="listings",
+        postgresql_where=sa.text("status = 'active' AND last_price_cut_at IS NOT NULL"),
+    )
+    op.drop_index("ix_listings_address_tsvector", table_name="listings", postgresql_using="gin")
+    op.create_index(
+        op.f("ix_listings_price"),
+        "listings",
+        ["price_eur", "id"],
+        unique=False,
+        postgresql_where="((status)::text = 'active'::text)",
+    )
+    op.create_index(
+        op.f("ix_listings_newest"),
+        "listings",
+        ["published_at", "id"],
+        unique=False,
+        postgresql_where="((status)::text = 'active'::text)",
+    )
+    op.create_index(
+        op.f("ix_listings_address_words"),
+        "listings",
+        [
+            sa.literal_column(
+                "to_tsvector('simple'::regconfig, translate(lower(address), 'àèéìòù’.'::text, 'aeeiou  '::text))"
+            )
+        ],
+        unique=False,
+        postgresql_using="gin",
+    )
     op.drop_column("listings", "sale_thread_id")
+    op.drop_column("listings", "address_words")
     op.drop_column("homes", "is_sold_by_deed")
     op.drop_column("homes", "sold_price_eur")
     op.drop_column("homes", "sold_on")
+    op.drop_index(op.f("ix_favourites_user_id_created_at_listing_id"), table_name="favourites")
     op.drop_column("chat_messages", "subject_id")
     op.drop_column("chat_messages", "event")
     op.drop_table("sale_steps")

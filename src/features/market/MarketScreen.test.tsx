@@ -45,6 +45,18 @@ test('a sheet counts the homes of a filter before it is applied', async () => {
   expect(screen.getByRole('button', { name: 'Show 12 homes' })).toBeOnTheScreen();
 });
 
+test('a count that the server stopped is written as a lower bound', async () => {
+  const server = await renderMarket();
+  server.on('POST /listings/count', { total: 1001 });
+
+  await pressButton('How much?');
+  await pressButton('€350k');
+  await advanceTime(300);
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Show 1,000+ homes' })).toBeOnTheScreen();
+});
+
 test('a maximum below the minimum is refused beside its field', async () => {
   await renderMarket();
 

@@ -4,8 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCountListingsQuery } from '@/api';
-import { omitUnsetFilters } from '@/features/searchFilters';
-import { useFormatter } from '@/format';
+import { omitUnsetFilters, useListingCountFormatter } from '@/features/searchFilters';
 import { Button, useAnnouncement, useDebouncedValue } from '@/ui';
 
 import { filterFormSchema, type FilterFieldsProps } from './filterForm';
@@ -17,7 +16,7 @@ export function ShowHomesButton({
   onPress,
 }: FilterFieldsProps & { onPress: () => void }): ReactElement {
   const { t } = useTranslation('market');
-  const { formatNumber } = useFormatter();
+  const formatListingCount = useListingCountFormatter();
   const { filters } = useMarketParams();
   const draft = filterFormSchema.safeParse(useDebouncedValue(useWatch({ control }))).data;
   const { data, isError } = useCountListingsQuery(
@@ -25,7 +24,7 @@ export function ShowHomesButton({
   );
   const countLabel =
     draft && data && !isError
-      ? t('filters.showCount', { count: data.total, total: formatNumber(data.total) })
+      ? t('filters.showCount', { count: data.total, total: formatListingCount(data.total) })
       : null;
   useAnnouncement(countLabel);
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCountListingsQuery, type ZoneResponse, type SearchFilters } from '@/api';
 import { ReportLinkRow } from '@/features/neighbourhood';
+import { useListingCountFormatter } from '@/features/searchFilters';
 import { useFormatter } from '@/format';
 import { BottomSheet, Button, Notice, Text } from '@/ui';
 
@@ -27,6 +28,7 @@ export function ZoneSheet({
 }: ZoneSheetProps): ReactElement {
   const { t } = useTranslation('map');
   const { formatSemester } = useFormatter();
+  const formatListingCount = useListingCountFormatter();
   const count = useCountListingsQuery({ searchFilters: zoneFilters }).currentData?.total;
 
   function searchZone(): void {
@@ -50,7 +52,11 @@ export function ZoneSheet({
           </>
         ) : (
           <Button
-            label={count ? t('zone.homes', { count }) : t('zone.search')}
+            label={
+              count
+                ? t('zone.homes', { count, total: formatListingCount(count) })
+                : t('zone.search')
+            }
             onPress={searchZone}
           />
         )

@@ -14,4 +14,5 @@ export { getSearchHref } from './hrefs';
 export { LocationPicker, type LocationFilters } from './LocationPicker';
 export { useCityZones, useCurrentCity } from './useCurrentCity';
 export { useFilterLabels, useFilterSummary } from './useFilterSummary';
+export { useListingCountFormatter } from './useListingCountFormatter';
 export { ZoneResults } from './ZoneResults';

@@ -28,6 +28,7 @@ from soglia.visits.models import Visit, build_participant_condition
 
 _OMITTED_COLUMNS: dict[type[Base], set[str]] = {
     AiJob: {"file_content", "idempotency_key", "request_digest"},
+    Listing: {"address_words"},
     Report: {"snapshot", "subject_id"},  # The reported user's data.
     Sale: {"buyer_home"},  # The seller must not learn the id of the buyer's home.
 }

@@ -7,7 +7,7 @@ from uuid import UUID
 from soglia.ai_jobs.handlers import JobContext, JobFailedError, define_job
 from soglia.ai_jobs.schemas import JobRequest
 from soglia.appraisal.engine import get_appraiser
-from soglia.appraisal.inputs import ListedComparable, build_located_home, find_comparables
+from soglia.appraisal.inputs import build_located_home, find_comparables, summarize_comparable
 from soglia.appraisal.model.records import Appraisal, LocatedHome
 from soglia.appraisal.schemas import PartialAppraisal
 from soglia.cities.models import Zone
@@ -17,7 +17,7 @@ from soglia.core.errors import ApiError
 from soglia.core.realtime import invalidate_user_caches
 from soglia.homes.appraisal_models import AppraisalRecord
 from soglia.homes.models import Home, Valuation
-from soglia.homes.schemas import ValuationFactor, ValuationResponse
+from soglia.homes.schemas import AppraisalComparable, ValuationFactor, ValuationResponse
 from soglia.listings.home_sync import copy_zones_and_estimates
 from soglia.valuation.estimate import Factor, round_to_euro
 
@@ -32,13 +32,14 @@ def _run_appraisal(context: JobContext[JobRequest]) -> ValuationResponse:
     if model_input is None:
         raise JobFailedError("no_zone_price")
     comparables = find_comparables(context.home.owner_id, model_input)
+    summaries = [summarize_comparable(model_input, comparable) for comparable in comparables]
     appraisal = get_appraiser().appraise_home(model_input, comparables)
     _report_factors(context, model_input, appraisal.estimate.factors)
 
     home = context.lock_home()
     if home.zone is None or build_located_home(home) != model_input:
         raise JobFailedError("home_changed")
-    valuation = _record_appraisal(context.job_id, home, home.zone, appraisal, comparables)
+    valuation = _record_appraisal(context.job_id, home, home.zone, appraisal, summaries)
     copy_zones_and_estimates([home.id])
     invalidate_user_caches([home.owner_id], "homes", "appraisal")
     return ValuationResponse.model_validate(valuation)
@@ -58,7 +59,11 @@ def _report_factors(
 
 
 def _record_appraisal(
-    job_id: UUID, home: Home, zone: Zone, appraisal: Appraisal, comparables: list[ListedComparable]
+    job_id: UUID,
+    home: Home,
+    zone: Zone,
+    appraisal: Appraisal,
+    comparables: list[AppraisalComparable],
 ) -> Valuation:
     valuation = Valuation(
         id=job_id,
@@ -76,9 +81,7 @@ def _record_appraisal(
             zone_name=zone.name,
             features=home.features,
             comparable_count=appraisal.comparable_count,
-            comparables=[
-                item.summary.model_dump(mode="json", by_alias=False) for item in comparables
-            ],
+            comparables=[item.model_dump(mode="json", by_alias=False) for item in comparables],
             is_in_fitted_area=appraisal.is_in_fitted_area,
             median_error_pct=appraisal.median_error_pct,
         ),

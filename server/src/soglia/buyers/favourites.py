@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import defer, joinedload
 
 from soglia.buyers.models import Favourite
 from soglia.core.database import db
@@ -11,10 +12,15 @@ from soglia.core.errors import NotFoundError
 from soglia.core.pagination import Page, PageQuery, fetch_page
 from soglia.listings.counters import increment_counter
 from soglia.listings.models import Listing
+from soglia.listings.public_responses import CARD_RELATIONSHIPS
+
+_LOAD_CARD = joinedload(Favourite.listing, innerjoin=True).options(
+    defer(Listing.text), *CARD_RELATIONSHIPS
+)
 
 
 def list_favourites(user_id: UUID, query: PageQuery) -> Page[Favourite]:
-    statement = select(Favourite).filter_by(user_id=user_id)
+    statement = select(Favourite).filter_by(user_id=user_id).options(_LOAD_CARD)
     return fetch_page(statement, query, [Favourite.created_at, Favourite.listing_id])
 
 

@@ -16,6 +16,7 @@ from soglia.listings.models import Listing
 
 class Favourite(Base):
     __tablename__ = "favourites"
+    __table_args__ = (Index(None, "user_id", "created_at", "listing_id"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
     listing_id: Mapped[UUID] = mapped_column(

@@ -5,8 +5,8 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Numeric, Uuid, func
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, Numeric, Uuid, func
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from soglia.accounts.models import User
@@ -69,6 +69,14 @@ class Listing(Base):
     envelope_performance_index: Mapped[float | None]
 
     address: Mapped[str | None]
+    address_words: Mapped[str | None] = mapped_column(
+        TSVECTOR,
+        Computed(
+            "to_tsvector('simple', translate(lower(address), 'àèéìòù’.', 'aeeiou  '))",
+            persisted=True,
+        ),
+        deferred=True,
+    )
     lat: Mapped[float]
     lng: Mapped[float]
     x_meters: Mapped[float]
@@ -127,10 +135,38 @@ PROJECTED_POINT = func.point(Listing.x_meters, Listing.y_meters)
 
 Index("uq_listings_open_home_id", Listing.home_id, unique=True, postgresql_where=IS_OPEN)
 Index("ix_listings_point", PROJECTED_POINT, postgresql_using="gist")
+Index("ix_listings_address_tsvector", Listing.address_words, postgresql_using="gin")
 Index("ix_listings_active_zone_id", Listing.zone_id, postgresql_where=IS_ACTIVE)
 Index("ix_listings_held_at", Listing.held_at, postgresql_where=IS_HELD)
-Index("ix_listings_newest", Listing.published_at, Listing.id, postgresql_where=IS_ACTIVE)
-Index("ix_listings_price", Listing.price_eur, Listing.id, postgresql_where=IS_ACTIVE)
+Index(
+    "ix_listings_last_price_cut_at",
+    Listing.last_price_cut_at,
+    postgresql_where=IS_ACTIVE & Listing.last_price_cut_at.is_not(None),
+)
+
+# A range on a trailing key rejects an entry before its other columns are read.
+_RANGE_COLUMN_NAMES = ("y_meters", "x_meters", "price_eur", "area_m2", "rooms")
+_COVERED_COLUMN_NAMES = (
+    *("id", "published_at", "zone_id", "bathrooms", "floor", "property_type", "condition"),
+    *("energy_class", "lift", "balcony", "terrace", "garden", "cellar", "parking"),
+)
+
+
+def _define_search_index(name: str, *leading_names: str, extra_names: tuple[str, ...] = ()) -> None:
+    """Cover the match score and the common filters, so that a search is an index-only scan."""
+    key_names = dict.fromkeys([*leading_names, *_RANGE_COLUMN_NAMES])
+    covered_names = [*_COVERED_COLUMN_NAMES, *extra_names]
+    Index(
+        name,
+        *(getattr(Listing, key_name) for key_name in key_names),
+        postgresql_include=[column for column in covered_names if column not in key_names],
+        postgresql_where=IS_ACTIVE,
+    )
+
+
+_define_search_index("ix_listings_search_newest", "published_at", "id")
+_define_search_index("ix_listings_search_price", "price_eur", "id")
+_define_search_index("ix_listings_search_area", "y_meters", "x_meters", extra_names=("lat", "lng"))
 
 
 class ListingPrice(Base):

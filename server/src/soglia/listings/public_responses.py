@@ -1,51 +1,76 @@
 """Builds the public representations of a listing. Callers decide who may read it."""
 
+from typing import Any
 from uuid import UUID
 
-from flask import url_for
+from sqlalchemy.orm import joinedload
 
-from soglia.cities.schemas import ZoneSummary
+from soglia.accounts.models import User
+from soglia.cities.models import Zone
 from soglia.listings import pricing
 from soglia.listings.models import Listing
 from soglia.listings.public_schemas import (
     ListingCard,
     ListingDetail,
     ListingPhoto,
-    ListingPricePoint,
     RecentPriceCut,
     StoredListingFields,
 )
 from soglia.photos.models import PhotoSize
 from soglia.valuation.estimate import round_to_euro
 
+CARD_RELATIONSHIPS = (
+    joinedload(Listing.zone, innerjoin=True).lazyload(Zone.city),
+    joinedload(Listing.seller, innerjoin=True).load_only(User.passport_status),
+)
+"""Loader options that fetch what a card reads in the listing's own query."""
+
+DETAIL_RELATIONSHIPS = (
+    joinedload(Listing.zone, innerjoin=True),
+    joinedload(Listing.seller, innerjoin=True).load_only(User.passport_status),
+)
+"""The same for a detail, without its price history."""
+
+_STORED_FIELD_NAMES = tuple(StoredListingFields.model_fields)
+
 
 def build_listing_card(listing: Listing) -> ListingCard:
-    """Runs no query: `listing.zone` and `listing.seller` load with the listing."""
-    photo_ids = listing.photo_ids
-    return ListingCard(
-        **vars(StoredListingFields.model_validate(listing)),
-        zone_name=listing.zone.name,
-        price_eur_m2=round_to_euro(listing.price_eur / listing.area_m2),
-        zone_difference_pct=pricing.compute_zone_difference_pct(listing),
-        is_bargain=pricing.is_bargain(listing),
-        bargain_reason=pricing.find_bargain_reason(listing),
-        recent_price_cut=_build_recent_price_cut(listing),
-        gross_yield_pct=pricing.compute_gross_yield_pct(listing),
-        is_seller_verified=listing.seller.is_verified,
-        cover_photo=_build_photo(listing, photo_ids[0]) if photo_ids else None,
-        photo_count=len(photo_ids),
-    )
+    return ListingCard(**read_card_fields(listing))
 
 
 def build_listing_detail(listing: Listing) -> ListingDetail:
-    return ListingDetail(
-        **dict(build_listing_card(listing)),
-        text=listing.text,
-        zone=ZoneSummary.model_validate(listing.zone),
-        photos=[_build_photo(listing, photo_id) for photo_id in listing.photo_ids],
-        floor_plan=_build_photo(listing, listing.floor_plan_id) if listing.floor_plan_id else None,
-        price_history=[ListingPricePoint.model_validate(entry) for entry in listing.price_history],
-    )
+    return ListingDetail(**read_detail_fields(listing))
+
+
+def read_card_fields(listing: Listing) -> dict[str, Any]:
+    """Return the fields of `ListingCard`, unvalidated, so that a subclass validates them once."""
+    photo_ids = listing.photo_ids
+    return {
+        **{name: getattr(listing, name) for name in _STORED_FIELD_NAMES},
+        "zone_name": listing.zone.name,
+        "price_eur_m2": round_to_euro(listing.price_eur / listing.area_m2),
+        "zone_difference_pct": pricing.compute_zone_difference_pct(listing),
+        "is_bargain": pricing.is_bargain(listing),
+        "bargain_reason": pricing.find_bargain_reason(listing),
+        "recent_price_cut": _build_recent_price_cut(listing),
+        "gross_yield_pct": pricing.compute_gross_yield_pct(listing),
+        "is_seller_verified": listing.seller.is_verified,
+        "cover_photo": _build_photo(listing, photo_ids[0]) if photo_ids else None,
+        "photo_count": len(photo_ids),
+    }
+
+
+def read_detail_fields(listing: Listing) -> dict[str, Any]:
+    """Return the fields of `ListingDetail`, unvalidated."""
+    floor_plan_id = listing.floor_plan_id
+    return {
+        **read_card_fields(listing),
+        "text": listing.text,
+        "zone": listing.zone,
+        "photos": [_build_photo(listing, photo_id) for photo_id in listing.photo_ids],
+        "floor_plan": _build_photo(listing, floor_plan_id) if floor_plan_id else None,
+        "price_history": list(listing.price_history),
+    }
 
 
 def _build_recent_price_cut(listing: Listing) -> RecentPriceCut | None:
@@ -56,5 +81,6 @@ def _build_recent_price_cut(listing: Listing) -> RecentPriceCut | None:
 
 
 def _build_photo(listing: Listing, photo_id: UUID) -> ListingPhoto:
-    url = url_for("listings.get_listing_photo", listing_id=listing.id, photo_id=photo_id)
+    # The path of `get_listing_photo`. `url_for` is slow for the hundreds of photos of a page.
+    url = f"/listings/{listing.id}/photos/{photo_id}"
     return ListingPhoto(id=photo_id, url=url, thumbnail_url=f"{url}?size={PhotoSize.THUMBNAIL}")

@@ -1,14 +1,14 @@
 """Builds the seller's representation of a listing."""
 
 from soglia.listings.models import Listing
-from soglia.listings.public_responses import build_listing_detail
+from soglia.listings.public_responses import read_detail_fields
 from soglia.listings.publication import list_missing_requirements
 from soglia.listings.schemas import SellerListing
 
 
 def build_seller_listing(listing: Listing) -> SellerListing:
     return SellerListing(
-        **dict(build_listing_detail(listing)),
+        **read_detail_fields(listing),
         home_id=listing.home_id,
         missing_requirements=list_missing_requirements(listing),
         removal_reason=listing.removal_reason,

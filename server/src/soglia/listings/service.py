@@ -19,6 +19,7 @@ from soglia.homes.service import lock_owned_home
 from soglia.listings.home_sync import copy_home_facts, find_open_listing
 from soglia.listings.models import CLOSED_STATUSES, Listing, ListingStatus
 from soglia.listings.photos import remove_all_photos
+from soglia.listings.public_responses import DETAIL_RELATIONSHIPS
 from soglia.listings.publication import (
     SUBMITTED_STATUSES,
     ListingStatusError,
@@ -117,5 +118,7 @@ def _select_listings(seller_id: UUID) -> Select[Listing]:
     return (
         select(Listing)
         .where(Listing.seller_id == seller_id, Listing.status != ListingStatus.WITHDRAWN)
-        .options(joinedload(Listing.home), selectinload(Listing.price_history))
+        .options(
+            joinedload(Listing.home), selectinload(Listing.price_history), *DETAIL_RELATIONSHIPS
+        )
     )

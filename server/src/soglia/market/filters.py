@@ -19,7 +19,6 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
-    cast,
     exists,
     func,
     type_coerce,
@@ -137,10 +136,3 @@ def encode_filters(filters: SearchFilters) -> dict[str, JsonValue]:
         for name, value in values.items()
         if value is not False and value not in (None, "", [])
     }
-
-
-def build_condition(filter_name: str) -> ColumnElement[bool]:
-    """Return a reusable condition. Execute its statement with the result of `encode_filters`."""
-    rule = FILTER_RULES[filter_name]
-    value = bindparam(filter_name, type_=rule.value_type)
-    return rule.build_condition(cast(value, rule.value_type))

@@ -10,11 +10,11 @@ from itertools import pairwise
 import numpy as np
 import shapely
 from shapely.geometry.base import BaseGeometry
-from sqlalchemy import ARRAY, ColumnElement, any_
+from sqlalchemy import ARRAY, ColumnElement, Double, and_, any_, bindparam, false, func
 from sqlalchemy.types import UserDefinedType
 
 from soglia.listings.location import project_point
-from soglia.listings.models import PROJECTED_POINT
+from soglia.listings.models import PROJECTED_POINT, Listing
 
 MAX_VERTEX_COUNT = 100
 MIN_AREA_M2 = 400
@@ -22,6 +22,10 @@ MIN_COMPACTNESS = 0.002
 """Area over squared perimeter: that of a rectangle about 120 times as long as it is wide."""
 INITIAL_TOLERANCE_METERS = 1.0
 VERTICES_PER_STRIP = 16
+BOUNDS_MARGIN_METERS = 0.01
+"""Exceeds the tolerance of PostgreSQL's geometric operators."""
+
+_SIDES = ("west", "south", "east", "north")
 
 
 class PolygonType(UserDefinedType[str]):
@@ -49,6 +53,31 @@ def is_in_box(box: ColumnElement[str]) -> ColumnElement[bool]:
     return PROJECTED_POINT.bool_op("<@")(box)
 
 
+def restrict_to_bounds(condition: ColumnElement[bool], name: str) -> ColumnElement[bool]:
+    """Return an equivalent of the containment `condition`, to execute with `bind_bounds(name)`.
+
+    PostgreSQL estimates any containment at 0.1% of the rows, and so reads a large area from the
+    heap. COALESCE hides that estimate; the ranges have statistics and a covering index.
+    """
+    west, south, east, north = (bindparam(f"{name}_{side}", type_=Double) for side in _SIDES)
+    return and_(
+        Listing.y_meters.between(south, north),
+        Listing.x_meters.between(west, east),
+        func.coalesce(condition, false()),
+    )
+
+
+def bind_bounds(name: str, literals: str | Sequence[str]) -> dict[str, float | None]:
+    """Return the bounds of a `box` literal or of `polygon` literals. No polygon yields NULLs."""
+    text = literals if isinstance(literals, str) else ",".join(literals)
+    if not text:
+        return {f"{name}_{side}": None for side in _SIDES}
+    points = np.array(text.replace("(", "").replace(")", "").split(","), float).reshape(-1, 2)
+    corners = [points.min(axis=0) - BOUNDS_MARGIN_METERS, points.max(axis=0) + BOUNDS_MARGIN_METERS]
+    values = np.concatenate(corners).tolist()
+    return {f"{name}_{side}": value for side, value in zip(_SIDES, values, strict=True)}
+
+
 def encode_box(west: float, south: float, east: float, north: float) -> str:
     return _encode_points([project_point(south, west), project_point(north, east)])
 
@@ -66,8 +95,8 @@ def encode_stroke(stroke: Sequence[Sequence[float]]) -> list[str]:
 
 def repair_stroke(stroke: Sequence[Sequence[float]]) -> BaseGeometry:
     """`stroke` holds (longitude, latitude) pairs. It may be open and may cross itself."""
-    points = [project_point(lat, lng) for lng, lat in stroke]
-    line = _simplify_line(shapely.LineString(np.array([*points, points[0]])))
+    points = np.array([*stroke, stroke[0]]) * project_point(1, 1)
+    line = _simplify_line(shapely.LineString(points))
     # `buffer(0)` loses half of a figure eight, and `make_valid` the inside of a double loop.
     faces = shapely.polygonize([shapely.union_all([line])])
     return shapely.union_all(shapely.get_parts(faces))
@@ -80,8 +109,8 @@ def _encode_points(points: Sequence[Sequence[float]]) -> str:
 def _split_region(region: BaseGeometry) -> list[shapely.Polygon]:
     """Cut `region` into horizontal strips.
 
-    A containment test is linear in the vertex count, and an index scan tests a point only against
-    the strip whose bounding box contains it.
+    A containment test is linear in the vertex count, and stops at the strip that contains the
+    point.
     """
     strip_count = math.ceil(shapely.get_num_coordinates(region) / VERTICES_PER_STRIP)
     west, south, east, north = region.bounds

@@ -8,17 +8,18 @@ from types import SimpleNamespace
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Double,
     Integer,
+    Numeric,
     SQLColumnExpression,
+    Text,
+    and_,
     any_,
     bindparam,
     case,
     cast,
     func,
-    literal,
     literal_column,
     select,
 )
@@ -26,7 +27,7 @@ from sqlalchemy import (
 from soglia.core.database import db
 from soglia.listings.models import Listing
 from soglia.market.filter_schemas import Amenity
-from soglia.market.geometry import POLYGON_ARRAY, is_in_polygons
+from soglia.market.geometry import POLYGON_ARRAY, bind_bounds, is_in_polygons, restrict_to_bounds
 from soglia.market.match_schemas import CriterionName, Match, MatchCriterion
 from soglia.market.models import MatchProfile
 
@@ -40,7 +41,14 @@ _SCORE_THRESHOLDS = [
 ]
 """The least unrounded value of each score from 1 to 100: half rounds up, except to 100."""
 
-_ZERO, _ONE = literal_column("0", Integer), literal_column("1", Integer)
+
+def _inline_integer(value: int) -> ColumnElement[int]:
+    return literal_column(str(value), Integer)
+
+
+# Inlined, because each bound parameter is converted again on every execution.
+_THRESHOLD_ARRAY = literal_column(f"'{{{','.join(map(str, _SCORE_THRESHOLDS))}}}'::float8[]", Text)
+_ZERO, _ONE = _inline_integer(0), _inline_integer(1)
 _PROFILE_PARAMETERS = SimpleNamespace(
     **{
         name: cast(bindparam(f"profile_{name}"), getattr(MatchProfile, name).type)
@@ -74,10 +82,16 @@ def _build_linear_credit(
     ).cast(Double)
 
 
+def _is_in_zones(profile: ProfileColumns) -> ColumnElement[bool]:
+    return Listing.zone_id == any_(profile.zone_ids)
+
+
+def _is_in_drawn_area(profile: ProfileColumns) -> ColumnElement[bool]:
+    return is_in_polygons(cast(profile.polygons, POLYGON_ARRAY))
+
+
 def _build_criteria(profile: ProfileColumns) -> list[_Criterion]:
     budget, min_area = profile.budget_max, profile.min_area_m2
-    is_in_zones = Listing.zone_id == any_(profile.zone_ids)
-    is_in_location = is_in_zones | is_in_polygons(cast(profile.polygons, POLYGON_ARRAY))
     need_count = func.cardinality(profile.needs)
     met_needs = [
         case(((any_(profile.needs) == need.value) & getattr(Listing, need), _ONE), else_=_ZERO)
@@ -100,7 +114,7 @@ def _build_criteria(profile: ProfileColumns) -> list[_Criterion]:
             CriterionName.LOCATION,
             weight=25,
             is_set=func.cardinality(profile.zone_ids) + func.cardinality(profile.polygons) > _ZERO,
-            credit=case((is_in_location, _ONE), else_=_ZERO),
+            credit=case((_is_in_zones(profile) | _is_in_drawn_area(profile), _ONE), else_=_ZERO),
         ),
         _Criterion(
             CriterionName.NEEDS,
@@ -111,14 +125,21 @@ def _build_criteria(profile: ProfileColumns) -> list[_Criterion]:
     ]
 
 
+def _sum_set_weights(criteria: list[_Criterion]) -> ColumnElement[Any]:
+    weights = [case((item.is_set, _inline_integer(item.weight)), else_=_ZERO) for item in criteria]
+    return reduce(add, weights)
+
+
 def build_match_score(profile: ProfileColumns) -> ColumnElement[int]:
     """Return the score of a `Listing` row, from 0 to 100."""
     criteria = _build_criteria(profile)
-    points = [case((item.is_set, item.credit * item.weight), else_=_ZERO) for item in criteria]
-    weights = [case((item.is_set, item.weight), else_=_ZERO) for item in criteria]
-    unrounded_score = reduce(add, points) * 100 / cast(reduce(add, weights), Double)
+    points = [
+        case((item.is_set, item.credit * _inline_integer(item.weight)), else_=_ZERO)
+        for item in criteria
+    ]
+    unrounded_score = reduce(add, points) * 100 / cast(_sum_set_weights(criteria), Double)
     # Unlike a CASE around a rounding, `width_bucket` evaluates its operand once per row.
-    return func.width_bucket(unrounded_score, literal(_SCORE_THRESHOLDS, ARRAY(Double)))
+    return func.width_bucket(unrounded_score, _THRESHOLD_ARRAY)
 
 
 # Built once, because constructing the expression takes longer than a typical search.
@@ -126,18 +147,51 @@ MATCH_SCORE = build_match_score(_PROFILE_PARAMETERS)
 """The score for one profile. Execute its statement with `get_score_parameters`."""
 
 _CRITERIA = _build_criteria(_PROFILE_PARAMETERS)
+_SELECT_CREDITS = select(
+    MATCH_SCORE, *(case((item.is_set, item.credit)) for item in _CRITERIA)
+).where(Listing.id == bindparam("listing_id"))
+
+
+def _build_higher_score_conditions() -> list[ColumnElement[bool]]:
+    """PostgreSQL folds each condition to price, area and location tests, which indexes serve."""
+    profile = _PROFILE_PARAMETERS
+    budget, area, location, _needs = _CRITERIA
+
+    def limit_loss(max_loss: ColumnElement[Any]) -> ColumnElement[bool]:
+        """Exclude a listing whose price or area alone loses more weight than `max_loss`."""
+        deviation = max_loss * ZERO_CREDIT_DEVIATION
+        max_price = profile.budget_max * (_ONE + deviation / budget.weight)
+        min_area = profile.min_area_m2 * (_ONE - deviation / area.weight)
+        return and_(
+            max_loss >= _ZERO,
+            ~budget.is_set | (max_loss >= budget.weight) | (Listing.price_eur <= max_price),
+            ~area.is_set | (max_loss >= area.weight) | (Listing.area_m2 >= min_area),
+        )
+
+    # A higher score has an unrounded value of at least `threshold_score` + 0.5, less the tolerance.
+    max_lost_points = Decimal("99.501") - cast(bindparam("threshold_score"), Numeric)
+    max_loss = max_lost_points * _sum_set_weights(_CRITERIA) / 100
+    return [
+        (func.cardinality(profile.zone_ids) > _ZERO) & _is_in_zones(profile) & limit_loss(max_loss),
+        restrict_to_bounds(_is_in_drawn_area(profile), "profile") & limit_loss(max_loss),
+        limit_loss(max_loss - _sum_set_weights([location])),
+    ]
+
+
+HIGHER_SCORE_CONDITIONS = _build_higher_score_conditions()
+"""A listing whose `MATCH_SCORE` exceeds the parameter `threshold_score` meets at least one."""
 
 
 def get_score_parameters(profile: MatchProfile | None) -> dict[str, object]:
     if profile is None:
         return {}
-    return {f"profile_{name}": getattr(profile, name) for name in vars(_PROFILE_PARAMETERS)}
+    values = {f"profile_{name}": getattr(profile, name) for name in vars(_PROFILE_PARAMETERS)}
+    return {**values, **bind_bounds("profile", profile.polygons)}
 
 
 def explain_match(profile: MatchProfile, listing: Listing) -> Match:
-    credit_columns = [case((item.is_set, item.credit)) for item in _CRITERIA]
-    statement = select(MATCH_SCORE, *credit_columns).where(Listing.id == listing.id)
-    score, *credits = db.session.execute(statement, get_score_parameters(profile)).one()
+    parameters = {"listing_id": listing.id, **get_score_parameters(profile)}
+    score, *credits = db.session.execute(_SELECT_CREDITS, parameters).one()
     set_criteria = [pair for pair in zip(_CRITERIA, credits, strict=True) if pair[1] is not None]
     scale = 100 / sum(criterion.weight for criterion, _ in set_criteria)
     return Match(

@@ -7,9 +7,10 @@ from flask import Blueprint
 from soglia.accounts.authentication import get_authenticated_user
 from soglia.core.endpoint import Access, endpoint
 from soglia.listings.counters import record_view
-from soglia.market import cards, pins, profiles, search
+from soglia.market import cards, counts, pins, profiles, search
 from soglia.market.filter_schemas import SearchFilters
 from soglia.market.match_schemas import MatchProfileRequest, MatchProfileResult, MatchResult
+from soglia.market.matching import bind_filters
 from soglia.market.schemas import (
     ListingCount,
     ListingPinList,
@@ -34,14 +35,14 @@ def search_listings(json: SearchRequest) -> MarketListingPage:
 @endpoint(Access.USER)
 def count_listings(json: SearchFilters) -> ListingCount:
     """Count the active listings that pass the filters."""
-    return ListingCount(total=search.count_listings(json))
+    return ListingCount(total=counts.count_listings(bind_filters(json)))
 
 
 @blueprint.post("/listings/quick-picks")
 @endpoint(Access.USER)
 def count_quick_picks(json: SearchFilters) -> QuickPickCounts:
     """Count each quick pick among the active listings that pass the filters."""
-    return search.count_quick_picks(json)
+    return counts.count_quick_picks(bind_filters(json))
 
 
 @blueprint.post("/listings/pins")

@@ -36,6 +36,8 @@ class MarketListing(ListingCard):
 
 
 class MarketListingPage(PageResponse[MarketListing]):
+    """`total` stops at 1,001, which means more than 1,000."""
+
     total: int
 
 
@@ -46,10 +48,14 @@ class MarketListingDetail(ListingDetail):
 
 
 class ListingCount(ResponseSchema):
+    """`total` stops at 1,001, which means more than 1,000."""
+
     total: int
 
 
 class QuickPickCounts(ResponseSchema):
+    """Each count stops at 1,001, which means more than 1,000."""
+
     below_zone_count: int
     rising_zone_count: int
     recent_price_cut_count: int

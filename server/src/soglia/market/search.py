@@ -1,98 +1,117 @@
-"""Pages and counts of the active listings that pass a set of filters."""
+"""Pages of the active listings that pass a set of filters.
 
-from collections.abc import Iterable
+Statements are cached by their filter names and sort, so they hold no values.
+"""
+
+from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, SQLColumnExpression, bindparam, func, null, select, tuple_
+from sqlalchemy import Integer, Subquery, bindparam, func, select, tuple_, union
 
-from soglia.cities.models import Zone
 from soglia.core.database import db
 from soglia.core.pagination import decode_cursor, encode_cursor
-from soglia.listings.models import IS_ACTIVE, Listing
+from soglia.listings.models import Listing
 from soglia.market.cards import list_market_listings
-from soglia.market.filter_schemas import SearchFilters
-from soglia.market.filters import RISING_ZONE_MIN_GROWTH_PCT, build_condition, encode_filters
-from soglia.market.match import get_score_parameters
+from soglia.market.counts import COUNT_LIMIT, count_listings
+from soglia.market.match import HIGHER_SCORE_CONDITIONS, get_score_parameters
+from soglia.market.matching import FilterNames, Statement, bind_filters, select_matching
 from soglia.market.profiles import find_profile
-from soglia.market.schemas import ListingSort, MarketListingPage, QuickPickCounts, SearchRequest
-from soglia.market.sorting import build_sort_order
+from soglia.market.schemas import ListingSort, MarketListingPage, SearchRequest
+from soglia.market.sorting import SORT_ORDERS, SortOrder
 
-_QUICK_PICKS = {
-    "below_zone_count": "is_below_zone",
-    "rising_zone_count": "is_in_rising_zone",
-    "recent_price_cut_count": "has_recent_price_cut",
-    "bargain_count": "is_bargain",
-}
+Keyset = tuple[Any, ...]
+"""The values of a `SortOrder`'s keys. The last is the listing's id."""
 
-
-def select_matching(
-    filter_names: Iterable[str], *columns: SQLColumnExpression[Any]
-) -> Select[*tuple[Any, ...]]:
-    """Execute the statement with the result of `encode_filters`."""
-    # PostgreSQL removes an outer join that no condition or column uses.
-    return (
-        select(*columns)
-        .select_from(Listing)
-        .outerjoin(Zone, Zone.id == Listing.zone_id)
-        .where(IS_ACTIVE, *map(build_condition, filter_names))
-    )
+_MATCH_ORDER = SORT_ORDERS[ListingSort.MATCH]
 
 
 def search_listings(user_id: UUID, request: SearchRequest) -> MarketListingPage:
     profile = find_profile(user_id)
-    filter_values = encode_filters(request)
-    statement = _select_page(
-        tuple(filter_values),
-        request.sort,
-        has_profile=profile is not None,
-        has_cursor=request.cursor is not None,
-    )
-    parameters = {**filter_values, **get_score_parameters(profile), "limit": request.limit + 1}
-    if request.cursor is not None:
-        _, *keys = statement.selected_columns
-        cursor = decode_cursor(request.cursor, [key.type.python_type for key in keys])
-        parameters |= {f"cursor_{key.name}": value for key, value in zip(keys, cursor, strict=True)}
-    rows = db.session.execute(statement, parameters).all()
-    page_rows = rows[: request.limit]
+    sort = ListingSort.NEWEST if request.sort is ListingSort.MATCH and not profile else request.sort
+    filters = bind_filters(request)
+    has_cursor = request.cursor is not None
+    parameters = {
+        **filters.parameters,
+        **get_score_parameters(profile),
+        **_bind_cursor(request.cursor, SORT_ORDERS[sort]),
+        "limit": request.limit + 1,
+    }
+    if sort is ListingSort.MATCH:
+        keysets, total = _fetch_best_matches(filters.names, parameters, has_cursor=has_cursor)
+    else:
+        statement = _select_page(filters.names, sort, has_cursor=has_cursor)
+        keysets, total = [tuple(row) for row in db.session.execute(statement, parameters)], None
+    page = keysets[: request.limit]
     return MarketListingPage(
-        items=list_market_listings(user_id, [row.id for row in page_rows]),
-        next_cursor=encode_cursor(page_rows[-1][1:]) if len(rows) > request.limit else None,
-        total=rows[0].total if rows and request.drawn_area else count_listings(request),
+        items=list_market_listings(profile, [keyset[-1] for keyset in page]),
+        next_cursor=encode_cursor(page[-1]) if len(keysets) > request.limit else None,
+        total=count_listings(filters) if total is None else total,
     )
 
 
-def count_listings(filters: SearchFilters) -> int:
-    filter_values = encode_filters(filters)
-    statement = select_matching(filter_values, func.count())
-    total: int = db.session.scalars(statement, filter_values).one()
-    return total
+def _bind_cursor(cursor: str | None, order: SortOrder) -> dict[str, Any]:
+    if cursor is None:
+        return {}
+    values = decode_cursor(cursor, [key.type.python_type for key in order.keys])
+    return {f"cursor_{key.name}": value for key, value in zip(order.keys, values, strict=True)}
 
 
-def count_quick_picks(filters: SearchFilters) -> QuickPickCounts:
-    counts = [
-        func.count().filter(build_condition(filter_name)).label(count_name)
-        for count_name, filter_name in _QUICK_PICKS.items()
-    ]
-    filter_values = encode_filters(filters)
-    row = db.session.execute(select_matching(filter_values, *counts), filter_values).one()
-    return QuickPickCounts(**row._asdict(), rising_zone_min_growth_pct=RISING_ZONE_MIN_GROWTH_PCT)
+def _fetch_best_matches(
+    filter_names: FilterNames, parameters: dict[str, Any], *, has_cursor: bool
+) -> tuple[Sequence[Keyset], int | None]:
+    """Return the exact page without scoring every listing, and the total if it is known.
+
+    The newest `COUNT_LIMIT` listings yield a provisional page. The newer listing wins a tie, so an
+    older one enters that page only with a higher score than its last row's.
+    """
+    statement = _select_recent_page(filter_names, has_cursor=has_cursor)
+    rows = db.session.execute(statement, parameters).all()
+    keysets = [tuple(row[:-1]) for row in rows]
+    total = rows[0].total if rows else None
+    if total is not None and total < COUNT_LIMIT:
+        return keysets, total
+
+    limit = parameters["limit"]
+    threshold_score = int(keysets[-1][0]) if len(keysets) == limit else -1
+    candidates = db.session.execute(
+        _select_candidate_page(filter_names, has_cursor=has_cursor),
+        {**parameters, "threshold_score": threshold_score},
+    )
+    return sorted({*keysets, *map(tuple, candidates)}, reverse=True)[:limit], total
 
 
 @lru_cache(maxsize=256)
-def _select_page(
-    filter_names: tuple[str, ...], sort: ListingSort, *, has_profile: bool, has_cursor: bool
-) -> Select[*tuple[Any, ...]]:
-    """Select the total and the sort keys. The statement is cached, so it holds no values."""
-    order = build_sort_order(sort, has_profile=has_profile)
-    # A drawn area is scanned whole, so the scan also counts. Other pages may stop early.
-    total = func.count().over() if "drawn_area" in filter_names else null()
-    matches = select_matching(filter_names, total.label("total"), *order.keys).subquery()
-    _, *keys = matches.columns
-    statement = select(matches).order_by(
-        *(key.desc() if order.is_descending else key for key in keys)
+def _select_page(filter_names: FilterNames, sort: ListingSort, *, has_cursor: bool) -> Statement:
+    order = SORT_ORDERS[sort]
+    matches = select_matching(filter_names, *order.keys).subquery()
+    return _paginate_rows(matches, order, has_cursor=has_cursor)
+
+
+@lru_cache(maxsize=256)
+def _select_recent_page(filter_names: FilterNames, *, has_cursor: bool) -> Statement:
+    recent_matches = (
+        select_matching(filter_names, *_MATCH_ORDER.keys)
+        .order_by(Listing.published_at.desc(), Listing.id.desc())
+        .limit(COUNT_LIMIT)
+        .subquery()
     )
+    counted_matches = select(recent_matches, func.count().over().label("total")).subquery()
+    return _paginate_rows(counted_matches, _MATCH_ORDER, has_cursor=has_cursor)
+
+
+@lru_cache(maxsize=256)
+def _select_candidate_page(filter_names: FilterNames, *, has_cursor: bool) -> Statement:
+    matches = select_matching(filter_names, *_MATCH_ORDER.keys)
+    # Unlike OR, UNION lets each condition use its own index.
+    candidates = union(*map(matches.where, HIGHER_SCORE_CONDITIONS)).subquery()
+    return _paginate_rows(candidates, _MATCH_ORDER, has_cursor=has_cursor)
+
+
+def _paginate_rows(rows: Subquery, order: SortOrder, *, has_cursor: bool) -> Statement:
+    keys = [rows.c[key.name] for key in order.keys]
+    statement = select(rows).order_by(*(key.desc() if order.is_descending else key for key in keys))
     if has_cursor:
         cursor = tuple_(*(bindparam(f"cursor_{key.name}", type_=key.type) for key in keys))
         keyset = tuple_(*keys)

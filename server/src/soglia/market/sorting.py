@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, cast, func
+from sqlalchemy import ColumnElement, Double, Label, SQLColumnExpression, cast, func
 
 from soglia.listings.models import Listing
 from soglia.market.filters import GROSS_YIELD_PCT, ZONE_PRICE_EUR
@@ -18,27 +18,8 @@ _UNKNOWN_KEY = 1e300
 class SortOrder:
     """`keys` are never null, and together are unique."""
 
-    keys: list[ColumnElement[Any]]
+    keys: list[Label[Any]]
     is_descending: bool
-
-
-def build_sort_order(sort: ListingSort, *, has_profile: bool) -> SortOrder:
-    match sort:
-        case ListingSort.MATCH if has_profile:
-            score = cast(MATCH_SCORE, Double)
-            return _build_order(score, Listing.published_at, is_descending=True)
-        case ListingSort.MATCH | ListingSort.NEWEST:
-            return _build_order(Listing.published_at, is_descending=True)
-        case ListingSort.PRICE_ASCENDING:
-            return _build_order(Listing.price_eur)
-        case ListingSort.PRICE_DESCENDING:
-            return _build_order(Listing.price_eur, is_descending=True)
-        case ListingSort.PRICE_PER_M2:
-            return _build_ratio_order(Listing.price_eur / Listing.area_m2)
-        case ListingSort.ZONE_DISCOUNT:
-            return _build_ratio_order(Listing.price_eur / ZONE_PRICE_EUR)
-        case ListingSort.GROSS_YIELD:
-            return _build_ratio_order(-GROSS_YIELD_PCT)
 
 
 def _build_ratio_order(ratio: ColumnElement[Any]) -> SortOrder:
@@ -46,5 +27,18 @@ def _build_ratio_order(ratio: ColumnElement[Any]) -> SortOrder:
 
 
 def _build_order(*keys: SQLColumnExpression[Any], is_descending: bool = False) -> SortOrder:
-    labels: list[ColumnElement[Any]] = [key.label(f"key_{index}") for index, key in enumerate(keys)]
+    labels = [key.label(f"key_{index}") for index, key in enumerate(keys)]
     return SortOrder([*labels, Listing.id.label("id")], is_descending)
+
+
+SORT_ORDERS = {
+    ListingSort.NEWEST: _build_order(Listing.published_at, is_descending=True),
+    ListingSort.MATCH: _build_order(
+        cast(MATCH_SCORE, Double), Listing.published_at, is_descending=True
+    ),
+    ListingSort.PRICE_ASCENDING: _build_order(Listing.price_eur),
+    ListingSort.PRICE_DESCENDING: _build_order(Listing.price_eur, is_descending=True),
+    ListingSort.PRICE_PER_M2: _build_ratio_order(Listing.price_eur / Listing.area_m2),
+    ListingSort.ZONE_DISCOUNT: _build_ratio_order(Listing.price_eur / ZONE_PRICE_EUR),
+    ListingSort.GROSS_YIELD: _build_ratio_order(-GROSS_YIELD_PCT),
+}

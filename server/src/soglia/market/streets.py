@@ -1,21 +1,14 @@
 """Full-text matching of a typed street name against a listing's public address."""
 
-from sqlalchemy import ColumnElement, Index, func, text
+from sqlalchemy import ColumnElement
 
 from soglia.addresses.numerals import list_numeral_spellings
 from soglia.addresses.words import MAIN_STREET_TYPES, PARTICLES, split_words
 from soglia.listings.models import Listing
 
-# Literals, because an expression index does not match bound parameters.
-_ADDRESS_WORDS = func.to_tsvector(
-    text("'simple'"),
-    func.translate(func.lower(Listing.address), text("'àèéìòù’.'"), text("'aeeiou  '")),
-)
-Index("ix_listings_address_words", _ADDRESS_WORDS, postgresql_using="gin")
-
 
 def is_on_street(street_query: ColumnElement[str]) -> ColumnElement[bool]:
-    return _ADDRESS_WORDS.bool_op("@@")(street_query)
+    return Listing.address_words.bool_op("@@")(street_query)
 
 
 def encode_street(street: str) -> str:

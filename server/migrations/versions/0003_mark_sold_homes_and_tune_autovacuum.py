@@ -1,4 +1,4 @@
-"""Mark the homes whose listing was sold before `homes.sold_on` existed."""
+"""Mark the homes whose listing was sold before `homes.sold_on` existed, and tune autovacuum."""
 
 from alembic import op
 
@@ -21,7 +21,12 @@ def upgrade() -> None:
         WHERE latest.home_id = homes.id AND latest.status = 'sold' AND homes.sold_on IS NULL
         """
     )
+    # An index-only search reads the heap for each page that changed since the last vacuum.
+    op.execute(
+        "ALTER TABLE listings SET "
+        "(autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005)"
+    )
 
 
 def downgrade() -> None:
-    """The marks are valid under revision 0002."""
+    """The marks and the storage parameters are valid under revision 0002."""
