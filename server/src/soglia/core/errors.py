@@ -5,6 +5,7 @@ import logging
 from http import HTTPStatus
 
 from flask import Flask, Response, jsonify
+from pydantic import ValidationError
 from redis import RedisError
 from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -99,6 +100,16 @@ def _convert_database_error(error: DBAPIError) -> Response:
     return _convert_outage(error)
 
 
+def _convert_validation_error(error: ValidationError) -> Response:
+    """pydantic keeps only the text of an error that a response's lazy load raises."""
+    causes = [
+        item["ctx"]["error"] for item in error.errors() if item["type"] == "get_attribute_error"
+    ]
+    if not any(cause.startswith(OperationalError.__name__) for cause in causes):
+        raise error
+    return _convert_outage(error)
+
+
 def _convert_os_error(error: OSError) -> Response:
     """Werkzeug spools a large upload to the temporary directory, which can be full too."""
     if error.errno not in STORAGE_FULL_ERRNOS:
@@ -111,6 +122,7 @@ def register_error_handlers(app: Flask) -> None:
     for error_type in (PoolTimeoutError, RedisError):
         app.register_error_handler(error_type, _convert_outage)
     app.register_error_handler(DBAPIError, _convert_database_error)
+    app.register_error_handler(ValidationError, _convert_validation_error)
     app.register_error_handler(OSError, _convert_os_error)
     app.register_error_handler(ApiError, build_error_response)
     app.register_error_handler(HTTPException, _convert_http_exception)
