@@ -1,6 +1,7 @@
 """The app under test, on a migrated PostgreSQL database of its own."""
 
 from contextlib import contextmanager
+from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -13,9 +14,10 @@ from soglia.accounts.models import Device, User
 from soglia.app import Services, create_app
 from soglia.coins.ledger import record_transaction
 from soglia.coins.models import CoinReason
-from soglia.core.database import Base, db
+from soglia.core.database import db
 from soglia.core.rate_limits import RequestLimiter
 from soglia.core.settings import Settings
+from tests.support.database import delete_user_rows, disable_synchronous_commit
 from tests.support.fakes import (
     FakeAiEngine,
     FakeBilling,
@@ -31,6 +33,15 @@ pytest_plugins = [
 ]
 
 
+def pytest_itemcollected(item):
+    """Run the tests that share expensive data on one xdist worker, which then loads it once."""
+    if "full_rome" in item.fixturenames:
+        group_name = "full_rome"
+    else:
+        group_name = item.path.relative_to(Path(__file__).parent).parts[0]
+    item.add_marker(pytest.mark.xdist_group(group_name))
+
+
 def create_fake_services():
     return Services(
         mailer=OutboxMailer(),
@@ -43,8 +54,11 @@ def create_fake_services():
 
 
 @pytest.fixture(scope="session")
-def database_url():
-    return get_database_url("_test")
+def database_url(worker_id):
+    url = get_database_url("_test" if worker_id == "master" else f"_test_{worker_id}")
+    prepare_database(url)
+    disable_synchronous_commit(url)
+    return url
 
 
 @pytest.fixture(scope="session")
@@ -70,10 +84,7 @@ def app(migrated_app, tmp_path):
     migrated_app.extensions["settings"].storage_directory = tmp_path / "storage"
     yield migrated_app
     with migrated_app.app_context():
-        for table in reversed(Base.metadata.sorted_tables):
-            if not table.info.get("is_city_data"):
-                db.session.execute(table.delete())
-        db.session.commit()
+        delete_user_rows()
 
 
 @pytest.fixture
