@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/scripts/prerequisites';
@@ -50,7 +52,8 @@ export default defineConfig({
       timeout: 300_000,
     },
     {
-      command: `npx expo export --platform web --no-minify && npx serve dist --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT}`,
+      // Metro defaults to one worker on two cores; `serve` would gzip the bundle for every page.
+      command: `npx expo export --platform web --no-minify --max-workers ${availableParallelism()} && npx serve dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${APP_PORT}`,
       cwd: 'dev',
       env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', NO_UPDATE_CHECK: '1' },
       url: APP_URL,
