@@ -98,3 +98,15 @@ def test_the_yearly_change_after_a_correction_is_the_zones_growth(client):
     growth_pct = (home["valuation"]["value"] / home["valueYearAgo"] - 1) * 100
 
     assert growth_pct == pytest.approx(home["zone"]["growth12mPct"], abs=0.05)
+
+
+def test_a_new_address_without_coordinates_clears_the_zone_and_the_value(client):
+    home = update_home(client, create_home(client), address="Via Dante 1, Milano")
+
+    assert (home["lat"], home["zoneId"], home["valuation"]) == (None, None, None)
+
+
+def test_an_unchanged_address_without_coordinates_keeps_the_valuation(client):
+    home = create_home(client)
+
+    assert update_home(client, home, address=home["address"])["valuation"] == home["valuation"]

@@ -102,6 +102,8 @@ class CreateHomeRequest(_OptionalHomeFields):
 class UpdateHomeRequest(_OptionalHomeFields):
     """An omitted field keeps its value, and null clears it.
 
+    A new `address` without `lat` and `lng` is free text, so it clears the coordinates and the zone.
+
     `rateChanges` and `prepayments` map a client-chosen id to a mortgage event, or to null to
     delete it. Other events are kept. `hasNoMortgage` is ignored while the home has a mortgage.
     """

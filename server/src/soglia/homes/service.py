@@ -69,6 +69,9 @@ def update_home(home: Home, request: UpdateHomeRequest) -> None:
     previous_coordinates = (home.lat, home.lng)
     previous_features = home.features
     changes = request.model_dump(exclude_unset=True, exclude={"rate_changes", "prepayments"})
+    if changes.get("address", home.address) != home.address:
+        # The stored coordinates belong to the previous address.
+        changes = {"lat": None, "lng": None} | changes
     for field_name, value in changes.items():
         setattr(home, field_name, value)
     if home.mortgage is not None:
