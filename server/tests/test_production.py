@@ -3,7 +3,7 @@ import sys
 
 import pytest
 
-from soglia.production import load_production_settings
+from soglia.production import create_command_app, load_production_settings
 
 # Loading the settings and listing the routes open no connection.
 REQUIRED_SETTINGS = {
@@ -43,6 +43,25 @@ def test_operator_commands_need_no_mail_or_redis_settings(monkeypatch, tmp_path)
     command = [sys.executable, "-m", "flask", "--app", "soglia.wsgi", "set-role", "--help"]
 
     assert "EMAIL" in subprocess.check_output(command, cwd=tmp_path, text=True)
+
+
+@pytest.mark.parametrize(
+    ("command_name", "setting_names"), [("read-bill", []), ("appraise-csv", ["DATABASE_URL"])]
+)
+def test_file_commands_need_only_the_settings_that_they_use(
+    monkeypatch, command_name, setting_names
+):
+    for name in REQUIRED_SETTINGS.keys() - setting_names:
+        monkeypatch.delenv(name)
+
+    assert list(create_command_app(["flask", command_name]).cli.commands) == [command_name]
+
+
+def test_appraise_csv_names_its_missing_setting(monkeypatch):
+    monkeypatch.delenv("DATABASE_URL")
+
+    with pytest.raises(SystemExit, match="DATABASE_URL"):
+        create_command_app(["flask", "appraise-csv"])
 
 
 def test_mail_defaults_match_flask_mail():
