@@ -34,7 +34,8 @@ def test_deleting_every_user_leaves_only_the_retained_tables(app, populated_acco
     for client in populated_account.clients:
         client.delete("/me")
 
-    assert {row.split(":")[0] for row in dump_rows(app)} == {"purchases", "sign_in_codes"}
+    expected_tables = {"deleted_identifiers", "purchases", "sign_in_codes"}
+    assert {row.split(":")[0] for row in dump_rows(app)} == expected_tables
 
 
 def test_tokens_are_revoked_and_sockets_are_closed(app, client):

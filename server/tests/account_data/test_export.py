@@ -14,6 +14,7 @@ EXCLUSION_REASONS = {
     "coin_reservations": "Exists only while a job runs",
     "device_sockets": "Exists only while a socket is open",
     "pending_jobs": "A work queue",
+    "deleted_identifiers": "Belongs to no existing account",
     "pending_scans": "A work queue",
     "photos": "Exported as files",
     "sign_in_codes": "Anyone can request a code, so its address may be another person's",

@@ -13,6 +13,10 @@ from tests.support.processes import wait_until
 IS_BLOCKING = text(
     "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
 )
+BLOCKED_SESSION_COUNT = text(
+    "SELECT count(*) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 def send_between_locks(app, send_request, first_row, second_row):
@@ -57,3 +61,19 @@ def test_a_decision_locks_users_before_the_home(
     )
 
     assert response.status_code == 204
+
+
+def test_both_sides_of_a_sale_delete_their_accounts_at_once(app, buyer, seller, listing, sale):
+    with app.app_context():
+        engine = db.engine
+
+    def count_blocked_sessions():
+        with engine.connect() as connection:
+            return connection.scalar(BLOCKED_SESSION_COUNT)
+
+    with ThreadPoolExecutor(2) as executor, engine.begin() as connection:
+        connection.execute(select(Home.id).filter_by(id=listing["homeId"]).with_for_update())
+        futures = [executor.submit(client.delete, "/me") for client in (buyer, seller)]
+        wait_until(lambda: count_blocked_sessions() == 2, "both deletions wait for a lock")
+
+    assert [future.result().status_code for future in futures] == [204, 204]

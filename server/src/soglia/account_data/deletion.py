@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 
 from soglia.accounts.codes import anonymize_codes
+from soglia.accounts.deleted_identifiers import record_deleted_identifiers
 from soglia.accounts.models import User
 from soglia.accounts.sessions import list_devices, revoke_session
 from soglia.buyers.favourites import delete_favourite
@@ -22,8 +23,12 @@ from soglia.visits.service import delete_user_visits
 
 
 def delete_user(user: User) -> None:
+    # Deletions run one at a time: two counterparts would each wait for the other's user row.
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("delete_user", 0))))
     # The row lock blocks new references to the user, whose files the cascade would leave behind.
-    db.session.execute(select(User.id).filter_by(id=user.id).with_for_update())
+    statement = select(User).filter_by(id=user.id).with_for_update()
+    if db.session.scalar(statement.execution_options(populate_existing=True)) is None:
+        return
     lock_user_homes(user.id)
     leave_threads(user.id)
     leave_negotiations(user.id)
@@ -32,6 +37,7 @@ def delete_user(user: User) -> None:
     _delete_homes(user.id)
     delete_submission(user.id)
     anonymize_codes(user)
+    record_deleted_identifiers(user)
     anonymize_moderation_records(user.id)
     for device in list_devices(user):
         revoke_session(device.id)

@@ -29,7 +29,7 @@ class User(Base):
 
     `biometric_lock` is the user's latest choice, or null before the first. It only decides whether
     a new device offers the lock. Only `coins.ledger` writes `coin_balance`, and only `moderation`
-    writes `suspended_at`.
+    changes `suspended_at`.
     """
 
     __tablename__ = "users"
@@ -92,3 +92,13 @@ class SignInCode(Base):
     failure_count: Mapped[int] = mapped_column(default=0)
     last_failed_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class DeletedIdentifier(Base):
+    """The keyed hash of a deleted account's email or phone number, and its suspension."""
+
+    __tablename__ = "deleted_identifiers"
+
+    identifier_hash: Mapped[str] = mapped_column(primary_key=True)
+    suspended_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime] = mapped_column(index=True)

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from soglia.accounts import codes
 from soglia.accounts.code_delivery import get_code_sender
+from soglia.accounts.deleted_identifiers import pop_deleted_identifier
 from soglia.accounts.identifiers import is_email
 from soglia.accounts.models import User
 from soglia.accounts.tasks import send_sign_in_code
@@ -15,7 +16,7 @@ from soglia.core.errors import ApiError
 from soglia.core.formatting import Language
 from soglia.core.jobs import enqueue_job
 
-user_created = Signal("Sent with the new `User`, inside the transaction that inserts it.")
+user_created = Signal("Sent with a first-time `User`, inside the transaction that inserts it.")
 
 
 def is_phone_sign_in_enabled() -> bool:
@@ -43,8 +44,12 @@ def find_user(identifier: str) -> User | None:
 
 
 def create_user(identifier: str) -> User:
+    """The identifier of a deleted account keeps its suspension and is not a first-time user."""
     user = User(email=identifier) if is_email(identifier) else User(phone=identifier)
     db.session.add(user)
     db.session.flush()
-    user_created.send(user)
+    if deleted_identifier := pop_deleted_identifier(identifier):
+        user.suspended_at = deleted_identifier.suspended_at
+    else:
+        user_created.send(user)
     return user

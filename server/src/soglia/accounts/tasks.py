@@ -2,7 +2,7 @@
 
 from celery.schedules import crontab
 
-from soglia.accounts import codes, sessions
+from soglia.accounts import codes, deleted_identifiers, sessions
 from soglia.accounts.code_delivery import deliver_code
 from soglia.core.database import commit_transaction
 from soglia.core.formatting import Language
@@ -25,6 +25,7 @@ def send_sign_in_code(identifier: str, sign_in_code_id: int, language: Language)
 def delete_expired_sign_in_data() -> None:
     codes.delete_stale_codes()
     sessions.delete_expired_sessions()
+    deleted_identifiers.delete_expired_identifiers()
 
 
 celery.add_periodic_task(crontab(minute=0), delete_expired_sign_in_data.s())
