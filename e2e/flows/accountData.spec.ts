@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
+import { answerPrompt } from '../support/lock';
 import { waitForStoredTexts } from '../support/storage';
 
 test('deleting the account removes it from the server and the phone', async ({ page, account }) => {
@@ -10,6 +11,7 @@ test('deleting the account removes it from the server and the phone', async ({ p
   await page.getByRole('button', { name: 'Delete my account' }).click();
 
   await page.getByRole('button', { name: 'Delete permanently' }).click();
+  await answerPrompt(page, 'Accept');
 
   await expect(page.getByText('Your account was deleted')).toBeVisible();
   await expect(page).toHaveURL('/welcome');

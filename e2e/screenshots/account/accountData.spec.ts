@@ -1,5 +1,6 @@
 import { expect, test } from '../../support/fixtures';
 import { createHome } from '../../support/homes';
+import { answerPrompt } from '../../support/lock';
 import { API_URL } from '../../support/urls';
 
 test('export and deletion', async ({ page, context, account, translate, saveScreenshot }) => {
@@ -16,6 +17,7 @@ test('export and deletion', async ({ page, context, account, translate, saveScre
   await pressButton('account:deletion.action');
   await page.route(`${API_URL}/me`, (route) => route.abort());
   await pressButton('account:deletion.confirmation.confirm');
+  await answerPrompt(page, 'Accept');
   await saveScreenshot('account-5-deletion-failed');
 
   await pressButton('account:deletion.confirmation.cancel');

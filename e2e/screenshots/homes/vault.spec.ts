@@ -1,4 +1,5 @@
 import { test } from '../../support/fixtures';
+import { answerPrompt } from '../../support/lock';
 import { removeAccountKey, setUpVault } from '../../support/vault';
 
 test('recovery code, unlock and reset', async ({ page, account, translate, saveScreenshot }) => {
@@ -27,6 +28,7 @@ test('recovery code, unlock and reset', async ({ page, account, translate, saveS
   const word = translate('vault:reset.word');
   await page.getByLabel(translate('vault:reset.fieldLabel', { word })).fill(word);
   await pressButton('reset.confirm');
+  await answerPrompt(page, 'Accept');
   await waitForText('vault:show.title');
   await removeAccountKey(page, account.userId);
   await page.reload();

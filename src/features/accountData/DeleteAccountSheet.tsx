@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/api';
+import { useDeviceAuthentication } from '@/features/deviceAuthentication';
 import { useSession } from '@/store';
 import { ConfirmSheet, useShowToast } from '@/ui';
 
@@ -13,6 +14,7 @@ interface DeleteAccountSheetProps {
 export function DeleteAccountSheet({ visible, onCancel }: DeleteAccountSheetProps): ReactElement {
   const { t } = useTranslation('account');
   const { deleteAccount } = useSession();
+  const authenticateUser = useDeviceAuthentication();
   const getErrorMessage = useErrorMessage();
   const showToast = useShowToast();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -20,7 +22,12 @@ export function DeleteAccountSheet({ visible, onCancel }: DeleteAccountSheetProp
 
   async function confirmDeletion(): Promise<void> {
     setIsDeleting(true);
-    setErrorMessage(null);
+    const authenticationError = await authenticateUser('deleteAccount');
+    setErrorMessage(authenticationError);
+    if (authenticationError) {
+      setIsDeleting(false);
+      return;
+    }
     try {
       await deleteAccount();
       showToast({ message: t('deletion.done') });

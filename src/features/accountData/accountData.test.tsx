@@ -17,9 +17,10 @@ import {
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { ExportScreen } from './ExportScreen';
 
-async function confirmDeletion(response) {
+async function confirmDeletion(response, authenticationResult = 'authenticated') {
   const server = createFakeServer().on('DELETE /me', response);
   const view = await renderScreen(<DeleteAccountScreen />, { server });
+  view.services.biometrics.authenticate.mockResolvedValue(authenticationResult);
   await pressButton('Delete my account');
   await pressButton('Delete permanently');
   return view;
@@ -52,6 +53,16 @@ test('a confirmed deletion removes the session from the phone', async () => {
   const { services } = await confirmDeletion(null);
 
   expect(await services.secureStore.getItem(SESSION_KEY)).toBeNull();
+});
+
+test.each([
+  ['cancelled', 0],
+  ['failed', 0],
+  ['unavailable', 1],
+])('a device authentication that is %s sends %d deletions', async (result, expectedCount) => {
+  const { server } = await confirmDeletion(null, result);
+
+  expect(server.getRequests('DELETE /me')).toHaveLength(expectedCount);
 });
 
 test('a failed deletion is reported and keeps the session', async () => {

@@ -7,6 +7,7 @@ import type { LockEvent } from './lockState';
 /** Wraps each service call that can open a system screen, which backgrounds an Android app. */
 export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEvent>): Services {
   const {
+    biometrics,
     documentScanner,
     fileSharer,
     locationProvider,
@@ -27,6 +28,10 @@ export function trackSystemScreens(services: Services, dispatch: Dispatch<LockEv
 
   return {
     ...services,
+    biometrics: {
+      ...biometrics,
+      authenticate: (prompt) => trackCall(() => biometrics.authenticate(prompt)),
+    },
     documentScanner: {
       scanPages: (pageLimit) => trackCall(() => documentScanner.scanPages(pageLimit)),
     },

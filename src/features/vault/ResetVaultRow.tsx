@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/api';
+import { useDeviceAuthentication } from '@/features/deviceAuthentication';
 import { useAppDispatch } from '@/store';
 import { ConfirmSheet, Row, RowGroup, useShowToast } from '@/ui';
 import { FormTextField } from '@/ui/form';
@@ -13,6 +14,7 @@ import { resetVault } from './keyThunks';
 export function ResetVaultRow({ footnote }: { footnote?: string }): ReactElement {
   const { t } = useTranslation('vault');
   const dispatch = useAppDispatch();
+  const authenticateUser = useDeviceAuthentication();
   const getErrorMessage = useErrorMessage();
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -24,6 +26,11 @@ export function ResetVaultRow({ footnote }: { footnote?: string }): ReactElement
   const submitForm = handleSubmit(async ({ confirmation }) => {
     if (confirmation.trim().toUpperCase() !== word) {
       setError('confirmation', { message: t('reset.wrongWord', { word }) });
+      return;
+    }
+    const authenticationError = await authenticateUser('resetVault');
+    if (authenticationError) {
+      setError('root', { message: authenticationError });
       return;
     }
     try {

@@ -54,3 +54,17 @@ test('a reset requires the typed word', async () => {
   await pressButton('Delete documents and reset');
   expect(screen.getByText('Save this code')).toBeVisible();
 });
+
+test('a reset requires the device authentication', async () => {
+  const server = addVaultRoutes();
+  const { services } = await renderScreen(<VaultSetup />, { server });
+  services.biometrics.authenticate.mockResolvedValue('cancelled');
+  await advanceTime(100);
+  await pressButton(/Reset the vault/);
+  fireEvent.changeText(screen.getByLabelText(/^Type RESET/), 'RESET');
+
+  await pressButton('Delete documents and reset');
+
+  expect(screen.getByText(/couldn’t confirm it’s you/)).toBeVisible();
+  expect(server.getRequests('POST /vault/reset')).toEqual([]);
+});

@@ -1,0 +1,1 @@
+export { useDeviceAuthentication } from './useDeviceAuthentication';
