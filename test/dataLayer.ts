@@ -25,6 +25,11 @@ export const billCollection = defineCollection({
   buildRecord: (input) => input,
 });
 
+const messageCollection = defineCollection({
+  getPath: () => '/chats/thread-1/messages',
+  buildRecord: (input) => input,
+});
+
 /** `server.homes` holds the rows. A created home gains a `value`, which only the server knows. */
 export function createHomesServer(initialHomes = [HOME]) {
   const homes = new Map(initialHomes.map((home) => [home.id, home]));
@@ -51,6 +56,7 @@ function useDataLayer() {
     ...useRejectedEdits(),
     homes: homeCollection.useActions(),
     billsOfNewHome: billCollection.useActions(NEW_HOME.id),
+    messages: messageCollection.useActions(),
     coverUri: useImageUri(list.records?.[0]?.coverUrl),
     preferences: usePreferences(),
     session: useSession(),

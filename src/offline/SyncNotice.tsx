@@ -6,7 +6,7 @@ import { Notice } from '@/ui';
 import { DiscardButton } from './DiscardButton';
 import { EditCard } from './EditCard';
 import { useIsOnline, useRejectedEdits } from './hooks';
-import { cancelEdit, getDependents } from './queueRules';
+import { cancelEdit, getDependents, getLane } from './queueRules';
 import { RejectedEditCard } from './RejectedEditCard';
 import { selectIsStalled } from './replaySlice';
 import { useOfflineSelector } from './state';
@@ -44,7 +44,9 @@ function DelayNotice(): ReactElement | null {
   const { t } = useTranslation('offline');
   const isOnline = useIsOnline();
   const waitingEdits = useOfflineSelector((state) => state.queue.waiting);
-  const hasReplayFailed = useOfflineSelector((state) => state.replay.hasFailed);
+  const hasReplayFailed = useOfflineSelector(({ queue, replay }) =>
+    queue.waiting.some((edit) => replay.hasFailed[getLane(edit)]),
+  );
   const stalledEdit = useOfflineSelector((state) =>
     state.queue.waiting.find(({ id }) => selectIsStalled(state, id)),
   );

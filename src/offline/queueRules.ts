@@ -7,6 +7,14 @@ import type { ApiError } from '@/api';
 
 import { getRecordPath, isGoneError, type Edit, type Queue, type Rejection } from './edits';
 
+/** No edit must follow one of another lane, so a large upload need not delay a chat message. */
+export const LANES = ['records', 'messages'] as const;
+export type Lane = (typeof LANES)[number];
+
+export function getLane({ collectionPath }: Pick<Edit, 'collectionPath'>): Lane {
+  return collectionPath.startsWith('/chats/') ? 'messages' : 'records';
+}
+
 /** Reports whether `edit` targets the record of `other` or one of that record's children. */
 function isWithinRecord(edit: Edit, other: Edit): boolean {
   return `${getRecordPath(edit)}/`.startsWith(`${getRecordPath(other)}/`);

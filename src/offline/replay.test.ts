@@ -33,6 +33,19 @@ test('edits are sent in order, each after the response to the one before', async
   ]);
 });
 
+test('a chat message does not wait for an upload', async () => {
+  const server = createHomesServer()
+    .on('PUT /homes/:id/cover', createDeferred().promise)
+    .on('POST /chats/:id/messages', ({ body }) => body);
+  const app = await launchApp({ server });
+  await app.runAction(({ homes }) => homes.upload(HOME.id, 'cover', TEST_PHOTO));
+
+  await app.runAction(({ messages }) => messages.create({ id: 'message-1' }));
+
+  expect(server.getRequests('POST /chats/:id/messages')).toHaveLength(1);
+  expect(app.current.waitingEditCount).toBe(1);
+});
+
 describe('a transient failure', () => {
   test.each([
     ['a network error', failNetwork()],

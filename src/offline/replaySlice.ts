@@ -2,17 +2,28 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isSessionChange, type ApiError } from '@/api';
 
+import type { Lane } from './queueRules';
+
 /** An edit is stalled once it has received this many 5xx responses. */
 const STALL_THRESHOLD = 3;
 
 interface ReplayState {
-  /** True if the last attempt left its edit in the queue. */
-  hasFailed: boolean;
+  /** True if the lane's last attempt left its edit in the queue. */
+  hasFailed: Record<Lane, boolean>;
   /** The number of 5xx responses since launch, by edit id. */
   serverErrorCounts: Record<string, number>;
 }
 
-const initialState: ReplayState = { hasFailed: false, serverErrorCounts: {} };
+interface Attempt {
+  editId: string;
+  lane: Lane;
+  error: ApiError | null;
+}
+
+const initialState: ReplayState = {
+  hasFailed: { records: false, messages: false },
+  serverErrorCounts: {},
+};
 
 export function isServerError({ status }: ApiError): boolean {
   return status !== null && status >= 500;
@@ -22,9 +33,9 @@ export const replaySlice = createSlice({
   name: 'replay',
   initialState,
   reducers: {
-    attemptEnded(state, { payload }: PayloadAction<{ editId: string; error: ApiError | null }>) {
-      const { editId, error } = payload;
-      state.hasFailed = error !== null;
+    attemptEnded(state, { payload }: PayloadAction<Attempt>) {
+      const { editId, lane, error } = payload;
+      state.hasFailed[lane] = error !== null;
       if (error && isServerError(error)) {
         state.serverErrorCounts[editId] = (state.serverErrorCounts[editId] ?? 0) + 1;
       }

@@ -7,7 +7,7 @@ import type { ApiError } from '@/api';
 import { createCollectionActions } from './collectionActions';
 import { editAcknowledged, recordsFetched } from './collectionsSlice';
 import { getChangedFields, type Edit, type StoredRecord } from './edits';
-import { removeEdit, removeRejection } from './queueRules';
+import { getLane, removeEdit, removeRejection } from './queueRules';
 import { useOfflineDispatch, useOfflineSelector } from './state';
 import { useQueueUpdater } from './useQueueUpdater';
 
@@ -39,7 +39,7 @@ export function useOutbox<Input extends StoredRecord>(
   const updateQueue = useQueueUpdater();
   const { waiting, rejections } = useOfflineSelector((state) => state.queue);
   const isDelayed = useOfflineSelector(
-    (state) => state.replay.hasFailed && state.connectivity.isOnline,
+    (state) => state.replay.hasFailed[getLane({ collectionPath })] && state.connectivity.isOnline,
   );
 
   const entries = useMemo(() => {
