@@ -2,6 +2,7 @@
 
 from datetime import datetime
 from typing import Annotated, Literal
+from uuid import UUID
 
 from pydantic import Field
 
@@ -27,9 +28,13 @@ class CityBounds(ResponseSchema):
 
 
 class CityResponse(ResponseSchema):
-    """`bounds` encloses the zones. `mapAttribution` is null for a city with no basemap."""
+    """`bounds` encloses the zones. `mapAttribution` is null for a city with no basemap.
+
+    Each import of the city sets a new `revision`.
+    """
 
     id: str
+    revision: UUID
     name: str
     local_name: str
     semester: Semester
