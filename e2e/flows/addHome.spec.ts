@@ -26,14 +26,20 @@ test('address and area alone give a free estimate in the right zone', async ({ p
   expect((await account.callApi('GET', '/homes')).items).toMatchObject([{ zoneId: 'H501-C30' }]);
 });
 
-test('80 m² in a €4,000 zone is estimated at €320,000', async ({ page, account }) => {
-  await fillNewHome(page, 'via di monte del gallo 49', /^Via di Monte del Gallo 49/);
+test(
+  '80 m² in a €4,000 zone is estimated at €320,000 for free',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    await fillNewHome(page, 'via di monte del gallo 49', /^Via di Monte del Gallo 49/);
 
-  await page.getByRole('button', { name: 'See the estimate' }).click();
+    await page.getByRole('button', { name: 'See the estimate' }).click();
 
-  await expect(getVisibleText(page, '€320,000')).toBeVisible();
-  expect((await account.callApi('GET', '/homes')).items[0].zone.medianEurM2).toBe(4000);
-});
+    await expect(getVisibleText(page, '€320,000')).toBeVisible();
+    expect((await account.callApi('GET', '/homes')).items[0].zone.medianEurM2).toBe(4000);
+    await expect(getVisibleText(page, 'Free quick estimate')).toBeVisible();
+    expect(await account.callApi('GET', '/coins')).toMatchObject({ balance: 5, available: 5 });
+  },
+);
 
 test('a home outside the covered cities is saved without an estimate', async ({
   page,

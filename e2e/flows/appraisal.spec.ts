@@ -23,21 +23,21 @@ test('a paid appraisal refines factor by factor, replaces the estimate and costs
   await expect(page.getByText('You have 2 coins.')).toBeVisible();
 });
 
-test('in airplane mode the home stays visible and the appraisal is disabled with a notice', async ({
-  page,
-  context,
-  account,
-}) => {
-  const { id, address } = await createHome(account);
-  await page.goto(`/homes/${id}?section=value`);
-  await expect(page.getByRole('button', APPRAISAL_BUTTON)).toBeEnabled();
+test(
+  'in airplane mode the home stays visible and the appraisal is disabled with a notice',
+  { tag: '@acceptance' },
+  async ({ page, context, account }) => {
+    const { id, address } = await createHome(account);
+    await page.goto(`/homes/${id}?section=value`);
+    await expect(page.getByRole('button', APPRAISAL_BUTTON)).toBeEnabled();
 
-  await context.setOffline(true);
+    await context.setOffline(true);
 
-  await expect(page.getByRole('button', APPRAISAL_BUTTON)).toBeDisabled();
-  await expect(page.getByText('Services that use coins need a connection.')).toBeVisible();
-  await expect(page.getByRole('heading', { name: address })).toBeVisible();
-});
+    await expect(page.getByRole('button', APPRAISAL_BUTTON)).toBeDisabled();
+    await expect(page.getByText('Services that use coins need a connection.')).toBeVisible();
+    await expect(page.getByRole('heading', { name: address })).toBeVisible();
+  },
+);
 
 test('sharing an appraisal hands over its PDF', async ({ page, account }) => {
   const { id } = await createHome(account);

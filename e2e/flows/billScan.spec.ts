@@ -16,30 +16,41 @@ async function openScanSheet(page: Page, account: Account) {
   return home;
 }
 
-test('with one coin, a scan shows its cost and asks for a top-up', async ({ page, account }) => {
-  await setCoinBalance(account, 1);
+test(
+  'with one coin, a scan shows its cost and asks for a top-up',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    await setCoinBalance(account, 1);
 
-  await openScanSheet(page, account);
+    await openScanSheet(page, account);
 
-  await expect(page.getByText('2 coins', { exact: true })).toBeVisible();
-  await expect(page.getByText('You need 1 more coin to scan this bill.')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Top up coins' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Camera' })).toBeHidden();
-});
+    await expect(page.getByText('2 coins', { exact: true })).toBeVisible();
+    await expect(page.getByText('You need 1 more coin to scan this bill.')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Top up coins' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Camera' })).toBeHidden();
+  },
+);
 
-test('an engine error costs nothing and offers manual entry', async ({ page, account }) => {
-  await failNextJob(account);
-  await openScanSheet(page, account);
+test(
+  'an engine error costs nothing and offers manual entry',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    await failNextJob(account);
+    await openScanSheet(page, account);
 
-  await chooseFile(page.getByRole('button', { name: 'Camera' }), await renderBillFile(page, 'png'));
-  await page.getByRole('button', { name: 'Read the bill' }).click();
-  await page.getByRole('button', { name: 'Try again' }).waitFor();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await page.getByRole('button', { name: 'Add it manually, free' }).click();
+    await chooseFile(
+      page.getByRole('button', { name: 'Camera' }),
+      await renderBillFile(page, 'png'),
+    );
+    await page.getByRole('button', { name: 'Read the bill' }).click();
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.getByRole('button', { name: 'Add it manually, free' }).click();
 
-  await expect(page.getByRole('heading', { name: 'New bill' })).toBeVisible();
-  expect(await account.callApi('GET', '/coins')).toMatchObject({ balance: 5, available: 5 });
-});
+    await expect(page.getByRole('heading', { name: 'New bill' })).toBeVisible();
+    expect(await account.callApi('GET', '/coins')).toMatchObject({ balance: 5, available: 5 });
+  },
+);
 
 test('a scanned bill is read from its second page', async ({ page, account }) => {
   await openScanSheet(page, account);

@@ -51,35 +51,37 @@ test('an imported PDF is exported byte for byte after a restart', async ({ page,
   expect(await readFile(await (await downloadPromise).path())).toEqual(file.buffer);
 });
 
-test('deleting a home removes its bills, documents and valuations, and updates the total', async ({
-  page,
-  account,
-}) => {
-  const { id } = await createHome(account);
-  const keptHome = await createHome(account, { address: 'Piazza di Spagna 26' });
-  const homePath = `/homes/${id}`;
-  const fetchDocuments = async () => (await account.callApi('GET', `${homePath}/documents`)).items;
-  await createBill(account, id);
-  await setUpVault(page);
-  await page.goto(`${homePath}?section=documents`);
-  await importDocument(page, await buildPdfFile('Atto di compravendita'));
-  await expect.poll(fetchDocuments).toMatchObject([{ contentUrl: expect.any(String) }]);
-  const [{ contentUrl }] = await fetchDocuments();
-  const childPaths = ['bills', 'documents', 'valuations'].map((name) => `${homePath}/${name}`);
-  for (const path of childPaths) await account.callApi('GET', path);
+test(
+  'deleting a home removes its bills, documents and valuations, and updates the total',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    const { id } = await createHome(account);
+    const keptHome = await createHome(account, { address: 'Piazza di Spagna 26' });
+    const homePath = `/homes/${id}`;
+    const fetchDocuments = async () =>
+      (await account.callApi('GET', `${homePath}/documents`)).items;
+    await createBill(account, id);
+    await setUpVault(page);
+    await page.goto(`${homePath}?section=documents`);
+    await importDocument(page, await buildPdfFile('Atto di compravendita'));
+    await expect.poll(fetchDocuments).toMatchObject([{ contentUrl: expect.any(String) }]);
+    const [{ contentUrl }] = await fetchDocuments();
+    const childPaths = ['bills', 'documents', 'valuations'].map((name) => `${homePath}/${name}`);
+    for (const path of childPaths) await account.callApi('GET', path);
 
-  await getButton(page, 'Edit home').click();
-  await getButton(page, 'Delete home').click();
-  await expect(page.getByRole('dialog')).toContainText(/Bills\s*1\s*Documents\s*1/);
-  await getButton(page, 'Delete').click();
+    await getButton(page, 'Edit home').click();
+    await getButton(page, 'Delete home').click();
+    await expect(page.getByRole('dialog')).toContainText(/Bills\s*1\s*Documents\s*1/);
+    await getButton(page, 'Delete').click();
 
-  await expect(page.getByTestId('portfolio-total')).toHaveText(
-    `€${Math.round(keptHome.valuation.value).toLocaleString('en-US')}`,
-  );
-  await expect
-    .poll(() => account.callApi('GET', '/homes'))
-    .toMatchObject({ items: [{ id: keptHome.id }] });
-  for (const path of [...childPaths, contentUrl]) {
-    await expect(account.callApi('GET', path)).rejects.toThrow(/404 Not Found/i);
-  }
-});
+    await expect(page.getByTestId('portfolio-total')).toHaveText(
+      `€${Math.round(keptHome.valuation.value).toLocaleString('en-US')}`,
+    );
+    await expect
+      .poll(() => account.callApi('GET', '/homes'))
+      .toMatchObject({ items: [{ id: keptHome.id }] });
+    for (const path of [...childPaths, contentUrl]) {
+      await expect(account.callApi('GET', path)).rejects.toThrow(/404 Not Found/i);
+    }
+  },
+);

@@ -10,15 +10,16 @@ async function pickGalleryPhoto(page: Page) {
   await (await fileChooser).setFiles({ name: 'cover.jpg', mimeType: 'image/jpeg', buffer });
 }
 
-test('a new account is asked for its first home and has no total', async ({
-  page,
-  account: _account,
-}) => {
-  await page.goto('/');
+test(
+  'a new account is asked for its first home and has no total',
+  { tag: '@acceptance' },
+  async ({ page, account: _account }) => {
+    await page.goto('/');
 
-  await expect(page.getByRole('button', { name: 'Add your first home' })).toBeVisible();
-  await expect(page.getByTestId('portfolio-total')).toHaveText('—');
-});
+    await expect(page.getByRole('button', { name: 'Add your first home' })).toBeVisible();
+    await expect(page.getByTestId('portfolio-total')).toHaveText('—');
+  },
+);
 
 test('a cover from the gallery is uploaded and survives a restart', async ({ page, account }) => {
   const { id } = await createHome(account);

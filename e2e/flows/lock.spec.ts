@@ -10,22 +10,23 @@ test.beforeEach(async ({ page, account }) => {
   await expect(page.getByRole('switch', { name: 'App lock' })).toBeChecked();
 });
 
-test('a reopened app hides its content until authentication succeeds', async ({
-  page,
-  account,
-}) => {
-  const { id } = await createHome(account);
-  await page.goto(`/homes/${id}`);
-  await answerPrompt(page, 'Refuse');
-  await expect(page.getByText('Soglia is locked')).toBeVisible();
-  await expect(page.getByText('Via del Pigneto')).toHaveCount(0);
+test(
+  'a reopened app hides its content until authentication succeeds',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    const { id } = await createHome(account);
+    await page.goto(`/homes/${id}`);
+    await answerPrompt(page, 'Refuse');
+    await expect(page.getByText('Soglia is locked')).toBeVisible();
+    await expect(page.getByText('Via del Pigneto')).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'Unlock' }).click();
-  await answerPrompt(page, 'Accept');
+    await page.getByRole('button', { name: 'Unlock' }).click();
+    await answerPrompt(page, 'Accept');
 
-  await expect(page.getByRole('heading', { name: 'Via del Pigneto' })).toBeVisible();
-  await expect(page).toHaveURL(`/homes/${id}`);
-});
+    await expect(page.getByRole('heading', { name: 'Via del Pigneto' })).toBeVisible();
+    await expect(page).toHaveURL(`/homes/${id}`);
+  },
+);
 
 test('a form keeps its text while the app is locked', async ({ page }) => {
   const nameField = page.getByRole('textbox', { name: 'Display name' });

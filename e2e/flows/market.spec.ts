@@ -2,22 +2,23 @@ import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { createPublishedListing } from '../support/listings';
 
-test('a listing at €3,400/m² in a €4,000 zone is flagged as a bargain', async ({
-  page,
-  account: _account,
-}) => {
-  const home = { address: 'Via Gregorio Settimo 226', areaM2: 83 };
-  await createPublishedListing(await createAccount(), { home, priceEur: 83 * 3400 });
+test(
+  'a listing at €3,400/m² in a €4,000 zone is flagged as a bargain',
+  { tag: '@acceptance' },
+  async ({ page, account: _account }) => {
+    const home = { address: 'Via Gregorio Settimo 226', areaM2: 83 };
+    await createPublishedListing(await createAccount(), { home, priceEur: 83 * 3400 });
 
-  await page.goto('/');
-  await page.getByRole('tab', { name: 'Market' }).click();
-  await page.getByRole('searchbox', { name: 'Zone or street' }).fill('gregorio');
-  await page.getByRole('button', { name: /^Aurelio Gregorio VII €4,000\/m²/ }).click();
+    await page.goto('/');
+    await page.getByRole('tab', { name: 'Market' }).click();
+    await page.getByRole('searchbox', { name: 'Zone or street' }).fill('gregorio');
+    await page.getByRole('button', { name: /^Aurelio Gregorio VII €4,000\/m²/ }).click();
 
-  const card = page.getByTestId('listing-card').filter({ hasText: '€282,200' });
-  await expect(card).toContainText('€3,400/m²');
-  await expect(card).toContainText('Bargain');
-});
+    const card = page.getByTestId('listing-card').filter({ hasText: '€282,200' });
+    await expect(card).toContainText('€3,400/m²');
+    await expect(card).toContainText('Bargain');
+  },
+);
 
 test('a street and a price range narrow the list to the counted homes', async ({
   page,

@@ -22,26 +22,29 @@ async function createHomeWithValue(account: Account, value: number) {
   return home;
 }
 
-test('a new €200,000 mortgage on a €300,000 home leaves €100,000 of equity', async ({
-  page,
-  account,
-}) => {
-  const { id } = await createHomeWithValue(account, 300_000);
-  await page.goto(`/homes/${id}?section=finances`);
+test(
+  'a new €200,000 mortgage on a €300,000 home leaves €100,000 of equity',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    const { id } = await createHomeWithValue(account, 300_000);
+    await page.goto(`/homes/${id}?section=finances`);
 
-  await page.getByRole('button', { name: 'Add mortgage' }).click();
-  await page.getByLabel('Amount borrowed').fill('200.000');
-  await page.getByLabel('Interest rate (TAN)').fill('3');
-  await page.getByRole('radio', { name: 'Months' }).click();
-  await page.getByLabel('Term', { exact: true }).fill('300');
-  await page.getByLabel('Start date').fill(moment().format('YYYY-MM-DD'));
-  await page.getByRole('button', { name: 'Save mortgage' }).click();
-  await expect(page.getByText('€200,000.00')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Add mortgage' }).click();
+    await page.getByLabel('Amount borrowed').fill('200.000');
+    await page.getByLabel('Interest rate (TAN)').fill('3');
+    await page.getByRole('radio', { name: 'Months' }).click();
+    await page.getByLabel('Term', { exact: true }).fill('300');
+    await page.getByLabel('Start date').fill(moment().format('YYYY-MM-DD'));
+    await page.getByRole('button', { name: 'Save mortgage' }).click();
+    await expect(page.getByText('€200,000.00')).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(page.getByText('€100,000', { exact: true }).filter({ visible: true })).toBeVisible();
-  await expect(page.getByText('€948.42 a month · 3% · 300 to go')).toBeVisible();
-});
+    await expect(
+      page.getByText('€100,000', { exact: true }).filter({ visible: true }),
+    ).toBeVisible();
+    await expect(page.getByText('€948.42 a month · 3% · 300 to go')).toBeVisible();
+  },
+);
 
 test('a prepayment added offline merges with that of another phone', async ({ page, account }) => {
   const { id } = await createHome(account);

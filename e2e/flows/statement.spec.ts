@@ -5,25 +5,26 @@ import { createEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { createHome } from '../support/homes';
 
-test('a €90 gas bill added manually appears in the statement of its month', async ({
-  page,
-  account,
-}) => {
-  const home = await createHome(account);
-  await page.goto(`/homes/${home.id}?section=finances`);
-  await page.getByRole('button', { name: 'Add manually' }).click();
-  await page.getByRole('radio', { name: 'Gas' }).click();
-  await page.getByLabel('Amount').fill('90');
-  await page.getByLabel('Period start').fill('2026-03-01');
-  await page.getByLabel('Period end').fill('2026-03-31');
-  await page.getByRole('button', { name: 'Save bill' }).click();
+test(
+  'a €90 gas bill added manually appears in the statement of its month',
+  { tag: '@acceptance' },
+  async ({ page, account }) => {
+    const home = await createHome(account);
+    await page.goto(`/homes/${home.id}?section=finances`);
+    await page.getByRole('button', { name: 'Add manually' }).click();
+    await page.getByRole('radio', { name: 'Gas' }).click();
+    await page.getByLabel('Amount').fill('90');
+    await page.getByLabel('Period start').fill('2026-03-01');
+    await page.getByLabel('Period end').fill('2026-03-31');
+    await page.getByRole('button', { name: 'Save bill' }).click();
 
-  await expect(page.getByRole('heading', { name: 'March 2026' })).toContainText('€90.00');
-  await expect(page.getByRole('button', { name: 'Gas' })).toContainText('€90.00');
-  await page.getByRole('button', { name: 'Income statement' }).click();
-  await expect(page.getByLabel('March 2026: income —, costs €90, net −€90')).toBeVisible();
-  await expect(page.getByLabel('April 2026: income —, costs —, net —')).toBeVisible();
-});
+    await expect(page.getByRole('heading', { name: 'March 2026' })).toContainText('€90.00');
+    await expect(page.getByRole('button', { name: 'Gas' })).toContainText('€90.00');
+    await page.getByRole('button', { name: 'Income statement' }).click();
+    await expect(page.getByLabel('March 2026: income —, costs €90, net −€90')).toBeVisible();
+    await expect(page.getByLabel('April 2026: income —, costs —, net —')).toBeVisible();
+  },
+);
 
 test('monthly rent counts in every month until its end date', async ({ page, account }) => {
   const home = await createHome(account);

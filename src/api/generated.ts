@@ -2977,6 +2977,7 @@ export type CityResponse = {
   localName: string;
   mapAttribution: string | null;
   name: string;
+  revision: string;
   semester: string;
 };
 export type CityList = {

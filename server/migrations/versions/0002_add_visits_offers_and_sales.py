@@ -10,6 +10,19 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "deleted_identifiers",
+        sa.Column("identifier_hash", sa.Text(), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("identifier_hash", name=op.f("pk_deleted_identifiers")),
+    )
+    op.create_index(
+        op.f("ix_deleted_identifiers_deleted_at"),
+        "deleted_identifiers",
+        ["deleted_at"],
+        unique=False,
+    )
+    op.create_table(
         "pending_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("task_name", sa.Text(), nullable=False),
@@ -501,3 +514,5 @@ def downgrade() -> None:
     op.drop_table("offers")
     op.drop_index(op.f("ix_pending_jobs_resubmit_at"), table_name="pending_jobs")
     op.drop_table("pending_jobs")
+    op.drop_index(op.f("ix_deleted_identifiers_deleted_at"), table_name="deleted_identifiers")
+    op.drop_table("deleted_identifiers")

@@ -35,6 +35,14 @@ def test_an_exemption_replaces_the_energy_data(client):
     assert post_listing_action(client, draft, "publish")["status"] == "active"
 
 
+def test_buyers_see_the_envelope_index(client, create_client, listing):
+    client.patch(f"/listings/{listing['id']}", json={"envelopePerformanceIndex": 88})
+
+    response = create_client().get(f"/listings/{listing['id']}")
+
+    assert response.json["envelopePerformanceIndex"] == 88
+
+
 def test_an_energy_index_of_zero_is_stated(client):
     assert create_published_listing(client, energyPerformanceIndex=0)["status"] == "active"
 
