@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 
 from soglia.core.pagination import encode_cursor
@@ -47,3 +49,16 @@ def test_validation_error_echoes_no_input(anonymous_client):
 
     assert response.status_code == 422
     assert "private" not in response.text
+
+
+def test_form_with_a_file_names_its_missing_field(client):
+    form = {"expectedCost": 2, "file": (BytesIO(b"bill"), "bill.pdf")}
+
+    response = client.post("/ai/bill", data=form, headers={"Idempotency-Key": "1"})
+
+    assert (response.status_code, response.json["fields"]) == (422, {"homeId": "missing"})
+
+
+@pytest.mark.parametrize("path", ["/zones/a%00", "/maps/a%00/features.json"])
+def test_nul_in_a_path_is_not_found(anonymous_client, path):
+    assert anonymous_client.get(path).status_code == 404

@@ -12,11 +12,11 @@ from flask import Response, request
 from flask_jwt_extended import get_current_user, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel
 from werkzeug.exceptions import BadRequest, NotFound, RequestEntityTooLarge, UnsupportedMediaType
 
 from soglia.core.database import commit_transaction
-from soglia.core.errors import ApiError, InvalidFieldsError
+from soglia.core.errors import ApiError
 from soglia.core.openapi import SECURITY_SCHEME_NAME, api_specification
 from soglia.core.rate_limits import count_current_request
 from soglia.core.schemas import ErrorResponse
@@ -63,7 +63,6 @@ def endpoint(
             tags=[view.__module__.split(".")[1]],
             security={} if access is Access.PUBLIC else {SECURITY_SCHEME_NAME: [access.value]},
             operation_id=view.__name__,
-            before=_raise_validation_error,
         )
         @wraps(view)
         def call_view(**arguments: object) -> Response | tuple[BaseModel | str, int]:
@@ -143,13 +142,3 @@ def _check_json_body() -> None:
         request.get_json()
     except RecursionError:
         raise BadRequest("The JSON body is nested too deeply") from None
-
-
-def _raise_validation_error(
-    _request: object, _response: object, error: Exception | None, *_context: object
-) -> None:
-    """Replace spectree's error body, which echoes the client's input."""
-    if isinstance(error, ValidationError):
-        raise InvalidFieldsError(
-            {".".join(map(str, item["loc"])) or "body": item["type"] for item in error.errors()}
-        )

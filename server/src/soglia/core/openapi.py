@@ -3,9 +3,12 @@
 from typing import Any
 
 from flask import Response
+from pydantic import ValidationError
 from spectree import Response as ResponseSchemas
 from spectree import SpecTree
 from spectree.plugins.flask_plugin import FlaskPlugin
+
+from soglia.core.errors import InvalidFieldsError
 
 SECURITY_SCHEME_NAME = "bearerToken"
 
@@ -15,8 +18,15 @@ _ERROR_RESPONSE = {
 }
 
 
-class _StreamingFlaskPlugin(FlaskPlugin):
-    """Passes a Flask `Response` through; the base class would read its body into memory."""
+class _SogliaFlaskPlugin(FlaskPlugin):
+    def request_validation(self, *arguments: object) -> None:
+        """Replace spectree's error body, which echoes the input and cannot serialize a file."""
+        try:
+            super().request_validation(*arguments)  # type: ignore[no-untyped-call]
+        except ValidationError as error:
+            raise InvalidFieldsError(
+                {".".join(map(str, item["loc"])) or "body": item["type"] for item in error.errors()}
+            ) from None
 
     def validate_response(
         self,
@@ -25,13 +35,14 @@ class _StreamingFlaskPlugin(FlaskPlugin):
         skip_validation: bool,
         force_resp_serialize: bool,
     ) -> object:
+        """Pass a Flask `Response` through; the base class would read its body into memory."""
         if isinstance(resp, Response):
             return resp, None
         return super().validate_response(resp, resp_model, skip_validation, force_resp_serialize)
 
 
 api_specification = SpecTree(
-    backend=_StreamingFlaskPlugin,
+    backend=_SogliaFlaskPlugin,
     mode="strict",
     title="Soglia API",
     version="1",
