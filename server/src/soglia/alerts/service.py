@@ -4,6 +4,7 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import func, select, update
+from sqlalchemy.orm import defer, selectinload
 
 from soglia.alerts.models import Alert, AlertKind
 from soglia.alerts.schemas import (
@@ -20,10 +21,13 @@ from soglia.core.pagination import Page, PageQuery, fetch_page
 from soglia.core.realtime import emit_user_event, invalidate_user_caches
 from soglia.listings.followed import build_followed_listing
 from soglia.listings.models import IS_ACTIVE, Listing
+from soglia.listings.public_responses import CARD_RELATIONSHIPS
+
+_LOAD_CARD = selectinload(Alert.listing).options(defer(Listing.text), *CARD_RELATIONSHIPS)
 
 
 def list_alerts(user_id: UUID, query: PageQuery) -> Page[AlertResponse]:
-    statement = select(Alert).filter_by(user_id=user_id)
+    statement = select(Alert).filter_by(user_id=user_id).options(_LOAD_CARD)
     page = fetch_page(statement, query, [Alert.created_at, Alert.id], descending=True)
     has_bargains = any(alert.kind is AlertKind.BARGAIN for alert in page.items)
     ranks = _rank_bargains(user_id) if has_bargains else {}

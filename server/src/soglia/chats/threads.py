@@ -3,12 +3,13 @@
 from uuid import UUID
 
 from sqlalchemy import Select, delete, func, select, update
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, lazyload
 
 from soglia.accounts.models import User
 from soglia.chats import rate_limits
 from soglia.chats.models import ChatMessage, ChatParticipant, ChatThread, MessageKind
 from soglia.chats.permissions import ChatForbiddenError, ReadOnlyReason, check_can_open_thread
+from soglia.cities.models import Zone
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
 from soglia.core.errors import NotFoundError
@@ -139,7 +140,9 @@ def _select_participants(user_id: UUID) -> Select[ChatParticipant]:
         joinedload(ChatThread.seller),
         joinedload(ChatThread.last_message),
         joinedload(ChatThread.listing).options(
-            joinedload(Listing.seller), joinedload(Listing.zone)
+            # The listing's seller is the thread's, which the session already holds.
+            lazyload(Listing.seller),
+            joinedload(Listing.zone).lazyload(Zone.city),
         ),
     )
     return select(ChatParticipant).filter_by(user_id=user_id).options(thread_loader)

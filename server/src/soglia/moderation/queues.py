@@ -31,6 +31,12 @@ from soglia.passports.models import PassportSubmission
 
 MAX_CASES_PER_QUEUE = 30
 
+_LISTING_RELATIONSHIPS = (
+    joinedload(Listing.seller, innerjoin=True),
+    joinedload(Listing.zone, innerjoin=True),
+    selectinload(Listing.price_history),
+)
+
 RecordT = TypeVar("RecordT")
 
 
@@ -51,14 +57,14 @@ def get_queues(moderator_id: UUID) -> ModerationQueues:
         .options(
             joinedload(Report.subject),
             joinedload(Report.reporter),
-            joinedload(Report.listing).selectinload(Listing.price_history),
+            selectinload(Report.listing).options(*_LISTING_RELATIONSHIPS),
         )
         .order_by(Report.created_at)
     )
     listings, listing_count = _fetch_queue(
         select(Listing)
         .where(IS_HELD, Listing.seller_id != moderator_id)
-        .options(selectinload(Listing.price_history))
+        .options(*_LISTING_RELATIONSHIPS)
         .order_by(Listing.held_at)
     )
     return ModerationQueues(
