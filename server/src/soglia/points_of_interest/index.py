@@ -90,7 +90,8 @@ class PlaceIndex:
         return len({self._place_keys[index] for index in indexes.tolist()})
 
     def _project(self, lat: float, lng: float) -> shapely.Point:
-        return shapely.points(self._scale * (lng, lat))
+        point: shapely.Point = shapely.points(self._scale * (lng, lat))
+        return point
 
 
 def build_place_indexes(city: City) -> dict[PointCategory, PlaceIndex]:
