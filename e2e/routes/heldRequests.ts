@@ -5,7 +5,7 @@ import { API_URL } from '../support/urls';
 const SERVER_ERROR = {
   status: 500,
   headers: { 'Soglia-Request-Id': 'a1b2c3d4e5f6', 'Access-Control-Expose-Headers': '*' },
-  json: { code: 'internal_error', message: 'Internal error', fields: {} },
+  json: { code: 'internal_server_error', message: 'Internal server error', fields: {} },
 };
 
 /**

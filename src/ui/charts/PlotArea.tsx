@@ -51,7 +51,7 @@ export function PlotArea({
         accessible
         accessibilityRole="adjustable"
         aria-label={label}
-        aria-valuetext={valueText}
+        aria-valuetext={valueText ?? t('noSelection')}
         accessibilityHint={t('hint')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
