@@ -81,9 +81,9 @@ async function addRentedHome(account: Account) {
 async function addHomeSearch(account: Account) {
   const seller = await createVerifiedAccount('Maria Vittoria Colonna di Paliano');
   const filters = { maxPriceEur: 350_000, minRooms: 3, amenities: ['lift', 'balcony'] };
-  const search = { id: randomUUID(), name: 'Vicino al lavoro', filters };
+  // With `alert`, the listings of concurrent tests would raise toasts over the screenshots.
+  const search = { id: randomUUID(), name: 'Vicino al lavoro', alert: false, filters };
   await account.callApi('POST', '/saved-searches', search);
-  await account.callApi('PUT', '/match-profile', { budgetMax: 350_000, minAreaM2: 70 });
   const listing = await createPublishedListing(seller, { home: DETAILS, hasPhotos: true });
   await account.callApi('POST', '/favourites', { id: listing.id });
   await seller.callApi('PATCH', `/listings/${listing.id}`, { priceEur: listing.priceEur - 9000 });

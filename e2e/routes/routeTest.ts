@@ -21,13 +21,22 @@ export const test = baseTest.extend<Fixtures>({
     const loadingIndicators = page.locator('[aria-busy="true"]').and(exposedElements);
     const retryButtons = page.getByRole('button', { name: translate('common:retry') });
 
+    // A paged list keeps a skeleton after its last row, outside the viewport.
+    function countIndicatorsInViewport() {
+      return loadingIndicators.evaluateAll(
+        (elements) =>
+          elements.filter((element) => element.getBoundingClientRect().top < innerHeight).length,
+      );
+    }
+
     async function listStateFaults(route: RouteEntry, state: RouteState, href: string) {
       if (state === 'loading') {
         return (await loadingIndicators.count()) > 0 ? [] : ['no loading indicator'];
       }
       const faults = [];
-      await expect(loadingIndicators)
-        .toHaveCount(0)
+      await expect
+        .poll(countIndicatorsInViewport)
+        .toBe(0)
         .catch(() => faults.push('the loading indicator remains'));
       await waitForIdleDom(page);
       const hasRetryButton = (await retryButtons.count()) > 0;

@@ -23,6 +23,7 @@ export const marketGroup: RouteGroup = {
   ],
 
   async addRecords(_page, account, { homeId }) {
+    await account.callApi('PUT', '/match-profile', { budgetMax: 350_000, minAreaM2: 70 });
     const draft = { homeId, expectedCost: 2, language: 'it', tone: 'warm' };
     const draftJob = await runJob(account, '/ai/listing', draft);
     const seller = await createVerifiedAccount('Marco Conti');
