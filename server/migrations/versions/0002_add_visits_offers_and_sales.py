@@ -355,6 +355,7 @@ def upgrade() -> None:
         ],
         postgresql_where=sa.text("status = 'active'"),
     )
+    op.add_column("match_profiles", sa.Column("drawn_bounds", sa.ARRAY(sa.Double()), nullable=True))
     op.create_index(
         "ix_passport_submissions_queue",
         "passport_submissions",
@@ -369,6 +370,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("decided_at IS NULL"),
     )
+    op.add_column("saved_searches", sa.Column("drawn_bounds", sa.ARRAY(sa.Double()), nullable=True))
     op.create_index(
         "ix_users_suspensions",
         "users",
@@ -384,6 +386,7 @@ def downgrade() -> None:
         table_name="users",
         postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
+    op.drop_column("saved_searches", "drawn_bounds")
     op.drop_index(
         "ix_reports_queue", table_name="reports", postgresql_where=sa.text("decided_at IS NULL")
     )
@@ -392,6 +395,7 @@ def downgrade() -> None:
         table_name="passport_submissions",
         postgresql_where=sa.text("decided_at IS NULL"),
     )
+    op.drop_column("match_profiles", "drawn_bounds")
     op.drop_index(
         "ix_listings_search_price",
         table_name="listings",

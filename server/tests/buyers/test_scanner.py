@@ -8,6 +8,7 @@ from soglia.core.jobs import resubmit_overdue_jobs
 from soglia.market.filters import FILTER_RULES
 from tests.support.buyers import add_favourite, save_search
 from tests.support.listings import create_published_listing, post_listing_action, update_listing
+from tests.support.market import set_match_profile
 from tests.support.sockets import connect_socket, list_events
 
 
@@ -130,6 +131,21 @@ def test_a_bargain_needs_a_match_score_of_80(client, seller, price_eur, expected
     create_published_listing(seller, price_eur)
 
     assert [alert["payload"]["matchScore"] for alert in list_alerts(client)] == expected_scores
+
+
+@pytest.mark.parametrize(
+    ("west", "has_zone", "expected_kinds"),
+    [(12.52, False, ["bargain"]), (12.46, True, ["bargain"]), (12.46, False, [])],
+)
+def test_a_bargain_must_be_in_the_profiles_drawn_area_or_zones(
+    client, seller, zone_at_4000, west, has_zone, expected_kinds
+):
+    zone_ids = [zone_at_4000] if has_zone else []
+    set_match_profile(client, budgetMax=300_000, drawnArea=build_area(west), zoneIds=zone_ids)
+
+    create_published_listing(seller, 280_000)
+
+    assert list_alert_kinds(client) == expected_kinds
 
 
 def test_bargains_rank_by_the_discount_to_their_own_estimate(client, seller):

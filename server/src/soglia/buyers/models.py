@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ARRAY, Double, ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -29,7 +29,10 @@ class Favourite(Base):
 
 
 class SavedSearch(Base):
-    """`filters` is the user's `SearchFilters`, and `filter_values` their encoding for SQL."""
+    """`filters` is the user's `SearchFilters`, and `filter_values` their encoding for SQL.
+
+    `drawn_bounds`, if set, lets the scanner skip `filter_values`.
+    """
 
     __tablename__ = "saved_searches"
     __table_args__ = (Index(None, "user_id", "created_at", "id"),)
@@ -39,6 +42,7 @@ class SavedSearch(Base):
     name: Mapped[str]
     alert: Mapped[bool]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    drawn_bounds: Mapped[list[float] | None] = mapped_column(ARRAY(Double), deferred=True)
     filter_values: Mapped[dict[str, Any]] = mapped_column(JSONB, deferred=True)
     filters: Mapped[dict[str, Any]] = mapped_column(JSONB)
 

@@ -13,6 +13,7 @@ from soglia.core.database import db
 from soglia.core.errors import ApiError
 from soglia.core.pagination import Page, PageQuery, fetch_page
 from soglia.market.filters import encode_filters
+from soglia.market.geometry import compute_bounds
 
 MAX_SAVED_SEARCH_COUNT = 20
 
@@ -27,12 +28,14 @@ def create_saved_search(user_id: UUID, request: CreateSavedSearchRequest) -> Sav
     if not claim_client_id(SavedSearch, request.id, user_id):
         return _lock_saved_search(user_id, request.id)
     _check_search_count(user_id)
+    drawn_area = request.filters.drawn_area
     search = SavedSearch(
         id=request.id,
         user_id=user_id,
         name=request.name,
         alert=request.alert,
         filters=request.filters.model_dump(mode="json", exclude_none=True),
+        drawn_bounds=compute_bounds(drawn_area.polygons) if drawn_area else None,
         filter_values=encode_filters(request.filters),
     )
     db.session.add(search)

@@ -9,6 +9,7 @@ from sqlalchemy import (
     ColumnElement,
     Numeric,
     Subquery,
+    any_,
     cast,
     column,
     exists,
@@ -18,6 +19,7 @@ from sqlalchemy import (
     true,
 )
 from sqlalchemy.dialects.postgresql import distinct_on, insert
+from sqlalchemy.orm import InstrumentedAttribute
 
 from soglia.alerts.models import Alert, AlertKind
 from soglia.alerts.service import announce_new_alerts
@@ -49,7 +51,7 @@ def alert_buyers(listing_id: UUID, *, is_price_cut: bool) -> None:
         recipients_by_kind[AlertKind.FAVOURITE] = _select_favourites(listing_id)
     recipients_by_kind[AlertKind.SEARCH] = _select_matching_searches(listing)
     if pricing.is_bargain(listing):
-        recipients_by_kind[AlertKind.BARGAIN] = _select_matching_profiles(listing_id)
+        recipients_by_kind[AlertKind.BARGAIN] = _select_matching_profiles(listing)
 
     for kind, recipients in recipients_by_kind.items():
         user_ids = _insert_alerts(listing, kind, recipients, is_price_cut=is_price_cut)
@@ -60,6 +62,15 @@ def alert_buyers(listing_id: UUID, *, is_price_cut: bool) -> None:
 
 def _select_favourites(listing_id: UUID) -> Subquery:
     return select(Favourite.user_id).filter_by(listing_id=listing_id).subquery()
+
+
+def _is_within_bounds(listing: Listing, bounds: InstrumentedAttribute[Any]) -> ColumnElement[bool]:
+    """A cheap precondition of a drawn area, whose polygons are slow to decompress and parse."""
+    west, south, east, north = (bounds[index] for index in range(1, 5))
+    return bounds.is_(None) | (
+        literal(listing.x_meters).between(west, east)
+        & literal(listing.y_meters).between(south, north)
+    )
 
 
 def _select_matching_searches(listing: Listing) -> Subquery:
@@ -81,18 +92,24 @@ def _select_matching_searches(listing: Listing) -> Subquery:
         .join(values, true())
         # Without the zone's id, the planner may join every search to every zone first.
         .where(Listing.id == listing.id, Zone.id == listing.zone_id, *conditions)
+        .where(_is_within_bounds(listing, SavedSearch.drawn_bounds))
         .ext(distinct_on(SavedSearch.user_id))
         .order_by(SavedSearch.user_id, SavedSearch.created_at.desc())
         .subquery()
     )
 
 
-def _select_matching_profiles(listing_id: UUID) -> Subquery:
+def _select_matching_profiles(listing: Listing) -> Subquery:
     score = build_match_score(MatchProfile)
     return (
         select(MatchProfile.user_id, score.label("match_score"))
         .join_from(MatchProfile, Listing, true())
-        .where(Listing.id == listing_id, score >= MIN_BARGAIN_MATCH_SCORE)
+        # A profile whose location is unmet scores at most 75.
+        .where(
+            _is_within_bounds(listing, MatchProfile.drawn_bounds)
+            | (any_(MatchProfile.zone_ids) == listing.zone_id)
+        )
+        .where(Listing.id == listing.id, score >= MIN_BARGAIN_MATCH_SCORE)
         .subquery()
     )
 

@@ -68,14 +68,18 @@ def restrict_to_bounds(condition: ColumnElement[bool], name: str) -> ColumnEleme
 
 
 def bind_bounds(name: str, literals: str | Sequence[str]) -> dict[str, float | None]:
-    """Return the bounds of a `box` literal or of `polygon` literals. No polygon yields NULLs."""
+    bounds: Sequence[float | None] = compute_bounds(literals) or (None,) * len(_SIDES)
+    return {f"{name}_{side}": value for side, value in zip(_SIDES, bounds, strict=True)}
+
+
+def compute_bounds(literals: str | Sequence[str]) -> list[float] | None:
+    """Return `[west, south, east, north]` of a `box` literal or of `polygon` literals, if any."""
     text = literals if isinstance(literals, str) else ",".join(literals)
     if not text:
-        return {f"{name}_{side}": None for side in _SIDES}
+        return None
     points = np.array(text.replace("(", "").replace(")", "").split(","), float).reshape(-1, 2)
     corners = [points.min(axis=0) - BOUNDS_MARGIN_METERS, points.max(axis=0) + BOUNDS_MARGIN_METERS]
-    values = np.concatenate(corners).tolist()
-    return {f"{name}_{side}": value for side, value in zip(_SIDES, values, strict=True)}
+    return [float(meters) for meters in np.concatenate(corners)]
 
 
 def encode_box(west: float, south: float, east: float, north: float) -> str:

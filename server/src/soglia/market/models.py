@@ -4,7 +4,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Numeric, Text
+from sqlalchemy import ARRAY, Double, ForeignKey, Numeric, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -16,6 +16,7 @@ class MatchProfile(Base):
     """A null or empty criterion is unset; at least one is set.
 
     `drawn_area` is the GeoJSON that the user drew, and `polygons` its `encode_stroke` result.
+    `drawn_bounds`, if set, lets the scanner skip `polygons`.
     """
 
     __tablename__ = "match_profiles"
@@ -26,4 +27,5 @@ class MatchProfile(Base):
     zone_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
     drawn_area: Mapped[dict[str, Any] | None] = mapped_column(JSONB, deferred=True)
     polygons: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    drawn_bounds: Mapped[list[float] | None] = mapped_column(ARRAY(Double))
     needs: Mapped[list[str]] = mapped_column(ARRAY(Text))

@@ -9,6 +9,7 @@ from soglia.cities.models import Zone
 from soglia.core.database import db
 from soglia.core.errors import InvalidFieldsError
 from soglia.core.realtime import invalidate_user_caches
+from soglia.market.geometry import compute_bounds
 from soglia.market.match_schemas import MatchProfileRequest
 from soglia.market.models import MatchProfile
 
@@ -21,11 +22,13 @@ def set_profile(user_id: UUID, request: MatchProfileRequest) -> MatchProfile:
     known_zone_ids = db.session.scalars(select(Zone.id).where(Zone.id.in_(request.zone_ids)))
     if set(known_zone_ids) != set(request.zone_ids):
         raise InvalidFieldsError({"zoneIds": "unknown_zone"})
+    polygons = request.drawn_area.polygons if request.drawn_area else []
     values = {
         **request.model_dump(),
         "zone_ids": list(dict.fromkeys(request.zone_ids)),
         "needs": list(dict.fromkeys(need.value for need in request.needs)),
-        "polygons": request.drawn_area.polygons if request.drawn_area else [],
+        "polygons": polygons,
+        "drawn_bounds": compute_bounds(polygons),
     }
     _invalidate_scores(user_id)
     return db.session.scalars(

@@ -27,7 +27,7 @@ def _build_ratio_order(ratio: ColumnElement[Any]) -> SortOrder:
 
 
 def _build_order(*keys: SQLColumnExpression[Any], is_descending: bool = False) -> SortOrder:
-    labels = [key.label(f"key_{index}") for index, key in enumerate(keys)]
+    labels: list[Label[Any]] = [key.label(f"key_{index}") for index, key in enumerate(keys)]
     return SortOrder([*labels, Listing.id.label("id")], is_descending)
 
 
