@@ -46,7 +46,7 @@ test('shows no budget until income and savings are entered', async () => {
 test('names the limit, which follows the assumptions', async () => {
   await openCalculator();
   await fillFields(FIELDS);
-  expect(getResultCard().getByText('Your limit is the deposit')).toBeOnTheScreen();
+  expect(getResultCard().getByText('Your limit is the down payment')).toBeOnTheScreen();
 
   await fillFields({ 'Payment cap': '20' });
 

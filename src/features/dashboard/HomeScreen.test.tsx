@@ -61,7 +61,7 @@ test.each([
 test('the zone names its source and semester', async () => {
   await renderHome(buildHome());
 
-  expect(await screen.findByText(/Agenzia delle Entrate – OMI, .*2026/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Agenzia Entrate - OMI, .*2026/)).toBeOnTheScreen();
 });
 
 test('a home outside the covered cities says why it has no value', async () => {

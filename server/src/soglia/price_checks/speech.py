@@ -21,7 +21,7 @@ _SENTENCES: dict[Language, dict[str, str]] = {
     "en": {
         "estimate": (
             "A home of {area} square metres at {address} is worth about {value} euros, "
-            "probably between {low} and {high}. This is a quick estimate from the area’s prices."
+            "probably between {low} and {high}. This is a quick estimate from the zone’s prices."
         ),
         "area_out_of_range": (
             "I can estimate homes from {min_area} to {max_area} square metres. How large is it?"
@@ -29,9 +29,9 @@ _SENTENCES: dict[Language, dict[str, str]] = {
         "address_not_found": "I couldn’t find that address. What are the street and number?",
         "address_ambiguous": "Do you mean {candidates}? Please say the full address.",
         "address_outside_coverage": "Soglia doesn’t cover that place yet.",
-        "outside_coverage": "{address} is outside the areas that Soglia covers.",
+        "outside_coverage": "{address} is outside the zones that Soglia covers.",
         "zone_without_quotation": (
-            "There are no official prices for the area of {address}, so I can’t estimate it."
+            "There are no official prices for the zone of {address}, so I can’t estimate it."
         ),
     },
     "it": {

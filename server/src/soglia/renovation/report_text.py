@@ -92,7 +92,7 @@ REPORT_TEXT: dict[Language, dict[str, str]] = {
         "kitchen": "Impianti cucina",
         "wiring": "Elettricità",
         "heating": "Riscaldamento",
-        "windows": "Finestre",
+        "windows": "Infissi",
         "doors": "Porte interne",
         "layout": "Nuovi tramezzi",
         "false_ceilings": "Controsoffitti",
