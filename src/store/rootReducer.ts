@@ -7,6 +7,7 @@ import {
   persistReducer,
   type MigrationManifest,
   type PersistConfig,
+  type PersistedState,
 } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
@@ -16,17 +17,17 @@ import {
   selectPersistedQueries,
   sessionSlice,
   type ApiState,
-  type PersistedQuery,
 } from '@/api';
 import { offlineReducers } from '@/offline';
 import type { KeyValueStorage } from '@/platform';
 
+import { CacheStorage, type StoredCache } from './CacheStorage';
 import { preferencesSlice } from './preferencesSlice';
 
 /** Creates a migration that drops the persisted responses of `endpointNames`, which are then refetched. */
 function createQueryEviction(endpointNames: string[]): MigrationManifest[string] {
   return (state) => {
-    // `queriesTransform` has already converted the stored list to RTK Query's state.
+    // `readCachedState` has already converted the stored list to RTK Query's state.
     const apiState = (state as Partial<RootState> | undefined)?.api;
     if (!state || !apiState) return state;
     const queries = omitBy(apiState.queries, (query) =>
@@ -61,9 +62,29 @@ interface PersistenceOptions {
 
 const queriesTransform = createTransform(
   (state: Partial<ApiState>) => selectPersistedQueries(state as ApiState),
-  (queries: PersistedQuery[]) => omit(api.reducer(undefined, restoreQueries(queries)), 'config'),
+  null,
   { whitelist: ['api'] },
 );
+
+async function readCachedState(cacheStorage: CacheStorage): Promise<PersistedState> {
+  const cache = await cacheStorage.readCache();
+  if (!cache) return undefined;
+  const apiState = omit(api.reducer(undefined, restoreQueries(cache.api)), 'config');
+  return { ...cache, api: apiState } as PersistedState;
+}
+
+/** With `serialize: false`, redux-persist passes the slices to `setItem` as objects. */
+function createCachePersistConfig(storage: KeyValueStorage): PersistConfig<RootState> {
+  const cacheStorage = new CacheStorage(storage);
+  return {
+    ...createPersistConfig('cache', storage, CACHE_MIGRATIONS),
+    storage: { ...storage, setItem: (_key: string, cache: StoredCache) => cacheStorage.writeCache(cache) },
+    serialize: false,
+    getStoredState: () => readCachedState(cacheStorage),
+    whitelist: ['api', 'collections', 'session'],
+    transforms: [queriesTransform],
+  };
+}
 
 function createPersistConfig<State>(
   key: string,
@@ -84,9 +105,7 @@ export function createRootReducer(options: PersistenceOptions): Reducer<RootStat
 
   return persistReducer<RootState>(
     {
-      ...createPersistConfig('cache', cacheStorage, CACHE_MIGRATIONS),
-      whitelist: ['api', 'collections', 'session'],
-      transforms: [queriesTransform],
+      ...createCachePersistConfig(cacheStorage),
       stateReconciler: (stored: Partial<RootState>, original, reduced, config) =>
         userId !== null && stored.session?.userId === userId
           ? autoMergeLevel2(stored as RootState, original, reduced, config)
