@@ -1,4 +1,6 @@
 import '../global.css';
+// Registers the i18next instance, which `useTranslation` finds without an import.
+import '@/i18n';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

@@ -52,9 +52,11 @@ export const collectionsSlice = createSlice({
       const { edit, record } = action.payload;
       const collection = ensureCollection(state, edit.collectionPath);
       collection.revision += 1;
+      // Searching the draft would create a proxy for every record.
+      const records = original(state)?.[edit.collectionPath]?.records ?? [];
 
       if (edit.kind === 'remove') {
-        collection.records = collection.records.filter(({ id }) => id !== edit.recordId);
+        collection.records = records.filter(({ id }) => id !== edit.recordId);
         removeChildCollections(
           state,
           edit.collectionPath,
@@ -62,7 +64,7 @@ export const collectionsSlice = createSlice({
         );
         return;
       }
-      const cachedRecord = collection.records.find(({ id }) => id === edit.recordId);
+      const cachedRecord = collection.records[records.findIndex(({ id }) => id === edit.recordId)];
       if (cachedRecord) Object.assign(cachedRecord, record ?? getChangedFields(edit));
       else if (record) collection.records.push(record);
     },

@@ -60,6 +60,10 @@ function selectIsParentQueued({ queue }: OfflineState, path: string): boolean {
   );
 }
 
+function filterEdits(edits: Edit[], path: string): Edit[] {
+  return edits.filter((edit) => edit.collectionPath === path);
+}
+
 /** Defines a list of the user's records that is read from the cache and written through the queue. */
 export function defineCollection<
   Item extends StoredRecord,
@@ -72,19 +76,20 @@ export function defineCollection<
   type Records = WithSyncStatus<Item>[];
 
   function buildRecords(path: string, cachedRecords: StoredRecord[] = [], edits: Edit[]): Records {
-    const ownEdits = edits.filter((edit) => edit.collectionPath === path);
-    return applyEdits(cachedRecords as Item[], ownEdits, definition);
+    return applyEdits(cachedRecords as Item[], filterEdits(edits, path), definition);
   }
 
   function createRecordsSelector(path: string): (state: OfflineState) => Records {
     let records: Records = [];
     const computeRecords = lruMemoize(
-      (cachedRecords: StoredRecord[] | undefined, edits: Edit[]) => {
+      (cachedRecords: StoredRecord[] | undefined, ...edits: Edit[]) => {
         records = reuseRecords(records, buildRecords(path, cachedRecords, edits));
         return records;
       },
     );
-    return ({ collections, queue }) => computeRecords(collections[path]?.records, queue.waiting);
+    // Each edit is an argument, so an edit of another collection leaves the memoized result valid.
+    return ({ collections, queue }) =>
+      computeRecords(collections[path]?.records, ...filterEdits(queue.waiting, path));
   }
 
   function getRecordName({ collections, queue }: OfflineState, edit: Edit): string | undefined {

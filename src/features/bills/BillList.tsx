@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import compact from 'lodash/compact';
 import orderBy from 'lodash/orderBy';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -35,7 +35,7 @@ function buildItems(bills: Bill[]): ListItem[] {
   }));
 }
 
-function BillRow({
+const BillRow = memo(function BillRow({
   homeId,
   bill,
   isFirstOfYear,
@@ -77,7 +77,7 @@ function BillRow({
       </View>
     </View>
   );
-}
+});
 
 interface BillListProps {
   homeId: string;

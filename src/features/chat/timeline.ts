@@ -1,5 +1,3 @@
-import moment from 'moment';
-
 import type { ChatResponse, ChatMessageResponse } from '@/api';
 import type { OutboxEntry } from '@/offline';
 
@@ -71,10 +69,12 @@ export function buildTimeline({
       })),
   ];
 
+  const localDays = contents.map(({ sentAt }) => new Date(sentAt).setHours(0, 0, 0, 0));
+
   return contents.map((content, index) => {
     const previous = contents[index - 1];
     const isSameDay =
-      previous !== undefined && moment(content.sentAt).isSame(previous.sentAt, 'day');
+      previous !== undefined && localDays[index] === localDays[index - 1];
     return {
       ...content,
       isFirstOfDay: !isSameDay,

@@ -36,7 +36,7 @@ export function HomeCard({
   const { formatEuros } = useFormatter();
   const { fontScale } = useWindowDimensions();
   const summary = useHomeSummary(home, { withRooms: false });
-  const coverUri = useImageUri(home.coverPhotoUrl);
+  const coverUri = useImageUri(home.coverThumbnailUrl);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hasPhoto = home.coverPhotoUrl !== null;
   const value = formatEuros(home.valuation?.value);

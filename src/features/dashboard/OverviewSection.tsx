@@ -17,7 +17,8 @@ export function OverviewSection({ home, onOpenSection }: SectionProps): ReactEle
   const { t } = useTranslation('homes');
   const { formatEuros } = useFormatter();
   const { setCover, removeCover } = useHomeActions();
-  const coverUri = useImageUri(home.coverPhotoUrl);
+  const thumbnailUri = useImageUri(home.coverThumbnailUrl);
+  const coverUri = useImageUri(home.coverPhotoUrl) ?? thumbnailUri;
   return (
     <>
       <CoverPicker

@@ -36,7 +36,7 @@ export function AddHomeScreen({ purchase }: { purchase?: BuyerHomePrefill }): Re
       subtitle={t(purchase ? 'purchase.subtitle' : 'add.subtitle')}
       parentHref="/"
       initialHome={rejectedEdit?.input ?? purchase ?? {}}
-      coverPhotoUrl={null}
+      coverThumbnailUrl={null}
       onSave={saveHome}
       onSaved={openEstimate}
     />

@@ -80,7 +80,7 @@ test('a house is not asked for its floor', async () => {
 });
 
 test('a removed cover photo is deleted on saving', async () => {
-  const { server } = await openForm({ coverPhotoUrl: '/homes/home-1/photos/photo-1' });
+  const { server } = await openForm({ coverThumbnailUrl: '/homes/home-1/photos/photo-1' });
 
   await pressControl('Change photo');
   await pressControl('Remove photo');

@@ -44,7 +44,7 @@ export function EditHomeScreen({ home }: { home: Home }): ReactElement {
       subtitle={home.address}
       parentHref={parentHref}
       initialHome={{ ...originalHome, ...rejectedInput, zone }}
-      coverPhotoUrl={home.coverPhotoUrl}
+      coverThumbnailUrl={home.coverThumbnailUrl}
       onSave={saveChanges}
       onSaved={closeForm}
       renderActions={(allowLeave) => <DeleteHomeButton home={home} onBeforeLeave={allowLeave} />}

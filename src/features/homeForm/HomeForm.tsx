@@ -23,7 +23,7 @@ interface HomeFormProps {
   parentHref: Href;
   /** Read on mount only. */
   initialHome: InitialHome;
-  coverPhotoUrl: string | null;
+  coverThumbnailUrl: string | null;
   onSave: (submission: HomeSubmission) => Promise<void>;
   /** Called after `onSave` resolves, with the discard guard disabled. */
   onSaved: () => void;
@@ -37,7 +37,7 @@ export function HomeForm({
   subtitle,
   parentHref,
   initialHome,
-  coverPhotoUrl,
+  coverThumbnailUrl,
   onSave,
   onSaved,
   renderActions,
@@ -129,7 +129,7 @@ export function HomeForm({
           />
         </RowGroup>
       )}
-      <CoverField control={control} homeId={homeId} storedPhotoUrl={coverPhotoUrl} />
+      <CoverField control={control} homeId={homeId} storedPhotoUrl={coverThumbnailUrl} />
       {renderActions?.(allowLeave)}
       {discardSheet}
     </Page>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/ui';
@@ -7,7 +7,7 @@ import { useMarketParams } from './useMarketParams';
 
 const MODES = ['buy', 'sell'] as const;
 
-export function ModeSwitch(): ReactElement {
+export const ModeSwitch = memo(function ModeSwitch(): ReactElement {
   const { t } = useTranslation('market');
   const { mode, setDisplay } = useMarketParams();
   return (
@@ -19,4 +19,4 @@ export function ModeSwitch(): ReactElement {
       className="min-h-[50px] min-w-[124px] px-1.5"
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import pick from 'lodash/pick';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFilterLabels } from '@/features/searchFilters';
@@ -18,7 +18,7 @@ interface SheetState {
   openCount: number;
 }
 
-export function QuestionPills(): ReactElement {
+export const QuestionPills = memo(function QuestionPills(): ReactElement {
   const { t } = useTranslation('market');
   const getFilterLabels = useFilterLabels();
   const { filters, view, updateFilters } = useMarketParams();
@@ -70,4 +70,4 @@ export function QuestionPills(): ReactElement {
       />
     </>
   );
-}
+});

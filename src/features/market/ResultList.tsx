@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,7 @@ import { ZonesRow } from './ZonesRow';
 
 const VIEW_BUTTON_CLEARANCE = 56;
 
-export function ResultList(): ReactElement {
+export const ResultList = memo(function ResultList(): ReactElement {
   const { t } = useTranslation(['market', 'common']);
   const { filters, sort, setDisplay } = useMarketParams();
   const search = useListingSearch(filters, sort);
@@ -127,4 +127,4 @@ export function ResultList(): ReactElement {
       )}
     </View>
   );
-}
+});

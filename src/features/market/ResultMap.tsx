@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CityResponse } from '@/api';
@@ -9,7 +9,7 @@ import { useListingSearch } from './useListingSearch';
 import { useMarketParams } from './useMarketParams';
 import { ViewButton } from './ViewButton';
 
-export function ResultMap({
+export const ResultMap = memo(function ResultMap({
   city,
   topInset,
 }: {
@@ -38,4 +38,4 @@ export function ResultMap({
       }
     />
   );
-}
+});

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import findLast from 'lodash/findLast';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
@@ -16,14 +18,17 @@ export interface LoanStatus {
   interestLeft: number;
 }
 
+/** A cached mortgage keeps its identity until it changes, and a chart reads it at many dates. */
+const getSchedule = weakMapMemoize(buildSchedule);
+
 /** Returns the state of `mortgage` after the payments of `date`. */
 export function getLoanStatus(mortgage: MortgageResponse, date: string): LoanStatus {
-  const schedule = buildSchedule(mortgage);
+  const schedule = getSchedule(mortgage);
   const [paidEntries, dueEntries] = partition(schedule, (entry) => entry.date <= date);
   const dueInstalments = dueEntries.filter(({ kind }) => kind === 'instalment');
   return {
     schedule,
-    balance: paidEntries.at(-1)?.balance ?? mortgage.principal,
+    balance: getDebt({ mortgage }, date),
     nextInstalment: dueInstalments[0] ?? null,
     paymentsLeft: dueInstalments.length,
     endDate: schedule.at(-1)?.date ?? mortgage.startDate,
@@ -34,7 +39,8 @@ export function getLoanStatus(mortgage: MortgageResponse, date: string): LoanSta
 
 /** Returns 0 without a mortgage, and the whole principal before the first payment. */
 export function getDebt({ mortgage }: Pick<HomeResponse, 'mortgage'>, date: string): number {
-  return mortgage ? getLoanStatus(mortgage, date).balance : 0;
+  if (!mortgage) return 0;
+  return findLast(getSchedule(mortgage), (entry) => entry.date <= date)?.balance ?? mortgage.principal;
 }
 
 /** Returns the latest valuation minus the debt on `date`, or null without a valuation. */

@@ -38,7 +38,7 @@ function CollectionsPrefetcher(): ReactNode {
 }
 
 function HomePrefetcher({ home }: { home: Home }): ReactNode {
-  useImageUri(home.coverPhotoUrl);
+  useImageUri(home.coverThumbnailUrl);
   usePrefetchDocuments(home.id);
   return CHILD_COLLECTIONS.map((collection, index) => (
     <ChildPrefetcher key={index} collection={collection} homeId={home.id} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Chip } from '../Chip';
 import { FieldFrame } from '../FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { memoizeField } from './memoizeField';
 
 interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   options: readonly { value: string | number | boolean | null; label: string }[];
@@ -12,7 +13,7 @@ interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProp
   clearable?: boolean;
 }
 
-export function ChoiceField<Values extends FieldValues, Output>({
+export const ChoiceField = memoizeField(function ChoiceField<Values extends FieldValues, Output>({
   control,
   name,
   label,
@@ -40,4 +41,4 @@ export function ChoiceField<Values extends FieldValues, Output>({
       </View>
     </FieldFrame>
   );
-}
+});

@@ -17,6 +17,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { FieldProps } from './fieldProps';
+import { memoizeField } from './memoizeField';
 
 interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   /** The first date that the calendar offers. It is ignored if it is after `max`. */
@@ -32,7 +33,7 @@ function clampDate(date: string, min: string | undefined, max: string | undefine
 }
 
 /** The form value is `YYYY-MM-DD` or null; `requiredDate` and `optionalDate` validate it. */
-export function DateField<Values extends FieldValues, Output>({
+export const DateField = memoizeField(function DateField<Values extends FieldValues, Output>({
   control,
   name,
   label,
@@ -116,4 +117,4 @@ export function DateField<Values extends FieldValues, Output>({
       </View>
     </FieldFrame>
   );
-}
+});

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Chip } from '../Chip';
 import { FieldFrame } from '../FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { memoizeField } from './memoizeField';
 
 interface MultiChoiceFieldProps<Values extends FieldValues, Output> extends FieldProps<
   Values,
@@ -15,7 +16,7 @@ interface MultiChoiceFieldProps<Values extends FieldValues, Output> extends Fiel
 }
 
 /** The form value is the array of the selected options' values. */
-export function MultiChoiceField<Values extends FieldValues, Output>({
+export const MultiChoiceField = memoizeField(function MultiChoiceField<Values extends FieldValues, Output>({
   control,
   name,
   label,
@@ -44,4 +45,4 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
       </View>
     </FieldFrame>
   );
-}
+});

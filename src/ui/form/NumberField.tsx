@@ -5,6 +5,7 @@ import { type KeyboardTypeOptions, Platform } from 'react-native';
 import { type NumberKind, parseNumber, useFormatter } from '@/format';
 
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
+import { memoizeField } from './memoizeField';
 
 type NumberFieldProps<Values extends FieldValues, Output> = FormTextFieldProps<Values, Output> & {
   kind: NumberKind;
@@ -19,7 +20,7 @@ function getKeyboardType(kind: NumberKind, allowNegative: boolean): KeyboardType
 }
 
 /** The form value is the typed text; `requiredNumber` and `optionalNumber` parse it. */
-export function NumberField<Values extends FieldValues, Output>({
+export const NumberField = memoizeField(function NumberField<Values extends FieldValues, Output>({
   kind,
   unit,
   allowNegative = false,
@@ -43,4 +44,4 @@ export function NumberField<Values extends FieldValues, Output>({
       {...fieldProps}
     />
   );
-}
+});

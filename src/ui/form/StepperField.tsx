@@ -10,6 +10,7 @@ import { FieldFrame } from '../FieldFrame';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import type { FieldProps } from './fieldProps';
+import { memoizeField } from './memoizeField';
 
 interface StepperFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   min: number;
@@ -21,7 +22,7 @@ interface StepperFieldProps<Values extends FieldValues, Output> extends FieldPro
  * The form value is an integer, or null for unknown. From null, an increment starts at the allowed
  * value nearest to zero; a decrement from `min` returns to null.
  */
-export function StepperField<Values extends FieldValues, Output>({
+export const StepperField = memoizeField(function StepperField<Values extends FieldValues, Output>({
   control,
   name,
   label,
@@ -68,4 +69,4 @@ export function StepperField<Values extends FieldValues, Output>({
       </View>
     </FieldFrame>
   );
-}
+});

@@ -77,7 +77,15 @@ export function BillForm({
     formState: { isDirty, errors },
   } = form;
   const { sheet: discardSheet, allowLeave } = useDiscardGuard(isDirty);
-  const values = useWatch({ control });
+  const isEmptyByField = useWatch({
+    control,
+    compute: ({ category, amount, periodStart, periodEnd, consumption }) => ({
+      category: !category,
+      amount: !amount,
+      period: !periodStart || !periodEnd,
+      consumption: !consumption,
+    }),
+  });
   useSuggestedPeriod(form, bills, initialBill.periodStart === undefined && status === 'editing');
 
   function closeForm(): void {
@@ -128,7 +136,7 @@ export function BillForm({
       {header}
       <Card padded={false} className="px-4 pt-4">
         <CategoryField form={form} />
-        {renderFieldNote?.('category', !values.category)}
+        {renderFieldNote?.('category', isEmptyByField.category)}
         <NumberField
           control={control}
           name="amount"
@@ -137,11 +145,11 @@ export function BillForm({
           label={t('form.amount')}
           autoFocus={initialBill.category !== undefined && initialBill.amount === undefined}
         />
-        {renderFieldNote?.('amount', !values.amount)}
+        {renderFieldNote?.('amount', isEmptyByField.amount)}
         <PeriodFields form={form} />
-        {renderFieldNote?.('period', !values.periodStart || !values.periodEnd)}
+        {renderFieldNote?.('period', isEmptyByField.period)}
         <ConsumptionFields form={form}>
-          {renderFieldNote?.('consumption', !values.consumption)}
+          {renderFieldNote?.('consumption', isEmptyByField.consumption)}
         </ConsumptionFields>
       </Card>
       <RowGroup>
