@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.bench.ts'];
 
 /** A directory of `src/` imports only the directories before it. */
 const LAYERS = ['theme', 'platform', 'i18n', 'format', 'ui', 'api', 'offline', 'store', 'features'];

@@ -19,6 +19,10 @@ jest.mock('@/routeContext', () => ({
   routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
 }));
 
+const mockLoadedLibraries = [];
+jest.mock('@cantoo/pdf-lib', () => mockLoadedLibraries.push('pdf-lib'));
+jest.mock('@maplibre/maplibre-react-native', () => mockLoadedLibraries.push('maplibre'));
+
 const API_URL = 'https://api.soglia.test';
 
 const nativeModules = installFakeNativeModules();
@@ -83,6 +87,10 @@ describe(`on ${Platform.OS}`, () => {
     test("the launch shows the user's homes", () => {
       expect(screen.getByText('Via del Pigneto 83')).toBeOnTheScreen();
       expect(server.getRequests('GET /homes')[0].token).toBe('stored-access');
+    });
+
+    test('the launch loads neither the map nor the PDF library', () => {
+      expect(mockLoadedLibraries).toEqual([]);
     });
 
     test('the launch registers the background task', () => {

@@ -4,7 +4,11 @@ import moment from 'moment';
 import { addMonths } from './calendar';
 
 test('addMonths agrees with moment for any date or month', () => {
-  const dates = fc.date({ min: new Date('1900-01-01'), max: new Date('2200-12-31'), noInvalidDate: true });
+  const dates = fc.date({
+    min: new Date('1900-01-01'),
+    max: new Date('2200-12-31'),
+    noInvalidDate: true,
+  });
   const monthCounts = fc.integer({ min: -600, max: 600 });
 
   fc.assert(

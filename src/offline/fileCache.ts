@@ -13,7 +13,8 @@ export function getCacheKey(state: OfflineState, path: string): string {
 
 /** Memoized because a launch fetches several collections per home, and each fetch starts a cleanup. */
 const getTextValues = weakMapMemoize(
-  (records: StoredRecord[]) => new Set(records.flatMap((record) => Object.values(record).filter(isString))),
+  (records: StoredRecord[]) =>
+    new Set(records.flatMap((record) => Object.values(record).filter(isString))),
 );
 
 /** Removes each stored file whose path is not a field of one of the user's cached records. */
@@ -25,7 +26,9 @@ function removeUnusedFiles(storageName: 'imageStorage' | 'ciphertextStorage'): O
     const valueSets = Object.values(state.collections).map(({ records }) => getTextValues(records));
     const userPrefix = getCacheKey(state, '');
     const unusedKeys = storedKeys.filter(
-      (key) => !key.startsWith(userPrefix) || !valueSets.some((values) => values.has(key.slice(userPrefix.length))),
+      (key) =>
+        !key.startsWith(userPrefix) ||
+        !valueSets.some((values) => values.has(key.slice(userPrefix.length))),
     );
     await Promise.all(unusedKeys.map((key) => storage.removeItem(key)));
   };

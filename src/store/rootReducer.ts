@@ -11,13 +11,7 @@ import {
 } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
-import {
-  api,
-  restoreQueries,
-  selectPersistedQueries,
-  sessionSlice,
-  type ApiState,
-} from '@/api';
+import { api, restoreQueries, selectPersistedQueries, sessionSlice, type ApiState } from '@/api';
 import { offlineReducers } from '@/offline';
 import type { KeyValueStorage } from '@/platform';
 
@@ -78,7 +72,10 @@ function createCachePersistConfig(storage: KeyValueStorage): PersistConfig<RootS
   const cacheStorage = new CacheStorage(storage);
   return {
     ...createPersistConfig('cache', storage, CACHE_MIGRATIONS),
-    storage: { ...storage, setItem: (_key: string, cache: StoredCache) => cacheStorage.writeCache(cache) },
+    storage: {
+      ...storage,
+      setItem: (_key: string, cache: StoredCache) => cacheStorage.writeCache(cache),
+    },
     serialize: false,
     getStoredState: () => readCachedState(cacheStorage),
     whitelist: ['api', 'collections', 'session'],

@@ -73,8 +73,7 @@ export function buildTimeline({
 
   return contents.map((content, index) => {
     const previous = contents[index - 1];
-    const isSameDay =
-      previous !== undefined && localDays[index] === localDays[index - 1];
+    const isSameDay = previous !== undefined && localDays[index] === localDays[index - 1];
     return {
       ...content,
       isFirstOfDay: !isSameDay,

@@ -40,7 +40,9 @@ export function getLoanStatus(mortgage: MortgageResponse, date: string): LoanSta
 /** Returns 0 without a mortgage, and the whole principal before the first payment. */
 export function getDebt({ mortgage }: Pick<HomeResponse, 'mortgage'>, date: string): number {
   if (!mortgage) return 0;
-  return findLast(getSchedule(mortgage), (entry) => entry.date <= date)?.balance ?? mortgage.principal;
+  return (
+    findLast(getSchedule(mortgage), (entry) => entry.date <= date)?.balance ?? mortgage.principal
+  );
 }
 
 /** Returns the latest valuation minus the debt on `date`, or null without a valuation. */

@@ -16,13 +16,10 @@ interface MultiChoiceFieldProps<Values extends FieldValues, Output> extends Fiel
 }
 
 /** The form value is the array of the selected options' values. */
-export const MultiChoiceField = memoizeField(function MultiChoiceField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
-  options,
-}: MultiChoiceFieldProps<Values, Output>): ReactElement {
+export const MultiChoiceField = memoizeField(function MultiChoiceField<
+  Values extends FieldValues,
+  Output,
+>({ control, name, label, hint, options }: MultiChoiceFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const selectedValues: string[] = field.value;
 
