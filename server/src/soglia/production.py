@@ -1,5 +1,6 @@
 """Builds the app with its real services, and refuses to start without their settings."""
 
+from types import SimpleNamespace
 from typing import TypeVar
 
 from flask import Flask
@@ -94,6 +95,7 @@ def create_command_app(arguments: list[str]) -> Flask:
     if appraisal_commands.appraise_csv.name in arguments:
         database_url = _load_settings(DatabaseSettings).database_url
         app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
+        app.extensions["services"] = SimpleNamespace(ai_engine=LocalAiEngine())
         db.init_app(app)
         app.register_blueprint(appraisal_commands.blueprint)
     elif bill_reading_commands.print_bill.name in arguments:

@@ -1,4 +1,6 @@
 import csv
+import subprocess
+import sys
 from dataclasses import replace
 from decimal import Decimal
 
@@ -133,3 +135,17 @@ def test_an_unknown_semester_lists_the_available_ones(run_command):
     result = run_command([ROW], "--semester", "1999-1")
     assert result.exit_code == 2
     assert "2025-1" in result.output
+
+
+def test_the_production_command_needs_only_the_database_url(
+    app, import_city, tmp_path, output_path
+):
+    import_city(write_city(tmp_path / "city"))
+    input_path = tmp_path / "input.csv"
+    input_path.write_text("\n".join(map(",".join, [ROW, ROW.values()])))
+    command = [sys.executable, "-m", "flask", "--app", "soglia.wsgi", "appraise-csv"]
+    environment = {"DATABASE_URL": app.extensions["settings"].database_url}
+
+    output = subprocess.check_output([*command, input_path, output_path], env=environment)
+
+    assert output == b"Appraised 1 of 1 homes\n"
