@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { ErrorView } from '@/ui';
+import { ErrorView, OfflineView } from '@/ui';
 
 import { toApiError } from './errors';
 import { useErrorMessage } from './useErrorMessage';
@@ -9,14 +9,11 @@ type RequestErrorViewProps = Omit<ComponentProps<typeof ErrorView>, 'message' | 
   error: unknown;
 };
 
-/** An `ErrorView` with the translated message and the request id of `error`. */
+/** Renders `error` as an `OfflineView` if the server was unreachable, otherwise as an `ErrorView`. */
 export function RequestErrorView({ error, ...viewProps }: RequestErrorViewProps): ReactElement {
   const getErrorMessage = useErrorMessage();
-  return (
-    <ErrorView
-      {...viewProps}
-      message={getErrorMessage(error)}
-      requestId={toApiError(error).requestId}
-    />
-  );
+  const { code, requestId } = toApiError(error);
+  const message = getErrorMessage(error);
+  if (code === 'network_error') return <OfflineView {...viewProps} message={message} />;
+  return <ErrorView {...viewProps} message={message} requestId={requestId} />;
 }

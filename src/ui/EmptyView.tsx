@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { SceneIllustration } from './illustrations/SceneIllustration';
+import type { SceneName } from './illustrations/sceneShapes';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
@@ -12,6 +14,8 @@ interface EmptyViewProps extends PropsWithChildren {
   message: string;
   icon?: IconName;
   tone?: Tone;
+  /** A drawn picture, shown instead of `icon`. */
+  scene?: SceneName;
   illustration?: ReactNode;
   action?: ComponentProps<typeof Button>;
   className?: string;
@@ -22,7 +26,8 @@ export function EmptyView({
   message,
   icon,
   tone,
-  illustration,
+  scene,
+  illustration = scene && <SceneIllustration scene={scene} />,
   action,
   className = '',
   children,

@@ -19,7 +19,7 @@ interface ErrorViewProps {
 export function ErrorView({
   title,
   message,
-  icon = 'cloud-offline-outline',
+  icon = 'alert-circle-outline',
   requestId,
   onRetry,
   retrying,

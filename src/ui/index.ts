@@ -21,6 +21,7 @@ export { IconDisc } from './IconDisc';
 export { LightStatusBar } from './LightStatusBar';
 export { MetricTile } from './MetricTile';
 export { Notice } from './Notice';
+export { OfflineView } from './OfflineView';
 export { Page } from './Page';
 export { ProgressBar } from './ProgressBar';
 export { OptionRow, Row, SwitchRow } from './Row';
