@@ -58,6 +58,23 @@ def test_job_retries_after_smtp_failures(sign_in, services):
     assert sign_in.verify_last_code().status_code == 200
 
 
+def test_duplicate_job_during_a_delivery_sends_no_second_code(sign_in, services):
+    services.job_queue.is_paused = True
+    sign_in.request_code()
+    [job] = services.job_queue.pending_jobs
+
+    def run_duplicate_job(_email):
+        services.job_queue.run_pending_jobs()
+        return DEFAULT
+
+    services.mailer.send_email = Mock(
+        wraps=services.mailer.send_email, side_effect=run_duplicate_job
+    )
+    job.apply(throw=True)
+
+    assert len(services.mailer.outbox) == 1
+
+
 def test_code_is_in_no_log_record(sign_in, caplog, monkeypatch):
     monkeypatch.setattr("secrets.randbelow", Mock(return_value=918273))
     caplog.set_level(logging.DEBUG)
