@@ -1,11 +1,17 @@
+from io import BytesIO
+from uuid import UUID
+
 import pytest
 
+from soglia.core.database import db, roll_back_transaction
 from soglia.vault.documents import (
     MAX_DOCUMENT_BYTES,
     MAX_ENCRYPTION_OVERHEAD_BYTES,
     MAX_UPLOAD_REQUEST_BYTES,
     USER_QUOTA_BYTES,
+    store_ciphertext,
 )
+from soglia.vault.models import Document
 from tests.support.homes import create_home
 from tests.support.vault import (
     CIPHERTEXT,
@@ -50,6 +56,20 @@ def test_replayed_create_stores_one_document(owner, home, document):
 def test_second_upload_keeps_the_first(owner, document):
     assert upload_ciphertext(owner, document, CIPHERTEXT[::-1]).status_code == 200
     assert owner.get(document["contentUrl"], buffered=True).data == CIPHERTEXT
+
+
+def test_late_rollback_keeps_the_file_of_a_repeated_upload(app, owner, home):
+    document = post_document(owner, home).json
+
+    # An upload that lost its connection no longer holds the row lock.
+    with app.app_context():
+        record = db.session.get_one(Document, UUID(document["id"]))
+        store_ciphertext(record, BytesIO(CIPHERTEXT))
+        with app.app_context():
+            content_url = upload_ciphertext(owner, document).json["contentUrl"]
+        roll_back_transaction()
+
+    assert owner.get(content_url, buffered=True).data == CIPHERTEXT
 
 
 @pytest.mark.parametrize("overhead_bytes", [-1, 0, MAX_ENCRYPTION_OVERHEAD_BYTES + 1])

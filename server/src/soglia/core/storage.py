@@ -23,11 +23,17 @@ _UNCOMMITTED_PATHS_KEY = "uncommitted_file_paths"
 
 
 def save_file(key: str, content: IO[bytes]) -> None:
-    """Write `content` atomically and durably under the new relative path `key`.
+    """Write the file of a row that this transaction inserts.
 
     A rollback deletes the file. After a crash `file_sweep` does, so its name starts with the id of
     its row.
     """
+    write_file(key, content)
+    db.session.info.setdefault(_UNCOMMITTED_PATHS_KEY, []).append(get_file_path(key))
+
+
+def write_file(key: str, content: IO[bytes]) -> None:
+    """Write `content` atomically and durably under the relative path `key`. No rollback applies."""
     path = get_file_path(key)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     try:
@@ -44,7 +50,6 @@ def save_file(key: str, content: IO[bytes]) -> None:
             logger.error("Cannot write to STORAGE_DIRECTORY: %s", error)
             raise StorageFullError from error
         raise
-    db.session.info.setdefault(_UNCOMMITTED_PATHS_KEY, []).append(path)
 
 
 def read_file(key: str) -> bytes:

@@ -11,7 +11,7 @@ from sqlalchemy import Select, func, select
 
 from soglia.core.database import db
 from soglia.core.errors import ApiError, InvalidFieldsError, NotFoundError
-from soglia.core.storage import delete_file, save_file, send_stored_file
+from soglia.core.storage import delete_file, send_stored_file, write_file
 from soglia.homes.children import ChildCollection
 from soglia.homes.models import Home
 from soglia.vault.keys import lock_matching_keys
@@ -59,7 +59,8 @@ def store_ciphertext(document: Document, ciphertext: IO[bytes]) -> None:
     if not 0 < overhead_bytes <= MAX_ENCRYPTION_OVERHEAD_BYTES:
         raise InvalidFieldsError({"file": "size_mismatch"})
     ciphertext.seek(0)
-    save_file(document.storage_key, ciphertext)
+    # A rollback releases the row lock first, so it could delete the file of a repeated upload.
+    write_file(document.storage_key, ciphertext)
     document.is_uploaded = True
 
 
