@@ -1,3 +1,5 @@
+import subprocess
+import sys
 from threading import Event
 
 import gevent
@@ -26,3 +28,13 @@ def test_error_reaches_the_caller_without_a_printed_traceback(capfd):
         run_in_thread_pool(lambda: int("x"))
 
     assert capfd.readouterr().err == ""
+
+
+def test_lock_is_native_in_a_patched_process():
+    script = (
+        "from gevent import monkey; monkey.patch_all();"
+        "from soglia.core.thread_pool import create_native_lock;"
+        "print(type(create_native_lock()).__module__)"
+    )
+
+    assert subprocess.check_output([sys.executable, "-c", script], text=True) == "_thread\n"

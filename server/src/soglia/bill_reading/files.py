@@ -3,7 +3,6 @@
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from io import BytesIO
-from threading import Lock
 
 import pypdfium2 as pdfium
 from PIL import Image, UnidentifiedImageError
@@ -15,13 +14,14 @@ from soglia.bill_reading.errors import (
     UnsupportedFileError,
 )
 from soglia.core.errors import ApiError
+from soglia.core.thread_pool import create_native_lock
 from soglia.photos.images import MAX_PIXEL_COUNT, ImageTooLargeError, decode_image
 
 MAX_FILE_BYTES = 15 * 1024 * 1024
 MAX_SIDE_PIXELS = 3000
 
 # PDFium is not thread-safe, even across documents.
-_pdfium_lock = Lock()
+_pdfium_lock = create_native_lock()
 
 
 def validate_file(content: bytes) -> None:

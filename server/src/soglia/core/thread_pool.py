@@ -1,10 +1,11 @@
 """Runs CPU-bound work outside gevent's event loop, which serves every request and socket."""
 
 from collections.abc import Callable
+from contextlib import AbstractContextManager
 from functools import cache
 from typing import TypeVar
 
-from gevent.monkey import is_module_patched
+from gevent.monkey import get_original, is_module_patched
 from gevent.threadpool import ThreadPool
 
 ResultT = TypeVar("ResultT")
@@ -24,6 +25,12 @@ def run_in_thread_pool(function: Callable[[], ResultT]) -> ResultT:
     if isinstance(outcome, Exception):
         raise outcome
     return outcome
+
+
+def create_native_lock() -> AbstractContextManager[bool]:
+    """Return a lock for pool threads. gevent's `threading.Lock` can leave one waiting forever."""
+    lock: AbstractContextManager[bool] = get_original("_thread", "allocate_lock")()
+    return lock
 
 
 def _capture_error(function: Callable[[], ResultT]) -> ResultT | Exception:
