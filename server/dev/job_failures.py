@@ -30,7 +30,7 @@ class FailureInjectingJobQueue:
     def submit_job(self, job: "Signature[Any]", delay_seconds: float) -> None:
         if job.task == run_ai_job.name and get_authenticated_user().id in self.failing_user_ids:
             self.failing_user_ids.discard(get_authenticated_user().id)
-            job = simulate_engine_error.s(*job.args)
+            job = simulate_engine_error.s(*job.args).set(**job.options)
         self.job_queue.submit_job(job, delay_seconds)
 
 
