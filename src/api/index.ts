@@ -10,6 +10,8 @@ export {
   type ApiState,
   type PersistedQuery,
 } from './persistedQueries';
+export { QueryFallback } from './QueryFallback';
+export { getPagedStatus, type PagedQueryStatus, type QueryStatus } from './queryStatus';
 export { RequestErrorView } from './RequestErrorView';
 export {
   isSessionChange,

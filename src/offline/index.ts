@@ -1,3 +1,4 @@
+export { CachedListPage } from './CachedListPage';
 export {
   downloadCiphertext,
   evictCiphertext,

@@ -2,7 +2,7 @@
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-export interface CalendarEvent {
+interface CalendarEvent {
   title: string;
   /** An ISO 8601 timestamp, like `endsAt`. */
   startsAt: string;

@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 /** `undetermined` while the system can still show its prompt. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-export interface NotificationChannel {
+interface NotificationChannel {
   id: string;
   name: string;
 }

@@ -24,6 +24,7 @@ export { Notice } from './Notice';
 export { OfflineView } from './OfflineView';
 export { Page } from './Page';
 export { ProgressBar } from './ProgressBar';
+export { RetryNotice } from './RetryNotice';
 export { OptionRow, Row, SwitchRow } from './Row';
 export { RowGroup } from './RowGroup';
 export { SearchField } from './SearchField';

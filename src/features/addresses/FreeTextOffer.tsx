@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice, Row, RowGroup } from '@/ui';
+import { Notice, RetryNotice, Row, RowGroup } from '@/ui';
 
 import type { FailedAddressSearch } from './useAddressSearch';
 
@@ -14,7 +14,7 @@ interface FreeTextOfferProps {
 }
 
 function SearchFailureNotice({ search }: { search: FailedAddressSearch }): ReactElement {
-  const { t } = useTranslation(['addresses', 'common']);
+  const { t } = useTranslation('addresses');
   switch (search.status) {
     case 'noMatch':
       return <Notice tone="accent" icon="search" message={t('search.noMatch')} />;
@@ -28,13 +28,7 @@ function SearchFailureNotice({ search }: { search: FailedAddressSearch }): React
     case 'offline':
       return <Notice tone="warning" icon="cloud-offline-outline" message={t('search.offline')} />;
     case 'error':
-      return (
-        <Notice
-          tone="danger"
-          message={t('search.error')}
-          action={{ label: t('common:retry'), onPress: search.retry }}
-        />
-      );
+      return <RetryNotice tone="danger" message={t('search.error')} onRetry={search.retry} />;
   }
 }
 

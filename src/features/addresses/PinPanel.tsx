@@ -7,6 +7,7 @@ import {
   Card,
   IconDisc,
   Notice,
+  RetryNotice,
   Skeleton,
   SkeletonGroup,
   Text,
@@ -27,7 +28,7 @@ interface PinPanelProps {
 
 /** Shows the address at `position`, with the buttons that confirm it. */
 export function PinPanel({ position, unmatchedText, onPick }: PinPanelProps): ReactElement {
-  const { t } = useTranslation(['addresses', 'common']);
+  const { t } = useTranslation('addresses');
   const lookup = usePinLookup(position, unmatchedText);
   const { address, alternative } = 'address' in lookup ? lookup : {};
   const { status } = lookup;
@@ -49,13 +50,7 @@ export function PinPanel({ position, unmatchedText, onPick }: PinPanelProps): Re
       case 'offline':
         return <Notice tone="warning" icon="cloud-offline-outline" message={t('pin.offline')} />;
       case 'error':
-        return (
-          <Notice
-            tone="danger"
-            message={t('search.error')}
-            action={{ label: t('common:retry'), onPress: lookup.retry }}
-          />
-        );
+        return <RetryNotice tone="danger" message={t('search.error')} onRetry={lookup.retry} />;
       case 'outside':
         return <Notice tone="accent" message={t('pin.outside')} />;
       case 'nearEntrance':

@@ -20,7 +20,7 @@ interface AlertListProps {
   onEndReached: () => void;
   /** Called when an unread alert is opened. */
   onRead: (alertId: string) => void;
-  onRefresh: () => Promise<unknown>;
+  onRefresh: () => unknown;
 }
 
 export function AlertList({

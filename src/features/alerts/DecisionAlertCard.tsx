@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DecisionAlert } from '@/api';
 import { ACTION_STYLES, ReasonPanel } from '@/features/moderation';
-import { getSaleHref } from '@/features/selling';
+import { getOwnListingHref } from '@/features/selling';
 import { Text } from '@/ui';
 
 import { AlertCard } from './AlertCard';
@@ -16,7 +16,7 @@ interface DecisionAlertCardProps {
 
 function getDecisionHref({ action, homeId }: DecisionAlert['payload']): Href | null {
   if (action === 'approve_passport' || action === 'reject_passport') return '/passport';
-  return homeId ? getSaleHref(homeId) : null;
+  return homeId ? getOwnListingHref(homeId) : null;
 }
 
 export function DecisionAlertCard({ alert, onRead }: DecisionAlertCardProps): ReactElement | null {

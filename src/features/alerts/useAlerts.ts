@@ -3,40 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import {
+  getPagedStatus,
   pagedApi,
   useMarkAlertReadMutation,
   useMarkAllAlertsReadMutation,
   type AlertPage,
   type ApiState,
+  type PagedQueryStatus,
 } from '@/api';
 import { useShowToast } from '@/ui';
 
 export type Alert = AlertPage['items'][number];
 
-interface AlertFeed {
+interface AlertFeed extends PagedQueryStatus {
   /** Newest first; undefined while nothing is known. */
   alerts: Alert[] | undefined;
   unreadCount: number;
-  error: unknown;
-  isFetching: boolean;
-  isFetchingNextPage: boolean;
-  fetchNextPage(): void;
-  refetch(): Promise<unknown>;
 }
 
 export function useAlertFeed(): AlertFeed {
-  const { data, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } =
-    pagedApi.useGetAlertFeedInfiniteQuery();
+  const query = pagedApi.useGetAlertFeedInfiniteQuery();
+  const { data } = query;
   return {
     alerts: data?.pages.flatMap((page) => page.items),
     unreadCount: data?.pages[0]?.unreadCount ?? 0,
-    error,
-    isFetching,
-    isFetchingNextPage,
-    fetchNextPage() {
-      if (hasNextPage) void fetchNextPage();
-    },
-    refetch: () => refetch(),
+    ...getPagedStatus(query),
   };
 }
 

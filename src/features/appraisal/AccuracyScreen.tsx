@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorView, useGetAppraisalAccuracyQuery } from '@/api';
+import { QueryFallback, useGetAppraisalAccuracyQuery } from '@/api';
 import { Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 import { AccuracyFigures } from './AccuracyFigures';
@@ -20,17 +20,17 @@ const LIMIT_ROWS = [
 
 function AccuracyContent(): ReactElement {
   const { t } = useTranslation('appraisal', { keyPrefix: 'accuracy' });
-  const { data: accuracy, error, isFetching, refetch } = useGetAppraisalAccuracyQuery();
+  const { data: accuracy, ...query } = useGetAppraisalAccuracyQuery();
 
   if (!accuracy) {
-    return error ? (
-      <RequestErrorView error={error} retrying={isFetching} onRetry={refetch} />
-    ) : (
-      <SkeletonGroup className="gap-3">
-        <Skeleton shape="card" className="h-56" />
-        <Skeleton shape="card" className="h-40" />
-        <Skeleton shape="card" className="h-56" />
-      </SkeletonGroup>
+    return (
+      <QueryFallback query={query}>
+        <SkeletonGroup className="gap-3">
+          <Skeleton shape="card" className="h-56" />
+          <Skeleton shape="card" className="h-40" />
+          <Skeleton shape="card" className="h-56" />
+        </SkeletonGroup>
+      </QueryFallback>
     );
   }
 

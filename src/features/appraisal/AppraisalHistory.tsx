@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { toApiError, useListAppraisalsQuery, type ValuationResponse } from '@/api';
 import type { Home } from '@/features/homes';
 import { useFormatter } from '@/format';
-import { Badge, Button, Notice, RowGroup, Text } from '@/ui';
+import { Badge, Button, RetryNotice, RowGroup, Text } from '@/ui';
 
 import { useShareReport } from './useShareReport';
 
@@ -45,19 +45,14 @@ function AppraisalRow({ home, valuation }: AppraisalRowProps): ReactElement {
 }
 
 function EarlierAppraisals({ home }: { home: Home }): ReactElement | null {
-  const { t } = useTranslation(['appraisal', 'common']);
+  const { t } = useTranslation('appraisal');
   const { currentData, error, refetch } = useListAppraisalsQuery({ homeId: home.id });
   const valuations = currentData?.items.filter(({ id }) => id !== home.valuation?.appraisal?.id);
 
   // Being offline is announced elsewhere, and a 404 only means that the home has not synced yet.
   const isServerError = (toApiError(error).status ?? 0) >= 500;
   if (!valuations && isServerError) {
-    return (
-      <Notice
-        message={t('history.failed')}
-        action={{ label: t('common:retry'), onPress: refetch }}
-      />
-    );
+    return <RetryNotice tone="neutral" message={t('history.failed')} onRetry={refetch} />;
   }
   if (!valuations?.length) return null;
 

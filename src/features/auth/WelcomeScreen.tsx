@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorMessage, useGetSignInMethodsQuery } from '@/api';
 import { useSession } from '@/store';
 import { useTheme } from '@/theme';
-import { Button, Notice, Skeleton, SkeletonGroup, Text } from '@/ui';
+import { Button, Notice, RetryNotice, Skeleton, SkeletonGroup, Text } from '@/ui';
 import { WelcomeBackdrop, Wordmark } from '@/ui/illustrations';
 
 import { LegalLinks } from './LegalLinks';
@@ -28,7 +28,7 @@ function TextScrim(): ReactElement {
 }
 
 function SignInButtons(): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
   const { data: methods, error, isFetching, refetch } = useGetSignInMethodsQuery();
 
@@ -54,11 +54,10 @@ function SignInButtons(): ReactElement {
         </SkeletonGroup>
       )}
       {!methods && !isFetching && (
-        <Notice
-          tone="warning"
+        <RetryNotice
           icon="cloud-offline-outline"
           message={getErrorMessage(error)}
-          action={{ label: t('common:retry'), onPress: refetch }}
+          onRetry={refetch}
         />
       )}
     </>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Row, RowGroup, Text } from '@/ui';
 
-export interface BreakdownItem {
+interface BreakdownItem {
   label: string;
   /** Formatted text. */
   value: string;

@@ -1,5 +1,5 @@
 export { findLargestValue } from './bisection';
-export { BreakdownList, type BreakdownItem } from './BreakdownList';
+export { BreakdownList } from './BreakdownList';
 export { CalculatorPage } from './CalculatorPage';
 export { EstimateNote } from './EstimateNote';
 export { FieldRow } from './FieldRow';

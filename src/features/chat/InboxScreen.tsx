@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RequestErrorView, type ChatResponse } from '@/api';
-import { useIsOnline } from '@/offline';
-import { EmptyView, Notice, Page, useBottomClearance, useRefreshControl } from '@/ui';
+import type { ChatResponse, PagedQueryStatus } from '@/api';
+import { CachedListPage } from '@/offline';
+import { EmptyView, Notice, useBottomClearance, useRefreshControl } from '@/ui';
 
 import { InboxRow } from './InboxRow';
 import { InboxSkeleton } from './skeletons';
@@ -20,38 +20,47 @@ function renderChat({ item }: { item: ChatResponse }): ReactElement {
   );
 }
 
-export function InboxScreen(): ReactElement {
-  const { t } = useTranslation(['chat', 'common']);
-  const isOnline = useIsOnline();
-  const { chats, error, isFetching, isFetchingNextPage, fetchNextPage, refetch } = useInbox();
-  const bottomClearance = useBottomClearance();
-  const refreshControl = useRefreshControl(refetch);
-  const hasChats = chats !== undefined && chats.length > 0;
-  const hasRefreshFailed = chats !== undefined && error !== undefined && isOnline;
+function ChatList({
+  chats,
+  query,
+}: {
+  chats: ChatResponse[];
+  query: PagedQueryStatus;
+}): ReactElement {
+  const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(query.refetch);
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      data={chats}
+      keyExtractor={({ id }) => id}
+      renderItem={renderChat}
+      // The default would leave a thread that moves to the top above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+      ListFooterComponent={
+        <View className="px-4 pt-1">
+          {query.isFetchingNextPage && <InboxSkeleton rowCount={1} />}
+        </View>
+      }
+      onEndReached={query.fetchNextPage}
+      refreshControl={refreshControl}
+    />
+  );
+}
 
-  function renderContent(): ReactElement {
-    if (hasChats) {
-      return (
-        <FlashList
-          keyboardShouldPersistTaps="handled"
-          data={chats}
-          keyExtractor={({ id }) => id}
-          renderItem={renderChat}
-          // The default would leave a thread that moves to the top above the viewport.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: bottomClearance }}
-          ListFooterComponent={
-            <View className="px-4 pt-1">
-              {isFetchingNextPage && <InboxSkeleton rowCount={1} />}
-            </View>
-          }
-          onEndReached={fetchNextPage}
-          refreshControl={refreshControl}
-        />
-      );
-    }
-    if (chats) {
-      return (
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation('chat');
+  const { chats, ...query } = useInbox();
+  return (
+    <CachedListPage
+      title={t('title')}
+      items={chats}
+      query={query}
+      errorTitle={t('inbox.loadFailed')}
+      refreshFailedMessage={t('refreshFailed')}
+      skeleton={<InboxSkeleton rowCount={5} />}
+      emptyView={
         <EmptyView
           icon="chatbubbles-outline"
           title={t('inbox.empty.title')}
@@ -64,36 +73,8 @@ export function InboxScreen(): ReactElement {
             className="w-full max-w-[326px]"
           />
         </EmptyView>
-      );
-    }
-    if (!error) return <InboxSkeleton rowCount={5} />;
-    return (
-      <RequestErrorView
-        title={t('inbox.loadFailed')}
-        error={error}
-        retrying={isFetching}
-        onRetry={refetch}
-      />
-    );
-  }
-
-  return (
-    <Page
-      title={t('title')}
-      scroll={!hasChats}
-      padded={!hasChats}
-      onRefresh={refetch}
-      pinned={
-        hasRefreshFailed && (
-          <Notice
-            tone="warning"
-            message={t('refreshFailed')}
-            action={{ label: t('common:retry'), onPress: refetch }}
-          />
-        )
       }
-    >
-      {renderContent()}
-    </Page>
+      renderList={(items) => <ChatList chats={items} query={query} />}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { pagedApi, RequestErrorView, type ChatResponse } from '@/api';
 import { ReportSheet } from '@/features/reports';
 import { useIsOnline, type Outbox } from '@/offline';
 import { useSession } from '@/store';
-import { EmptyView, Notice } from '@/ui';
+import { EmptyView, Notice, RetryNotice } from '@/ui';
 
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
@@ -114,13 +114,9 @@ export function MessageHistory({ chat, outbox }: MessageHistoryProps): ReactElem
   return (
     <View className="flex-1 border-t border-track">
       {hasRefreshFailed && (
-        <Notice
-          tone="warning"
+        <RetryNotice
           message={t('refreshFailed')}
-          action={{
-            label: t('common:retry'),
-            onPress: isFetchNextPageError ? fetchNextPage : refetch,
-          }}
+          onRetry={isFetchNextPageError ? fetchNextPage : refetch}
           className="mx-4 my-2"
         />
       )}

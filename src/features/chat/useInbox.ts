@@ -3,37 +3,23 @@ import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 
-import { pagedApi, type ChatResponse } from '@/api';
+import { getPagedStatus, pagedApi, type ChatResponse, type PagedQueryStatus } from '@/api';
 
-interface Inbox {
+interface Inbox extends PagedQueryStatus {
   /** Latest activity first; undefined while nothing is known. */
   chats: ChatResponse[] | undefined;
-  error: unknown;
-  isFetching: boolean;
-  isFetchingNextPage: boolean;
-  fetchNextPage(): void;
-  refetch(): Promise<unknown>;
 }
 
 export function useInbox(): Inbox {
-  const { data, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } =
-    pagedApi.useGetChatFeedInfiniteQuery();
+  const query = pagedApi.useGetChatFeedInfiniteQuery();
+  const { data } = query;
   const chats = useMemo(() => {
     if (!data) return undefined;
     const rows = data.pages.flatMap(({ items }) => items);
     return orderBy(uniqBy(rows, 'id'), (chat) => Date.parse(chat.lastActivityAt), 'desc');
   }, [data]);
 
-  return {
-    chats,
-    error,
-    isFetching,
-    isFetchingNextPage,
-    fetchNextPage() {
-      if (hasNextPage) void fetchNextPage();
-    },
-    refetch: () => refetch(),
-  };
+  return { chats, ...getPagedStatus(query) };
 }
 
 export function useUnreadMessageCount(): number {

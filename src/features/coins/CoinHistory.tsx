@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { pagedApi, type CoinTransactionPage } from '@/api';
 import { useFormatter } from '@/format';
 import { useIsOnline } from '@/offline';
-import { Button, Notice, Row, RowGroup, Skeleton, SkeletonGroup, type IconName } from '@/ui';
+import {
+  Button,
+  Notice,
+  RetryNotice,
+  Row,
+  RowGroup,
+  Skeleton,
+  SkeletonGroup,
+  type IconName,
+} from '@/ui';
 
 import { PAID_ACTION_ICONS } from './paidActions';
 
@@ -33,7 +42,7 @@ function TransactionRow({ transaction }: { transaction: CoinTransaction }): Reac
 }
 
 export function CoinHistory(): ReactElement {
-  const { t } = useTranslation(['coins', 'common']);
+  const { t } = useTranslation('coins');
   const isOnline = useIsOnline();
   const { data, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
     pagedApi.useGetCoinHistoryInfiniteQuery();
@@ -57,13 +66,7 @@ export function CoinHistory(): ReactElement {
         </RowGroup>
       )}
       {!transactions && !isOnline && <Notice message={t('history.offline')} />}
-      {isError && isOnline && (
-        <Notice
-          tone="warning"
-          message={t('history.loadFailed')}
-          action={{ label: t('common:retry'), onPress: refetch }}
-        />
-      )}
+      {isError && isOnline && <RetryNotice message={t('history.loadFailed')} onRetry={refetch} />}
       {hasNextPage && (
         <Button
           variant="text"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/api';
 import { useIsOnline } from '@/offline';
 import { useServices } from '@/platform';
-import { Notice, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { Notice, RetryNotice, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 import { useListCoinOffersQuery } from './offers';
 import { PackRow } from './PackRow';
@@ -60,13 +60,7 @@ export function CoinPacks({ title, variant, onCredited }: CoinPacksProps): React
     if (!isOnline)
       return <Notice tone="warning" icon="cloud-offline" message={t('topUp.offline')} />;
     if (offers.length > 0 || isFetching) return null;
-    return (
-      <Notice
-        tone="warning"
-        message={t('topUp.unavailable')}
-        action={{ label: t('common:retry'), onPress: refetch }}
-      />
-    );
+    return <RetryNotice message={t('topUp.unavailable')} onRetry={refetch} />;
   }
 
   return (

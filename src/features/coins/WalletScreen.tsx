@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { api, RequestErrorView, useGetWalletQuery } from '@/api';
+import { api, QueryFallback, useGetWalletQuery } from '@/api';
 import { Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 import { BalancePanel } from './BalancePanel';
@@ -15,11 +15,11 @@ const LISTED_KINDS = ['appraisal', 'bill', 'renovation', 'listing'] as const;
 export function WalletScreen(): ReactElement {
   const { t } = useTranslation('coins');
   const dispatch = useDispatch();
-  const { data: wallet, error, isFetching, refetch } = useGetWalletQuery();
+  const { data: wallet, ...query } = useGetWalletQuery();
 
   async function refreshWallet(): Promise<void> {
     dispatch(api.util.invalidateTags(['coins']));
-    await refetch();
+    await query.refetch();
   }
 
   function renderContent(): ReactElement {
@@ -43,22 +43,14 @@ export function WalletScreen(): ReactElement {
         </>
       );
     }
-    if (error) {
-      return (
-        <RequestErrorView
-          title={t('loadFailed')}
-          error={error}
-          retrying={isFetching}
-          onRetry={refetch}
-        />
-      );
-    }
     return (
-      <SkeletonGroup className="gap-3">
-        <Skeleton shape="card" className="h-28" />
-        <Skeleton shape="card" className="h-52" />
-        <Skeleton shape="card" className="h-52" />
-      </SkeletonGroup>
+      <QueryFallback query={query} errorTitle={t('loadFailed')}>
+        <SkeletonGroup className="gap-3">
+          <Skeleton shape="card" className="h-28" />
+          <Skeleton shape="card" className="h-52" />
+          <Skeleton shape="card" className="h-52" />
+        </SkeletonGroup>
+      </QueryFallback>
     );
   }
 

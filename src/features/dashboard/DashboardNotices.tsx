@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncNotice, useIsOnline } from '@/offline';
-import { Notice } from '@/ui';
+import { RetryNotice } from '@/ui';
 
 interface DashboardNoticesProps {
   hasRefreshFailed: boolean;
@@ -13,17 +13,13 @@ export function DashboardNotices({
   hasRefreshFailed,
   onRetry,
 }: DashboardNoticesProps): ReactElement {
-  const { t } = useTranslation(['homes', 'common']);
+  const { t } = useTranslation('homes');
   const isOnline = useIsOnline();
   return (
     <>
       <SyncNotice />
       {hasRefreshFailed && isOnline && (
-        <Notice
-          tone="warning"
-          message={t('refreshFailed')}
-          action={{ label: t('common:retry'), onPress: onRetry }}
-        />
+        <RetryNotice message={t('refreshFailed')} onRetry={onRetry} />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoverPicker, useHomeActions } from '@/features/homes';
-import { SaleEntry } from '@/features/selling';
+import { OwnListingEntry } from '@/features/selling';
 import { useFormatter } from '@/format';
 import { useImageUri } from '@/offline';
 import { MetricTile } from '@/ui';
@@ -36,7 +36,7 @@ export function OverviewSection({ home, onOpenSection }: SectionProps): ReactEle
           onPress={() => onOpenSection('value')}
         />
       </HomeMetrics>
-      <SaleEntry home={home} />
+      <OwnListingEntry home={home} />
       <HomeFacts home={home} />
       {home.zone && <ZoneCard homeId={home.id} zone={home.zone} />}
     </>

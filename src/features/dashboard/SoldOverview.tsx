@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SaleEntry } from '@/features/selling';
+import { OwnListingEntry } from '@/features/selling';
 import { useFormatter } from '@/format';
 import { GradientPanel, IconDisc, Text } from '@/ui';
 
@@ -30,7 +30,7 @@ export function SoldOverview({ home }: SectionProps): ReactElement {
           {t('sold.note')}
         </Text>
       </GradientPanel>
-      <SaleEntry home={home} />
+      <OwnListingEntry home={home} />
       <HomeFacts home={home} />
     </>
   );

@@ -7,7 +7,7 @@ import { DOCUMENT_ICONS } from '@/features/documents';
 import { getHomeHref, HomesErrorView, useHomes, type Home } from '@/features/homes';
 import { useDocuments, useVaultStatus, VaultNotice, type VaultDocument } from '@/features/vault';
 import { useFormatter } from '@/format';
-import { EmptyView, Notice, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { EmptyView, RetryNotice, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 interface DocumentPickerProps {
   onSelect: (document: VaultDocument) => void;
@@ -23,7 +23,7 @@ function DocumentsSkeleton(): ReactElement {
 }
 
 function HomeDocuments({ home, onSelect }: DocumentPickerProps & { home: Home }): ReactElement {
-  const { t } = useTranslation(['documentSharing', 'common']);
+  const { t } = useTranslation('documentSharing');
   const { formatDate, formatFileSize } = useFormatter();
   const getErrorMessage = useErrorMessage();
   const isVaultReady = useVaultStatus() === 'ready';
@@ -31,11 +31,11 @@ function HomeDocuments({ home, onSelect }: DocumentPickerProps & { home: Home })
 
   if (!documents && error) {
     return (
-      <Notice
+      <RetryNotice
         tone="danger"
         title={home.address}
         message={getErrorMessage(error)}
-        action={{ label: t('common:retry'), onPress: () => void refetch() }}
+        onRetry={refetch}
       />
     );
   }

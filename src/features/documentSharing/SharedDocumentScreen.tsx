@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorView, toApiError, useGetDocumentShareQuery } from '@/api';
+import { QueryFallback, toApiError, useGetDocumentShareQuery } from '@/api';
 import { DocumentViewerPage } from '@/features/documents';
 import { useSharedFile } from '@/features/vault';
 import { EmptyView, Page, Skeleton, SkeletonGroup, useGoBack } from '@/ui';
@@ -12,8 +12,8 @@ const PARENT_HREF = '/chats';
 export function SharedDocumentScreen({ shareId }: { shareId: string }): ReactElement {
   const { t } = useTranslation('documentSharing');
   const goBack = useGoBack(PARENT_HREF);
-  const { currentData: share, error, isFetching, refetch } = useGetDocumentShareQuery({ shareId });
-  const isUnavailable = error !== undefined && toApiError(error).code === 'not_found';
+  const { currentData: share, ...query } = useGetDocumentShareQuery({ shareId });
+  const isUnavailable = query.error !== undefined && toApiError(query.error).code === 'not_found';
   const content = useSharedFile(isUnavailable ? undefined : share);
 
   function renderFallback(): ReactElement {
@@ -27,20 +27,12 @@ export function SharedDocumentScreen({ shareId }: { shareId: string }): ReactEle
         />
       );
     }
-    if (error) {
-      return (
-        <RequestErrorView
-          title={t('viewer.openFailed')}
-          error={error}
-          retrying={isFetching}
-          onRetry={() => void refetch()}
-        />
-      );
-    }
     return (
-      <SkeletonGroup>
-        <Skeleton className="h-[480px]" />
-      </SkeletonGroup>
+      <QueryFallback query={query} errorTitle={t('viewer.openFailed')}>
+        <SkeletonGroup>
+          <Skeleton className="h-[480px]" />
+        </SkeletonGroup>
+      </QueryFallback>
     );
   }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Home } from '@/features/homes';
 import { useDocuments, useVaultStatus, VaultNotice } from '@/features/vault';
 import { SyncNotice, useIsOnline } from '@/offline';
-import { Card, EmptyView, Notice, RowGroup } from '@/ui';
+import { Card, EmptyView, Notice, RetryNotice, RowGroup } from '@/ui';
 
 import { DocumentRow } from './DocumentRow';
 import { DocumentsFallback } from './DocumentsFallback';
@@ -14,7 +14,7 @@ import { SaleChecklist } from './SaleChecklist';
 import { useOpenVaultRoute } from './useOpenVaultRoute';
 
 export function DocumentsSection({ home }: { home: Home }): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation('documents');
   const isOnline = useIsOnline();
   const isLocked = useVaultStatus() === 'locked';
   const openVaultRoute = useOpenVaultRoute();
@@ -27,11 +27,7 @@ export function DocumentsSection({ home }: { home: Home }): ReactElement {
       <SyncNotice />
       <VaultNotice />
       {error && (isOnline || !isComplete) && (
-        <Notice
-          tone="warning"
-          message={t('list.refreshFailed')}
-          action={{ label: t('common:retry'), onPress: refetch }}
-        />
+        <RetryNotice message={t('list.refreshFailed')} onRetry={refetch} />
       )}
       <SaleChecklist
         documents={documents}

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { getHomeHref, type Home } from '@/features/homes';
 import { getToday } from '@/format';
 import { SyncNotice } from '@/offline';
-import { ActionBar, Button, EmptyView, Notice, Page, useRefreshControl } from '@/ui';
+import { ActionBar, Button, EmptyView, Page, RetryNotice, useRefreshControl } from '@/ui';
 
 import { useEntries, type Entry } from './collection';
 import { EntriesFallback } from './EntriesFallback';
@@ -18,7 +18,7 @@ import { getNewEntryHref } from './hrefs';
 import { isRecurrenceActive } from './recurrence';
 
 export function EntriesScreen({ home }: { home: Home }): ReactElement {
-  const { t } = useTranslation(['statement', 'common']);
+  const { t } = useTranslation('statement');
   const query = useEntries(home.id);
   const refreshControl = useRefreshControl(query.refetch);
   const today = getToday();
@@ -77,11 +77,7 @@ export function EntriesScreen({ home }: { home: Home }): ReactElement {
           <View className="gap-3">
             <SyncNotice />
             {!query.isComplete && query.error && (
-              <Notice
-                tone="warning"
-                message={t('incomplete')}
-                action={{ label: t('common:retry'), onPress: query.refetch }}
-              />
+              <RetryNotice message={t('incomplete')} onRetry={query.refetch} />
             )}
           </View>
         }

@@ -4,18 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { RequestErrorView } from '@/api';
 import { ListingCardSkeleton } from '@/features/listings';
 import { getSearchHref } from '@/features/searchFilters';
-import { SyncNotice, useIsOnline } from '@/offline';
-import {
-  EmptyView,
-  Notice,
-  Page,
-  SkeletonGroup,
-  useBottomClearance,
-  useRefreshControl,
-} from '@/ui';
+import { CachedListPage, SyncNotice } from '@/offline';
+import { EmptyView, Notice, SkeletonGroup, useBottomClearance, useRefreshControl } from '@/ui';
 
 import { FavouriteCard } from './FavouriteCard';
 import { favouriteCollection, type FavouriteListing } from './useFavourites';
@@ -45,62 +37,33 @@ function FavouriteList({ listings, onRefresh }: FavouriteListProps): ReactElemen
 }
 
 export function FavouritesScreen(): ReactElement {
-  const { t } = useTranslation(['buyer', 'common']);
-  const isOnline = useIsOnline();
-  const { records, error, isFetching, refetch } = favouriteCollection.useRecords();
-  const listings = records?.map(({ listing }) => listing).reverse() ?? [];
-  const hasListings = listings.length > 0;
-  const hasRefreshFailed = records !== undefined && error !== undefined && isOnline;
-
-  function renderContent(): ReactElement {
-    if (hasListings) return <FavouriteList listings={listings} onRefresh={refetch} />;
-    if (records) {
-      return (
+  const { t } = useTranslation('buyer');
+  const query = favouriteCollection.useRecords();
+  const listings = query.records?.map(({ listing }) => listing).reverse();
+  return (
+    <CachedListPage
+      title={t('favourites.title')}
+      subtitle={listings?.length ? t('favourites.count', { count: listings.length }) : undefined}
+      parentHref={getSearchHref()}
+      items={listings}
+      query={query}
+      errorTitle={t('favourites.loadFailed')}
+      refreshFailedMessage={t('refreshFailed')}
+      skeleton={
+        <SkeletonGroup className="gap-3">
+          <ListingCardSkeleton />
+          <ListingCardSkeleton />
+        </SkeletonGroup>
+      }
+      emptyView={
         <EmptyView
           icon="heart-outline"
           title={t('favourites.empty.title')}
           message={t('favourites.empty.message')}
           action={{ label: t('searchHomes'), onPress: () => router.dismissTo(getSearchHref()) }}
         />
-      );
-    }
-    if (error) {
-      return (
-        <RequestErrorView
-          title={t('favourites.loadFailed')}
-          error={error}
-          retrying={isFetching}
-          onRetry={refetch}
-        />
-      );
-    }
-    return (
-      <SkeletonGroup className="gap-3">
-        <ListingCardSkeleton />
-        <ListingCardSkeleton />
-      </SkeletonGroup>
-    );
-  }
-
-  return (
-    <Page
-      title={t('favourites.title')}
-      subtitle={hasListings ? t('favourites.count', { count: listings.length }) : undefined}
-      parentHref={getSearchHref()}
-      scroll={!hasListings}
-      padded={!hasListings}
-      onRefresh={refetch}
-      pinned={
-        hasRefreshFailed && (
-          <Notice
-            tone="warning"
-            message={t('refreshFailed')}
-            action={{ label: t('common:retry'), onPress: refetch }}
-          />
-        )
       }
-    >
-      {renderContent()}
-    </Page>
+      renderList={(items) => <FavouriteList listings={items} onRefresh={query.refetch} />}
+    />
   );
 }

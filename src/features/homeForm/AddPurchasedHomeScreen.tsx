@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorView, useGetNegotiationQuery, type SaleResponse } from '@/api';
+import { QueryFallback, useGetNegotiationQuery, type SaleResponse } from '@/api';
 import { findStandingSale } from '@/features/offers';
 import { Page, Skeleton, SkeletonGroup } from '@/ui';
 
@@ -17,23 +17,16 @@ function PurchaseForm({ sale }: { sale: SaleResponse | undefined }): ReactElemen
 /** The add-home form, prefilled from the completed sale of `threadId`. */
 export function AddPurchasedHomeScreen({ threadId }: { threadId: string }): ReactElement {
   const { t } = useTranslation('homeForm');
-  const { data, error, isFetching, refetch } = useGetNegotiationQuery({ threadId });
+  const { data, ...query } = useGetNegotiationQuery({ threadId });
   if (data) return <PurchaseForm sale={findStandingSale(data)} />;
   return (
     <Page title={t('add.title')} parentHref="/">
-      {error ? (
-        <RequestErrorView
-          title={t('purchase.loadFailed')}
-          error={error}
-          retrying={isFetching}
-          onRetry={refetch}
-        />
-      ) : (
+      <QueryFallback query={query} errorTitle={t('purchase.loadFailed')}>
         <SkeletonGroup className="gap-3">
           <Skeleton shape="card" className="h-48" />
           <Skeleton shape="card" className="h-72" />
         </SkeletonGroup>
-      )}
+      </QueryFallback>
     </Page>
   );
 }

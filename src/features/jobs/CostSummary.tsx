@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage, useGetWalletQuery } from '@/api';
 import type { PaidActionKind } from '@/features/coins';
-import { Notice, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { RetryNotice, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 /** The cost and the balance. Mounting it fetches both again. */
 export function CostSummary({ kind }: { kind: PaidActionKind }): ReactElement {
-  const { t } = useTranslation(['jobs', 'coins', 'common']);
+  const { t } = useTranslation(['jobs', 'coins']);
   const getErrorMessage = useErrorMessage();
   const { data: wallet, error, isError, refetch } = useGetWalletQuery();
 
@@ -26,13 +26,7 @@ export function CostSummary({ kind }: { kind: PaidActionKind }): ReactElement {
     );
   }
   if (isError) {
-    return (
-      <Notice
-        tone="danger"
-        message={getErrorMessage(error)}
-        action={{ label: t('common:retry'), onPress: refetch }}
-      />
-    );
+    return <RetryNotice tone="danger" message={getErrorMessage(error)} onRetry={refetch} />;
   }
   return (
     <SkeletonGroup>

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, RequestErrorView, useAcknowledgeAiJobMutation, useErrorMessage } from '@/api';
+import { api, QueryFallback, useAcknowledgeAiJobMutation, useErrorMessage } from '@/api';
 import { useIsOnline } from '@/offline';
 import { useAppDispatch } from '@/store';
 import {
@@ -55,7 +55,7 @@ export function JobPage({
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const goBack = useGoBack(headerProps.parentHref);
-  const { job, error, isFetching, refetch } = useJob(jobId);
+  const { job, ...query } = useJob(jobId);
   const [acknowledgeJob] = useAcknowledgeAiJobMutation();
 
   const status = job && getDisplayStatus(job);
@@ -110,24 +110,23 @@ export function JobPage({
   }
 
   function renderFallback(): ReactElement {
-    if (error?.status === 404) {
+    if (query.error?.status === 404) {
       return (
         <EmptyView
           icon="search-outline"
           title={t('notFound')}
-          message={getErrorMessage(error)}
+          message={getErrorMessage(query.error)}
           action={{ label: t('common:close'), onPress: goBack }}
         />
       );
     }
-    if (error) {
-      return <RequestErrorView error={error} retrying={isFetching} onRetry={refetch} />;
-    }
     return (
-      <SkeletonGroup className="gap-3">
-        <Skeleton shape="card" className="h-48" />
-        <Skeleton shape="card" className="h-60" />
-      </SkeletonGroup>
+      <QueryFallback query={query}>
+        <SkeletonGroup className="gap-3">
+          <Skeleton shape="card" className="h-48" />
+          <Skeleton shape="card" className="h-60" />
+        </SkeletonGroup>
+      </QueryFallback>
     );
   }
 

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { RequestErrorView, toApiError, useErrorMessage, useGetListingQuery } from '@/api';
 import { GALLERY_HEIGHT, useOpenedListing } from '@/features/listings';
 import { useIsOnline } from '@/offline';
-import { EmptyView, Notice, Page, Skeleton, SkeletonGroup } from '@/ui';
+import { EmptyView, Notice, Page, RetryNotice, Skeleton, SkeletonGroup } from '@/ui';
 
 import { HeroLayout } from './HeroLayout';
 import { ListingView } from './ListingView';
@@ -19,7 +19,7 @@ interface DetailFallbackProps {
 }
 
 function DetailFallback({ error, onRetry }: DetailFallbackProps): ReactElement {
-  const { t } = useTranslation(['listing', 'common']);
+  const { t } = useTranslation('listing');
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
 
@@ -27,11 +27,11 @@ function DetailFallback({ error, onRetry }: DetailFallbackProps): ReactElement {
     return <Notice tone="warning" icon="cloud-offline-outline" message={t('screen.offline')} />;
   if (error) {
     return (
-      <Notice
+      <RetryNotice
         tone="danger"
         title={t('screen.detailsFailed')}
         message={getErrorMessage(error)}
-        action={{ label: t('common:retry'), onPress: onRetry }}
+        onRetry={onRetry}
       />
     );
   }

@@ -12,7 +12,15 @@ import {
   ZoneResults,
   type LocationFilters,
 } from '@/features/searchFilters';
-import { Notice, Row, RowGroup, Skeleton, SkeletonGroup, useBottomClearance } from '@/ui';
+import {
+  Notice,
+  RetryNotice,
+  Row,
+  RowGroup,
+  Skeleton,
+  SkeletonGroup,
+  useBottomClearance,
+} from '@/ui';
 
 import { getStreetNames } from './streetNames';
 import { useMarketParams } from './useMarketParams';
@@ -23,7 +31,7 @@ interface PlaceSuggestionsProps {
 }
 
 export function PlaceSuggestions({ query, onSelected }: PlaceSuggestionsProps): ReactElement {
-  const { t } = useTranslation(['market', 'common']);
+  const { t } = useTranslation('market');
   const paddingBottom = useBottomClearance();
   const { filters, updateFilters } = useMarketParams();
   const { city } = useCurrentCity();
@@ -63,8 +71,7 @@ export function PlaceSuggestions({ query, onSelected }: PlaceSuggestionsProps): 
     }
     if (result.status === 'offline') return <Notice tone="warning" message={t('search.offline')} />;
     if (result.status === 'error') {
-      const action = { label: t('common:retry'), onPress: result.retry };
-      return <Notice tone="warning" message={t('search.failed')} action={action} />;
+      return <RetryNotice message={t('search.failed')} onRetry={result.retry} />;
     }
     if (zones.length > 0) return null;
     return (

@@ -17,7 +17,7 @@ import { FavouriteButton } from '@/features/favourites';
 import { ListingCard, ListingCardSkeleton } from '@/features/listings';
 import { getMatchProfileHref, MatchSheet } from '@/features/matchProfile';
 import { SaveSearchButton } from '@/features/savedSearches';
-import { Notice, SkeletonGroup, useBottomClearance, useRefreshControl } from '@/ui';
+import { Notice, RetryNotice, SkeletonGroup, useBottomClearance, useRefreshControl } from '@/ui';
 
 import { BuyerShortcuts } from './BuyerShortcuts';
 import { QuickPicks } from './QuickPicks';
@@ -32,7 +32,7 @@ import { ZonesRow } from './ZonesRow';
 const VIEW_BUTTON_CLEARANCE = 56;
 
 export const ResultList = memo(function ResultList(): ReactElement {
-  const { t } = useTranslation(['market', 'common']);
+  const { t } = useTranslation('market');
   const { filters, sort, setDisplay } = useMarketParams();
   const search = useListingSearch(filters, sort);
   const { listings, total, isStale } = search;
@@ -80,10 +80,9 @@ export const ResultList = memo(function ResultList(): ReactElement {
   return (
     <View className="flex-1">
       {listings && search.error ? (
-        <Notice
-          tone="warning"
+        <RetryNotice
           message={t('results.updateFailed')}
-          action={{ label: t('common:retry'), onPress: search.retry }}
+          onRetry={search.retry}
           className="mx-4 mb-2"
         />
       ) : null}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorView, useGetMatchProfileQuery } from '@/api';
+import { QueryFallback, useGetMatchProfileQuery } from '@/api';
 import { parseFilters } from '@/features/searchFilters';
 import { Page, Skeleton, SkeletonGroup } from '@/ui';
 
@@ -11,26 +11,19 @@ import { MatchProfileForm } from './MatchProfileForm';
 export function MatchProfileScreen(): ReactElement {
   const { t } = useTranslation('market');
   const { filters } = useLocalSearchParams<{ filters?: string }>();
-  const { data, error, isFetching, refetch } = useGetMatchProfileQuery();
+  const { data, ...query } = useGetMatchProfileQuery();
 
   if (data) return <MatchProfileForm profile={data.profile} filters={parseFilters(filters)} />;
   return (
     <Page title={t('profile.title')} parentHref="/market">
-      {error ? (
-        <RequestErrorView
-          title={t('profile.loadFailed')}
-          error={error}
-          retrying={isFetching}
-          onRetry={refetch}
-        />
-      ) : (
+      <QueryFallback query={query} errorTitle={t('profile.loadFailed')}>
         <SkeletonGroup className="gap-3">
           <Skeleton className="h-16" />
           <Skeleton shape="card" className="h-28" />
           <Skeleton shape="card" className="h-40" />
           <Skeleton shape="card" className="h-36" />
         </SkeletonGroup>
-      )}
+      </QueryFallback>
     </Page>
   );
 }

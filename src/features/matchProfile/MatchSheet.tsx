@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useErrorMessage, useGetListingMatchQuery, useGetMatchProfileQuery } from '@/api';
-import { BottomSheet, Button, Notice, SectionHeading, Skeleton, SkeletonGroup, Text } from '@/ui';
+import {
+  BottomSheet,
+  Button,
+  Notice,
+  RetryNotice,
+  SectionHeading,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '@/ui';
 import { Ring } from '@/ui/charts';
 
 import { getMatchProfileHref } from './hrefs';
@@ -17,7 +26,7 @@ interface MatchSheetProps {
 }
 
 function MatchExplanation({ listing }: { listing: ScoredListing }): ReactElement {
-  const { t } = useTranslation(['market', 'common']);
+  const { t } = useTranslation('market');
   const getErrorMessage = useErrorMessage();
   const matchQuery = useGetListingMatchQuery({ listingId: listing.id });
   const profileQuery = useGetMatchProfileQuery();
@@ -35,8 +44,7 @@ function MatchExplanation({ listing }: { listing: ScoredListing }): ReactElement
     if (match && profile)
       return <MatchCriteria listing={listing} match={match} profile={profile} />;
     if (error) {
-      const action = { label: t('common:retry'), onPress: refetchQueries };
-      return <Notice tone="warning" message={getErrorMessage(error)} action={action} />;
+      return <RetryNotice message={getErrorMessage(error)} onRetry={refetchQueries} />;
     }
     return (
       <SkeletonGroup className="gap-3">

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage, useGetModerationQueuesQuery, type ModerationQueues } from '@/api';
-import { Card, EmptyView, Notice, Page, Row, RowGroup } from '@/ui';
+import { Card, EmptyView, Page, RetryNotice, Row, RowGroup } from '@/ui';
 
 import { CaseRow } from './CaseRow';
 import { ConsoleFallback } from './ConsoleFallback';
@@ -60,7 +60,7 @@ function Queues({ queues }: { queues: ModerationQueues }): ReactElement {
 }
 
 export function ConsoleScreen(): ReactElement {
-  const { t } = useTranslation(['moderation', 'common']);
+  const { t } = useTranslation('moderation');
   const getErrorMessage = useErrorMessage();
   const query = useGetModerationQueuesQuery();
   const { data: queues, error, refetch } = query;
@@ -72,13 +72,7 @@ export function ConsoleScreen(): ReactElement {
       parentHref="/profile"
       onRefresh={refetch}
     >
-      {queues && error && (
-        <Notice
-          tone="warning"
-          message={getErrorMessage(error)}
-          action={{ label: t('common:retry'), onPress: refetch }}
-        />
-      )}
+      {queues && error && <RetryNotice message={getErrorMessage(error)} onRetry={refetch} />}
       {queues ? <Queues queues={queues} /> : <ConsoleFallback query={query} />}
     </Page>
   );

@@ -1,17 +1,16 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
+import type { PagedQueryStatus } from '@/api';
 import { Page, useBottomClearance, useRefreshControl } from '@/ui';
 
-import { ConsoleFallback, type QueryStatus } from './ConsoleFallback';
+import { ConsoleFallback } from './ConsoleFallback';
 
 interface PagedListPageProps<Item> extends PropsWithChildren {
   title: string;
-  query: QueryStatus & {
+  query: PagedQueryStatus & {
     data?: { pages: { items: Item[] }[] };
     hasNextPage: boolean;
-    isFetchingNextPage: boolean;
-    fetchNextPage: () => unknown;
   };
   emptyView: ReactElement;
   renderItem: (item: Item) => ReactElement;

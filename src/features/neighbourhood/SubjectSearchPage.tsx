@@ -6,7 +6,17 @@ import { Keyboard } from 'react-native';
 import { MAX_ADDRESS_LENGTH, useAddressSearch } from '@/features/addresses';
 import { useHomes } from '@/features/homes';
 import { findZones, useCityZones, ZoneResults } from '@/features/searchFilters';
-import { EmptyView, Notice, Page, Row, RowGroup, SearchField, Skeleton, SkeletonGroup } from '@/ui';
+import {
+  EmptyView,
+  Notice,
+  Page,
+  RetryNotice,
+  Row,
+  RowGroup,
+  SearchField,
+  Skeleton,
+  SkeletonGroup,
+} from '@/ui';
 
 import { getNeighbourhoodHref } from './hrefs';
 import type { NeighbourhoodSubject } from './subject';
@@ -40,7 +50,7 @@ function StartView(): ReactElement {
 }
 
 function SearchResults({ query }: { query: string }): ReactElement {
-  const { t } = useTranslation(['neighbourhood', 'common']);
+  const { t } = useTranslation('neighbourhood');
   const zones = findZones(useCityZones(), query);
   const { result, isLoading } = useAddressSearch(query);
 
@@ -69,8 +79,7 @@ function SearchResults({ query }: { query: string }): ReactElement {
     }
     if (result.status === 'offline') return <Notice tone="warning" message={t('search.offline')} />;
     if (result.status === 'error') {
-      const action = { label: t('common:retry'), onPress: result.retry };
-      return <Notice tone="warning" message={t('search.failed')} action={action} />;
+      return <RetryNotice message={t('search.failed')} onRetry={result.retry} />;
     }
     if (zones.length > 0) return null;
     return (

@@ -1,31 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/api';
-import { Notice, Skeleton, SkeletonGroup } from '@/ui';
-
-interface NegotiationFallbackProps {
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-}
+import { useErrorMessage, type QueryStatus } from '@/api';
+import { RetryNotice, Skeleton, SkeletonGroup } from '@/ui';
 
 /** Replaces a card whose offer or sale is not in the cache. */
-export function NegotiationFallback({
-  error,
-  isFetching,
-  refetch,
-}: NegotiationFallbackProps): ReactElement {
-  const { t } = useTranslation(['offers', 'common']);
+export function NegotiationFallback({ query }: { query: QueryStatus }): ReactElement {
+  const { t } = useTranslation('offers');
   const getErrorMessage = useErrorMessage();
+  const { error, isFetching, refetch } = query;
   if (error && !isFetching) {
     return (
-      <Notice
-        tone="warning"
-        title={t('loadFailed')}
-        message={getErrorMessage(error)}
-        action={{ label: t('common:retry'), onPress: refetch }}
-      />
+      <RetryNotice title={t('loadFailed')} message={getErrorMessage(error)} onRetry={refetch} />
     );
   }
   return (

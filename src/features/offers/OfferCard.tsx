@@ -34,7 +34,7 @@ export function OfferCard({ chat, offerId }: OfferCardProps): ReactElement {
   const query = useGetNegotiationQuery({ threadId: chat.id });
   const negotiation = query.data;
   const offer = negotiation?.offers.find(({ id }) => id === offerId);
-  if (!negotiation || !offer) return <NegotiationFallback {...query} />;
+  if (!negotiation || !offer) return <NegotiationFallback query={query} />;
 
   const status = getOfferStatus(offer, now);
   const isOpen = status === 'open';

@@ -2,7 +2,7 @@ import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorView, useGetPassportQuery, type PassportResponse } from '@/api';
+import { QueryFallback, useGetPassportQuery, type PassportResponse } from '@/api';
 import { ActionBar, Button, Skeleton, SkeletonGroup } from '@/ui';
 
 import { CaptureFlow } from './CaptureFlow';
@@ -81,7 +81,7 @@ interface PassportScreenProps {
 /** With `listingId`, the screen is replaced by that listing's chat once the user is verified. */
 export function PassportScreen({ listingId, intent }: PassportScreenProps): ReactElement {
   const { t } = useTranslation('passport');
-  const { data: passport, error, isFetching, refetch } = useGetPassportQuery();
+  const { data: passport, ...query } = useGetPassportQuery();
 
   if (passport?.status === 'verified' && listingId)
     return <Redirect href={getNewChatHref(listingId, intent)} />;
@@ -92,26 +92,19 @@ export function PassportScreen({ listingId, intent }: PassportScreenProps): Reac
         key={passport.status}
         passport={passport}
         requestedListingId={listingId ?? passport.submission?.requestedListingId ?? undefined}
-        onRefresh={refetch}
+        onRefresh={query.refetch}
       />
     );
   }
   return (
     <PassportPage>
-      {error ? (
-        <RequestErrorView
-          title={t('loadFailed')}
-          error={error}
-          retrying={isFetching}
-          onRetry={refetch}
-        />
-      ) : (
+      <QueryFallback query={query} errorTitle={t('loadFailed')}>
         <SkeletonGroup className="gap-3">
           <Skeleton shape="card" className="h-40" />
           <Skeleton className="h-6 w-56" />
           <Skeleton shape="card" className="h-56" />
         </SkeletonGroup>
-      )}
+      </QueryFallback>
     </PassportPage>
   );
 }

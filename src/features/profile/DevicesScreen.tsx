@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestErrorView, useErrorMessage, useListDevicesQuery } from '@/api';
-import { Notice, Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { Page, RetryNotice, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
 
 import { CurrentDeviceRow, OtherDeviceRow } from './DeviceRows';
 
 export function DevicesScreen(): ReactElement {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation('profile');
   const getErrorMessage = useErrorMessage();
   const { data, error, isFetching, refetch } = useListDevicesQuery();
   const [currentDevices, otherDevices] = partition(data?.items, 'isCurrent');
@@ -22,13 +22,7 @@ export function DevicesScreen(): ReactElement {
         </SkeletonGroup>
       )}
       {!data && error && <RequestErrorView error={error} retrying={isFetching} onRetry={refetch} />}
-      {data && error && (
-        <Notice
-          tone="warning"
-          message={getErrorMessage(error)}
-          action={{ label: t('common:retry'), onPress: refetch }}
-        />
-      )}
+      {data && error && <RetryNotice message={getErrorMessage(error)} onRetry={refetch} />}
       {data && (
         <>
           <RowGroup title={t('devices.current')}>

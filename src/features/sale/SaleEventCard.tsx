@@ -62,5 +62,5 @@ export function SaleEventCard({ chat, saleId }: SaleEventCardProps): ReactElemen
   const query = useGetNegotiationQuery({ threadId: chat.id });
   const sales = query.data?.sales ?? [];
   const sale = saleId ? sales.find(({ id }) => id === saleId) : sales.at(-1);
-  return sale ? <SaleSummary chat={chat} sale={sale} /> : <NegotiationFallback {...query} />;
+  return sale ? <SaleSummary chat={chat} sale={sale} /> : <NegotiationFallback query={query} />;
 }

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RequestErrorView } from '@/api';
+import { QueryFallback } from '@/api';
 import { getSearchHref } from '@/features/searchFilters';
 import { SyncNotice } from '@/offline';
 import { Card, EmptyView, Notice, Page, Skeleton, SkeletonGroup } from '@/ui';
@@ -33,7 +33,7 @@ function SavedSearchesSkeleton(): ReactElement {
 
 export function SavedSearchesScreen(): ReactElement {
   const { t } = useTranslation('buyer');
-  const { records: searches, error, isFetching, refetch } = savedSearchCollection.useRecords();
+  const { records: searches, ...query } = savedSearchCollection.useRecords();
 
   function renderContent(): ReactNode {
     if (searches?.length) {
@@ -56,14 +56,10 @@ export function SavedSearchesScreen(): ReactElement {
         />
       );
     }
-    if (!error) return <SavedSearchesSkeleton />;
     return (
-      <RequestErrorView
-        title={t('searches.loadFailed')}
-        error={error}
-        retrying={isFetching}
-        onRetry={refetch}
-      />
+      <QueryFallback query={query} errorTitle={t('searches.loadFailed')}>
+        <SavedSearchesSkeleton />
+      </QueryFallback>
     );
   }
 
@@ -72,7 +68,7 @@ export function SavedSearchesScreen(): ReactElement {
       title={t('searches.title')}
       subtitle={searches?.length ? t('searches.count', { count: searches.length }) : undefined}
       parentHref={getSearchHref()}
-      onRefresh={refetch}
+      onRefresh={query.refetch}
     >
       <SyncNotice />
       {renderContent()}

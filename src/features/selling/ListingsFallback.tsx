@@ -1,31 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorView } from '@/api';
+import { QueryFallback, type QueryStatus } from '@/api';
 import { Skeleton, SkeletonGroup } from '@/ui';
 
-import type { OwnListings } from './useOwnListings';
-
-export function ListingsFallback({
-  error,
-  isFetching,
-  refetch,
-}: Omit<OwnListings, 'listings'>): ReactElement {
+export function ListingsFallback({ query }: { query: QueryStatus }): ReactElement {
   const { t } = useTranslation('selling');
-  if (error) {
-    return (
-      <RequestErrorView
-        title={t('loadFailed')}
-        error={error}
-        retrying={isFetching}
-        onRetry={refetch}
-      />
-    );
-  }
   return (
-    <SkeletonGroup className="gap-3">
-      <Skeleton shape="card" className="h-64" />
-      <Skeleton shape="card" className="h-32" />
-    </SkeletonGroup>
+    <QueryFallback query={query} errorTitle={t('loadFailed')}>
+      <SkeletonGroup className="gap-3">
+        <Skeleton shape="card" className="h-64" />
+        <Skeleton shape="card" className="h-32" />
+      </SkeletonGroup>
+    </QueryFallback>
   );
 }

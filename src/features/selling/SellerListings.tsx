@@ -14,9 +14,9 @@ import {
   useRefreshControl,
 } from '@/ui';
 
-import { getEditorHref, getSaleHref } from './hrefs';
+import { getEditorHref, getOwnListingHref } from './hrefs';
 import { ListingsFallback } from './ListingsFallback';
-import { SaleCard } from './SaleCard';
+import { OwnListingCard } from './OwnListingCard';
 import { useOwnListings } from './useOwnListings';
 
 function Introduction(): ReactElement {
@@ -66,8 +66,8 @@ export function SellerListings(): ReactElement {
   function renderContent(): ReactElement {
     const { records: homes } = homesQuery;
     const { listings } = listingsQuery;
-    if (!homes) return <ListingsFallback {...homesQuery} />;
-    if (!listings) return <ListingsFallback {...listingsQuery} />;
+    if (!homes) return <ListingsFallback query={homesQuery} />;
+    if (!listings) return <ListingsFallback query={listingsQuery} />;
     const unlistedHomes = homes.filter(
       (home) => !isHomeSold(home) && !listings.some(({ homeId }) => homeId === home.id),
     );
@@ -79,11 +79,11 @@ export function SellerListings(): ReactElement {
           const listing = listings.find(({ homeId }) => homeId === home.id);
           return (
             listing && (
-              <SaleCard
+              <OwnListingCard
                 key={home.id}
                 home={home}
                 listing={listing}
-                onPress={() => router.push(getSaleHref(home.id))}
+                onPress={() => router.push(getOwnListingHref(home.id))}
               />
             )
           );

@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 
 /** The status and actions of the home's listing. */
-export function getSaleHref(homeId: string): Href {
+export function getOwnListingHref(homeId: string): Href {
   return `/homes/${homeId}/listing`;
 }
 

@@ -1,8 +1,8 @@
 export { EditorScreen } from './editor/EditorScreen';
-export { getSaleHref } from './hrefs';
+export { getOwnListingHref } from './hrefs';
 export { PRICE_RULES } from './pricing';
-export { SaleEntry } from './SaleEntry';
-export { SaleScreen } from './SaleScreen';
+export { OwnListingEntry } from './OwnListingEntry';
+export { OwnListingScreen } from './OwnListingScreen';
 export { SellerListings } from './SellerListings';
 export { useHomeListing, useOwnListings } from './useOwnListings';
 export { WithdrawalNotice } from './WithdrawalNotice';

@@ -2,7 +2,7 @@ import { useListOwnListingsQuery, type SellerListing } from '@/api';
 
 export const OWN_LISTINGS_QUERY = { limit: 100 };
 
-export interface OwnListings {
+interface OwnListings {
   /** Newest first; undefined while nothing is known. */
   listings: SellerListing[] | undefined;
   error: unknown;

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestErrorView } from '@/api';
-import { EmptyView, Notice, Skeleton, SkeletonGroup } from '@/ui';
+import { EmptyView, RetryNotice, Skeleton, SkeletonGroup } from '@/ui';
 
 import { isStatementEmpty } from './statement';
 import type { StatementQuery } from './useStatement';
@@ -12,7 +12,7 @@ export function StatementBoundary({
   query,
   children,
 }: PropsWithChildren<{ query: StatementQuery }>): ReactElement {
-  const { t } = useTranslation(['statement', 'common']);
+  const { t } = useTranslation('statement');
   const { statement, isComplete, isFetching, error, refetch } = query;
 
   if (!isComplete && !error) {
@@ -27,13 +27,7 @@ export function StatementBoundary({
   if (!isStatementEmpty(statement)) {
     return (
       <>
-        {error && (
-          <Notice
-            tone="warning"
-            message={t('incomplete')}
-            action={{ label: t('common:retry'), onPress: refetch }}
-          />
-        )}
+        {error && <RetryNotice message={t('incomplete')} onRetry={refetch} />}
         {children}
       </>
     );

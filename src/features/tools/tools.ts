@@ -10,7 +10,7 @@ import { getNeighbourhoodHref } from '@/features/neighbourhood';
 import { getOwnershipHref } from '@/features/ownership';
 import { getProceedsHref } from '@/features/proceeds';
 import { getQuotesHref } from '@/features/renovation';
-import { getSaleHref } from '@/features/selling';
+import { getOwnListingHref } from '@/features/selling';
 import { getSimulatorHref } from '@/features/simulator';
 import { getStatementHref } from '@/features/statement';
 import type toolsText from '@/i18n/en/tools.json';
@@ -48,7 +48,7 @@ export const BUYING_TOOLS: readonly BuyerTool[] = [
 ];
 
 export const SELLING_TOOLS: readonly OwnerTool[] = [
-  { id: 'listing', icon: 'megaphone', getHref: getSaleHref },
+  { id: 'listing', icon: 'megaphone', getHref: getOwnListingHref },
   {
     id: 'proceeds',
     icon: 'pie-chart',

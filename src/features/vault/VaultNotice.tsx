@@ -3,23 +3,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/api';
-import { Notice } from '@/ui';
+import { Notice, RetryNotice } from '@/ui';
 
 import { useVaultState } from './useVaultState';
 
 /** Says why documents cannot be opened on this phone; renders nothing when they can. */
 export function VaultNotice(): ReactElement | null {
-  const { t } = useTranslation(['vault', 'common']);
+  const { t } = useTranslation('vault');
   const getErrorMessage = useErrorMessage();
   const { status, hasRecoveryCode, error, retry } = useVaultState();
 
   if (status === 'error') {
     return (
-      <Notice
+      <RetryNotice
         tone="danger"
         title={t('loadFailed')}
         message={getErrorMessage(error)}
-        action={{ label: t('common:retry'), onPress: retry }}
+        onRetry={retry}
       />
     );
   }

@@ -9,6 +9,7 @@ import {
   Icon,
   IconDisc,
   Notice,
+  RetryNotice,
   Skeleton,
   SkeletonGroup,
   Text,
@@ -76,7 +77,7 @@ export function VisitCard({
   chat: ChatResponse;
   visitId: string;
 }): ReactElement {
-  const { t } = useTranslation(['visits', 'common']);
+  const { t } = useTranslation('visits');
   const getErrorMessage = useErrorMessage();
   const { visits, error, isFetching, refetch } = useVisits(chat.id);
   const visit = visits?.find(({ id }) => id === visitId);
@@ -91,11 +92,6 @@ export function VisitCard({
   }
   if (!error) return <Notice icon="calendar-outline" message={t('card.unavailable')} />;
   return (
-    <Notice
-      tone="warning"
-      title={t('card.loadFailed')}
-      message={getErrorMessage(error)}
-      action={{ label: t('common:retry'), onPress: refetch }}
-    />
+    <RetryNotice title={t('card.loadFailed')} message={getErrorMessage(error)} onRetry={refetch} />
   );
 }

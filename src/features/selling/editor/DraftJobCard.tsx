@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { api, useErrorMessage, type ListingDraftResponse } from '@/api';
 import { useJob } from '@/features/jobs';
 import { useAppDispatch } from '@/store';
-import { Button, Card, Notice, ProgressBar, SectionHeading, Text } from '@/ui';
+import { Button, Card, ProgressBar, RetryNotice, SectionHeading, Text } from '@/ui';
 
 interface DraftJobCardProps {
   jobId: string;
@@ -20,7 +20,7 @@ export function DraftJobCard({
   onApply,
   onDiscard,
 }: DraftJobCardProps): ReactElement {
-  const { t } = useTranslation(['selling', 'jobs', 'common']);
+  const { t } = useTranslation(['selling', 'jobs']);
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const { job, error, refetch } = useJob(jobId);
@@ -36,21 +36,14 @@ export function DraftJobCard({
   }, [description]);
 
   if (!job && error) {
-    return (
-      <Notice
-        tone="danger"
-        message={getErrorMessage(error)}
-        action={{ label: t('common:retry'), onPress: refetch }}
-      />
-    );
+    return <RetryNotice tone="danger" message={getErrorMessage(error)} onRetry={refetch} />;
   }
   if (job?.status === 'failed') {
     return (
-      <Notice
-        tone="warning"
+      <RetryNotice
         title={t('jobs:kind.listing.failed')}
         message={t('draft.failed')}
-        action={{ label: t('common:retry'), onPress: onDiscard }}
+        onRetry={onDiscard}
       />
     );
   }

@@ -17,8 +17,8 @@ import {
   useSystemBack,
 } from '@/ui';
 
-import { getSaleHref } from '../hrefs';
-import type { SaleProps } from '../SaleCard';
+import { getOwnListingHref } from '../hrefs';
+import type { OwnListingProps } from '../OwnListingCard';
 import { useListingActions } from '../useListingActions';
 import { DetailsStep } from './DetailsStep';
 import { PhotosStep } from './PhotosStep';
@@ -32,7 +32,7 @@ import { useTextDraft } from './useTextDraft';
 import { useUploads } from './useUploads';
 
 /** A draft goes through the steps in order. After its preview, each step returns to the preview. */
-export function Editor({ home, listing }: SaleProps): ReactElement {
+export function Editor({ home, listing }: OwnListingProps): ReactElement {
   const { t } = useTranslation('selling');
   const isOnline = useIsOnline();
   const showToast = useShowToast();
@@ -98,7 +98,7 @@ export function Editor({ home, listing }: SaleProps): ReactElement {
     await runAction(async () => {
       const { status } = await publishListing(listing.id);
       showToast({ message: t(status === 'held' ? 'editor.sentForReview' : 'editor.published') });
-      router.dismissTo(getSaleHref(home.id));
+      router.dismissTo(getOwnListingHref(home.id));
     });
   }
 

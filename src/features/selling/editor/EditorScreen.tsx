@@ -75,7 +75,9 @@ export function EditorScreen({ home }: { home: Home }): ReactElement {
       );
     }
     return (
-      <ListingsFallback {...query} error={creationError ?? query.error} refetch={retryLoading} />
+      <ListingsFallback
+        query={{ ...query, error: creationError ?? query.error, refetch: retryLoading }}
+      />
     );
   }
 

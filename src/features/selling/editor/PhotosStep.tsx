@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useErrorMessage, type ListingPhoto, type SellerListing } from '@/api';
 import { ListingImage } from '@/features/listings';
-import { Badge, Card, IconDisc, Notice, Text, Touchable } from '@/ui';
+import { Badge, Card, IconDisc, Notice, RetryNotice, Text, Touchable } from '@/ui';
 
 import { AddPhotoButtons } from './AddPhotoButtons';
 import { FloorPlanRow } from './FloorPlanRow';
@@ -19,15 +19,15 @@ function getCellClass(index: number): string {
 }
 
 function UploadNotice({ uploads }: { uploads: Uploads }): ReactElement {
-  const { t } = useTranslation(['selling', 'common']);
+  const { t } = useTranslation('selling');
   const getErrorMessage = useErrorMessage();
   const errors = uploads.items.flatMap(({ error }) => error ?? []);
   return errors.length > 0 ? (
-    <Notice
+    <RetryNotice
       tone="danger"
       title={t('photos.failed', { count: errors.length })}
       message={getErrorMessage(errors[0])}
-      action={{ label: t('common:retry'), onPress: uploads.retryFailed }}
+      onRetry={uploads.retryFailed}
     />
   ) : (
     <Notice

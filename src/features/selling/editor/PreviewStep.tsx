@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { ListingContent, ListingGallery } from '@/features/listings';
 import { Chip, Notice } from '@/ui';
 
+import type { OwnListingProps } from '../OwnListingCard';
 import { needsPriceReview } from '../pricing';
-import type { SaleProps } from '../SaleCard';
 import { containsHouseNumber } from './houseNumber';
 import { STEPS, type Step } from './steps';
 
@@ -14,7 +14,7 @@ export function PreviewStep({
   home,
   listing,
   onOpenStep,
-}: SaleProps & { onOpenStep: (step: Step) => void }): ReactElement {
+}: OwnListingProps & { onOpenStep: (step: Step) => void }): ReactElement {
   const { t } = useTranslation('selling');
   const needsReview = ['draft', 'held'].includes(listing.status) && needsPriceReview(listing);
   return (

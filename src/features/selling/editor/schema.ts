@@ -5,8 +5,8 @@ import type { EnergyClass } from '@/api';
 import type { Formatter } from '@/format';
 import { optionalNumber, optionalText } from '@/ui/form';
 
+import type { OwnListingProps } from '../OwnListingCard';
 import { getAskingPrice, PRICE_RULES } from '../pricing';
-import type { SaleProps } from '../SaleCard';
 
 const energyIndexSchema = optionalNumber({ kind: 'rate', max: 2000 });
 
@@ -26,7 +26,7 @@ export type ListingFields = z.output<typeof listingSchema>;
 export type ListingControl = Control<ListingValues, unknown, ListingFields>;
 
 export function buildFormValues(
-  { home, listing }: SaleProps,
+  { home, listing }: OwnListingProps,
   { formatInput }: Formatter,
 ): ListingValues {
   return {

@@ -6,7 +6,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useFormatter } from '@/format';
 
-import type { SaleProps } from '../SaleCard';
+import type { OwnListingProps } from '../OwnListingCard';
 import { useListingActions } from '../useListingActions';
 import { buildFormValues, listingSchema, type ListingFields, type ListingValues } from './schema';
 
@@ -18,7 +18,7 @@ interface ListingForm {
   saveFields: (fields: ListingFields) => Promise<void>;
 }
 
-export function useListingForm({ home, listing }: SaleProps): ListingForm {
+export function useListingForm({ home, listing }: OwnListingProps): ListingForm {
   const { updateListing, updateEnergyData } = useListingActions();
   const form = useForm({
     resolver: zodResolver(listingSchema),

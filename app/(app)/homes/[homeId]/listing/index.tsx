@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { HomeRoute } from '@/features/homes';
-import { SaleScreen } from '@/features/selling';
+import { OwnListingScreen } from '@/features/selling';
 
-export default function SalePage(): ReactElement {
-  return <HomeRoute>{(home) => <SaleScreen key={home.id} home={home} />}</HomeRoute>;
+export default function OwnListingPage(): ReactElement {
+  return <HomeRoute>{(home) => <OwnListingScreen key={home.id} home={home} />}</HomeRoute>;
 }

@@ -6,13 +6,13 @@ import { getListingHref } from '@/features/listings';
 import { useOnlineAction } from '@/offline';
 import { Notice, Row, RowGroup } from '@/ui';
 
+import type { OwnListingProps } from './OwnListingCard';
 import { PriceGuide } from './PriceGuide';
 import { PriceSheet } from './PriceSheet';
-import type { SaleProps } from './SaleCard';
 import { useListingActions } from './useListingActions';
 
 /** The actions of an active, held or paused listing. */
-export function SaleActions({ home, listing }: SaleProps): ReactElement {
+export function OwnListingActions({ home, listing }: OwnListingProps): ReactElement {
   const { t } = useTranslation('selling');
   const { updateListing, publishListing, pauseListing, markSold } = useListingActions();
   const { isRunning, runAction } = useOnlineAction(t('offline'));

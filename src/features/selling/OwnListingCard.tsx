@@ -17,7 +17,7 @@ const COUNTERS = [
   { field: 'contactCount', name: 'contacts', icon: 'chatbubble-outline' },
 ] as const;
 
-export interface SaleProps {
+export interface OwnListingProps {
   home: Home;
   listing: SellerListing;
 }
@@ -42,11 +42,11 @@ function Counters({ listing }: { listing: SellerListing }): ReactElement {
   );
 }
 
-export function SaleCard({
+export function OwnListingCard({
   home,
   listing,
   onPress,
-}: SaleProps & { onPress?: () => void }): ReactElement {
+}: OwnListingProps & { onPress?: () => void }): ReactElement {
   const { t } = useTranslation('selling');
   const { formatEuros } = useFormatter();
   const summary = useHomeSummary(home);

@@ -7,7 +7,7 @@ import { getSaleTimelineHref } from '@/features/offers';
 import { Row, RowGroup } from '@/ui';
 
 /** Links to the timeline of the listing's sale, if it has one. */
-export function SaleLink({ listing }: { listing: SellerListing }): ReactElement | null {
+export function SaleTimelineLink({ listing }: { listing: SellerListing }): ReactElement | null {
   const { t } = useTranslation('selling');
   const { saleThreadId } = listing;
   if (!saleThreadId) return null;

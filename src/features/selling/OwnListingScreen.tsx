@@ -7,15 +7,15 @@ import { ActionBar, Button, DeleteButton, EmptyView, Page, useGoBack } from '@/u
 
 import { getEditorHref } from './hrefs';
 import { ListingsFallback } from './ListingsFallback';
-import { SaleActions } from './SaleActions';
-import { SaleCard } from './SaleCard';
-import { SaleLink } from './SaleLink';
+import { OwnListingActions } from './OwnListingActions';
+import { OwnListingCard } from './OwnListingCard';
+import { SaleTimelineLink } from './SaleTimelineLink';
 import { StatusNotice } from './StatusNotice';
 import { UndoSaleButton } from './UndoSaleButton';
 import { useListingActions } from './useListingActions';
 import { useHomeListing } from './useOwnListings';
 
-export function SaleScreen({ home }: { home: Home }): ReactElement {
+export function OwnListingScreen({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation('selling');
   const { listing, ...query } = useHomeListing(home.id);
   const { deleteDraft } = useListingActions();
@@ -37,7 +37,7 @@ export function SaleScreen({ home }: { home: Home }): ReactElement {
             action={{ label: t('entry.title'), onPress: openEditor }}
           />
         ) : (
-          <ListingsFallback {...query} />
+          <ListingsFallback query={query} />
         )}
       </Page>
     );
@@ -64,11 +64,11 @@ export function SaleScreen({ home }: { home: Home }): ReactElement {
       }
     >
       <StatusNotice listing={listing} />
-      <SaleCard home={home} listing={listing} />
-      <SaleLink listing={listing} />
+      <OwnListingCard home={home} listing={listing} />
+      <SaleTimelineLink listing={listing} />
       {isHomeSold(home) && !home.isSoldByDeed && <UndoSaleButton homeId={home.id} />}
       {(status === 'active' || status === 'held' || status === 'paused') && (
-        <SaleActions home={home} listing={listing} />
+        <OwnListingActions home={home} listing={listing} />
       )}
       {listing.publishedAt === null && (
         <DeleteButton

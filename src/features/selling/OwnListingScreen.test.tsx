@@ -4,17 +4,17 @@ import { buildHome } from '@test/homeFixtures';
 import { advanceTime, fillFields, pressButton, renderScreen } from '@test/index';
 import { buildSellerListing, createSellerServer } from '@test/sellerRoutes';
 
-import { SaleScreen } from './SaleScreen';
+import { OwnListingScreen } from './OwnListingScreen';
 
-async function openSale(listingFields, homeFields = {}) {
+async function renderListing(listingFields, homeFields = {}) {
   const server = createSellerServer(buildSellerListing(listingFields));
-  const view = await renderScreen(<SaleScreen home={buildHome(homeFields)} />, { server });
+  const view = await renderScreen(<OwnListingScreen home={buildHome(homeFields)} />, { server });
   await advanceTime(100);
   return view;
 }
 
 test('a resumed listing shows as live', async () => {
-  await openSale({ status: 'paused' });
+  await renderListing({ status: 'paused' });
 
   await pressButton(/Resume/);
 
@@ -22,7 +22,7 @@ test('a resumed listing shows as live', async () => {
 });
 
 test('a sold listing shows its final price', async () => {
-  await openSale();
+  await renderListing();
 
   await pressButton('Mark as sold');
   await fillFields({ 'Final price': '231.000' });
@@ -32,7 +32,7 @@ test('a sold listing shows its final price', async () => {
 });
 
 test('a price change says that it needs a connection', async () => {
-  const { services } = await openSale();
+  const { services } = await renderListing();
   act(() => services.connectivity.setOnline(false));
 
   await pressButton('Change price');
@@ -41,7 +41,7 @@ test('a price change says that it needs a connection', async () => {
 });
 
 test('a draft is deleted after a confirmation', async () => {
-  const { server } = await openSale({ status: 'draft', publishedAt: null });
+  const { server } = await renderListing({ status: 'draft', publishedAt: null });
 
   await pressButton('Delete draft');
   await pressButton('Delete');
@@ -50,20 +50,20 @@ test('a draft is deleted after a confirmation', async () => {
 });
 
 test('a removed listing shows the reason', async () => {
-  await openSale({ status: 'removed', removalReason: 'misleading', removalNote: null });
+  await renderListing({ status: 'removed', removalReason: 'misleading', removalNote: null });
 
   expect(screen.getByText('False details or photos')).toBeOnTheScreen();
 });
 
 test('a listing under offer links to its sale and cannot be repriced', async () => {
-  await openSale({ status: 'under_offer', saleThreadId: 'thread-1' });
+  await renderListing({ status: 'under_offer', saleThreadId: 'thread-1' });
 
   expect(screen.getByText('Follow the sale')).toBeOnTheScreen();
   expect(screen.queryByText('Change price')).toBeNull();
 });
 
 test('a removed listing is not called a draft', async () => {
-  await openSale({ status: 'removed', removalReason: 'misleading', publishedAt: null });
+  await renderListing({ status: 'removed', removalReason: 'misleading', publishedAt: null });
 
   expect(screen.getByRole('button', { name: 'Delete listing' })).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ test('a removed listing is not called a draft', async () => {
 const SOLD_HOME_FIELDS = { soldOn: '2026-03-02', soldPriceEur: 231_000 };
 
 test('undoing a manual sale leaves the listing paused', async () => {
-  const { server } = await openSale({ status: 'sold' }, SOLD_HOME_FIELDS);
+  const { server } = await renderListing({ status: 'sold' }, SOLD_HOME_FIELDS);
   const pausedListing = buildSellerListing({ status: 'paused' });
   server
     .on('DELETE /homes/:id/sale', buildHome())
@@ -86,7 +86,7 @@ test('undoing a manual sale leaves the listing paused', async () => {
 });
 
 test('a sale by deed cannot be undone', async () => {
-  await openSale({ status: 'sold' }, { ...SOLD_HOME_FIELDS, isSoldByDeed: true });
+  await renderListing({ status: 'sold' }, { ...SOLD_HOME_FIELDS, isSoldByDeed: true });
 
   expect(screen.queryByRole('button', { name: 'Not sold after all' })).toBeNull();
 });

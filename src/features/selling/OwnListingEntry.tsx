@@ -6,13 +6,13 @@ import { isHomeSold, type Home } from '@/features/homes';
 import { useFormatter } from '@/format';
 import { Row, RowGroup } from '@/ui';
 
-import { getEditorHref, getSaleHref } from './hrefs';
+import { getEditorHref, getOwnListingHref } from './hrefs';
 import { getAskingPrice } from './pricing';
 import { StatusBadge } from './StatusBadge';
 import { useHomeListing } from './useOwnListings';
 
 /** Links to the home's listing, or offers one if the home is in a covered zone. */
-export function SaleEntry({ home }: { home: Home }): ReactElement | null {
+export function OwnListingEntry({ home }: { home: Home }): ReactElement | null {
   const { t } = useTranslation('selling');
   const { formatEuros } = useFormatter();
   const { listing } = useHomeListing(home.id);
@@ -25,7 +25,7 @@ export function SaleEntry({ home }: { home: Home }): ReactElement | null {
           label={t('entry.listing')}
           detail={formatEuros(listing.soldPriceEur ?? getAskingPrice(listing))}
           trailing={<StatusBadge status={listing.status} />}
-          onPress={() => router.push(getSaleHref(home.id))}
+          onPress={() => router.push(getOwnListingHref(home.id))}
         />
       ) : (
         <Row
