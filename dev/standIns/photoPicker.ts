@@ -4,6 +4,11 @@ import { chooseFile, chooseFiles } from './fileDialog';
 
 const JPEG_DATA_URL_PREFIX = 'data:image/jpeg;base64,';
 
+/** Set the `localStorage` key `cameraPermission` to `denied` to preview that state. */
+export function isCameraDenied(): boolean {
+  return localStorage.getItem('cameraPermission') === 'denied';
+}
+
 async function convertToJpeg(file: File): Promise<FileContent> {
   const bitmap = await createImageBitmap(file);
   const canvas = document.createElement('canvas');
@@ -16,7 +21,8 @@ async function convertToJpeg(file: File): Promise<FileContent> {
 
 /** The file dialog stands in for both the camera and the gallery. */
 export const browserPhotoPicker: PhotoPicker = {
-  async pickPhoto() {
+  async pickPhoto(source) {
+    if (source === 'camera' && isCameraDenied()) return { status: 'denied' };
     const file = await chooseFile('image/*');
     return file ? { status: 'picked', photo: await convertToJpeg(file) } : { status: 'cancelled' };
   },

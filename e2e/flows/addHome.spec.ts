@@ -56,7 +56,7 @@ test('a home outside the covered cities is saved without an estimate', async ({
 
 test('editing the condition re-estimates the home', async ({ page, account }) => {
   const home = await createHome(account);
-  await page.goto(`/homes/${home.id}?section=value`);
+  await page.goto(`/homes/${home.id}`);
 
   await page.getByRole('button', { name: 'Edit home' }).click();
   await page.getByRole('radio', { name: 'Renovated' }).click();

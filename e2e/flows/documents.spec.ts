@@ -69,6 +69,7 @@ test(
     const childPaths = ['bills', 'documents', 'valuations'].map((name) => `${homePath}/${name}`);
     for (const path of childPaths) await account.callApi('GET', path);
 
+    await page.getByRole('tab', { name: 'Home', exact: true }).click();
     await getButton(page, 'Edit home').click();
     await getButton(page, 'Delete home').click();
     await expect(page.getByRole('dialog')).toContainText(/Bills\s*1\s*Documents\s*1/);

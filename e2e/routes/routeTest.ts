@@ -1,6 +1,7 @@
 import { captureFullHeight, openRoute, waitForIdleDom } from './navigation';
 import { buildHref, type RouteEntry, type RouteParameters } from './routeGroup';
 import { listScreenFaults } from '../checks/screen';
+import { waitForPdfViewer } from '../support/documents';
 import { expect, test as baseTest } from '../support/fixtures';
 import { getScreenshotPath, isScreenshotProject } from '../support/screenshots';
 
@@ -57,6 +58,7 @@ export const test = baseTest.extend<Fixtures>({
         const stateFaults = await listStateFaults(route, state, href);
         reportFaults(name, [...stateFaults, ...(await listScreenFaults(page))]);
         if (!isScreenshotProject(testInfo)) continue;
+        if (route.showsPdf && state === 'filled') await waitForPdfViewer(page);
         await page.screenshot({ path: getScreenshotPath(testInfo, name) });
         if (state !== 'filled') continue;
         const path = getScreenshotPath(testInfo, `${name}-tall`);

@@ -1,6 +1,7 @@
 import { english } from '../../../src/i18n/en';
 import { italian } from '../../../src/i18n/it';
 import { renderBillFile } from '../../support/billFiles';
+import { denyCamera } from '../../support/camera';
 import { buildPdfFile, importDocument, waitForPdfViewer } from '../../support/documents';
 import { chooseFile } from '../../support/fileDialog';
 import { test } from '../../support/fixtures';
@@ -69,4 +70,15 @@ test('documents', async ({ page, account, locale, translate, saveScreenshot }) =
   await page.reload();
   await page.getByText(translate('vault:locked.title')).waitFor();
   await saveScreenshot('documents-10-locked');
+});
+
+test('denied camera', async ({ page, account, translate, saveScreenshot }) => {
+  const { id } = await createHome(account);
+  await setUpVault(page);
+  await denyCamera(page);
+  await page.goto(`/homes/${id}?section=documents`);
+
+  await page.getByRole('button', { name: translate('documents:scan'), exact: true }).click();
+  await page.getByText(translate('documents:pickErrors.denied')).waitFor();
+  await saveScreenshot('documents-11-camera-denied');
 });

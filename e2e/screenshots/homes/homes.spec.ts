@@ -2,6 +2,7 @@ import { createReadStream, existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Account } from '../../support/accounts';
+import { denyCamera } from '../../support/camera';
 import { expect, test } from '../../support/fixtures';
 import { createHome } from '../../support/homes';
 
@@ -61,4 +62,9 @@ test('Homes tab with one new home', async ({ page, account, translate, saveScree
 
   await page.getByRole('button', { name: translate('homes:cover.add') }).click();
   await saveScreenshot('homes-photo-sheet');
+
+  await denyCamera(page);
+  await page.getByRole('button', { name: translate('homes:photoSource.camera') }).click();
+  await expect(page.getByText(translate('homes:photoSource.deniedTitle'))).toBeVisible();
+  await saveScreenshot('homes-camera-denied');
 });

@@ -26,6 +26,7 @@ test('catalogue, form, job and quote', async ({ page, account, translate, saveSc
 
   await failNextJob(account);
   await getButton('renovation:form.submit').click();
+  await saveScreenshot('renovation-cost');
   await confirmCost(page, translate, 3);
   await expect(getButton('common:retry')).toBeVisible();
   await saveScreenshot('renovation-failed');
@@ -41,6 +42,8 @@ test('catalogue, form, job and quote', async ({ page, account, translate, saveSc
   await saveScreenshot('renovation-quote-lines');
   await getButton('renovation:delete.action').scrollIntoViewIfNeeded();
   await saveScreenshot('renovation-quote-totals');
+  await getButton('renovation:delete.action').click();
+  await saveScreenshot('renovation-delete');
 
   await page.goto(`/homes/${home.id}/renovation`);
   await expect(getButton('renovation:groups.floors')).toBeVisible();

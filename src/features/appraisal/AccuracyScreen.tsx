@@ -24,7 +24,7 @@ function AccuracyContent(): ReactElement {
 
   if (!accuracy) {
     return (
-      <QueryFallback query={query}>
+      <QueryFallback query={query} errorTitle={t('loadFailed')}>
         <SkeletonGroup className="gap-3">
           <Skeleton shape="card" className="h-56" />
           <Skeleton shape="card" className="h-40" />

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { toApiError, useListAppraisalsQuery, type ValuationResponse } from '@/api';
 import type { Home } from '@/features/homes';
 import { useFormatter } from '@/format';
-import { Badge, Button, RetryNotice, RowGroup, Text } from '@/ui';
+import { Badge, Button, RetryNotice, RowGroup, Skeleton, SkeletonGroup, Text } from '@/ui';
 
 import { useShareReport } from './useShareReport';
 
@@ -46,8 +46,18 @@ function AppraisalRow({ home, valuation }: AppraisalRowProps): ReactElement {
 
 function EarlierAppraisals({ home }: { home: Home }): ReactElement | null {
   const { t } = useTranslation('appraisal');
-  const { currentData, error, refetch } = useListAppraisalsQuery({ homeId: home.id });
+  const { currentData, error, isLoading, refetch } = useListAppraisalsQuery({ homeId: home.id });
   const valuations = currentData?.items.filter(({ id }) => id !== home.valuation?.appraisal?.id);
+
+  // Most homes without a current appraisal have no history, so a skeleton would only flash.
+  if (isLoading && home.valuation?.appraisal) {
+    return (
+      <SkeletonGroup className="gap-2">
+        <Skeleton className="mx-1 mt-2 h-4 w-36" />
+        <Skeleton shape="card" className="h-16" />
+      </SkeletonGroup>
+    );
+  }
 
   // Being offline is announced elsewhere, and a 404 only means that the home has not synced yet.
   const isServerError = (toApiError(error).status ?? 0) >= 500;

@@ -62,7 +62,8 @@ export function AppraisalProgress({
   const steps: JobStep[] = [
     {
       key: 'base',
-      label: `${baseLabel} · ${formatArea(baseValue / zoneEurM2)}\u00a0×\u00a0${formatEuros(zoneEurM2)}`,
+      label: baseLabel,
+      detail: `${formatArea(baseValue / zoneEurM2)} × ${formatEuros(zoneEurM2)}`,
       value: formatEuros(baseValue),
       state: 'done',
     },

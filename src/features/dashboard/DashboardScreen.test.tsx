@@ -41,6 +41,13 @@ test('the total is a dash without homes', async () => {
   expect(screen.getByTestId('portfolio-total')).toHaveTextContent('—');
 });
 
+test('equity and mortgage are dashes without homes', async () => {
+  await renderDashboard(buildPage());
+
+  expect(screen.getByText('Net equity')).toBeOnTheScreen();
+  expect(screen.queryByText('€0')).not.toBeOnTheScreen();
+});
+
 test('the empty state opens the new-home form', async () => {
   const view = await renderDashboard(buildPage());
 

@@ -2,18 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getAffordabilityHref } from '@/features/affordability';
 import { useHomes } from '@/features/homes';
-import { Button, Card, EmptyView, Row, RowGroup } from '@/ui';
+import { Card, EmptyView, Row, RowGroup } from '@/ui';
 import { HousesIllustration } from '@/ui/illustrations';
 
-const BENEFITS = [
-  { id: 'prices', icon: 'ribbon-outline' },
-  { id: 'history', icon: 'trending-up' },
-  { id: 'privacy', icon: 'lock-closed-outline' },
-] as const;
-
 export function EmptyDashboard(): ReactElement {
-  const { t } = useTranslation('homes');
+  const { t } = useTranslation(['homes', 'tools']);
   const actionLabel = t(useHomes().records?.length ? 'list.add' : 'empty.action');
   return (
     <>
@@ -23,27 +18,11 @@ export function EmptyDashboard(): ReactElement {
           title={t('empty.title')}
           message={t('empty.message')}
           action={{ label: actionLabel, onPress: () => router.navigate('/homes/new') }}
-          className="-mb-3"
-        >
-          <Button
-            variant="text"
-            size="medium"
-            icon="map-outline"
-            label={t('empty.explore')}
-            className="-mt-2"
-            onPress={() => router.navigate('/market?view=map')}
-          />
-        </EmptyView>
+/>
       </Card>
       <RowGroup>
-        {BENEFITS.map(({ id, icon }) => (
-          <Row
-            key={id}
-            icon={icon}
-            label={t(`empty.${id}.title`)}
-            detail={t(`empty.${id}.detail`)}
-          />
-        ))}
+        <Row icon="map-outline" label={t('empty.explore')} detail={t('empty.exploreDetail')} onPress={() => router.navigate('/market?view=map')} />
+<Row icon="wallet-outline" label={t('tools:items.affordability.title')} detail={t('tools:items.affordability.description')} onPress={() => router.navigate(getAffordabilityHref())} />
       </RowGroup>
     </>
   );

@@ -34,15 +34,17 @@ export function HomeScreen({ home, onRefresh }: HomeScreenProps): ReactElement {
       subtitle={summary}
       parentHref="/"
       trailing={
-        <>
-          <CoinPill />
+        // A second control would wrap the address. The Home section has no paid action.
+        id === 'home' ? (
           <IconButton
             icon="create-outline"
             variant="card"
             label={t('edit')}
             onPress={() => router.navigate(getEditHomeHref(home.id))}
           />
-        </>
+        ) : (
+          <CoinPill />
+        )
       }
       pinned={<HomeSectionTabs home={home} value={id} onChange={openSection} />}
       footer={Footer && <Footer home={home} onOpenSection={openSection} />}

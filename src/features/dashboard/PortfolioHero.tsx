@@ -64,7 +64,13 @@ function PortfolioTotal({ portfolio }: { portfolio: Portfolio }): ReactElement {
 function PortfolioSummary({ homes }: { homes: readonly Home[] }): ReactElement {
   const { t } = useTranslation('portfolio');
   const portfolio = summarizePortfolio(homes, getToday());
-  if (homes.length === 0) return <PortfolioTotal portfolio={portfolio} />;
+  const figures = (
+    <>
+      <PortfolioTotal portfolio={portfolio} />
+      <EquityAndDebtTiles onBrand portfolio={portfolio} />
+    </>
+  );
+  if (homes.length === 0) return figures;
 
   return (
     <Touchable
@@ -73,8 +79,7 @@ function PortfolioSummary({ homes }: { homes: readonly Home[] }): ReactElement {
       onPress={() => router.navigate('/portfolio')}
       className="gap-3"
     >
-      <PortfolioTotal portfolio={portfolio} />
-      <EquityAndDebtTiles onBrand portfolio={portfolio} />
+      {figures}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ZoneSummary } from '@/api';
 import { ReportLinkRow } from '@/features/neighbourhood';
@@ -38,10 +39,12 @@ export function ZoneCard({ homeId, zone }: { homeId: string; zone: ZoneSummary }
           )}
         </RowGroup>
       )}
-      <ReportLinkRow subject={{ homeId }} />
       <Text variant="caption" color="muted">
         {t('zone.source', { semester: formatSemester(zone.semester) })}
       </Text>
+      <View className="-mb-2 mt-2 border-t border-border pt-1">
+        <ReportLinkRow subject={{ homeId }} />
+      </View>
     </Card>
   );
 }

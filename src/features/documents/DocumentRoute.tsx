@@ -28,7 +28,7 @@ export function DocumentRoute({ home, Screen }: DocumentRouteProps): ReactElemen
 
   if (document) return <Screen key={document.id} home={home} document={document} />;
   return (
-    <Page parentHref={parentHref}>
+    <Page title={t('document.title')} subtitle={home.address} parentHref={parentHref}>
       {query.error || query.isFetching || !query.isComplete ? (
         <DocumentsFallback query={query} />
       ) : (

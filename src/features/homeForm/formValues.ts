@@ -18,7 +18,6 @@ function buildLocation({
     address,
     lat,
     lng,
-    city: zone?.city,
     zoneName: zone?.name,
     medianEurM2: zone?.medianEurM2,
   };

@@ -121,7 +121,7 @@ export function JobPage({
       );
     }
     return (
-      <QueryFallback query={query}>
+      <QueryFallback query={query} errorTitle={t('loadFailed')}>
         <SkeletonGroup className="gap-3">
           <Skeleton shape="card" className="h-48" />
           <Skeleton shape="card" className="h-60" />

@@ -8,17 +8,18 @@ import { GradientPanel, Icon, ProgressBar, RowGroup, Text } from '@/ui';
 export interface JobStep {
   key: string;
   label: string;
+  detail?: string;
   value?: string;
   state: 'done' | 'active' | 'waiting';
 }
 
-function StepRow({ step: { label, value, state } }: { step: JobStep }): ReactElement {
+function StepRow({ step: { label, detail, value, state } }: { step: JobStep }): ReactElement {
   const { t } = useTranslation('jobs');
   const { colors } = useTheme();
   return (
     <View
       accessible
-      aria-label={`${label}, ${value ?? t(`stepState.${state}`)}`}
+      aria-label={[label, detail, value ?? t(`stepState.${state}`)].filter(Boolean).join(', ')}
       className="min-h-12 flex-row items-center gap-3 px-4 py-2.5"
     >
       <View className="w-6 items-center">
@@ -26,13 +27,8 @@ function StepRow({ step: { label, value, state } }: { step: JobStep }): ReactEle
         {state === 'active' && <ActivityIndicator aria-hidden color={colors.accentGraphic} />}
         {state === 'waiting' && <Icon name="ellipse-outline" size={24} color="outline" />}
       </View>
-      <Text
-        variant="callout"
-        color={state === 'waiting' ? 'muted' : 'foreground'}
-        className="flex-1"
-      >
-        {label}
-      </Text>
+<View className="flex-1"><Text variant="callout" color={state === 'waiting' ? 'muted' : 'foreground'}>{label}</Text>
+{detail ? <Text variant="footnote" color="muted">{detail}</Text> : null}</View>
       {value ? (
         <Text tabular variant="callout" weight="semibold">
           {value}

@@ -26,12 +26,12 @@ function WorkTile({ work, isChecked, onToggle }: WorkTileProps): ReactElement {
       role="checkbox"
       aria-checked={isChecked}
       aria-label={t(`groups.${work}`)}
-      className={`min-h-11 min-w-[49%] flex-row items-center gap-1.5 rounded-control border py-1 pl-2.5 pr-1 ${fillClass}`}
+      className={`min-h-11 min-w-[49%] flex-row items-center gap-1.5 rounded-control border py-1 pl-2 pr-1 ${fillClass}`}
       onPress={onToggle}
     >
       <Icon
         name={isChecked ? 'checkmark-circle' : GROUP_STYLES[work].icon}
-        size={18}
+        size={16}
         color={color}
       />
       <Text variant="label" weight="medium" color={color} className="shrink">

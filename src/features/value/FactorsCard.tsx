@@ -1,10 +1,11 @@
+import partition from 'lodash/partition';
 import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ValuationResponse } from '@/api';
+import type { ValuationFactor, ValuationResponse } from '@/api';
 import { useFormatter } from '@/format';
 import { Card, Text } from '@/ui';
 
@@ -45,15 +46,22 @@ function AmountRow({
 export function FactorsCard({ valuation, valuedHome }: FactorsCardProps): ReactElement {
   const { t } = useTranslation(['value', 'homes']);
   const { formatArea, formatEuros, formatEurosPerSquareMetre } = useFormatter();
-  // An effect that displays as 0.0% also takes the neutral reason and colour.
+  // An effect that displays as 0.0% counts as neutral.
   const roundedFactors = valuation.factors.map(({ name, deltaPct }) => ({
     name,
     deltaPct: round(deltaPct, 1),
   }));
-  const factors = sortBy(roundedFactors, (factor) => -Math.abs(factor.deltaPct));
+  const [neutralFactors, factors] = partition(
+    sortBy(roundedFactors, (factor) => -Math.abs(factor.deltaPct)),
+    ({ deltaPct }) => deltaPct === 0,
+  );
   const maxDeltaPct = Math.max(MIN_BAR_SCALE_PCT, Math.abs(factors[0]?.deltaPct ?? 0));
   const areaM2 = valuation.baseValue / valuation.zoneEurM2;
   const zone = valuedHome?.zone;
+
+  function describeFactor({ name }: ValuationFactor): string {
+    return (valuedHome && describeFeature(name, valuedHome, t)) ?? t(`factorName.${name}`);
+  }
 
   return (
     <Card padded={false} className="px-4 pb-1 pt-4">
@@ -68,17 +76,23 @@ export function FactorsCard({ valuation, valuedHome }: FactorsCardProps): ReactE
       {factors.map((factor, index) => (
         <FactorRow
           key={factor.name}
-          title={
-            (valuedHome && describeFeature(factor.name, valuedHome, t)) ??
-            t(`factorName.${factor.name}`)
-          }
+          title={describeFactor(factor)}
           reason={describeReason(factor, t)}
           deltaPct={factor.deltaPct}
           maxDeltaPct={maxDeltaPct}
           delayMs={index * STAGGER_MS}
         />
       ))}
-      {factors.length > 0 && (
+      {neutralFactors.length > 0 && (
+        <FactorRow
+          title={t('factors.neutral')}
+          reason={neutralFactors.map(describeFactor).join(' · ')}
+          deltaPct={0}
+          maxDeltaPct={maxDeltaPct}
+          delayMs={factors.length * STAGGER_MS}
+        />
+      )}
+      {roundedFactors.length > 0 && (
         <AmountRow
           title={t('factors.total')}
           detail={formatEurosPerSquareMetre(valuation.value / areaM2)}

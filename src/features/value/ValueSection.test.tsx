@@ -78,8 +78,6 @@ describe('factors', () => {
     [{ floor: 0 }, 'floor', -8.2, 'Ground floor: −8.2%. Less light and less privacy'],
     [{ lift: false }, 'lift', -9.1, 'No lift: −9.1%. Stairs put many buyers off'],
     [{ lift: true }, 'lift', 0.7, 'With a lift: +0.7%. No stairs to climb'],
-    [{ rooms: 3 }, 'rooms', -0.02, '3 rooms: 0.0%. Doesn’t move the estimate'],
-    [{ condition: 'good' }, 'condition', 0, 'Good condition: 0.0%. Doesn’t move the estimate'],
     [
       { energyClass: 'G' },
       'energy',
@@ -92,6 +90,20 @@ describe('factors', () => {
     await renderSection(buildHomeWithFactor(features, name, deltaPct));
 
     expect(screen.getByLabelText(expected)).toBeOnTheScreen();
+  });
+
+  test('factors that round to zero share one row', async () => {
+    const factors = [
+      { name: 'rooms', deltaPct: -0.02 },
+      { name: 'condition', deltaPct: 0 },
+    ];
+    await renderSection(
+      buildHome({ rooms: 3, condition: 'good', valuation: buildValuation({ factors }) }),
+    );
+
+    expect(
+      screen.getByLabelText('No effect on the estimate: 0.0%. 3 rooms · Good condition'),
+    ).toBeOnTheScreen();
   });
 
   test('an unsynced edit is not paired with the previous factor', async () => {

@@ -38,7 +38,6 @@ export function describeFeature(name: FactorName, home: LocalHome, t: Translate)
 }
 
 export function describeReason({ name, deltaPct }: ValuationFactor, t: Translate): string {
-  if (deltaPct === 0) return t('reason.neutral');
   const direction = deltaPct > 0 ? 'raises' : 'lowers';
   return t(`reason.${direction}.${name}`, { defaultValue: t(`reason.${direction}.default`) });
 }
