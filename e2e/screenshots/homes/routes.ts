@@ -44,7 +44,12 @@ export const homesGroup: RouteGroup = {
     },
     { name: 'appraisal-accuracy', path: '/appraisal-accuracy', loads: 'screenData' },
     { name: 'document-new', path: '/homes/[homeId]/documents/new' },
-    { name: 'document', path: '/homes/[homeId]/documents/[documentId]', loads: 'screenData', showsPdf: true },
+    {
+      name: 'document',
+      path: '/homes/[homeId]/documents/[documentId]',
+      loads: 'screenData',
+      showsPdf: true,
+    },
     { name: 'document-edit', path: '/homes/[homeId]/documents/[documentId]/edit' },
     {
       name: 'quotes',

@@ -35,7 +35,7 @@ export function AlertsScreen(): ReactElement {
       skeleton={<AlertsSkeleton cardCount={3} />}
       emptyView={
         <EmptyView
-          icon="notifications-outline"
+          scene="alerts"
           title={t('empty.title')}
           message={t('empty.message')}
           action={{

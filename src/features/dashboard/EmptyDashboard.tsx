@@ -18,11 +18,21 @@ export function EmptyDashboard(): ReactElement {
           title={t('empty.title')}
           message={t('empty.message')}
           action={{ label: actionLabel, onPress: () => router.navigate('/homes/new') }}
-/>
+        />
       </Card>
       <RowGroup>
-        <Row icon="map-outline" label={t('empty.explore')} detail={t('empty.exploreDetail')} onPress={() => router.navigate('/market?view=map')} />
-<Row icon="wallet-outline" label={t('tools:items.affordability.title')} detail={t('tools:items.affordability.description')} onPress={() => router.navigate(getAffordabilityHref())} />
+        <Row
+          icon="map-outline"
+          label={t('empty.explore')}
+          detail={t('empty.exploreDetail')}
+          onPress={() => router.navigate('/market?view=map')}
+        />
+        <Row
+          icon="wallet-outline"
+          label={t('tools:items.affordability.title')}
+          detail={t('tools:items.affordability.description')}
+          onPress={() => router.navigate(getAffordabilityHref())}
+        />
       </RowGroup>
     </>
   );

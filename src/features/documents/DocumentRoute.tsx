@@ -33,7 +33,7 @@ export function DocumentRoute({ home, Screen }: DocumentRouteProps): ReactElemen
         <DocumentsFallback query={query} />
       ) : (
         <EmptyView
-          icon="document-outline"
+          scene="documents"
           title={t('document.notFoundTitle')}
           message={t('document.notFoundMessage')}
           action={{

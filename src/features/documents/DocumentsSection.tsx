@@ -36,7 +36,7 @@ export function DocumentsSection({ home }: { home: Home }): ReactElement {
       {documents.length === 0 ? (
         <Card>
           <EmptyView
-            icon="folder-open-outline"
+            scene="documents"
             title={t('list.emptyTitle')}
             message={t('list.emptyMessage')}
           />

@@ -42,7 +42,7 @@ export function HomeRoute({ children }: HomeRouteProps): ReactElement {
   return (
     <Page parentHref="/">
       <EmptyView
-        icon="home-outline"
+        scene="search"
         title={t('notFound.title')}
         message={t('notFound.message')}
         action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/') }}

@@ -113,7 +113,7 @@ export function JobPage({
     if (query.error?.status === 404) {
       return (
         <EmptyView
-          icon="search-outline"
+          scene="search"
           title={t('notFound')}
           message={getErrorMessage(query.error)}
           action={{ label: t('common:close'), onPress: goBack }}

@@ -27,8 +27,16 @@ function StepRow({ step: { label, detail, value, state } }: { step: JobStep }): 
         {state === 'active' && <ActivityIndicator aria-hidden color={colors.accentGraphic} />}
         {state === 'waiting' && <Icon name="ellipse-outline" size={24} color="outline" />}
       </View>
-<View className="flex-1"><Text variant="callout" color={state === 'waiting' ? 'muted' : 'foreground'}>{label}</Text>
-{detail ? <Text variant="footnote" color="muted">{detail}</Text> : null}</View>
+      <View className="flex-1">
+        <Text variant="callout" color={state === 'waiting' ? 'muted' : 'foreground'}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="footnote" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
       {value ? (
         <Text tabular variant="callout" weight="semibold">
           {value}

@@ -35,7 +35,7 @@ export function QuotesScreen({ home }: { home: Home }): ReactElement {
       {!query.records && <QuotesFallback query={query} />}
       {query.records?.length === 0 && (
         <EmptyView
-          icon="hammer-outline"
+          scene="renovation"
           title={t('list.emptyTitle')}
           message={t('list.emptyMessage')}
         />

@@ -22,7 +22,7 @@ export function SavedQuoteScreen({ home }: { home: Home }): ReactElement {
     <Page title={t('quote.title')} subtitle={home.address} parentHref={parentHref}>
       {query.isComplete && !query.isFetching && !query.error ? (
         <EmptyView
-          icon="hammer-outline"
+          scene="renovation"
           title={t('quote.notFoundTitle')}
           message={t('quote.notFoundMessage')}
           action={{ label: t('quote.showAll'), onPress: () => router.dismissTo(parentHref) }}

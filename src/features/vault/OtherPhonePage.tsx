@@ -11,11 +11,7 @@ export function OtherPhonePage(): ReactElement {
   return (
     <Page title={t('title')} parentHref="/profile">
       <Card>
-        <EmptyView
-          icon="phone-portrait"
-          title={t('otherPhone.title')}
-          message={t('otherPhone.message')}
-        />
+        <EmptyView scene="vault" title={t('otherPhone.title')} message={t('otherPhone.message')} />
       </Card>
       <ResetVaultRow footnote={t('otherPhone.resetFootnote')} />
     </Page>

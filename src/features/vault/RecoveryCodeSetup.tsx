@@ -68,7 +68,7 @@ function ShowCodeStep({ code, onComplete }: StepProps): ReactElement {
       <StepBar stepCount={STEP_COUNT} completedCount={1} />
       <Card>
         <View className="gap-3">
-          <EmptyView icon="key" title={t('show.title')} message={t('show.message')} />
+          <EmptyView scene="vault" title={t('show.title')} message={t('show.message')} />
           <RecoveryCodeText code={code} />
           <Button
             variant="secondary"

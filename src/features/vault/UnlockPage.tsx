@@ -21,7 +21,7 @@ export function UnlockPage(): ReactElement {
 
   const introduction = (
     <Card>
-      <EmptyView icon="lock-closed" title={t('locked.title')} message={t('locked.message')} />
+      <EmptyView scene="vault" title={t('locked.title')} message={t('locked.message')} />
     </Card>
   );
 

@@ -66,6 +66,17 @@ export const SCENE_SHAPES = {
     },
     ...[124, 137, 150].map((x) => createCircle(x, 73, 3.5, 'brandNavy')),
   ],
+  vault: [
+    {
+      d: 'M76 26h68a10 10 0 0 1 10 10v74H66V36a10 10 0 0 1 10-10z',
+      fill: 'accentFill',
+    },
+    { d: 'M76 36h68v64H76z', fill: 'brandBlue' },
+    createLine('M76 50v7M76 79v7', 'white', 5),
+    createLine('M96 54l28 28M124 54L96 82', 'white'),
+    createCircle(110, 68, 12, 'brandAmber'),
+    createCircle(110, 68, 4, 'brandNavy'),
+  ],
   documents: [
     { d: 'M62 110V40a6 6 0 0 1 6-6h84a6 6 0 0 1 6 6v70z', fill: 'brandBlue' },
     { d: 'M80 80V19a5 5 0 0 1 5-5h50a5 5 0 0 1 5 5v61z', fill: 'onBrandWarning' },
