@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 /** Returns the year of a `YYYY-MM` month or a `YYYY-MM-DD` date. */
 export function getYear(date: string): number {
   return Number(date.slice(0, 4));
@@ -23,4 +25,8 @@ export function addMonths(date: string, monthCount: number): string {
   const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
   const day = Math.min(Number(date.slice(8, 10)) || 1, lastDay);
   return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return moment.utc(date).add(dayCount, 'days').format('YYYY-MM-DD');
 }

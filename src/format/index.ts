@@ -1,4 +1,4 @@
-export { addMonths, getMonth, getYear } from './calendar';
+export { addDays, addMonths, getMonth, getYear } from './calendar';
 export { getToday } from './dateFormatter';
 export { createFormatter, type Formatter, getCurrentFormatter, useFormatter } from './formatter';
 export { getInitials } from './initials';

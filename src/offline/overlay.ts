@@ -43,6 +43,7 @@ function applyEdit<Item, CreateInput, Changes>(
   if (edit.kind === 'update' && applyChanges) return applyChanges(record, edit.input as Changes);
   if (edit.kind === 'put') {
     const applyInput = applyPut?.[edit.subresource.name];
+    // Each rule declares its own input type, which the stored edit does not carry.
     if (applyInput) return applyInput(record, edit.input as never);
   }
   return { ...record, ...getChangedFields(edit) };

@@ -24,6 +24,7 @@ export function createDeviceUploadEncoder(): UploadEncoder {
       const temporaryFile = new File(uploadDirectory, generateUuid());
       temporaryFile.write(base64, { encoding: 'base64' });
       const filePart = { uri: temporaryFile.uri, name: fieldName, type: mimeType };
+      // The DOM's types for `append` lack React Native's URI parts.
       body.append(fieldName, filePart as unknown as Blob);
       return () => temporaryFile.delete();
     },

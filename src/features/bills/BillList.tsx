@@ -22,7 +22,7 @@ interface ListItem {
   isLastOfYear: boolean;
 }
 
-function getYear(bill: Bill | undefined): string | undefined {
+function getBillYear(bill: Bill | undefined): string | undefined {
   return bill?.periodEnd.slice(0, 4);
 }
 
@@ -30,8 +30,8 @@ function buildItems(bills: Bill[]): ListItem[] {
   const sortedBills = orderBy(bills, ['periodEnd', 'createdAt'], ['desc', 'desc']);
   return sortedBills.map((bill, index) => ({
     bill,
-    isFirstOfYear: getYear(bill) !== getYear(sortedBills[index - 1]),
-    isLastOfYear: getYear(bill) !== getYear(sortedBills[index + 1]),
+    isFirstOfYear: getBillYear(bill) !== getBillYear(sortedBills[index - 1]),
+    isLastOfYear: getBillYear(bill) !== getBillYear(sortedBills[index + 1]),
   }));
 }
 
@@ -59,7 +59,7 @@ const BillRow = memo(function BillRow({
           color="secondary"
           className="px-1 pb-2 pt-5"
         >
-          {getYear(bill)}
+          {getBillYear(bill)}
         </Text>
       )}
       <View

@@ -2,19 +2,13 @@ import maxBy from 'lodash/maxBy';
 import moment from 'moment';
 
 import type { BillCategory } from '@/api';
-import { getMonth } from '@/format';
+import { addDays, addMonths, getMonth } from '@/format';
 
 import type { Bill } from './collection';
 import { countDays, type Period } from './spreading';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
-
-function addDays(date: string, dayCount: number): string {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
-}
-
 export function getPeriodEnd(periodStart: string, monthCount: number): string {
-  return moment.utc(periodStart).add(monthCount, 'months').subtract(1, 'day').format(DATE_FORMAT);
+  return addDays(addMonths(periodStart, monthCount), -1);
 }
 
 /** Returns the bill of `category` whose period ends last, credit notes aside. */

@@ -3,18 +3,19 @@ import { z } from 'zod';
 
 import type { PurchaseRules } from '@/api';
 import { getPrefillPrice, type Prefill } from '@/features/calculators';
+import { MAX_AMOUNT_EUR } from '@/features/homeAttributes';
 import { computeLoanAmount } from '@/features/listings';
 import type { Formatter } from '@/format';
 import { i18n } from '@/i18n';
 import type { LoanAssumptions } from '@/store';
 import { optionalNumber, requiredNumber } from '@/ui/form';
 
-const MAX_PRICE = 100_000_000;
-
 export const purchaseSchema = z
   .object({
-    price: requiredNumber({ kind: 'amount', min: 1, max: MAX_PRICE }),
-    loanAmount: optionalNumber({ kind: 'amount', max: MAX_PRICE }).transform((loan) => loan ?? 0),
+    price: requiredNumber({ kind: 'amount', min: 1, max: MAX_AMOUNT_EUR }),
+    loanAmount: optionalNumber({ kind: 'amount', max: MAX_AMOUNT_EUR }).transform(
+      (loan) => loan ?? 0,
+    ),
     isFirstHome: z.boolean(),
     isLuxury: z.boolean(),
     cadastralIncome: optionalNumber({ kind: 'amount', min: 1, max: 1_000_000 }),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AMENITIES } from '@/features/homeAttributes';
 import { getEditHomeHref, useFloorName, type Home } from '@/features/homes';
 import { MISSING_VALUE, useFormatter } from '@/format';
 import { Badge, Button, Card, Icon, SectionHeading, Text, type IconName } from '@/ui';
@@ -19,8 +20,6 @@ const FACTS = [
   { name: 'energyClass', icon: 'leaf-outline' },
   { name: 'energyPerformanceIndex', icon: 'flash-outline' },
 ] as const satisfies { name: string; icon: IconName }[];
-
-const AMENITIES = ['balcony', 'terrace', 'garden', 'cellar', 'parking'] as const;
 
 type FactName = (typeof FACTS)[number]['name'];
 

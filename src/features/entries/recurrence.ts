@@ -1,7 +1,7 @@
 import range from 'lodash/range';
-import moment from 'moment';
 
 import type { Recurrence } from '@/api';
+import { addMonths, getYear } from '@/format';
 
 import type { EntryFields } from './collection';
 
@@ -24,10 +24,10 @@ export function listOccurrences({ date, recurrence, endDate }: EntryDates, year:
   const isInYear = (occurrence: string): boolean => occurrence.startsWith(`${year}-`);
   if (recurrence === null) return [date].filter(isInYear);
 
-  const anniversaryOffset = (year - moment.utc(date).year()) * 12;
+  const anniversaryOffset = (year - getYear(date)) * 12;
   return range(anniversaryOffset - 12, anniversaryOffset + 12, INTERVAL_MONTHS[recurrence])
     .filter((monthOffset) => monthOffset >= 0)
-    .map((monthOffset) => moment.utc(date).add(monthOffset, 'months').format('YYYY-MM-DD'))
+    .map((monthOffset) => addMonths(date, monthOffset))
     .filter((occurrence) => isInYear(occurrence) && (endDate === null || occurrence <= endDate));
 }
 

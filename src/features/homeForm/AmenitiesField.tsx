@@ -3,23 +3,20 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AMENITIES, type Amenity } from '@/features/homeAttributes';
 import { Chip, FieldFrame, type IconName } from '@/ui';
 
 import type { HomeControlProps } from './schema';
 
-const AMENITIES = [
-  { name: 'balcony', icon: 'flower-outline' },
-  { name: 'terrace', icon: 'sunny-outline' },
-  { name: 'garden', icon: 'leaf-outline' },
-  { name: 'cellar', icon: 'wine-outline' },
-  { name: 'parking', icon: 'car-outline' },
-] as const satisfies { name: string; icon: IconName }[];
+const AMENITY_ICONS: Record<Amenity, IconName> = {
+  balcony: 'flower-outline',
+  terrace: 'sunny-outline',
+  garden: 'leaf-outline',
+  cellar: 'wine-outline',
+  parking: 'car-outline',
+};
 
-function AmenityChip({
-  control,
-  name,
-  icon,
-}: HomeControlProps & (typeof AMENITIES)[number]): ReactElement {
+function AmenityChip({ control, name }: HomeControlProps & { name: Amenity }): ReactElement {
   const { t } = useTranslation('homes');
   const { field, formState } = useController({ control, name });
   // Toggling an unknown amenity twice leaves it unknown, and the form unchanged.
@@ -28,7 +25,7 @@ function AmenityChip({
   return (
     <Chip
       role="checkbox"
-      icon={icon}
+      icon={AMENITY_ICONS[name]}
       label={t(`amenity.${name}`)}
       selected={field.value === true}
       onPress={() => field.onChange(field.value ? uncheckedValue : true)}
@@ -42,7 +39,7 @@ export function AmenitiesField({ control }: HomeControlProps): ReactElement {
     <FieldFrame label={t('amenities')} className="-mb-4">
       <View className="flex-row flex-wrap gap-2">
         {AMENITIES.map((amenity) => (
-          <AmenityChip key={amenity.name} control={control} {...amenity} />
+          <AmenityChip key={amenity} control={control} name={amenity} />
         ))}
       </View>
     </FieldFrame>

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Condition, PropertyType } from '@/api';
+import { CONDITIONS, PROPERTY_TYPES } from '@/features/homeAttributes';
 import { EnergyClassField } from '@/features/homes';
 import { Card, IconDisc, SectionHeading, Text, type IconName } from '@/ui';
 import { ChoiceField, NumberField, StepperField, YesNoField } from '@/ui/form';
@@ -11,8 +11,7 @@ import { ChoiceField, NumberField, StepperField, YesNoField } from '@/ui/form';
 import { AmenitiesField } from './AmenitiesField';
 import type { HomeControlProps } from './schema';
 
-const PROPERTY_TYPES: PropertyType[] = ['apartment', 'penthouse', 'house'];
-const CONDITIONS: Condition[] = ['to_renovate', 'good', 'renovated', 'new'];
+const CONDITIONS_WORST_FIRST = [...CONDITIONS].reverse();
 
 function GroupCard({
   title,
@@ -73,7 +72,10 @@ export function LayoutGroup({ control }: HomeControlProps): ReactElement {
         control={control}
         name="condition"
         label={t('homes:fact.condition')}
-        options={CONDITIONS.map((value) => ({ value, label: t(`homes:condition.${value}`) }))}
+        options={CONDITIONS_WORST_FIRST.map((value) => ({
+          value,
+          label: t(`homes:condition.${value}`),
+        }))}
       />
       <AmenitiesField control={control} />
     </GroupCard>

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Condition, EnergyClass, PropertyType } from '@/api';
 import type { PickedAddress } from '@/features/addresses';
+import { AREA_RULES, ENERGY_INDEX_RULES } from '@/features/homeAttributes';
 import { i18n } from '@/i18n';
 import type { FileContent } from '@/platform';
 import { optionalNumber, requiredNumber } from '@/ui/form';
@@ -19,7 +20,7 @@ export const homeFormSchema = z
       context.addIssue(i18n.t('homeForm:addressRequired'));
       return z.NEVER;
     }),
-    areaM2: requiredNumber({ kind: 'measure', min: 15, max: 2000 }),
+    areaM2: requiredNumber(AREA_RULES),
     propertyType: z.custom<PropertyType | null>(),
     rooms: z.number().nullable(),
     bathrooms: z.number().nullable(),
@@ -37,7 +38,7 @@ export const homeFormSchema = z
       max: new Date().getFullYear() + MAX_YEARS_UNTIL_COMPLETION,
     }),
     energyClass: z.custom<EnergyClass | null>(),
-    energyPerformanceIndex: optionalNumber({ kind: 'rate', max: 2000 }),
+    energyPerformanceIndex: optionalNumber(ENERGY_INDEX_RULES),
     cover: z.custom<CoverChange>(),
   })
   .transform(({ location: { address, lat, lng }, cover, ...details }) => ({

@@ -1,4 +1,5 @@
 import type { MarketListing, MarketListingDetail } from '@/api';
+import type { Amenity } from '@/features/homeAttributes';
 
 /** `matchScore` is null for a buyer without a profile, and absent from the seller's responses. */
 export type Listing = Omit<MarketListing, 'matchScore'> & { matchScore?: number | null };
@@ -7,9 +8,8 @@ export type Listing = Omit<MarketListing, 'matchScore'> & { matchScore?: number 
 export type ListingDetail = Listing &
   Pick<MarketListingDetail, 'text' | 'zone' | 'photos' | 'floorPlan' | 'priceHistory'>;
 
-/** In descending order of appeal. */
-const AMENITIES = ['garden', 'terrace', 'balcony', 'parking', 'cellar'] as const;
+const AMENITIES_BY_APPEAL: Amenity[] = ['garden', 'terrace', 'balcony', 'parking', 'cellar'];
 
-export function listAmenities(listing: Listing): (typeof AMENITIES)[number][] {
-  return AMENITIES.filter((amenity) => listing[amenity]);
+export function listAmenities(listing: Listing): Amenity[] {
+  return AMENITIES_BY_APPEAL.filter((amenity) => listing[amenity]);
 }

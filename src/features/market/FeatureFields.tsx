@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AMENITIES, AREA_RULES, CONDITIONS, PROPERTY_TYPES } from '@/features/searchFilters';
+import { AREA_RULES, CONDITIONS, PROPERTY_TYPES } from '@/features/homeAttributes';
+import { FILTER_AMENITIES } from '@/features/searchFilters';
 import { ChoiceField, MultiChoiceField, NumberField } from '@/ui/form';
 
 import type { FilterFieldsProps } from './filterForm';
@@ -38,7 +39,7 @@ export function FeatureFields({ control }: FilterFieldsProps): ReactElement {
         control={control}
         name="amenities"
         label={t('filters.amenities')}
-        options={AMENITIES.map((value) => ({ value, label: t(`amenity.${value}`) }))}
+        options={FILTER_AMENITIES.map((value) => ({ value, label: t(`amenity.${value}`) }))}
       />
       <ChoiceField
         control={control}

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PRICE_RULES } from '@/features/searchFilters';
+import { PRICE_RULES } from '@/features/homeAttributes';
 import { useFormatter } from '@/format';
 import { Chip, FieldFrame, RowGroup } from '@/ui';
 import { NumberField } from '@/ui/form';

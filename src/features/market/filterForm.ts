@@ -3,12 +3,8 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { SearchFilters } from '@/api';
-import {
-  AREA_RULES,
-  filtersSchema,
-  PRICE_RULES,
-  type LocationFilters,
-} from '@/features/searchFilters';
+import { AREA_RULES, PRICE_RULES } from '@/features/homeAttributes';
+import { filtersSchema, type LocationFilters } from '@/features/searchFilters';
 import type { Formatter } from '@/format';
 import { i18n } from '@/i18n';
 import { optionalNumber } from '@/ui/form';

@@ -13,13 +13,8 @@ import {
   type MatchProfileResponse,
   type SearchFilters,
 } from '@/api';
-import {
-  AMENITIES,
-  AREA_RULES,
-  getSearchHref,
-  LocationPicker,
-  PRICE_RULES,
-} from '@/features/searchFilters';
+import { AREA_RULES, PRICE_RULES } from '@/features/homeAttributes';
+import { FILTER_AMENITIES, getSearchHref, LocationPicker } from '@/features/searchFilters';
 import { useFormatter } from '@/format';
 import {
   ActionBar,
@@ -136,7 +131,7 @@ export function MatchProfileForm({ profile, filters }: MatchProfileFormProps): R
           control={control}
           name="needs"
           label={t('profile.needs')}
-          options={AMENITIES.map((value) => ({ value, label: t(`amenity.${value}`) }))}
+          options={FILTER_AMENITIES.map((value) => ({ value, label: t(`amenity.${value}`) }))}
         />
       </Card>
       {profile && (

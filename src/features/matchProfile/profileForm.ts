@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { Amenity, MatchProfileRequest, SearchFilters } from '@/api';
-import { AREA_RULES, PRICE_RULES, type LocationFilters } from '@/features/searchFilters';
+import { AREA_RULES, PRICE_RULES } from '@/features/homeAttributes';
+import type { LocationFilters } from '@/features/searchFilters';
 import type { Formatter } from '@/format';
 import { optionalNumber } from '@/ui/form';
 

@@ -8,6 +8,7 @@ import type {
   PrepaymentRequest,
   RateChangeRequest,
 } from '@/api';
+import { MAX_AMOUNT_EUR } from '@/features/homeAttributes';
 import type { Formatter } from '@/format';
 import { i18n } from '@/i18n';
 import { requiredDate, requiredNumber } from '@/ui/form';
@@ -20,7 +21,7 @@ const MAX_TERM_MONTHS = 600;
 const MAX_TERM_YEARS = MAX_TERM_MONTHS / 12;
 const MONTHS_PER_UNIT = { years: 12, months: 1 };
 
-export const amountSchema = requiredNumber({ kind: 'amount', min: 1, max: 100_000_000 });
+export const amountSchema = requiredNumber({ kind: 'amount', min: 1, max: MAX_AMOUNT_EUR });
 export const rateSchema = requiredNumber({ kind: 'rate', max: 30 });
 export const termYearsSchema = requiredNumber({ kind: 'integer', min: 1, max: MAX_TERM_YEARS });
 export const termMonthsSchema = requiredNumber({ kind: 'integer', min: 1, max: MAX_TERM_MONTHS });

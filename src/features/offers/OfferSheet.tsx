@@ -12,6 +12,7 @@ import {
   type ChatResponse,
   type OfferResponse,
 } from '@/api';
+import { PRICE_RULES } from '@/features/homeAttributes';
 import { useFormatter } from '@/format';
 import { useIsOnline } from '@/offline';
 import { Button, FormSheet, Notice, RowGroup, SwitchRow } from '@/ui';
@@ -25,7 +26,7 @@ const VALIDITY_DAYS = [1, 3, 7, 14];
 const DEFAULT_VALIDITY_DAYS = 3;
 
 const offerSchema = z.object({
-  amountEur: requiredNumber({ kind: 'amount', min: 1000, max: 100_000_000 }),
+  amountEur: requiredNumber(PRICE_RULES),
   hasMortgageCondition: z.boolean(),
   validityDays: z.number(),
 });

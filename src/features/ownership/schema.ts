@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { CadastralCategory } from '@/api';
+import { MAX_AMOUNT_EUR } from '@/features/homeAttributes';
 import type { Formatter } from '@/format';
 import { optionalDate, optionalNumber } from '@/ui/form';
 
@@ -20,7 +21,7 @@ export const CADASTRAL_CATEGORIES = [
 ] as const satisfies CadastralCategory[];
 
 export const ownershipSchema = z.object({
-  purchasePriceEur: optionalNumber({ kind: 'amount', min: 1, max: 100_000_000 }),
+  purchasePriceEur: optionalNumber({ kind: 'amount', min: 1, max: MAX_AMOUNT_EUR }),
   purchaseDate: optionalDate(),
   isMainResidence: z.boolean().nullable(),
   cadastralIncomeEur: optionalNumber({ kind: 'amount', min: 1, max: 1_000_000 }),

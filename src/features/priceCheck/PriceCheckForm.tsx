@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddressPicker } from '@/features/addresses';
+import { CONDITIONS } from '@/features/homeAttributes';
 import { EnergyClassField, useFloorName } from '@/features/homes';
-import { CONDITIONS } from '@/features/searchFilters';
 import { Card, Icon, Row, RowGroup } from '@/ui';
 import { ChoiceField, NumberField, StepperField, YesNoField } from '@/ui/form';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { CheckPriceApiArg, Condition, EnergyClass } from '@/api';
 import type { PickedAddress } from '@/features/addresses';
-import { PRICE_RULES } from '@/features/selling';
+import { AREA_RULES, PRICE_RULES } from '@/features/homeAttributes';
 import { i18n } from '@/i18n';
 import { optionalNumber, requiredNumber } from '@/ui/form';
 
@@ -20,7 +20,7 @@ export const priceCheckSchema = z
       .refine(({ picked, text }) => picked !== null || text.trim() !== '', {
         error: () => i18n.t('priceCheck:form.addressRequired'),
       }),
-    areaM2: requiredNumber({ kind: 'measure', min: 15, max: 2000 }),
+    areaM2: requiredNumber(AREA_RULES),
     askingPriceEur: optionalNumber(PRICE_RULES),
     floor: z.number().nullable(),
     lift: z.boolean().nullable(),

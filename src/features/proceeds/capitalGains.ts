@@ -1,9 +1,9 @@
 import compact from 'lodash/compact';
 import max from 'lodash/max';
 import round from 'lodash/round';
-import moment from 'moment';
 
 import type { CapitalGainsRules } from '@/api';
+import { addDays, addMonths } from '@/format';
 
 export const ACQUISITIONS = ['purchase', 'inheritance', 'gift'] as const;
 
@@ -28,7 +28,7 @@ export type GainTax =
 
 /** The anniversary itself is still taxable. */
 function getFirstExemptDate(startDate: string, yearCount: number): string {
-  return moment.utc(startDate).add(yearCount, 'years').add(1, 'day').format('YYYY-MM-DD');
+  return addDays(addMonths(startDate, yearCount * 12), 1);
 }
 
 export function estimateGainTax(

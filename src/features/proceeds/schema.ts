@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getPrefillPrice, type Prefill } from '@/features/calculators';
+import { MAX_AMOUNT_EUR } from '@/features/homeAttributes';
 import { getDebt } from '@/features/mortgage';
 import { getToday, type Formatter } from '@/format';
 import { optionalDate, optionalNumber, requiredNumber } from '@/ui/form';
@@ -9,21 +10,19 @@ import { optionalDate, optionalNumber, requiredNumber } from '@/ui/form';
 import { ACQUISITIONS } from './capitalGains';
 import type { Sale } from './proceeds';
 
-const MAX_AMOUNT = 100_000_000;
-
-const deductionSchema = optionalNumber({ kind: 'amount', max: MAX_AMOUNT }).transform(
+const deductionSchema = optionalNumber({ kind: 'amount', max: MAX_AMOUNT_EUR }).transform(
   (amount) => amount ?? 0,
 );
 
 export const saleSchema = z.object({
-  price: requiredNumber({ kind: 'amount', min: 1, max: MAX_AMOUNT }),
+  price: requiredNumber({ kind: 'amount', min: 1, max: MAX_AMOUNT_EUR }),
   debt: deductionSchema,
   sellingCosts: deductionSchema,
   sharePct: optionalNumber({ kind: 'rate', min: 0.01, max: 100 }).transform((pct) => pct ?? 100),
   acquisition: z.enum(ACQUISITIONS),
   wasMainResidence: z.boolean(),
   purchaseDate: optionalDate(),
-  purchasePrice: optionalNumber({ kind: 'amount', min: 1, max: MAX_AMOUNT }),
+  purchasePrice: optionalNumber({ kind: 'amount', min: 1, max: MAX_AMOUNT_EUR }),
   deductibleCosts: deductionSchema,
   superbonusEndDate: optionalDate(),
   taxRatePct: optionalNumber({ kind: 'rate', max: 100 }),

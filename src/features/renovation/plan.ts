@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { RenovationPlan, RenovationWork } from '@/api';
+import { AREA_RULES } from '@/features/homeAttributes';
 import type { Home } from '@/features/homes';
 import { i18n } from '@/i18n';
 import { requiredNumber } from '@/ui/form';
@@ -39,7 +40,7 @@ const countSchema = z
 
 export const planSchema = z
   .object({
-    areaM2: requiredNumber({ kind: 'amount', min: MIN_AREA_M2, max: 2000 }),
+    areaM2: requiredNumber({ kind: 'amount', min: MIN_AREA_M2, max: AREA_RULES.max }),
     rooms: countSchema,
     bathrooms: countSchema,
     includesKitchen: z.boolean(),

@@ -2,13 +2,17 @@ import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 
 import type { SearchFilters } from '@/api';
+import { CONDITIONS, PROPERTY_TYPES } from '@/features/homeAttributes';
 
-export const AMENITIES = ['lift', 'balcony', 'terrace', 'garden', 'parking', 'cellar'] as const;
-export const PROPERTY_TYPES = ['apartment', 'penthouse', 'house'] as const;
-export const CONDITIONS = ['new', 'renovated', 'good', 'to_renovate'] as const;
-
-export const PRICE_RULES = { kind: 'amount', min: 1000, max: 100_000_000 } as const;
-export const AREA_RULES = { kind: 'measure', min: 15, max: 2000 } as const;
+/** A search treats the lift as one more amenity. */
+export const FILTER_AMENITIES = [
+  'lift',
+  'balcony',
+  'terrace',
+  'garden',
+  'parking',
+  'cellar',
+] as const;
 
 export const filtersSchema = z
   .object({
@@ -32,7 +36,7 @@ export const filtersSchema = z
     propertyTypes: z.array(z.enum(PROPERTY_TYPES)),
     conditions: z.array(z.enum(CONDITIONS)),
     minEnergyClass: z.enum(['A4', 'A3', 'A2', 'A1', 'A', 'B', 'C', 'D', 'E', 'F', 'G']).nullable(),
-    amenities: z.array(z.enum(AMENITIES)),
+    amenities: z.array(z.enum(FILTER_AMENITIES)),
     hasVerifiedSeller: z.boolean(),
     hasPhotos: z.boolean(),
     hasFloorPlan: z.boolean(),

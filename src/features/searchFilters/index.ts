@@ -1,12 +1,8 @@
 export {
-  AMENITIES,
-  AREA_RULES,
-  CONDITIONS,
+  FILTER_AMENITIES,
   filtersSchema,
   omitUnsetFilters,
   parseFilters,
-  PRICE_RULES,
-  PROPERTY_TYPES,
   serializeFilters,
 } from './filters';
 export { findZones } from './findZones';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PRICE_RULES } from '@/features/homeAttributes';
 import type { Home } from '@/features/homes';
 import { parseNumber, useFormatter } from '@/format';
 import { Notice, Row, RowGroup } from '@/ui';
 
-import { getPriceBand, PRICE_RULES } from './pricing';
+import { getPriceBand } from './pricing';
 
 interface PriceGuideProps {
   home: Home;

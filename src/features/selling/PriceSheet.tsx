@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useErrorMessage } from '@/api';
+import { PRICE_RULES } from '@/features/homeAttributes';
 import { useFormatter } from '@/format';
 import { useIsOnline } from '@/offline';
 import { BottomSheet, Button, Notice, useShowToast } from '@/ui';
 import { NumberField, requiredNumber } from '@/ui/form';
-
-import { PRICE_RULES } from './pricing';
 
 const priceSchema = z.object({ priceEur: requiredNumber(PRICE_RULES) });
 

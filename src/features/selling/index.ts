@@ -1,6 +1,5 @@
 export { EditorScreen } from './editor/EditorScreen';
 export { getOwnListingHref } from './hrefs';
-export { PRICE_RULES } from './pricing';
 export { OwnListingEntry } from './OwnListingEntry';
 export { OwnListingScreen } from './OwnListingScreen';
 export { SellerListings } from './SellerListings';

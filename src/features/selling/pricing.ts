@@ -3,8 +3,6 @@ import round from 'lodash/round';
 import type { SellerListing } from '@/api';
 import type { Home } from '@/features/homes';
 
-export const PRICE_RULES = { kind: 'amount', min: 1000, max: 100_000_000 } as const;
-
 /** The server requires a price; a draft stores this one until the seller has chosen. */
 const UNSET_PRICE_EUR = 1;
 

@@ -1,13 +1,10 @@
-import { useListOwnListingsQuery, type SellerListing } from '@/api';
+import { useListOwnListingsQuery, type QueryStatus, type SellerListing } from '@/api';
 
 export const OWN_LISTINGS_QUERY = { limit: 100 };
 
-interface OwnListings {
+interface OwnListings extends QueryStatus {
   /** Newest first; undefined while nothing is known. */
   listings: SellerListing[] | undefined;
-  error: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
 }
 
 export function useOwnListings(): OwnListings {

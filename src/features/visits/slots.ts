@@ -1,6 +1,8 @@
 import range from 'lodash/range';
 import moment from 'moment';
 
+import { addDays } from '@/format';
+
 import { convertToInstant, convertToRomeClock } from './romeTime';
 
 export const MAX_SLOT_COUNT = 3;
@@ -42,8 +44,4 @@ export function getFirstDate(nowMs: number): string {
 export function listDates(nowMs: number): string[] {
   const firstDate = getFirstDate(nowMs);
   return range(DAY_COUNT).map((dayCount) => addDays(firstDate, dayCount));
-}
-
-function addDays(date: string, dayCount: number): string {
-  return moment.utc(date).add(dayCount, 'days').format('YYYY-MM-DD');
 }

@@ -1,23 +1,18 @@
-import { useListVisitsQuery, type VisitResponse } from '@/api';
+import { useListVisitsQuery, type QueryStatus, type VisitResponse } from '@/api';
 
-interface Visits {
+interface Visits extends QueryStatus {
   /** Newest first; undefined while nothing is known. */
   visits: VisitResponse[] | undefined;
   /** The thread's only proposed or confirmed visit. */
   openVisit: VisitResponse | undefined;
   hasConfirmedVisit: boolean;
-  error: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
 }
 
 /** Only the thread's screen passes `refetchOnMount`, so that scrolling to a card costs no request. */
 export function useVisits(threadId: string, { refetchOnMount = false } = {}): Visits {
   const { currentData, error, isFetching, refetch } = useListVisitsQuery(
     { threadId },
-    {
-      refetchOnMountOrArgChange: refetchOnMount,
-    },
+    { refetchOnMountOrArgChange: refetchOnMount },
   );
   const visits = currentData?.items;
   return {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PRICE_RULES } from '@/features/homeAttributes';
 import type { Home } from '@/features/homes';
 import { Card } from '@/ui';
 import { NumberField } from '@/ui/form';
 
 import { PriceGuide } from '../PriceGuide';
-import { PRICE_RULES } from '../pricing';
 import type { ListingControl } from './schema';
 
 export function PriceStep({

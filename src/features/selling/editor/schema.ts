@@ -2,13 +2,14 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { EnergyClass } from '@/api';
+import { ENERGY_INDEX_RULES, PRICE_RULES } from '@/features/homeAttributes';
 import type { Formatter } from '@/format';
 import { optionalNumber, optionalText } from '@/ui/form';
 
 import type { OwnListingProps } from '../OwnListingCard';
-import { getAskingPrice, PRICE_RULES } from '../pricing';
+import { getAskingPrice } from '../pricing';
 
-const energyIndexSchema = optionalNumber({ kind: 'rate', max: 2000 });
+const energyIndexSchema = optionalNumber(ENERGY_INDEX_RULES);
 
 /** What a draft may store. `listMissingFields` adds what a publication requires. */
 export const listingSchema = z.object({
