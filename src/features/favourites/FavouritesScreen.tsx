@@ -57,7 +57,7 @@ export function FavouritesScreen(): ReactElement {
       }
       emptyView={
         <EmptyView
-          icon="heart-outline"
+          scene="favourites"
           title={t('favourites.empty.title')}
           message={t('favourites.empty.message')}
           action={{ label: t('searchHomes'), onPress: () => router.dismissTo(getSearchHref()) }}

@@ -69,7 +69,7 @@ export function ListingScreen({ listingId }: { listingId: string }): ReactElemen
     return (
       <Page title={t('screen.title')} parentHref={PARENT_HREF}>
         <EmptyView
-          icon="home-outline"
+          scene="search"
           title={t('screen.goneTitle')}
           message={t('screen.goneMessage')}
           action={{ label: t('screen.browse'), onPress: () => router.dismissTo(PARENT_HREF) }}

@@ -43,9 +43,6 @@ function Facts({ listing }: { listing: Listing }): ReactElement {
       <Fact icon="resize-outline" label={formatArea(listing.areaM2)} />
       {floor !== null && <Fact icon="layers-outline" label={floor} />}
       {energyClass && <Fact icon="leaf-outline" label={t('energy.class', { energyClass })} />}
-      {listing.isSellerVerified && (
-        <Fact icon="shield-checkmark-outline" label={t('badge.verified')} />
-      )}
     </View>
   );
 }
@@ -56,6 +53,7 @@ export function ListingCard({
   footer,
   onPressMatch,
 }: ListingCardProps): ReactElement {
+  const { t } = useTranslation('listing');
   const { formatEuros, formatEurosPerSquareMetre } = useFormatter();
   const { getTitle } = useListingText();
   const { fontScale } = useWindowDimensions();
@@ -71,6 +69,7 @@ export function ListingCard({
             <StatusBadge listing={listing} />
             <PriceCutBadge listing={listing} />
           </View>
+{listing.isSellerVerified && (<View className="absolute bottom-3 left-3"><PhotoBadge icon="shield-checkmark" label={t('badge.verified')} /></View>)}
           {listing.photoCount > 1 && (
             <View aria-hidden className="absolute bottom-3 right-3">
               <PhotoBadge icon="images-outline" label={String(listing.photoCount)} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ListingPhoto } from '@/api';
 import { useServices } from '@/platform';
 import { motion } from '@/theme';
+import { Icon } from '@/ui';
 import { CoverPlaceholder } from '@/ui/illustrations';
 
 import type { Listing } from './listing';
@@ -45,9 +46,12 @@ export function ListingCover({
   listing: Pick<Listing, 'id' | 'coverPhoto'>;
 }): ReactElement {
   return (
-    <View className="absolute inset-0 bg-track">
+    <View className="absolute inset-0 items-center justify-center bg-track">
       {listing.coverPhoto ? (
-        <ListingImage photo={listing.coverPhoto} />
+<>
+{/* Visible until the photo loads, and offline if it is not cached. */}
+<Icon name="image-outline" size={32} color="outline" />
+<ListingImage photo={listing.coverPhoto} /></>
       ) : (
         <CoverPlaceholder seed={listing.id} />
       )}

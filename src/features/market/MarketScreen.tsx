@@ -12,6 +12,7 @@ import { PlaceSuggestions } from './PlaceSuggestions';
 import { QuestionPills } from './QuestionPills';
 import { ResultList } from './ResultList';
 import { ResultMap } from './ResultMap';
+import { ShowMapButton } from './ShowMapButton';
 import { useMarketParams, useSyncCurrentCity } from './useMarketParams';
 
 const MAX_QUERY_LENGTH = 100;
@@ -62,7 +63,11 @@ export function MarketScreen(): ReactElement {
           )}
           {!isSuggesting && <ModeSwitch />}
         </View>
-        {isBuying && <QuestionPills />}
+        {isBuying && (
+<View className="flex-row items-center">
+<View className="flex-1"><QuestionPills /></View>
+{view === 'list' && !isSuggesting && <ShowMapButton />}
+</View>)}
       </View>
       <View aria-hidden={isSuggesting} className={isMapVisible ? 'absolute inset-0' : 'flex-1'}>
         {renderContent()}

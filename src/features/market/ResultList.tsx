@@ -26,14 +26,11 @@ import { SortControl } from './SortControl';
 import { useHomeCountFormatter } from './useHomeCountFormatter';
 import { useListingSearch } from './useListingSearch';
 import { useMarketParams } from './useMarketParams';
-import { ViewButton } from './ViewButton';
 import { ZonesRow } from './ZonesRow';
-
-const VIEW_BUTTON_CLEARANCE = 56;
 
 export const ResultList = memo(function ResultList(): ReactElement {
   const { t } = useTranslation('market');
-  const { filters, sort, setDisplay } = useMarketParams();
+  const { filters, sort } = useMarketParams();
   const search = useListingSearch(filters, sort);
   const { listings, total, isStale } = search;
   const formatHomeCount = useHomeCountFormatter();
@@ -95,7 +92,7 @@ export const ResultList = memo(function ResultList(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottomClearance + VIEW_BUTTON_CLEARANCE }}
+        contentContainerStyle={{ paddingBottom: bottomClearance }}
         refreshControl={refreshControl}
         onEndReached={search.fetchNextPage}
         onEndReachedThreshold={2}
@@ -119,13 +116,6 @@ export const ResultList = memo(function ResultList(): ReactElement {
         }
         ListFooterComponent={<View className="px-4">{renderFooter()}</View>}
       />
-      <View className="absolute self-center" style={{ bottom: bottomClearance - 6 }}>
-        <ViewButton
-          icon="map-outline"
-          label={t('results.showMap')}
-          onPress={() => setDisplay({ view: 'map' })}
-        />
-      </View>
       {matchSheet && (
         <MatchSheet
           {...matchSheet}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { CityResponse } from '@/api';
 import { MarketMap } from '@/features/marketMap';
 
+import { ShowListButton } from './ShowListButton';
 import { useHomeCountFormatter } from './useHomeCountFormatter';
 import { useListingSearch } from './useListingSearch';
 import { useMarketParams } from './useMarketParams';
-import { ViewButton } from './ViewButton';
 
 export const ResultMap = memo(function ResultMap({
   city,
@@ -34,7 +34,7 @@ export const ResultMap = memo(function ResultMap({
       onChangeFilters={setFilters}
       topInset={topInset}
       listButton={
-        <ViewButton icon="list" label={label} onPress={() => setDisplay({ view: 'list' })} />
+        <ShowListButton label={label} onPress={() => setDisplay({ view: 'list' })} />
       }
     />
   );

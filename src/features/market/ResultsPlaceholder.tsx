@@ -21,7 +21,7 @@ function NoResults(): ReactElement {
   if (activeFilters.length === 0) {
     return (
       <EmptyView
-        icon="home-outline"
+        scene="listing"
         title={t('emptyMarket.title')}
         message={t('emptyMarket.message')}
         action={{ label: t('emptyMarket.action'), onPress: () => setDisplay({ mode: 'sell' }) }}
@@ -90,8 +90,7 @@ export function ResultsPlaceholder({ search }: { search: ListingSearch }): React
   if (!isOnline) {
     return (
       <EmptyView
-        icon="cloud-offline-outline"
-        tone="warning"
+        scene="offline"
         title={t('offline.title')}
         message={t('offline.message')}
       />

@@ -35,6 +35,7 @@ function TopicRow({ topic, city }: { topic: AmenityTopicReport; city: string }):
         <View className="flex-row justify-between gap-3">
           <Text variant="callout" weight="semibold" className="shrink">
             {name}
+{isPartial && <Text variant="footnote" color="muted">{` · ${t('comparison.partial')}`}</Text>}
           </Text>
           <Text variant="callout" weight="semibold" tabular>
             {formatNumber(nearbyCount)}
@@ -43,7 +44,6 @@ function TopicRow({ topic, city }: { topic: AmenityTopicReport; city: string }):
         {percent !== null && <ProgressBar progress={percent / 100} label={name} />}
         <Text variant="footnote" color="muted">
           {describeComparison()}
-          {isPartial && ` · ${t('comparison.partial')}`}
         </Text>
       </View>
     </View>

@@ -44,7 +44,7 @@ function StartView(): ReactElement {
           ))}
         </RowGroup>
       )}
-      <EmptyView icon="compass" title={t('search.introTitle')} message={t('search.intro')} />
+      <EmptyView scene="map" title={t('search.introTitle')} message={t('search.intro')} />
     </>
   );
 }

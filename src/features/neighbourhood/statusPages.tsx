@@ -17,7 +17,7 @@ export function NoReportPage({ reason, subtitle }: NoReportPageProps): ReactElem
   return (
     <Page title={t('title')} subtitle={subtitle} parentHref="/tools">
       <EmptyView
-        icon="map-outline"
+        scene="map"
         title={t(`${reason}.title`)}
         message={t(`${reason}.message`)}
         action={{

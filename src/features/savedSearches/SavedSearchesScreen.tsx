@@ -49,7 +49,7 @@ export function SavedSearchesScreen(): ReactElement {
     if (searches) {
       return (
         <EmptyView
-          icon="bookmarks-outline"
+          scene="search"
           title={t('searches.empty.title')}
           message={t('searches.empty.message')}
           action={{ label: t('searchHomes'), onPress: () => router.dismissTo(getSearchHref()) }}

@@ -31,7 +31,7 @@ export function OwnListingScreen({ home }: { home: Home }): ReactElement {
       <Page {...headerProps}>
         {query.listings ? (
           <EmptyView
-            icon="megaphone"
+            scene="listing"
             title={t('intro.title')}
             message={t('intro.message')}
             action={{ label: t('entry.title'), onPress: openEditor }}

@@ -54,8 +54,7 @@ export function EditorScreen({ home }: { home: Home }): ReactElement {
     if (!isOnline) {
       return (
         <EmptyView
-          icon="cloud-offline-outline"
-          tone="warning"
+          scene="offline"
           title={t('editor.offlineTitle')}
           message={t('offline')}
         />
@@ -64,7 +63,7 @@ export function EditorScreen({ home }: { home: Home }): ReactElement {
     if (!home.zone && !home.isWaiting) {
       return (
         <EmptyView
-          icon="location-outline"
+          scene="map"
           title={t('uncovered.title')}
           message={t('uncovered.message')}
           action={{
