@@ -69,7 +69,11 @@ export function ListingCard({
             <StatusBadge listing={listing} />
             <PriceCutBadge listing={listing} />
           </View>
-{listing.isSellerVerified && (<View className="absolute bottom-3 left-3"><PhotoBadge icon="shield-checkmark" label={t('badge.verified')} /></View>)}
+          {listing.isSellerVerified && (
+            <View className="absolute bottom-3 left-3">
+              <PhotoBadge icon="shield-checkmark" label={t('badge.verified')} />
+            </View>
+          )}
           {listing.photoCount > 1 && (
             <View aria-hidden className="absolute bottom-3 right-3">
               <PhotoBadge icon="images-outline" label={String(listing.photoCount)} />

@@ -48,10 +48,11 @@ export function ListingCover({
   return (
     <View className="absolute inset-0 items-center justify-center bg-track">
       {listing.coverPhoto ? (
-<>
-{/* Visible until the photo loads, and offline if it is not cached. */}
-<Icon name="image-outline" size={32} color="outline" />
-<ListingImage photo={listing.coverPhoto} /></>
+        <>
+          {/* Visible until the photo loads, and offline if it is not cached. */}
+          <Icon name="image-outline" size={32} color="outline" />
+          <ListingImage photo={listing.coverPhoto} />
+        </>
       ) : (
         <CoverPlaceholder seed={listing.id} />
       )}

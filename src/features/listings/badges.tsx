@@ -62,7 +62,11 @@ export function MatchBadge({ score, onPress }: MatchBadgeProps): ReactElement | 
       onPress={() => onPress()}
       className="min-h-11 justify-center"
     >
-      {score === null ? <Badge tone="neutral" icon="sparkles" label={label} /> : <Badge label={label} />}
+      {score === null ? (
+        <Badge tone="neutral" icon="sparkles" label={label} />
+      ) : (
+        <Badge label={label} />
+      )}
     </Touchable>
   );
 }

@@ -64,10 +64,13 @@ export function MarketScreen(): ReactElement {
           {!isSuggesting && <ModeSwitch />}
         </View>
         {isBuying && (
-<View className="flex-row items-center">
-<View className="flex-1"><QuestionPills /></View>
-{view === 'list' && !isSuggesting && <ShowMapButton />}
-</View>)}
+          <View className="flex-row items-center">
+            <View className="flex-1">
+              <QuestionPills />
+            </View>
+            {view === 'list' && !isSuggesting && <ShowMapButton />}
+          </View>
+        )}
       </View>
       <View aria-hidden={isSuggesting} className={isMapVisible ? 'absolute inset-0' : 'flex-1'}>
         {renderContent()}

@@ -33,9 +33,7 @@ export const ResultMap = memo(function ResultMap({
       filters={filters}
       onChangeFilters={setFilters}
       topInset={topInset}
-      listButton={
-        <ShowListButton label={label} onPress={() => setDisplay({ view: 'list' })} />
-      }
+      listButton={<ShowListButton label={label} onPress={() => setDisplay({ view: 'list' })} />}
     />
   );
 });

@@ -88,13 +88,7 @@ export function ResultsPlaceholder({ search }: { search: ListingSearch }): React
     );
   }
   if (!isOnline) {
-    return (
-      <EmptyView
-        scene="offline"
-        title={t('offline.title')}
-        message={t('offline.message')}
-      />
-    );
+    return <EmptyView scene="offline" title={t('offline.title')} message={t('offline.message')} />;
   }
   if (!error)
     return (

@@ -35,7 +35,9 @@ function TopicRow({ topic, city }: { topic: AmenityTopicReport; city: string }):
         <View className="flex-row justify-between gap-3">
           <Text variant="callout" weight="semibold" className="shrink">
             {name}
-{isPartial && <Text variant="footnote" color="muted">{` · ${t('comparison.partial')}`}</Text>}
+            {isPartial && (
+              <Text variant="footnote" color="muted">{` · ${t('comparison.partial')}`}</Text>
+            )}
           </Text>
           <Text variant="callout" weight="semibold" tabular>
             {formatNumber(nearbyCount)}

@@ -48,7 +48,12 @@ export function PendingPage({
   return (
     <Page title={t('title')} subtitle={subtitle} parentHref="/tools">
       {error ? (
-        <RequestErrorView error={error} retrying={isFetching} onRetry={onRetry} />
+        <RequestErrorView
+          title={t('loadFailed')}
+          error={error}
+          retrying={isFetching}
+          onRetry={onRetry}
+        />
       ) : (
         <SkeletonGroup className="gap-3">
           <Skeleton shape="card" className="h-56" />

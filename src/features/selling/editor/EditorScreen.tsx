@@ -52,13 +52,7 @@ export function EditorScreen({ home }: { home: Home }): ReactElement {
 
   function renderFallback(): ReactElement {
     if (!isOnline) {
-      return (
-        <EmptyView
-          scene="offline"
-          title={t('editor.offlineTitle')}
-          message={t('offline')}
-        />
-      );
+      return <EmptyView scene="offline" title={t('editor.offlineTitle')} message={t('offline')} />;
     }
     if (!home.zone && !home.isWaiting) {
       return (
