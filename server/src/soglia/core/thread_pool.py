@@ -17,7 +17,8 @@ THREAD_COUNT = 2
 def run_in_thread_pool(function: Callable[[], ResultT]) -> ResultT:
     """Return `function()`, suspending only the calling greenlet. Without gevent, call it directly.
 
-    `function` has no Flask context and must not use the database.
+    `function` has no Flask context and must not use the database. It must not wait for a
+    `threading` lock either: see `create_native_lock`.
     """
     if not is_module_patched("socket"):
         return function()
