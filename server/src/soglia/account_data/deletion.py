@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 
 from soglia.accounts.codes import anonymize_codes
 from soglia.accounts.deleted_identifiers import record_deleted_identifiers
@@ -11,7 +11,7 @@ from soglia.accounts.sessions import list_devices, revoke_session
 from soglia.buyers.favourites import delete_favourite
 from soglia.buyers.models import Favourite
 from soglia.chats.threads import leave_threads
-from soglia.core.database import db
+from soglia.core.database import acquire_advisory_lock, db
 from soglia.core.pending_jobs import delete_jobs_with_argument
 from soglia.homes.models import Home
 from soglia.homes.service import delete_home
@@ -24,7 +24,7 @@ from soglia.visits.service import delete_user_visits
 
 def delete_user(user: User) -> None:
     # Deletions run one at a time: two counterparts would each wait for the other's user row.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("delete_user", 0))))
+    acquire_advisory_lock("delete_user")
     # The row lock blocks new references to the user, whose files the cascade would leave behind.
     statement = select(User).filter_by(id=user.id).with_for_update()
     if db.session.scalar(statement.execution_options(populate_existing=True)) is None:

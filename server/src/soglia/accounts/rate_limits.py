@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from soglia.accounts.models import SignInCode
 from soglia.core.clock import get_current_time
-from soglia.core.database import db
+from soglia.core.database import acquire_advisory_lock, db
 from soglia.core.rate_limits import RateLimitError
 from soglia.core.settings import get_settings
 
@@ -53,6 +53,4 @@ def _check_code_count(condition: ColumnElement[bool], limit: int) -> None:
 
 
 def _acquire_lock(key: str) -> None:
-    db.session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended(f"sign_in:{key}", 0)))
-    )
+    acquire_advisory_lock(f"sign_in:{key}")

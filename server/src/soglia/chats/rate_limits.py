@@ -8,7 +8,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from soglia.chats.models import ChatMessage, ChatThread
 from soglia.core.clock import get_current_time
-from soglia.core.database import db
+from soglia.core.database import acquire_advisory_lock, db
 from soglia.core.rate_limits import RateLimitError
 
 MAX_THREADS_PER_DAY = 30
@@ -17,8 +17,7 @@ MAX_MESSAGES_PER_MINUTE = 60
 
 def lock_sender(user_id: UUID) -> None:
     """Serialize a user's writes until the transaction ends. Take this before a thread's lock."""
-    key = func.hashtextextended(f"chats:{user_id}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(key)))
+    acquire_advisory_lock(f"chats:{user_id}")
 
 
 def check_thread_limit(buyer_id: UUID) -> None:

@@ -5,7 +5,7 @@ from statistics import median_low
 from uuid import uuid4
 
 import shapely
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import undefer
 
 from soglia.addresses.loading import replace_city_addresses
@@ -13,15 +13,14 @@ from soglia.cities.models import City, Quotation, Zone
 from soglia.cities.semesters import subtract_one_year
 from soglia.city_import.geometry import find_center, simplify_outlines
 from soglia.city_import.records import CityRecord, PriceRange, ProgressReporter
-from soglia.core.database import db
+from soglia.core.database import acquire_advisory_lock, db
 from soglia.maps.loading import replace_city_basemap
 from soglia.points_of_interest.loading import replace_city_points_of_interest
 
 
 def store_city(city: CityRecord, report_progress: ProgressReporter) -> None:
     """Make `city` current. Earlier semesters and optional data that it omits are kept."""
-    # Serializes concurrent imports of one city.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(city.cadastral_code))))
+    acquire_advisory_lock(f"city_import:{city.cadastral_code}")
     db.session.merge(_build_city(city))
     report_progress(f"Storing {len(city.zones)} zones and {len(city.semesters)} semesters")
     _delete_superseded_quotations(city)

@@ -7,7 +7,7 @@ from datetime import datetime
 from decimal import Decimal
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Numeric, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Numeric, Text, func, make_url, select
 from sqlalchemy.orm import DeclarativeBase, registry
 
 logger = logging.getLogger(__name__)
@@ -69,6 +69,11 @@ db = SQLAlchemy(
 def parse_database_url(database_url: str) -> URL:
     """Select the psycopg driver for a plain `postgresql://` URL."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def acquire_advisory_lock(name: str) -> None:
+    """Wait for the lock `name`, and hold it until the transaction ends."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -3,7 +3,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import Select, select, update
 
 from soglia.accounts.models import User
 from soglia.alerts.decision_codes import ModerationAction
@@ -11,7 +11,7 @@ from soglia.alerts.schemas import DecisionAlertPayload
 from soglia.alerts.service import create_decision_alert
 from soglia.chats.threads import invalidate_user_threads
 from soglia.core.clock import get_current_time
-from soglia.core.database import db
+from soglia.core.database import acquire_advisory_lock, db
 from soglia.core.errors import ApiError, NotFoundError
 from soglia.core.realtime import invalidate_user_caches
 from soglia.homes.models import Home
@@ -94,8 +94,7 @@ def _lock_subject(moderator_id: UUID, subject_ids: Select[UUID], case_id: UUID) 
         raise NotFoundError("Case", case_id)
     if subject_id == moderator_id:
         raise OwnCaseError
-    lock_key = func.hashtextextended(f"moderation:{subject_id}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(f"moderation:{subject_id}")
     _lock_case_users(subject_id)
     listing_review.lock_seller_homes(subject_id)
     return subject_id

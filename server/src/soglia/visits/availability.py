@@ -5,11 +5,11 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import exists, or_, select
 
 from soglia.chats.models import ChatParticipant, ChatThread
 from soglia.chats.permissions import is_thread_writable
-from soglia.core.database import db
+from soglia.core.database import acquire_advisory_lock, db
 from soglia.core.errors import ApiError
 from soglia.listings.models import ListingStatus
 from soglia.visits.models import VISIT_DURATION, Visit, VisitStatus, build_participant_condition
@@ -26,8 +26,7 @@ def are_visits_allowed(participant: ChatParticipant) -> bool:
 def lock_schedules(user_ids: Sequence[UUID]) -> None:
     """Serialize the confirmations that involve `user_ids`. Take this after the thread's lock."""
     for user_id in sorted(user_ids):
-        key = func.hashtextextended(f"visits:{user_id}", 0)
-        db.session.execute(select(func.pg_advisory_xact_lock(key)))
+        acquire_advisory_lock(f"visits:{user_id}")
 
 
 def check_no_overlap(user_ids: Sequence[UUID], start_times: Sequence[datetime]) -> None:
