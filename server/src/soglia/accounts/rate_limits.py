@@ -12,6 +12,7 @@ from soglia.accounts.models import SignInCode
 from soglia.core.clock import get_current_time
 from soglia.core.database import acquire_advisory_lock, db
 from soglia.core.rate_limits import RateLimitError
+from soglia.core.row_limits import check_row_limit
 from soglia.core.settings import get_settings
 
 CODE_REQUEST_WINDOW = timedelta(hours=1)
@@ -42,14 +43,13 @@ def check_failure_limit(identifier: str) -> None:
 
 
 def _check_code_count(condition: ColumnElement[bool], limit: int) -> None:
-    code_count, oldest_request_time = db.session.execute(
-        select(func.count(), func.min(SignInCode.created_at)).where(
-            condition, SignInCode.created_at > get_current_time() - CODE_REQUEST_WINDOW
-        )
-    ).one()
-    if code_count >= limit:
-        message = f"Reached the limit of {limit} codes per hour"
-        raise RateLimitError("too_many_codes", message, oldest_request_time + CODE_REQUEST_WINDOW)
+    check_row_limit(
+        condition,
+        SignInCode.created_at,
+        window=CODE_REQUEST_WINDOW,
+        limit=limit,
+        error_code="too_many_codes",
+    )
 
 
 def _acquire_lock(key: str) -> None:

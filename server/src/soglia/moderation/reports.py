@@ -3,15 +3,14 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from soglia.accounts.models import User
 from soglia.chats.models import ChatMessage, ChatParticipant, ChatThread
-from soglia.core.clock import get_current_time
 from soglia.core.database import db
 from soglia.core.errors import InvalidFieldsError, NotFoundError
-from soglia.core.rate_limits import RateLimitError
+from soglia.core.row_limits import check_row_limit
 from soglia.market.cards import get_visible_listing
 from soglia.moderation.models import Report, ReportKind
 from soglia.moderation.schemas import CreateReportRequest, ReportSnapshot
@@ -81,12 +80,10 @@ def _capture_listing(reporter_id: UUID, listing_id: UUID) -> tuple[UUID, ReportS
 
 
 def _check_report_limit(reporter_id: UUID) -> None:
-    report_count, oldest_report_time = db.session.execute(
-        select(func.count(), func.min(Report.created_at)).where(
-            Report.reporter_id == reporter_id,
-            Report.created_at > get_current_time() - REPORT_WINDOW,
-        )
-    ).one()
-    if report_count >= MAX_REPORTS_PER_WINDOW:
-        message = f"Reached the limit of {MAX_REPORTS_PER_WINDOW} reports per day"
-        raise RateLimitError("too_many_reports", message, oldest_report_time + REPORT_WINDOW)
+    check_row_limit(
+        Report.reporter_id == reporter_id,
+        Report.created_at,
+        window=REPORT_WINDOW,
+        limit=MAX_REPORTS_PER_WINDOW,
+        error_code="too_many_reports",
+    )
