@@ -8,12 +8,12 @@ from http import HTTPStatus
 from sqlalchemy import delete, select, update
 
 from soglia.accounts import rate_limits
+from soglia.accounts.hashing import compute_keyed_hash
 from soglia.accounts.models import SignInCode, User
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
 from soglia.core.errors import ApiError
 from soglia.core.rate_limits import normalize_client_address
-from soglia.core.settings import get_settings
 
 CODE_LIFETIME = timedelta(seconds=600)
 MAX_ATTEMPTS_PER_CODE = 5
@@ -90,8 +90,4 @@ def anonymize_codes(user: User) -> None:
 
 
 def _hash_code(sign_in_code: SignInCode, code: str) -> str:
-    # Keyed, because an unkeyed hash of six digits is reversed by enumeration.
-    secret_key = get_settings().secret_key.get_secret_value().encode()
-    return hmac.digest(
-        secret_key, f"sign_in_code:{sign_in_code.id}:{code}".encode(), "sha256"
-    ).hex()
+    return compute_keyed_hash(f"sign_in_code:{sign_in_code.id}:{code}")

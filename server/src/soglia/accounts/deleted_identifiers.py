@@ -1,15 +1,14 @@
 """Keeps a deletion and a new registration from ending a suspension or granting starting coins."""
 
-import hmac
 from datetime import timedelta
 
 from sqlalchemy import delete, func
 from sqlalchemy.dialects.postgresql import insert
 
+from soglia.accounts.hashing import compute_keyed_hash
 from soglia.accounts.models import DeletedIdentifier, User
 from soglia.core.clock import get_current_time
 from soglia.core.database import db
-from soglia.core.settings import get_settings
 
 # The privacy notice in `legal.json` states this period.
 RETENTION_PERIOD = timedelta(days=365)
@@ -47,6 +46,4 @@ def delete_expired_identifiers() -> None:
 
 
 def _hash_identifier(identifier: str) -> str:
-    # Keyed, because an unkeyed hash of a phone number is reversed by enumeration.
-    secret_key = get_settings().secret_key.get_secret_value().encode()
-    return hmac.digest(secret_key, f"deleted_identifier:{identifier}".encode(), "sha256").hex()
+    return compute_keyed_hash(f"deleted_identifier:{identifier}")
