@@ -83,3 +83,6 @@ class Quotation(Base):
     zone_id: Mapped[str] = mapped_column(ForeignKey(Zone.id, ondelete="CASCADE"), primary_key=True)
     semester: Mapped[Semester] = mapped_column(primary_key=True)
     median_eur_m2: Mapped[Decimal]
+
+
+HAS_CURRENT_PRICE = ~Zone.is_retired & Zone.median_eur_m2.is_not(None)

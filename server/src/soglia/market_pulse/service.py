@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
 
 from soglia.alerts.models import Alert, AlertKind
-from soglia.cities.models import Quotation, Zone
+from soglia.cities.models import HAS_CURRENT_PRICE, Quotation, Zone
 from soglia.cities.schemas import QuotationResponse
 from soglia.cities.service import list_cities, list_quotations
 from soglia.core.database import db
@@ -15,7 +15,6 @@ from soglia.market.models import MatchProfile
 from soglia.market_pulse.schemas import MarketPulseResponse, PriceTrend
 
 MATCH_ALERT_KINDS = (AlertKind.SEARCH, AlertKind.BARGAIN)
-IS_PRICED = and_(~Zone.is_retired, Zone.median_eur_m2.is_not(None))
 
 
 def get_market_pulse(user_id: UUID, city_id: str | None) -> MarketPulseResponse:
@@ -32,7 +31,7 @@ def _find_home_zone(user_id: UUID) -> Zone | None:
     return db.session.scalar(
         select(Zone)
         .join(Home, Home.zone_id == Zone.id)
-        .where(Home.owner_id == user_id, IS_UNSOLD, IS_PRICED)
+        .where(Home.owner_id == user_id, IS_UNSOLD, HAS_CURRENT_PRICE)
         .order_by(Home.is_main_residence.is_(True).desc(), Home.created_at, Home.id)
         .limit(1)
     )
@@ -43,7 +42,7 @@ def _find_profile_zone(user_id: UUID) -> Zone | None:
     return db.session.scalar(
         select(Zone)
         .join(MatchProfile, zone_index.is_not(None))
-        .where(MatchProfile.user_id == user_id, IS_PRICED)
+        .where(MatchProfile.user_id == user_id, HAS_CURRENT_PRICE)
         .order_by(zone_index)
         .limit(1)
     )
@@ -68,7 +67,7 @@ def _build_city_trend(city_id: str | None) -> PriceTrend | None:
     if not cities:
         return None
     city = next((city for city in cities if city.id == city_id), cities[0])
-    is_city_zone = and_(Zone.city_id == city.id, IS_PRICED)
+    is_city_zone = and_(Zone.city_id == city.id, HAS_CURRENT_PRICE)
 
     median_eur_m2, growth_12m_pct = db.session.execute(
         select(_compute_median(Zone.median_eur_m2), _compute_median(Zone.growth_12m_pct)).where(

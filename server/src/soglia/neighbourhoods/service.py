@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from soglia.cities.models import City, Zone
+from soglia.cities.models import HAS_CURRENT_PRICE, City, Zone
 from soglia.cities.service import get_zone
 from soglia.cities.zone_lookup import find_zone
 from soglia.core.database import db
@@ -47,10 +47,6 @@ def _resolve_zone(query: NeighbourhoodQuery) -> Zone | None:
 @lru_cache(maxsize=16)
 def _compute_baselines(city_id: str, _revision: UUID) -> tuple[PriceBaseline, AmenityBaseline]:
     """Compare with the residential zones: those that have a current price."""
-    zones = db.session.scalars(
-        select(Zone).where(
-            Zone.city_id == city_id, ~Zone.is_retired, Zone.median_eur_m2.is_not(None)
-        )
-    ).all()
+    zones = db.session.scalars(select(Zone).where(Zone.city_id == city_id, HAS_CURRENT_PRICE)).all()
     city = db.session.get_one(City, city_id)
     return compute_price_baseline(zones), compute_amenity_baseline(city, zones)
