@@ -13,6 +13,7 @@ from soglia.core.database import commit_transaction
 from soglia.core.errors import ApiError, NotFoundError
 from soglia.passports import review, tasks
 from soglia.passports.models import ImageKind, RejectionReason
+from soglia.passports.service import find_submission
 from tests.support.images import create_image_file
 from tests.support.passports import submit_passport
 from tests.support.sockets import connect_socket, list_events
@@ -32,7 +33,7 @@ def call_service(app):
 @pytest.fixture
 def submission_id(client, call_service):
     submit_passport(client, selfie=(create_image_file(size=(30, 40)), "selfie.jpg"))
-    return call_service(review.list_pending_submissions)[0].id
+    return call_service(find_submission, client.user_id).id
 
 
 @pytest.fixture

@@ -1,11 +1,10 @@
-"""The review queue, decisions and image retention. Callers check the moderator role."""
+"""Review decisions and image retention. Callers check the moderator role."""
 
-from collections.abc import Sequence
 from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from soglia.accounts.models import PassportStatus
@@ -17,12 +16,6 @@ from soglia.passports.models import ImageKind, PassportSubmission, RejectionReas
 from soglia.passports.service import set_passport_status
 
 REJECTED_RETENTION = timedelta(days=7)
-
-
-def list_pending_submissions() -> Sequence[PassportSubmission]:
-    """Return the undecided submissions, oldest first."""
-    statement = _select_with_users().where(PassportSubmission.decided_at.is_(None))
-    return db.session.scalars(statement.order_by(PassportSubmission.submitted_at)).all()
 
 
 def read_image(submission_id: UUID, kind: ImageKind) -> bytes:
@@ -55,7 +48,8 @@ def reject_submission(
 def delete_expired_images() -> None:
     """Delete the images past `images_expire_at`, rejecting submissions that are still pending."""
     statement = (
-        _select_with_users()
+        select(PassportSubmission)
+        .options(joinedload(PassportSubmission.user, innerjoin=True))
         .where(PassportSubmission.images_expire_at <= get_current_time())
         .with_for_update(of=PassportSubmission, skip_locked=True)
     )
@@ -63,10 +57,6 @@ def delete_expired_images() -> None:
         if submission.decided_at is None:
             _record_rejection(submission, RejectionReason.REVIEW_EXPIRED)
         delete_images(submission)
-
-
-def _select_with_users() -> Select[PassportSubmission]:
-    return select(PassportSubmission).options(joinedload(PassportSubmission.user, innerjoin=True))
 
 
 def _record_rejection(submission: PassportSubmission, reason: RejectionReason) -> None:

@@ -1,8 +1,6 @@
 """Schemas shared by the routes that accept or serve a photo."""
 
-from uuid import UUID
-
-from soglia.core.schemas import RequestSchema, ResponseSchema, UploadedFile
+from soglia.core.schemas import RequestSchema, UploadedFile
 from soglia.photos.models import PhotoSize
 
 
@@ -12,9 +10,3 @@ class PhotoUploadForm(RequestSchema):
 
 class PhotoQuery(RequestSchema):
     size: PhotoSize = PhotoSize.DISPLAY
-
-
-class PhotoResponse(ResponseSchema):
-    id: UUID
-    width: int
-    height: int
