@@ -15,9 +15,11 @@ from soglia.accounts.authentication import jwt_manager
 from soglia.accounts.code_delivery import CodeSender
 from soglia.accounts.service import user_created
 from soglia.accounts.sockets import register_socket_handlers
+from soglia.accounts.tasks import schedule_sign_in_cleanup
 from soglia.addresses import routes as addresses_routes
 from soglia.ai_engine import AiEngine
 from soglia.ai_jobs import routes as ai_jobs_routes
+from soglia.ai_jobs.tasks import schedule_timeout_check
 from soglia.alerts import routes as alerts_routes
 from soglia.appraisal import commands as appraisal_commands
 from soglia.appraisal import routes as appraisal_routes
@@ -140,21 +142,10 @@ def create_app(settings: Settings, services: Services) -> Flask:
     Compress(app)
     jwt_manager.init_app(app)
     configure_jobs(app, settings)
-    schedule_daily_check()
-    schedule_file_sweep()
-    schedule_image_deletion()
+    _schedule_periodic_jobs()
     configure_realtime(app, services.socket_async_mode, settings.redis_url)
     register_socket_handlers()
-    user_created.connect(grant_starting_coins)
-    home_changed.connect(update_open_listing)
-    home_deleting.connect(withdraw_listings)
-    home_deleting.connect(invalidate_home_threads)
-    home_deleting.connect(delete_home_documents)
-    listing_closing.connect(close_listing_offers)
-    listing_published.connect(request_publication_scan)
-    listing_price_cut.connect(request_price_cut_scan)
-    listing_closing.connect(request_seller_visit_checks)
-    user_blocked.connect(request_visit_checks)
+    _connect_signals()
 
     register_error_handlers(app)
     app.after_request(add_common_headers)
@@ -165,3 +156,25 @@ def create_app(settings: Settings, services: Services) -> Flask:
     # Flask documents this assignment as the way to apply middleware.
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
+
+
+def _schedule_periodic_jobs() -> None:
+    schedule_daily_check()
+    schedule_file_sweep()
+    schedule_image_deletion()
+    schedule_sign_in_cleanup()
+    schedule_timeout_check()
+
+
+def _connect_signals() -> None:
+    """A signal lets a domain trigger work in one above it, which it cannot import."""
+    user_created.connect(grant_starting_coins)
+    home_changed.connect(update_open_listing)
+    home_deleting.connect(withdraw_listings)
+    home_deleting.connect(invalidate_home_threads)
+    home_deleting.connect(delete_home_documents)
+    listing_closing.connect(close_listing_offers)
+    listing_published.connect(request_publication_scan)
+    listing_price_cut.connect(request_price_cut_scan)
+    listing_closing.connect(request_seller_visit_checks)
+    user_blocked.connect(request_visit_checks)

@@ -32,4 +32,5 @@ def delete_expired_sign_in_data() -> None:
     deleted_identifiers.delete_expired_identifiers()
 
 
-celery.add_periodic_task(crontab(minute=0), delete_expired_sign_in_data.s())
+def schedule_sign_in_cleanup() -> None:
+    celery.add_periodic_task(crontab(minute=0), delete_expired_sign_in_data.s())

@@ -52,4 +52,5 @@ def fail_overdue_jobs() -> None:
     transitions.fail_overdue_jobs()
 
 
-celery.add_periodic_task(crontab(), fail_overdue_jobs.s(), expires=60)
+def schedule_timeout_check() -> None:
+    celery.add_periodic_task(crontab(), fail_overdue_jobs.s(), expires=60)
