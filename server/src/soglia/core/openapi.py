@@ -22,6 +22,7 @@ class _SogliaFlaskPlugin(FlaskPlugin):
     def request_validation(self, *arguments: object) -> None:
         """Replace spectree's error body, which echoes the input and cannot serialize a file."""
         try:
+            # spectree leaves this method unannotated.
             super().request_validation(*arguments)  # type: ignore[no-untyped-call]
         except ValidationError as error:
             raise InvalidFieldsError(

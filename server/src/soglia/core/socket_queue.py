@@ -42,6 +42,7 @@ class ResynchronizingRedisManager(RedisManager):  # type: ignore[misc]
                     subscription.subscribe(self.channel)
                     if was_interrupted:
                         self._close_transports()
+                    # redis-py leaves `listen` unannotated.
                     for message in subscription.listen():  # type: ignore[no-untyped-call]
                         yield message["data"]
             except RedisError as error:
