@@ -22,4 +22,5 @@ export {
   type SessionState,
 } from './sessionSlice';
 export type { ApiRequest } from './transport';
+export { upsertItem } from './upsertItem';
 export { useErrorMessage } from './useErrorMessage';

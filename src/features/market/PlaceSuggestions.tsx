@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useAddressSearch } from '@/features/addresses';
+import { AddressSearchFallback, useAddressSearch } from '@/features/addresses';
 import {
   findZones,
   useCityZones,
@@ -12,15 +12,7 @@ import {
   ZoneResults,
   type LocationFilters,
 } from '@/features/searchFilters';
-import {
-  Notice,
-  RetryNotice,
-  Row,
-  RowGroup,
-  Skeleton,
-  SkeletonGroup,
-  useBottomClearance,
-} from '@/ui';
+import { Row, RowGroup, useBottomClearance } from '@/ui';
 
 import { getStreetNames } from './streetNames';
 import { useMarketParams } from './useMarketParams';
@@ -36,7 +28,8 @@ export function PlaceSuggestions({ query, onSelected }: PlaceSuggestionsProps): 
   const { filters, updateFilters } = useMarketParams();
   const { city } = useCurrentCity();
   const zones = findZones(useCityZones(), query);
-  const { result, isLoading } = useAddressSearch(query);
+  const search = useAddressSearch(query);
+  const { result } = search;
   const addresses = result.status === 'found' ? result.suggestions : [];
   const streets = getStreetNames(addresses.filter((address) => address.city === city?.name));
 
@@ -46,7 +39,7 @@ export function PlaceSuggestions({ query, onSelected }: PlaceSuggestionsProps): 
     onSelected();
   }
 
-  function renderStreets(): ReactElement | null {
+  function renderStreets(): ReactElement {
     if (streets.length > 0) {
       return (
         <RowGroup title={t('search.streets')}>
@@ -62,20 +55,12 @@ export function PlaceSuggestions({ query, onSelected }: PlaceSuggestionsProps): 
         </RowGroup>
       );
     }
-    if (isLoading) {
-      return (
-        <SkeletonGroup>
-          <Skeleton shape="card" className="h-16" />
-        </SkeletonGroup>
-      );
-    }
-    if (result.status === 'offline') return <Notice tone="warning" message={t('search.offline')} />;
-    if (result.status === 'error') {
-      return <RetryNotice message={t('search.failed')} onRetry={result.retry} />;
-    }
-    if (zones.length > 0) return null;
     return (
-      <Notice message={t(result.status === 'idle' ? 'search.keepTyping' : 'search.noMatch')} />
+      <AddressSearchFallback
+        search={search}
+        messages={t('search', { returnObjects: true })}
+        hasOtherResults={zones.length > 0}
+      />
     );
   }
 

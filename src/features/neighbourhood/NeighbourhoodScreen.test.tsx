@@ -75,12 +75,19 @@ async function searchPlaces(query) {
   await advanceTime();
 }
 
-test('a report has the rank, the yield and the comparison with the city', async () => {
+test.each([
+  ['rank', '52 of 213'],
+  ['yield', '5.1%'],
+  ['comparison with the city', /More than 80% of zones/],
+])('a report has the %s', async (_figure, text) => {
   await openScreen(ZONE_PARAMS);
 
-  expect(screen.getByText('52 of 213')).toBeOnTheScreen();
-  expect(screen.getByText('5.1%')).toBeOnTheScreen();
-  expect(screen.getByText(/More than 80% of zones/)).toBeOnTheScreen();
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('a report has the distance to a nearby place', async () => {
+  await openScreen(ZONE_PARAMS);
+
   expect(screen.getByRole('button', { name: /Lodi/ })).toHaveTextContent(/240\sm/);
 });
 

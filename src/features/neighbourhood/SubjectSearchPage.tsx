@@ -3,20 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { MAX_ADDRESS_LENGTH, useAddressSearch } from '@/features/addresses';
+import { AddressSearchFallback, MAX_ADDRESS_LENGTH, useAddressSearch } from '@/features/addresses';
 import { useHomes } from '@/features/homes';
 import { findZones, useCityZones, ZoneResults } from '@/features/searchFilters';
-import {
-  EmptyView,
-  Notice,
-  Page,
-  RetryNotice,
-  Row,
-  RowGroup,
-  SearchField,
-  Skeleton,
-  SkeletonGroup,
-} from '@/ui';
+import { EmptyView, Page, Row, RowGroup, SearchField } from '@/ui';
 
 import { getNeighbourhoodHref } from './hrefs';
 import type { NeighbourhoodSubject } from './subject';
@@ -52,9 +42,10 @@ function StartView(): ReactElement {
 function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('neighbourhood');
   const zones = findZones(useCityZones(), query);
-  const { result, isLoading } = useAddressSearch(query);
+  const search = useAddressSearch(query);
+  const { result } = search;
 
-  function renderAddresses(): ReactElement | null {
+  function renderAddresses(): ReactElement {
     if (result.status === 'found') {
       return (
         <RowGroup title={t('search.addresses')}>
@@ -70,20 +61,12 @@ function SearchResults({ query }: { query: string }): ReactElement {
         </RowGroup>
       );
     }
-    if (isLoading) {
-      return (
-        <SkeletonGroup>
-          <Skeleton shape="card" className="h-16" />
-        </SkeletonGroup>
-      );
-    }
-    if (result.status === 'offline') return <Notice tone="warning" message={t('search.offline')} />;
-    if (result.status === 'error') {
-      return <RetryNotice message={t('search.failed')} onRetry={result.retry} />;
-    }
-    if (zones.length > 0) return null;
     return (
-      <Notice message={t(result.status === 'idle' ? 'search.keepTyping' : 'search.noMatch')} />
+      <AddressSearchFallback
+        search={search}
+        messages={t('search', { returnObjects: true })}
+        hasOtherResults={zones.length > 0}
+      />
     );
   }
 

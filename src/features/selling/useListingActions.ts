@@ -1,6 +1,7 @@
 import {
   api,
   sendApiRequest,
+  upsertItem,
   type CreateListingRequest,
   type ListingPhoto,
   type SellerListing,
@@ -45,11 +46,9 @@ export function useListingActions(): ListingActions {
 
   function cacheListing(listing: SellerListing): { undo: () => void } {
     return dispatch(
-      util.updateQueryData('listOwnListings', OWN_LISTINGS_QUERY, ({ items }) => {
-        const index = items.findIndex(({ id }) => id === listing.id);
-        if (index === -1) items.unshift(listing);
-        else items[index] = listing;
-      }),
+      util.updateQueryData('listOwnListings', OWN_LISTINGS_QUERY, ({ items }) =>
+        upsertItem(items, listing),
+      ),
     );
   }
 

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, getThreadTag, INBOX_TAG, useErrorMessage, type VisitResponse } from '@/api';
+import {
+  api,
+  getThreadTag,
+  INBOX_TAG,
+  upsertItem,
+  useErrorMessage,
+  type VisitResponse,
+} from '@/api';
 import { useIsOnline } from '@/offline';
 import { useAppDispatch } from '@/store';
 
@@ -24,11 +31,7 @@ export function useVisitRequest(threadId: string): VisitRequest {
 
   function cacheVisit(visit: VisitResponse): void {
     dispatch(
-      api.util.updateQueryData('listVisits', { threadId }, ({ items }) => {
-        const index = items.findIndex(({ id }) => id === visit.id);
-        if (index === -1) items.unshift(visit);
-        else items[index] = visit;
-      }),
+      api.util.updateQueryData('listVisits', { threadId }, ({ items }) => upsertItem(items, visit)),
     );
     // The response lacks the event message, which a disconnected socket would not deliver.
     dispatch(api.util.invalidateTags([getThreadTag(threadId), INBOX_TAG]));
