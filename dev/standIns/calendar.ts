@@ -13,9 +13,13 @@ function escapeText(text: string): string {
   return text.replace(/[\\;,]/g, '\\$&').replace(/\r?\n/g, '\\n');
 }
 
-/** The download of an iCalendar file stands in for the event dialog. */
+/**
+ * The download of an iCalendar file stands in for the event dialog. Set the `localStorage` key
+ * `calendarPermission` to `denied` to preview that state.
+ */
 export const browserCalendar: Calendar = {
   async openEventDialog({ title, startsAt, endsAt, location = '' }) {
+    if (localStorage.getItem('calendarPermission') === 'denied') return 'denied';
     const lines = [
       'BEGIN:VCALENDAR',
       'VERSION:2.0',

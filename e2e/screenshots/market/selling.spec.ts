@@ -1,3 +1,4 @@
+import { denyCamera } from '../../support/camera';
 import { confirmCost } from '../../support/coins';
 import { expect, test } from '../../support/fixtures';
 import { createHome } from '../../support/homes';
@@ -15,6 +16,10 @@ test('the listing editor', async ({ page, account, translate, saveScreenshot }) 
   await saveScreenshot('selling-entry');
   await getButton('selling:entry.title').click();
   await saveScreenshot('selling-editor-1-empty');
+  await denyCamera(page);
+  await getButton('selling:photos.camera').click();
+  await expect(getButton('common:openSettings')).toBeVisible();
+  await saveScreenshot('selling-editor-1-camera-denied');
 
   const fileChooser = page.waitForEvent('filechooser');
   await getButton('selling:photos.add').click();
@@ -25,6 +30,10 @@ test('the listing editor', async ({ page, account, translate, saveScreenshot }) 
   );
   await expect(getButton('selling:photos.label', { position: 4 })).toBeVisible();
   await saveScreenshot('selling-editor-1-photos');
+  await getButton('selling:photos.label', { position: 2 }).click();
+  await saveScreenshot('selling-editor-1-photo-actions');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await getButton('selling:editor.next').click();
   await saveScreenshot('selling-editor-2-empty');
   await getButton('selling:draft.action').click();
@@ -70,4 +79,6 @@ test("the seller's listings", async ({ page, account, translate, saveScreenshot 
   await saveScreenshot('selling-sale-mark-sold');
   await getButton('selling:markSold.confirm').click();
   await saveScreenshot('selling-sale-sold');
+  await getButton('selling:undoSale.action').click();
+  await saveScreenshot('selling-sale-undo');
 });

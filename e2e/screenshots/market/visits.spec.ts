@@ -42,6 +42,11 @@ test('confirming and cancelling a visit', async ({ page, account, translate, sav
   await expect(page.getByText(translate('visits:calendar.add'))).toBeVisible();
   await saveScreenshot('visit-confirmed');
 
+  await page.evaluate(() => localStorage.setItem('calendarPermission', 'denied'));
+  await pressButton('visits:calendar.add');
+  await page.getByText(translate('visits:calendar.denied')).scrollIntoViewIfNeeded();
+  await saveScreenshot('visit-calendar-denied');
+
   await pressButton('visits:cancel.open');
   await saveScreenshot('visit-cancel');
 

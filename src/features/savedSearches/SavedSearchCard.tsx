@@ -46,7 +46,6 @@ export function SavedSearchCard({ search }: SavedSearchCardProps): ReactElement 
         <View className="flex-row items-center pr-2">
           <Touchable
             feedback="row"
-            accessibilityHint={t('searches.openHint')}
             onPress={() => router.dismissTo(getSearchHref(filters))}
             className="flex-1 flex-row items-center gap-3 py-3 pl-4"
           >
@@ -58,6 +57,9 @@ export function SavedSearchCard({ search }: SavedSearchCardProps): ReactElement 
                   {summary}
                 </Text>
               )}
+              <Text variant="footnote" weight="semibold" color="accent">
+                {t('searches.open')}
+              </Text>
               {isWaiting && <Badge tone="warning" icon="time-outline" label={t('waiting')} />}
             </View>
           </Touchable>

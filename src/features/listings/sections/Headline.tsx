@@ -29,11 +29,13 @@ export function Headline({ listing, onPressMatch }: HeadlineProps): ReactElement
           </View>
         )}
         <PriceCutBadge listing={listing} />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="figure">{formatEuros(listing.priceEur)}</Text>
         {listing.isSellerVerified && (
           <Badge tone="success" icon="shield-checkmark" label={t('badge.verifiedSeller')} />
         )}
       </View>
-      <Text variant="figure">{formatEuros(listing.priceEur)}</Text>
       <Text role="heading">
         {`${getTitle(listing)} · `}
         <Text weight="semibold">{listing.zoneName}</Text>

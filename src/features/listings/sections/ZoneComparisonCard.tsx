@@ -19,6 +19,8 @@ function ZoneScale({ listing }: { listing: ListingDetail }): ReactElement | null
   const { minEurM2, medianEurM2, maxEurM2 } = listing.zone;
   if (minEurM2 === null || medianEurM2 === null || maxEurM2 === null) return null;
 
+  // The track's ends are the zone's bounds, and labelled as such, only for a price in range.
+  const isInRange = priceEurM2 >= minEurM2 && priceEurM2 <= maxEurM2;
   const start = Math.min(minEurM2, priceEurM2);
   const span = Math.max(maxEurM2, priceEurM2) - start || 1;
   const toPercent = (length: number): `${number}%` => `${(100 * length) / span}%`;
@@ -49,11 +51,18 @@ function ZoneScale({ listing }: { listing: ListingDetail }): ReactElement | null
         />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
+        {isInRange && (
+          <Text variant="footnote" color="muted">
+            {formatEuros(minEurM2)}
+          </Text>
+        )}
         <Text variant="footnote" color="secondary" weight="medium">
           {t('zone.median', { price: formatEuros(medianEurM2) })}
         </Text>
         <Text variant="footnote" color="muted">
-          {t('zone.range', { min: formatEuros(minEurM2), max: formatEuros(maxEurM2) })}
+          {isInRange
+            ? formatEuros(maxEurM2)
+            : t('zone.range', { min: formatEuros(minEurM2), max: formatEuros(maxEurM2) })}
         </Text>
       </View>
     </View>
