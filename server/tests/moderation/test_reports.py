@@ -69,6 +69,18 @@ def test_reports_have_a_daily_limit(monkeypatch, seller, buyer, listing):
     assert post_report(buyer, "user", seller.user_id).json["code"] == "too_many_reports"
 
 
+def test_concurrent_reports_share_the_daily_limit(monkeypatch, seller, buyer, listing):
+    monkeypatch.setattr("soglia.moderation.reports.MAX_REPORTS_PER_WINDOW", 1)
+    chat = open_chat(buyer, listing)
+    message_ids = [send_message(seller, chat, "Ciao")["id"] for _ in range(6)]
+
+    responses = run_concurrently(
+        lambda message_id: post_report(buyer, "message", message_id), message_ids
+    )
+
+    assert sorted(response.status_code for response in responses) == [204, *[429] * 5]
+
+
 def test_dismissal_alerts_only_the_reporter(moderator, seller, buyer, listing):
     post_report(buyer, "listing", listing["id"])
 

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from soglia.accounts.models import User
 from soglia.chats.models import ChatMessage, ChatParticipant, ChatThread
-from soglia.core.database import db
+from soglia.core.database import acquire_advisory_lock, db
 from soglia.core.errors import InvalidFieldsError, NotFoundError
 from soglia.core.row_limits import check_row_limit
 from soglia.market.cards import get_visible_listing
@@ -80,6 +80,7 @@ def _capture_listing(reporter_id: UUID, listing_id: UUID) -> tuple[UUID, ReportS
 
 
 def _check_report_limit(reporter_id: UUID) -> None:
+    acquire_advisory_lock(f"reports:{reporter_id}")
     check_row_limit(
         Report.reporter_id == reporter_id,
         Report.created_at,
