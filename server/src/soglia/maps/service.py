@@ -8,7 +8,7 @@ from uuid import UUID
 import shapely
 from sqlalchemy import select
 
-from soglia.cities.models import City, Zone
+from soglia.cities.models import HAS_CURRENT_PRICE, City, Zone
 from soglia.core.database import db
 from soglia.core.prepared_json import PreparedJson, prepare_json
 from soglia.maps.features import Feature, FeatureKind, build_feature
@@ -58,10 +58,7 @@ def _list_metro_stations(city_id: str) -> list[Feature]:
 def _list_neighbourhoods(city_id: str) -> list[Feature]:
     """Label each residential zone with the first place in its name, and each place only once."""
     zones = db.session.scalars(
-        select(Zone)
-        .filter_by(city_id=city_id, is_retired=False)
-        .where(Zone.median_eur_m2.is_not(None))
-        .order_by(Zone.id.desc())
+        select(Zone).where(Zone.city_id == city_id, HAS_CURRENT_PRICE).order_by(Zone.id.desc())
     )
     centers = {
         PLACE_SEPARATOR.split(zone.name)[0]: shapely.Point(zone.center_lng, zone.center_lat)

@@ -63,12 +63,14 @@ class PlaceIndex:
         ]
 
     def count_places(self, lat: float, lng: float, radius_m: float) -> int:
-        indexes = self._tree.query(self._project(lat, lng), predicate="dwithin", distance=radius_m)
+        indexes = self._tree.query(
+            self._project_point(lat, lng), predicate="dwithin", distance=radius_m
+        )
         return self._count_distinct_places(indexes)
 
     def find_places(self, lat: float, lng: float, radius_m: float, limit: int) -> PlaceSearch:
         """Return up to `limit` places within `radius_m`, nearest first, or else the nearest one."""
-        origin = self._project(lat, lng)
+        origin = self._project_point(lat, lng)
         indexes = self._tree.query(origin, predicate="dwithin", distance=radius_m)
         nearby_count = self._count_distinct_places(indexes)
         if not nearby_count:
@@ -89,7 +91,7 @@ class PlaceIndex:
     def _count_distinct_places(self, indexes: NDArray[np.intp]) -> int:
         return len({self._place_keys[index] for index in indexes.tolist()})
 
-    def _project(self, lat: float, lng: float) -> shapely.Point:
+    def _project_point(self, lat: float, lng: float) -> shapely.Point:
         point: shapely.Point = shapely.points(self._scale * (lng, lat))
         return point
 
