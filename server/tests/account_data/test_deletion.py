@@ -1,13 +1,9 @@
 from tests.support.chats import get_chat, list_messages, post_message
 from tests.support.database import dump_rows
+from tests.support.files import list_stored_files
 from tests.support.listings import add_listing_photo, get_own_listing
 from tests.support.populated_account import BUYER_TEXT, PRIVATE_TEXT, PURCHASE_BODY
 from tests.support.sockets import connect_socket
-
-
-def list_stored_files(app):
-    storage_directory = app.extensions["settings"].storage_directory
-    return {path for path in storage_directory.rglob("*") if path.is_file()}
 
 
 def test_no_row_of_the_user_remains(app, populated_account):

@@ -4,6 +4,7 @@ import pytest
 from PIL import Image
 
 from soglia.core.database import db
+from tests.support.files import list_stored_files
 from tests.support.homes import create_home
 from tests.support.images import create_image_file
 
@@ -11,10 +12,6 @@ from tests.support.images import create_image_file
 def upload_cover(client, home, image_file=None):
     upload = (image_file or create_image_file(), "cover.jpg")
     return client.put(f"/homes/{home['id']}/cover", data={"file": upload})
-
-
-def list_stored_files(app):
-    return list(app.extensions["settings"].storage_directory.rglob("*.jpg"))
 
 
 @pytest.fixture
@@ -75,7 +72,7 @@ def test_another_user_cannot_replace_a_cover(create_client, home):
 
 
 def test_replacing_a_cover_changes_its_url_and_deletes_the_old_files(app, client, home):
-    old_files = set(list_stored_files(app))
+    old_files = list_stored_files(app)
 
     updated_home = upload_cover(client, home).json
 
@@ -90,10 +87,10 @@ def test_a_rejected_upload_keeps_the_cover(client, home):
 
 def test_removing_a_cover_deletes_its_files(app, client, home):
     assert client.delete(f"/homes/{home['id']}/cover").json["coverPhotoUrl"] is None
-    assert list_stored_files(app) == []
+    assert list_stored_files(app) == set()
 
 
 def test_deleting_a_home_deletes_its_cover_files(app, client, home):
     client.delete(f"/homes/{home['id']}")
 
-    assert list_stored_files(app) == []
+    assert list_stored_files(app) == set()

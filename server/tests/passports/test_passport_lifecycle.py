@@ -14,6 +14,7 @@ from soglia.core.errors import ApiError, NotFoundError
 from soglia.passports import review, tasks
 from soglia.passports.models import ImageKind, RejectionReason
 from soglia.passports.service import find_submission
+from tests.support.files import list_stored_files
 from tests.support.images import create_image_file
 from tests.support.passports import submit_passport
 from tests.support.sockets import connect_socket, list_events
@@ -40,10 +41,6 @@ def submission_id(client, call_service):
 def rejected_id(submission_id, call_service):
     call_service(review.reject_submission, submission_id, RejectionReason.UNREADABLE, "Glare")
     return submission_id
-
-
-def list_files(app):
-    return list(app.extensions["settings"].storage_directory.glob("passports/*"))
 
 
 def run_retention_job(**elapsed_time):
@@ -82,7 +79,7 @@ def test_invalid_image_stores_nothing(app, client):
 
     assert response.json["code"] == "unsupported_photo"
     assert client.get("/passport").json["status"] == "none"
-    assert list_files(app) == []
+    assert list_stored_files(app) == set()
 
 
 @pytest.mark.parametrize("status", [PassportStatus.PENDING, PassportStatus.VERIFIED])
@@ -91,7 +88,7 @@ def test_second_submission_is_409(create_client, status):
 
 
 def test_stored_files_hold_no_jpeg(app, submission_id):
-    assert [b"\xff\xd8" in path.read_bytes() for path in list_files(app)] == [False] * 3
+    assert [b"\xff\xd8" in path.read_bytes() for path in list_stored_files(app)] == [False] * 3
 
 
 def test_pending_image_decrypts(submission_id, call_service):
@@ -111,7 +108,7 @@ def test_approval_verifies_and_deletes_the_images(app, client, submission_id, ca
     call_service(review.approve_submission, submission_id)
 
     assert client.get("/passport").json["status"] == "verified"
-    assert list_files(app) == []
+    assert list_stored_files(app) == set()
 
 
 def test_decision_reaches_the_socket(app, client, submission_id, call_service):
@@ -137,7 +134,7 @@ def test_resubmission_replaces_the_rejected_images(app, client, rejected_id):
     response = submit_passport(client, documentType="passport", back=None)
 
     assert response.json["status"] == "pending"
-    assert len(list_files(app)) == 2
+    assert len(list_stored_files(app)) == 2
 
 
 def test_replaced_submission_cannot_be_approved(client, rejected_id, call_service):
@@ -151,14 +148,14 @@ def test_replaced_submission_cannot_be_approved(client, rejected_id, call_servic
 def test_rejected_images_last_7_days(app, rejected_id, hours, expected_count):
     run_retention_job(days=7, hours=hours)
 
-    assert len(list_files(app)) == expected_count
+    assert len(list_stored_files(app)) == expected_count
 
 
 @pytest.mark.parametrize(("hours", "expected_count"), [(-1, 3), (1, 0)])
 def test_pending_images_last_30_days(app, submission_id, hours, expected_count):
     run_retention_job(days=30, hours=hours)
 
-    assert len(list_files(app)) == expected_count
+    assert len(list_stored_files(app)) == expected_count
 
 
 def test_expired_review_becomes_a_rejection(client, submission_id):
