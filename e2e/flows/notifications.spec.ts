@@ -26,6 +26,7 @@ test('an alert raised in the background is notified once and opens its home', as
   const notification = page.locator('body > button', { hasText: 'Value up' });
   await notification.click();
   await expect(page).toHaveURL(`/homes/${home.id}?section=value`);
+  await expect.poll(() => account.callApi('GET', '/alerts')).toMatchObject({ unreadCount: 0 });
 
   await runBackgroundTask(page);
   await expect(notification).toHaveCount(0);

@@ -61,7 +61,7 @@ export function AlertList({
           {section.key}
         </Text>
       )}
-      renderItem={({ item }) => <View className="pb-3">{renderCard(item)} </View>}
+      renderItem={({ item }) => <View className="pb-3">{renderCard(item)}</View>}
       ListFooterComponent={
         isFetchingNextPage ? <AlertsSkeleton cardCount={1} /> : <Notice message={t('footnote')} />
       }

@@ -76,8 +76,16 @@ test('each new alert and thread gets a notification that opens it', async () => 
   await runBackgroundRefresh(services);
 
   expect(notifications.getDelivered()).toMatchObject([
-    { channelId: 'alerts', body: 'Via Appia 1 · €315,000', href: '/homes/home-1?section=value' },
-    { channelId: 'alerts', title: 'Price cut by €10,000', href: '/listings/listing-1' },
+    {
+      channelId: 'alerts',
+      body: 'Via Appia 1 · €315,000',
+      href: '/homes/home-1?section=value&alertId=alert-1',
+    },
+    {
+      channelId: 'alerts',
+      title: 'Price cut by €10,000',
+      href: '/listings/listing-1?alertId=alert-2',
+    },
     { channelId: 'chats', title: 'Marco Conti', body: 'Text 1', href: '/chats/thread-1' },
   ]);
 });

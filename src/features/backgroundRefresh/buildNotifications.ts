@@ -1,5 +1,6 @@
 import truncate from 'lodash/truncate';
 
+import { buildAlertLink } from '@/features/deepLinks';
 import { getListingHref } from '@/features/listings';
 import { getCurrentFormatter } from '@/format';
 import { i18n } from '@/i18n';
@@ -100,8 +101,11 @@ export function buildNotifications(
   { alerts, chats }: Activity,
   isPrivate: boolean,
 ): LocalNotification[] {
+  const alertContents = alerts
+    .map(describeAlert)
+    .map((content) => ({ ...content, href: buildAlertLink(content.href, content.id) }));
   return [
-    ...buildChannelNotifications('alerts', alerts.map(describeAlert), isPrivate),
+    ...buildChannelNotifications('alerts', alertContents, isPrivate),
     ...buildChannelNotifications('chats', chats.map(describeChat), isPrivate),
   ];
 }

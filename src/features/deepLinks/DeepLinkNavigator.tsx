@@ -1,9 +1,11 @@
 import { router, usePathname, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useMarkAlertReadMutation } from '@/api';
 import { useSession } from '@/store';
 import { useIsConcealed } from '@/ui';
 
+import { parseAlertLink } from './alertLinks';
 import { useDeepLinks } from './DeepLinkProvider';
 import { getParentHrefs, isPublicHref, isTabHref } from './linkRules';
 
@@ -28,6 +30,7 @@ export function DeepLinkNavigator(): null {
   const { pendingHref, clearPendingHref } = useDeepLinks();
   const isSignedIn = useSession().userId !== null;
   const isConcealed = useIsConcealed();
+  const [markAlertRead] = useMarkAlertReadMutation();
   const pathname = usePathname();
   const segments: string[] = useSegments();
   // The sign-in screens remain for a render after the session starts.
@@ -38,8 +41,10 @@ export function DeepLinkNavigator(): null {
     if (pendingHref === null || isConcealed) return;
     if (!hasEnteredApp && !isPublicHref(pendingHref)) return;
     clearPendingHref();
-    openHref(pendingHref, pathname, isOnTab);
-  }, [clearPendingHref, hasEnteredApp, isConcealed, isOnTab, pathname, pendingHref]);
+    const { href, alertId } = parseAlertLink(pendingHref);
+    openHref(href, pathname, isOnTab);
+    if (alertId && hasEnteredApp) void markAlertRead({ alertId });
+  }, [clearPendingHref, hasEnteredApp, isConcealed, isOnTab, markAlertRead, pathname, pendingHref]);
 
   return null;
 }

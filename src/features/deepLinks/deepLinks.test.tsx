@@ -18,7 +18,8 @@ async function launchApp({ url, tapHref, isSignedIn = true, isLocked = false } =
   const server = createSignInServer()
     .on('GET /chats/:id', buildChat({ unreadCount: 1, readSequenceNumber: 0 }))
     .on('GET /chats/:id/messages', { items: [buildMessage(1)], nextCursor: null })
-    .on('POST /chats/:id/read', null);
+    .on('POST /chats/:id/read', null)
+    .on('POST /alerts/:id/read', null);
   const services = createFakeServices({ server, isSignedIn });
   if (isLocked) await services.secureStore.setItem(LOCK_KEY, 'enabled');
   services.biometrics.authenticate.mockResolvedValueOnce('cancelled');
@@ -119,6 +120,17 @@ test('a locked warm start marks the thread read only after the unlock', async ()
   await advanceTime(100);
 
   expect(server.getRequests('POST /chats/:id/read')).toHaveLength(1);
+});
+
+test("a tap on an alert's notification marks the alert read after the unlock", async () => {
+  const { server } = await launchApp({ tapHref: '/sources?alertId=alert-1', isLocked: true });
+  expect(server.getRequests('POST /alerts/:id/read')).toEqual([]);
+
+  await pressButton('Unlock');
+  await advanceTime(100);
+
+  expect(screen).toHavePathnameWithParams('/sources');
+  expect(server.getRequests('POST /alerts/alert-1/read')).toHaveLength(1);
 });
 
 test('an unknown link reaches the not-found screen, which goes back to Homes', async () => {
