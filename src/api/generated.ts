@@ -3866,7 +3866,9 @@ export type ModerationQueues = {
 };
 export type SuspensionCase = {
   id: string;
+  note: string | null;
   options: DecisionOption[];
+  reason: DecisionReason | null;
   user: CaseUser;
 };
 export type SuspensionPage = {

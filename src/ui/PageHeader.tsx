@@ -11,6 +11,7 @@ export interface PageHeaderProps {
   title?: string;
   /** A small mark after the title. */
   titleBadge?: ReactNode;
+  titleLineCount?: number;
   subtitle?: string;
   /** Shows the back button, which opens this route when there is no history. */
   parentHref?: Href;
@@ -26,6 +27,7 @@ function BackButton({ parentHref }: { parentHref: Href }): ReactElement {
 export function PageHeader({
   title,
   titleBadge,
+  titleLineCount = 2,
   subtitle,
   parentHref,
   trailing,
@@ -40,7 +42,7 @@ export function PageHeader({
               className="shrink"
               role="heading"
               variant={parentHref ? 'title' : 'figure'}
-              numberOfLines={2}
+              numberOfLines={titleLineCount}
               maxFontSizeMultiplier={1.4}
             >
               {title}

@@ -27,6 +27,7 @@ export { ProgressBar } from './ProgressBar';
 export { RetryNotice } from './RetryNotice';
 export { OptionRow, Row, SwitchRow } from './Row';
 export { RowGroup } from './RowGroup';
+export { RowGroupSkeleton } from './RowGroupSkeleton';
 export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
 export { SectionTabs } from './SectionTabs';

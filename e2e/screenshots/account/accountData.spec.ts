@@ -15,6 +15,7 @@ test('export and deletion', async ({ page, context, account, translate, saveScre
   await page.goto('/account/delete');
   await page.getByText(translate('account:deletion.lossesTitle')).waitFor();
   await pressButton('account:deletion.action');
+  await saveScreenshot('account-4-deletion-confirmation');
   await page.route(`${API_URL}/me`, (route) => route.abort());
   await pressButton('account:deletion.confirmation.confirm');
   await answerPrompt(page, 'Accept');

@@ -32,8 +32,10 @@ test('a passport and a held listing', async ({ page, account, translate, saveScr
   await saveScreenshot('moderation-console');
 
   await caseRow.click();
+  await getButton(page, translate('moderation:decisions.reject_passport.label')).click();
+  await saveScreenshot('moderation-passport-rejection');
 
-  await page.goBack();
+  await page.goto('/moderation');
   await page.getByRole('tab', { name: translate('moderation:queues.listings.label') }).click();
   await caseRow.click();
   await saveScreenshot('moderation-held-listing');
@@ -70,8 +72,10 @@ test('a report and a suspension', async ({ page, account, translate, saveScreens
   await page.goto('/moderation');
   await getButton(page, translate('moderation:suspensions.title')).click();
   await saveScreenshot('moderation-suspensions');
+  await getButton(page, translate('moderation:decisions.lift_suspension.label')).click();
+  await saveScreenshot('moderation-lift-suspension');
 
-  await page.goBack();
+  await page.goto('/moderation');
   await getButton(page, translate('moderation:audit.title')).click();
   await saveScreenshot('moderation-audit-log');
 });
@@ -94,6 +98,10 @@ test('what users see', async ({ page, account, translate, saveScreenshot }) => {
 
   await alertTitle.click();
   await saveScreenshot('moderation-removed-listing');
+
+  await page.goto('/moderation');
+  await expect(page.getByText(translate('moderation:forbidden.title'))).toBeVisible();
+  await saveScreenshot('moderation-forbidden');
 
   await page.goto(`/listings/${(await createPublishedListing(moderator)).id}`);
   await getButton(page, translate('moderation:report.listing.title')).click();

@@ -1,4 +1,5 @@
 import { createAccount } from '../../support/accounts';
+import { denyCamera } from '../../support/camera';
 import { expect, test } from '../../support/fixtures';
 import { createPublishedListing } from '../../support/listings';
 import { decidePassport, takePassportPhoto } from '../../support/passport';
@@ -47,4 +48,13 @@ test('from the listing to a rejection', async ({ page, account, translate, saveS
   });
   await expectStatus('rejected');
   await saveScreenshot('passport-7-rejected');
+});
+
+test('a denied camera', async ({ page, account: _account, translate, saveScreenshot }) => {
+  await page.goto('/passport');
+  await denyCamera(page);
+  for (const key of ['actions.start', 'documents.identity_card', 'capture.camera'])
+    await page.getByRole('button', { name: translate(`passport:${key}`) }).click();
+  await expect(page.getByText(translate('passport:capture.denied'))).toBeVisible();
+  await saveScreenshot('passport-camera-denied');
 });

@@ -7,7 +7,7 @@ import { createAccount, storeSession, type Account } from '../../support/account
 import { openChat } from '../../support/chats';
 import { buildPdfFile, importDocument } from '../../support/documents';
 import { createPublishedListing } from '../../support/listings';
-import { submitPassport } from '../../support/passport';
+import { drawPassportImages, submitPassport } from '../../support/passport';
 import { setUpVault } from '../../support/vault';
 
 /** Has a new seller share a floor plan with `buyer`, whose vault is ready. Returns the share's id. */
@@ -30,6 +30,26 @@ async function receiveDocument(page: Page, buyer: Account) {
   await sellerPage.close();
   const { items: messages } = await buyer.callApi('GET', `/chats/${thread.id}/messages`);
   return messages[0].share.id;
+}
+
+async function suspendNewSeller(moderator: Account) {
+  const [seller, reporter] = await Promise.all([
+    createVerifiedAccount('Sergio Greco'),
+    createAccount(),
+  ]);
+  const listing = await createPublishedListing(seller);
+  await reporter.callApi('POST', '/reports', {
+    kind: 'listing',
+    targetId: listing.id,
+    reason: 'scam',
+  });
+  const { reports } = await moderator.callApi('GET', '/moderation/queues');
+  const { id } = reports.find(({ user }) => user.id === seller.userId);
+  await moderator.callApi('POST', `/moderation/reports/${id}/decision`, {
+    action: 'suspend_user',
+    reason: 'scam',
+    note: 'Ha chiesto una caparra prima della visita.',
+  });
 }
 
 export const accountGroup: RouteGroup = {
@@ -57,7 +77,12 @@ export const accountGroup: RouteGroup = {
     { name: 'inbox', path: '/chats', loads: 'screenData', hasEmptyState: true },
     { name: 'thread', path: '/chats/[threadId]', loads: 'screenData' },
     { name: 'thread-new', path: '/chats/new?listingId=[listingId]', redirects: true },
-    { name: 'shared-document', path: '/shared-documents/[shareId]', loads: 'screenData' },
+    {
+      name: 'shared-document',
+      path: '/shared-documents/[shareId]',
+      loads: 'screenData',
+      showsPdf: true,
+    },
     { name: 'moderation', path: '/moderation', loads: 'screenData' },
     { name: 'moderation-case', path: '/moderation/cases/[caseId]', loads: 'screenData' },
     { name: 'suspensions', path: '/moderation/suspensions', loads: 'screenData' },
@@ -67,7 +92,9 @@ export const accountGroup: RouteGroup = {
 
   async addRecords(page, account) {
     const applicant = await createAccount();
-    await submitPassport(applicant);
+    await applicant.callApi('PATCH', '/me', { displayName: 'Elena Marchetti' });
+    await submitPassport(applicant, await drawPassportImages(page.context().browser()!));
+    await suspendNewSeller(account);
     const { passports } = await account.callApi('GET', '/moderation/queues');
     await setUpVault(page);
     return {

@@ -64,6 +64,12 @@ def test_suspension_revokes_received_shares(moderator, seller, buyer, listing, c
     assert buyer.get(f"/vault/shares/{share['id']}/content").status_code == 404
 
 
+def test_suspension_is_listed_with_its_reason(moderator, suspended_seller):
+    [case] = moderator.get("/moderation/suspensions").json["items"]
+
+    assert case["reason"] == "scam"
+
+
 def test_lifted_suspension_allows_publishing(moderator, suspended_seller, listing):
     [case] = moderator.get("/moderation/suspensions").json["items"]
 

@@ -15,7 +15,7 @@ export function LegalLinks({ prefix, color }: { prefix: string; color: ColorName
       <Text variant="footnote" color={color} className="shrink text-center">
         {prefix}
       </Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row gap-3">
         {DOCUMENTS.map((document) => (
           <Touchable
             key={document}

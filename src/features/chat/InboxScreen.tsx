@@ -62,7 +62,7 @@ export function InboxScreen(): ReactElement {
       skeleton={<InboxSkeleton rowCount={5} />}
       emptyView={
         <EmptyView
-          icon="chatbubbles-outline"
+          scene="chats"
           title={t('inbox.empty.title')}
           message={t('inbox.empty.message')}
           action={{ label: t('inbox.empty.action'), onPress: () => router.navigate('/market') }}

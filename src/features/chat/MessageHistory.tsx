@@ -65,7 +65,7 @@ export function MessageHistory({ chat, outbox }: MessageHistoryProps): ReactElem
     if (data) {
       return (
         <EmptyView
-          icon="chatbubble-ellipses-outline"
+          scene="chats"
           title={t('inbox.noMessages')}
           message={t(chat.readOnlyReason ? 'thread.empty.readOnly' : `thread.empty.${chat.role}`)}
         >

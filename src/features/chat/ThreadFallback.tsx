@@ -25,7 +25,7 @@ export function ThreadFallback({ error, ...retryProps }: ThreadFallbackProps): R
     }
     return (
       <EmptyView
-        icon="chatbubbles-outline"
+        scene="chats"
         title={t('thread.unavailable')}
         message={getErrorMessage(error)}
         action={{ label: t('thread.goBack'), variant: 'tinted', onPress: goBack }}

@@ -47,6 +47,7 @@ function Thread({ chat, intent }: { chat: ChatResponse; intent?: ChatIntent }): 
     <Page
       title={getCounterpartName(chat)}
       titleBadge={chat.counterpart?.isVerified && <VerifiedMark size={18} />}
+      titleLineCount={1}
       subtitle={describeListing(chat)}
       parentHref="/chats"
       scroll={false}

@@ -10,7 +10,7 @@ import {
   RetryNotice,
   Row,
   RowGroup,
-  Skeleton,
+  RowGroupSkeleton,
   SkeletonGroup,
   type IconName,
 } from '@/ui';
@@ -51,7 +51,7 @@ export function CoinHistory(): ReactElement {
   if (!transactions && !isError) {
     return (
       <SkeletonGroup>
-        <Skeleton shape="card" className="h-32" />
+        <RowGroupSkeleton hasTitle rowCount={2} />
       </SkeletonGroup>
     );
   }

@@ -105,6 +105,7 @@ describe('a top-up', () => {
   test.each([
     [503, 'service_unavailable', /you won’t pay twice/],
     [400, 'invalid_receipt', /couldn’t verify this purchase/],
+    [409, 'purchase_of_another_account', /belongs to another Soglia account/],
     [409, 'purchase_pending', /waiting for approval/],
   ])('stays unfinished after %i %s', async (status, code, expectedMessage) => {
     const server = createServer().on('POST /coins/purchases', refuse(status, code));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { api, QueryFallback, useGetWalletQuery } from '@/api';
-import { Page, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { Page, Row, RowGroup, RowGroupSkeleton, Skeleton, SkeletonGroup } from '@/ui';
 
 import { BalancePanel } from './BalancePanel';
 import { CoinHistory } from './CoinHistory';
@@ -47,8 +47,8 @@ export function WalletScreen(): ReactElement {
       <QueryFallback query={query} errorTitle={t('loadFailed')}>
         <SkeletonGroup className="gap-3">
           <Skeleton shape="card" className="h-28" />
-          <Skeleton shape="card" className="h-52" />
-          <Skeleton shape="card" className="h-52" />
+          <RowGroupSkeleton hasTitle rowCount={3} />
+          <RowGroupSkeleton hasTitle rowCount={4} />
         </SkeletonGroup>
       </QueryFallback>
     );

@@ -6,8 +6,9 @@ import { useSession } from '@/store';
 
 import { usePurchases } from './usePurchases';
 
-/** With `delayed` and `rejected` the store has taken the payment and the server has not credited it. */
-export type TopUpOutcome = 'credited' | 'cancelled' | 'pending' | 'failed' | 'delayed' | 'rejected';
+/** With the last three, the store has taken the payment and the server has not credited it. */
+export type TopUpOutcome =
+  'credited' | 'cancelled' | 'pending' | 'failed' | 'delayed' | 'rejected' | 'otherAccount';
 
 interface PackPurchase {
   /** The product whose purchase is in progress. */
@@ -46,6 +47,7 @@ export function useBuyPack(): PackPurchase {
       } catch (error) {
         const apiError = toApiError(error);
         if (apiError.code === 'purchase_pending') return 'pending';
+        if (apiError.code === 'purchase_of_another_account') return 'otherAccount';
         return isTransientError(apiError) ? 'delayed' : 'rejected';
       } finally {
         setActiveProductId(null);

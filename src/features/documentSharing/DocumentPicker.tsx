@@ -78,11 +78,7 @@ export function DocumentPicker({ onSelect }: DocumentPickerProps): ReactElement 
   if (!homes) return <DocumentsSkeleton />;
   if (homes.length === 0) {
     return (
-      <EmptyView
-        icon="documents-outline"
-        title={t('noHomes.title')}
-        message={t('noHomes.message')}
-      />
+      <EmptyView scene="documents" title={t('noHomes.title')} message={t('noHomes.message')} />
     );
   }
   return (

@@ -20,7 +20,7 @@ export function SharedDocumentScreen({ shareId }: { shareId: string }): ReactEle
     if (isUnavailable) {
       return (
         <EmptyView
-          icon="eye-off-outline"
+          scene="documents"
           title={t('unavailable.title')}
           message={t('unavailable.message')}
           action={{ label: t('unavailable.action'), onPress: goBack }}

@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,8 +16,8 @@ export function SourcesScreen(): ReactElement {
       <Row
         key={name}
         label={name}
-        detail={usage && t(`sources.usage.${usage}`)}
-        value={license}
+        detail={usage && compact([t(`sources.usage.${usage}`), license]).join('\n')}
+        value={usage ? undefined : license}
         trailing={<Icon name="open-outline" size={18} color="muted" />}
         onPress={() => void openURL(url)}
       />

@@ -3,20 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { pagedApi, type AuditEntryResponse } from '@/api';
+import { pagedApi } from '@/api';
 import { useFormatter } from '@/format';
 import { Card, EmptyView, IconDisc, Text } from '@/ui';
 
 import { ACTION_STYLES } from './actionStyles';
+import { groupAuditEntries, type AuditGroup } from './groupAuditEntries';
 import { PagedListPage } from './PagedListPage';
 import { ReasonPanel } from './ReasonPanel';
 import { useUserName } from './useUserName';
 
-function AuditCard({ entry }: { entry: AuditEntryResponse }): ReactElement {
+function AuditCard({ entry }: { entry: AuditGroup }): ReactElement {
   const { t } = useTranslation('moderation');
   const { formatInstant } = useFormatter();
   const getUserName = useUserName();
-  const imageLabel = entry.imageKind && t(`passport.images.${entry.imageKind}`);
+  const imageLabel = entry.imageKinds.map((kind) => t(`passport.images.${kind}`)).join(', ');
   return (
     <Card accessible className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -48,7 +49,8 @@ export function AuditLogScreen(): ReactElement {
     <PagedListPage
       title={t('audit.title')}
       query={query}
-      emptyView={<EmptyView icon="time-outline" {...t('audit.empty', { returnObjects: true })} />}
+      items={query.data && groupAuditEntries(query.data.pages.flatMap((page) => page.items))}
+      emptyView={<EmptyView scene="documents" {...t('audit.empty', { returnObjects: true })} />}
       renderItem={(entry) => <AuditCard entry={entry} />}
     />
   );

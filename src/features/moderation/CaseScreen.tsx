@@ -26,8 +26,7 @@ export function CaseScreen({ caseId }: { caseId: string }): ReactElement {
     <Page title={t('title')} parentHref="/moderation">
       {query.data && !query.isFetching ? (
         <EmptyView
-          icon="checkmark-done"
-          tone="success"
+          scene="moderation"
           {...t('case.closed', { returnObjects: true })}
           action={{ label: t('case.back'), variant: 'tinted', onPress: goBack }}
         />

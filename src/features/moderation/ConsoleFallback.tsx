@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback, toApiError, type QueryStatus } from '@/api';
-import { EmptyView, Skeleton, SkeletonGroup } from '@/ui';
+import { EmptyView, RowGroupSkeleton, SkeletonGroup } from '@/ui';
 
 /** The loading, refused and failed states of every console screen. */
 export function ConsoleFallback({ query }: { query: QueryStatus }): ReactElement {
@@ -12,9 +12,8 @@ export function ConsoleFallback({ query }: { query: QueryStatus }): ReactElement
   }
   return (
     <QueryFallback query={query} errorTitle={t('loadFailed')}>
-      <SkeletonGroup className="gap-3">
-        <Skeleton shape="card" className="h-28" />
-        <Skeleton shape="card" className="h-48" />
+      <SkeletonGroup>
+        <RowGroupSkeleton rowCount={4} />
       </SkeletonGroup>
     </QueryFallback>
   );

@@ -34,8 +34,7 @@ function Queues({ queues }: { queues: ModerationQueues }): ReactElement {
       ) : (
         <Card>
           <EmptyView
-            icon="checkmark-done"
-            tone="success"
+            scene="moderation"
             title={t('queueEmpty')}
             message={t(`queues.${queueName}.empty`)}
           />

@@ -8,10 +8,9 @@ import { ConsoleFallback } from './ConsoleFallback';
 
 interface PagedListPageProps<Item> extends PropsWithChildren {
   title: string;
-  query: PagedQueryStatus & {
-    data?: { pages: { items: Item[] }[] };
-    hasNextPage: boolean;
-  };
+  query: PagedQueryStatus & { hasNextPage: boolean };
+  /** Undefined until the first page arrives. */
+  items: Item[] | undefined;
   emptyView: ReactElement;
   renderItem: (item: Item) => ReactElement;
 }
@@ -19,13 +18,13 @@ interface PagedListPageProps<Item> extends PropsWithChildren {
 export function PagedListPage<Item extends { id: string | number }>({
   title,
   query,
+  items,
   emptyView,
   renderItem,
   children,
 }: PagedListPageProps<Item>): ReactElement {
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(query.refetch);
-  const items = query.data?.pages.flatMap((page) => page.items);
   const hasFallback = !items || query.error !== undefined || query.isFetchingNextPage;
   const fallback = hasFallback ? <ConsoleFallback query={query} /> : null;
 

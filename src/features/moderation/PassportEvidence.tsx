@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ImageKind, PassportCase } from '@/api';
+import { toApiError, useErrorMessage, type ImageKind, type PassportCase } from '@/api';
 import { FileViewer } from '@/features/fileViewer';
 import { toDataUri } from '@/offline';
 import {
@@ -28,7 +28,14 @@ interface PassportImageProps {
 function PassportImage({ submissionId, kind }: PassportImageProps): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const { currentData: file, isError, refetch } = useLoadPassportImageQuery({ submissionId, kind });
+  const getErrorMessage = useErrorMessage();
+  const {
+    currentData: file,
+    error,
+    isError,
+    refetch,
+  } = useLoadPassportImageQuery({ submissionId, kind });
+  const isGone = isError && toApiError(error).code === 'image_unavailable';
   const label = t(`passport.images.${kind}`);
 
   return (
@@ -43,9 +50,16 @@ function PassportImage({ submissionId, kind }: PassportImageProps): ReactElement
       )}
       {!file && isError && (
         <View className="min-h-44 items-center justify-center gap-1 rounded-control bg-inset p-2">
-          <IconButton icon="refresh" variant="tinted" label={t('common:retry')} onPress={refetch} />
+          {!isGone && (
+            <IconButton
+              icon="refresh"
+              variant="tinted"
+              label={t('common:retry')}
+              onPress={refetch}
+            />
+          )}
           <Text variant="footnote" color="secondary" className="text-center">
-            {t('passport.imageFailed')}
+            {isGone ? getErrorMessage(error) : t('passport.imageFailed')}
           </Text>
         </View>
       )}

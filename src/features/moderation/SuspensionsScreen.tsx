@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { pagedApi, useLiftSuspensionMutation, type DecisionOption } from '@/api';
 import { useFormatter } from '@/format';
-import { Button, EmptyView, Row, RowGroup } from '@/ui';
+import { Button, Card, EmptyView, Row } from '@/ui';
 
 import { ACTION_STYLES } from './actionStyles';
 import { DecisionSheet } from './DecisionSheet';
 import { PagedListPage } from './PagedListPage';
+import { ReasonPanel } from './ReasonPanel';
 import { useUserName } from './useUserName';
 
 export function SuspensionsScreen(): ReactElement {
@@ -26,11 +28,12 @@ export function SuspensionsScreen(): ReactElement {
     <PagedListPage
       title={t('suspensions.title')}
       query={query}
+      items={query.data?.pages.flatMap((page) => page.items)}
       emptyView={
-        <EmptyView icon="people-outline" {...t('suspensions.empty', { returnObjects: true })} />
+        <EmptyView scene="moderation" {...t('suspensions.empty', { returnObjects: true })} />
       }
-      renderItem={({ user, options }) => (
-        <RowGroup>
+      renderItem={({ user, options, reason, note }) => (
+        <Card padded={false} className="py-1">
           <Row
             {...ACTION_STYLES.suspend_user}
             label={getUserName(user)}
@@ -45,7 +48,12 @@ export function SuspensionsScreen(): ReactElement {
               />
             ))}
           />
-        </RowGroup>
+          {reason && (
+            <View className="px-4 pb-3">
+              <ReasonPanel reason={reason} note={note} />
+            </View>
+          )}
+        </Card>
       )}
     >
       {sheet && (

@@ -87,7 +87,7 @@ const DRAWINGS = {
   ),
 };
 
-/** Shows how to frame `subject`. Fills a 4:3 parent. */
+/** Shows how to frame `subject`. The 4:3 drawing is centred in its parent. */
 export function CaptureGuide({ subject }: Pick<CaptureStep, 'subject'>): ReactElement {
   return (
     <Svg aria-hidden width="100%" height="100%" viewBox="0 0 320 240">

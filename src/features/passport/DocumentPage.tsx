@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { IdentityDocumentType } from '@/api';
-import { Row, RowGroup } from '@/ui';
+import { Notice, Row, RowGroup } from '@/ui';
 
+import { CaptureGuide } from './CaptureGuide';
 import { Heading, PassportPage } from './PassportPage';
 
 const DOCUMENTS = [
@@ -21,6 +23,9 @@ export function DocumentPage({ onSelect }: DocumentPageProps): ReactElement {
   return (
     <PassportPage>
       <Heading title={t('choice.title')} message={t('choice.message')} />
+      <View className="h-44 overflow-hidden rounded-card bg-brand-navy">
+        <CaptureGuide subject="front" />
+      </View>
       <RowGroup>
         {DOCUMENTS.map(({ type, icon }) => (
           <Row
@@ -32,6 +37,7 @@ export function DocumentPage({ onSelect }: DocumentPageProps): ReactElement {
           />
         ))}
       </RowGroup>
+      <Notice icon="lock-closed-outline" message={t('review.retention')} />
     </PassportPage>
   );
 }

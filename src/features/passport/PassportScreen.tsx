@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback, useGetPassportQuery, type PassportResponse } from '@/api';
-import { ActionBar, Button, Skeleton, SkeletonGroup } from '@/ui';
+import { ActionBar, Button, RowGroupSkeleton, Skeleton, SkeletonGroup } from '@/ui';
 
 import { CaptureFlow } from './CaptureFlow';
 import { getNewChatHref, type ChatIntent } from './hrefs';
@@ -102,7 +102,8 @@ export function PassportScreen({ listingId, intent }: PassportScreenProps): Reac
         <SkeletonGroup className="gap-3">
           <Skeleton shape="card" className="h-40" />
           <Skeleton className="h-6 w-56" />
-          <Skeleton shape="card" className="h-56" />
+          <Skeleton className="h-4 w-4/5" />
+          <RowGroupSkeleton rowCount={4} />
         </SkeletonGroup>
       </QueryFallback>
     </PassportPage>

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage, useGetAccountQuery } from '@/api';
 import { ModerationRow } from '@/features/moderation';
 import { PassportRow } from '@/features/passport';
-import { Notice, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { Notice, RetryNotice, RowGroup, RowGroupSkeleton, Skeleton, SkeletonGroup } from '@/ui';
 
 import { AccountCard } from './AccountCard';
 import { IdentifiersGroup } from './IdentifiersGroup';
 
 /** The parts of the profile that depend on `GET /me`. */
 export function AccountSection(): ReactElement {
-  const { t } = useTranslation(['common', 'profile']);
+  const { t } = useTranslation('profile');
   const getErrorMessage = useErrorMessage();
   const { data: user, error, isFetching, refetch } = useGetAccountQuery();
 
@@ -23,10 +23,10 @@ export function AccountSection(): ReactElement {
         {user.suspendedAt ? (
           <Notice
             tone="warning"
-            title={t('profile:suspension.title')}
-            message={t('profile:suspension.message')}
+            title={t('suspension.title')}
+            message={t('suspension.message')}
             action={{
-              label: t('profile:suspension.action'),
+              label: t('suspension.action'),
               onPress: () => router.navigate('/alerts'),
             }}
           />
@@ -40,13 +40,19 @@ export function AccountSection(): ReactElement {
     );
   }
   if (error && !isFetching) {
-    const retryAction = { label: t('retry'), onPress: refetch };
-    return <Notice tone="warning" message={getErrorMessage(error)} action={retryAction} />;
+    return (
+      <RetryNotice
+        title={t('account.loadFailed')}
+        message={getErrorMessage(error)}
+        onRetry={refetch}
+      />
+    );
   }
   return (
-    <SkeletonGroup className="gap-12">
+    <SkeletonGroup className="gap-3">
       <Skeleton shape="card" className="h-24" />
-      <Skeleton shape="card" className="h-32" />
+      <RowGroupSkeleton rowCount={1} />
+      <RowGroupSkeleton hasTitle rowCount={2} />
     </SkeletonGroup>
   );
 }

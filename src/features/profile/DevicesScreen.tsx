@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestErrorView, useErrorMessage, useListDevicesQuery } from '@/api';
-import { Page, RetryNotice, Row, RowGroup, Skeleton, SkeletonGroup } from '@/ui';
+import { Page, RetryNotice, Row, RowGroup, RowGroupSkeleton, SkeletonGroup } from '@/ui';
 
 import { CurrentDeviceRow, OtherDeviceRow } from './DeviceRows';
 
@@ -16,9 +16,9 @@ export function DevicesScreen(): ReactElement {
   return (
     <Page title={t('devices.title')} parentHref="/profile" onRefresh={refetch}>
       {!data && !error && (
-        <SkeletonGroup className="gap-12 pt-9">
-          <Skeleton shape="card" className="h-[68px]" />
-          <Skeleton shape="card" className="h-40" />
+        <SkeletonGroup className="gap-3">
+          <RowGroupSkeleton hasTitle rowCount={1} />
+          <RowGroupSkeleton hasTitle rowCount={2} />
         </SkeletonGroup>
       )}
       {!data && error && <RequestErrorView error={error} retrying={isFetching} onRetry={refetch} />}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -8,6 +8,8 @@ import { useErrorMessage, useGetAccountQuery } from '@/api';
 import { useUpdateAccount } from '@/features/auth';
 import { ActionBar, Button, Notice, Page, useDiscardGuard, useGoBack, useShowToast } from '@/ui';
 import { FormTextField, optionalText } from '@/ui/form';
+
+import { NamePreview } from './NamePreview';
 
 const schema = z.object({ displayName: optionalText({ maxLength: 50 }) });
 
@@ -24,6 +26,7 @@ export function DisplayNameScreen(): ReactElement {
     resetOptions: { keepDirtyValues: true },
   });
   const { sheet, allowLeave } = useDiscardGuard(formState.isDirty);
+  const typedName = useWatch({ control, name: 'displayName' });
   const saveError = formState.errors.root?.message;
 
   const submitForm = handleSubmit(async ({ displayName }) => {
@@ -51,6 +54,7 @@ export function DisplayNameScreen(): ReactElement {
 
   return (
     <Page title={t('name.title')} parentHref="/profile" footer={footer}>
+      <NamePreview displayName={typedName} />
       {saveError ? <Notice tone="danger" message={saveError} /> : null}
       <FormTextField
         control={control}

@@ -104,7 +104,13 @@ export function ReasonSheet<Reason extends DecisionReason>({
           }))}
         />
       )}
-      <FormTextField multiline control={control} name="note" label={texts.noteLabel} />
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        label={texts.noteLabel}
+        placeholder={t('form.notePlaceholder')}
+      />
     </FormSheet>
   );
 }

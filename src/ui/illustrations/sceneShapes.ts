@@ -101,6 +101,11 @@ export const SCENE_SHAPES = {
     createLine('M98 28h42', 'brandAmber', 22),
     createLine('M138 74v26', 'brandAmber', 10),
   ],
+  moderation: [
+    { d: 'M110 10l42 14v30c0 25-17 42-42 52-25-10-42-27-42-52V24z', fill: 'accentFill' },
+    { d: 'M110 10l42 14v30c0 25-17 42-42 52z', fill: 'brandBlue' },
+    createLine('M92 57l13 13 24-27', 'brandAmber', 8),
+  ],
   offline: [
     { d: 'M78 90a22 22 0 0 1-3-44 33 33 0 0 1 63-6 25 25 0 0 1 4 50z', fill: 'accentFill' },
     createLine('M90 62a6 6 0 0 0 12 0M116 62a6 6 0 0 0 12 0', 'white', 3.5),

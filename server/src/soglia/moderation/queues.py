@@ -9,13 +9,14 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from soglia.accounts.models import User
+from soglia.alerts.decision_codes import ModerationAction
 from soglia.core.database import db
 from soglia.core.pagination import PageQuery, fetch_page
 from soglia.listings.models import IS_HELD, Listing
 from soglia.listings.pricing import needs_price_review
 from soglia.listings.public_responses import build_listing_detail
 from soglia.moderation import options
-from soglia.moderation.models import IS_UNDECIDED, Report
+from soglia.moderation.models import IS_UNDECIDED, AuditEntry, Report
 from soglia.moderation.schemas import (
     CaseUser,
     ListingCase,
@@ -81,11 +82,28 @@ def list_suspensions(moderator_id: UUID, query: PageQuery) -> SuspensionPage:
     statement = select(User).where(User.suspended_at.is_not(None), User.id != moderator_id)
     page = fetch_page(statement, query, [User.suspended_at, User.id], descending=True)
     lift_options = options.build_options(options.SUSPENSION_ACTIONS)
+    decisions = _fetch_latest_suspensions([user.id for user in page.items])
     items = [
-        SuspensionCase(id=user.id, user=CaseUser.model_validate(user), options=lift_options)
+        SuspensionCase(
+            id=user.id,
+            user=CaseUser.model_validate(user),
+            options=lift_options,
+            reason=decisions[user.id].reason if user.id in decisions else None,
+            note=decisions[user.id].note if user.id in decisions else None,
+        )
         for user in page.items
     ]
     return SuspensionPage(items=items, next_cursor=page.next_cursor)
+
+
+def _fetch_latest_suspensions(user_ids: Sequence[UUID]) -> dict[UUID | None, AuditEntry]:
+    statement = (
+        select(AuditEntry)
+        .where(AuditEntry.subject_id.in_(user_ids))
+        .where(AuditEntry.action == ModerationAction.SUSPEND_USER)
+        .order_by(AuditEntry.id)
+    )
+    return {entry.subject_id: entry for entry in db.session.scalars(statement)}
 
 
 def _fetch_queue(statement: Select[RecordT]) -> tuple[Sequence[RecordT], int]:

@@ -101,7 +101,10 @@ class ListingCase(_CaseFields):
 
 
 class SuspensionCase(_CaseFields):
-    pass
+    """`reason` and `note` are those of the decision that suspended `user`."""
+
+    reason: DecisionReason | None
+    note: str | None
 
 
 class SuspensionPage(PageResponse[SuspensionCase]):
