@@ -38,6 +38,13 @@ test('a sale in progress', async ({ page, account, chat, translate, saveScreensh
   await getText('selling:saleLink.title').click();
   await expect(getText('sale:agreedPrice')).toBeVisible();
   await saveScreenshot('sale-timeline');
+  const sheetLabels = { date: 'date.set', confirm: 'steps.preliminary_contract.action' };
+  for (const [name, key] of Object.entries(sheetLabels)) {
+    await getText(`sale:${key}`).first().click();
+    await saveScreenshot(`sale-${name}`);
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
   await getText('sale:items.energy_certificate').evaluate((element) => element.scrollIntoView());
   await saveScreenshot('sale-checklist');
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useServices, type MapSurfaceProps } from '@/platform';
 import { useTheme } from '@/theme';
 import { Button, Icon, Text } from '@/ui';
+import { SceneIllustration } from '@/ui/illustrations';
 
 import { MapAttribution } from './MapAttribution';
 import { getStyleUrl, MAX_ZOOM, MIN_ZOOM } from './mapStyle';
@@ -37,8 +38,12 @@ export function CityMap({
 
   if (hasFailed) {
     return (
-      <View className="flex-1 items-center justify-center gap-1 bg-inset px-4">
-        <Icon name="map-outline" size={28} color="muted" />
+      <View className="flex-1 items-center justify-center gap-2 bg-inset px-4">
+        {isInteractive ? (
+          <SceneIllustration scene="map" />
+        ) : (
+          <Icon name="map-outline" size={28} color="muted" />
+        )}
         <Text variant="label" color="secondary" className="text-center">
           {t('loadFailed')}
         </Text>

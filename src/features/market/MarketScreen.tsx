@@ -1,10 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCurrentCity } from '@/features/searchFilters';
 import { SellerListings } from '@/features/selling';
+import { useTheme } from '@/theme';
 import { SearchField, Text, useSystemBack } from '@/ui';
 
 import { ModeSwitch } from './ModeSwitch';
@@ -19,6 +21,7 @@ const MAX_QUERY_LENGTH = 100;
 
 export function MarketScreen(): ReactElement {
   const { t } = useTranslation('market');
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { mode, view, filters } = useMarketParams();
   const { city } = useCurrentCity();
@@ -47,6 +50,14 @@ export function MarketScreen(): ReactElement {
         style={{ paddingTop: insets.top + 8 }}
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       >
+        {isMapVisible && (
+          // Fades the map's labels, which would show between the controls.
+          <LinearGradient
+            colors={[colors.page, `${colors.page}D9`, `${colors.page}00`]}
+            locations={[0, 0.8, 1]}
+            style={[StyleSheet.absoluteFill, { bottom: -12, pointerEvents: 'none' }]}
+          />
+        )}
         <View className="flex-row items-center gap-2 px-4">
           {isBuying ? (
             <SearchField

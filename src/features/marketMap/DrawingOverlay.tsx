@@ -55,6 +55,7 @@ export function DrawingOverlay({ onStrokeEnd, onCancel }: DrawingOverlayProps): 
     <GestureDetector gesture={drawGesture}>
       <View
         accessible
+        role="img"
         aria-label={t('drawing.canvas')}
         collapsable={false}
         className="absolute inset-0"

@@ -1,4 +1,5 @@
 export { CoverPlaceholder } from './CoverPlaceholder';
 export { HousesIllustration } from './HousesIllustration';
+export { SceneIllustration } from './SceneIllustration';
 export { WelcomeBackdrop } from './WelcomeBackdrop';
 export { Wordmark } from './Wordmark';
