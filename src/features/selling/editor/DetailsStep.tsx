@@ -19,7 +19,7 @@ export function DetailsStep({
   const indexProps = { control, kind: 'rate', unit: t('homeForm:energy.indexUnit') } as const;
   return (
     <>
-      <Card className="gap-2 pb-1">
+      <Card className="gap-3 pb-1">
         <EnergyClassField control={control} name="energyClass" />
         <NumberField
           {...indexProps}

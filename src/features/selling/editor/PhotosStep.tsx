@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { useErrorMessage, type ListingPhoto, type SellerListing } from '@/api';
 import { ListingImage } from '@/features/listings';
-import { Badge, Card, IconDisc, Notice, RetryNotice, Text, Touchable } from '@/ui';
+import { Badge, Card, Notice, RetryNotice, Text, Touchable } from '@/ui';
+import { SceneIllustration } from '@/ui/illustrations';
 
 import { AddPhotoButtons } from './AddPhotoButtons';
 import { FloorPlanRow } from './FloorPlanRow';
@@ -60,7 +61,7 @@ export function PhotosStep({
       <Card className="gap-3">
         {photoCount === 0 ? (
           <View className="min-h-44 items-center justify-center gap-3 rounded-control bg-inset p-4">
-            <IconDisc icon="images" size={64} />
+            <SceneIllustration scene="listing" />
             <Text variant="label" color="secondary" className="text-center">
               {t('photos.missing')}
             </Text>
