@@ -57,6 +57,7 @@ export function Page({
           <PageScrollView
             footerHeight={footer ? footerHeight : 0}
             edgeToEdge={edgeToEdge}
+            hasDivider={Boolean(pinned)}
             onRefresh={onRefresh}
           >
             <View

@@ -11,12 +11,15 @@ const CARET_CLEARANCE = 56;
 interface PageScrollViewProps extends PropsWithChildren {
   footerHeight: number;
   edgeToEdge: boolean;
+  /** Draws a line along the top edge while the content is scrolled. */
+  hasDivider: boolean;
   onRefresh?: () => unknown;
 }
 
 export function PageScrollView({
   footerHeight,
   edgeToEdge,
+  hasDivider,
   onRefresh,
   children,
 }: PageScrollViewProps): ReactElement {
@@ -33,7 +36,9 @@ export function PageScrollView({
         contentContainerStyle={{ flexGrow: 1 }}
         scrollEventThrottle={16}
         onScroll={
-          edgeToEdge ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 8) : undefined
+          edgeToEdge || hasDivider
+            ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 8)
+            : undefined
         }
         refreshControl={refreshControl}
       >
@@ -41,8 +46,11 @@ export function PageScrollView({
         {edgeToEdge && <View className="absolute inset-x-0 -top-[600px] h-[600px] bg-brand-navy" />}
         {children}
       </KeyboardAwareScrollView>
+      {hasDivider && isScrolled && (
+        <View className="absolute inset-x-0 top-0 h-px bg-border-strong" />
+      )}
       {/* Keeps the light status bar legible once the hero has scrolled away. */}
-      {isScrolled && (
+      {edgeToEdge && isScrolled && (
         <View
           className="absolute inset-x-0 top-0 z-10 bg-brand-navy"
           style={{ height: insets.top }}

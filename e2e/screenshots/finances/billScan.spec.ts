@@ -1,4 +1,5 @@
 import { READING_TIMEOUT_MS, renderBillFile } from '../../support/billFiles';
+import { denyCamera } from '../../support/camera';
 import { chooseFile } from '../../support/fileDialog';
 import { test } from '../../support/fixtures';
 import { createHome } from '../../support/homes';
@@ -36,6 +37,17 @@ test('scanning a photo', async ({ page, account, translate, saveScreenshot }) =>
 
   await page.getByText(translate('billScan:confirm.photoPrivacy')).scrollIntoViewIfNeeded();
   await saveScreenshot('billScan-05-confirmation-end');
+});
+
+test('camera permission denied', async ({ page, account, translate, saveScreenshot }) => {
+  const getButton = (key: string) => page.getByRole('button', { name: translate(key) });
+  const { id } = await createHome(account);
+  await page.goto(`/homes/${id}/bills`);
+  await denyCamera(page);
+  await getButton('billScan:scan').click();
+  await getButton('billScan:picker.camera').click();
+  await getButton('common:openSettings').waitFor();
+  await saveScreenshot('billScan-09-denied');
 });
 
 test('scanning incomplete PDFs', async ({ page, account, translate, saveScreenshot }) => {

@@ -34,6 +34,7 @@ test('simulator and affordability', async ({ page, account, translate, saveScree
   await saveScreenshot('affordability');
   await scrollToText('affordability:limitTitle.income');
   await saveScreenshot('affordability-limit');
+  await page.getByRole('button', { name: translate('affordability:assumptions.title') }).click();
   await scrollToText('affordability:assumptions.title');
   await saveScreenshot('affordability-assumptions');
 });

@@ -42,7 +42,8 @@ test('form, overview, sheets and schedule', async ({
   await page.getByLabel(translate('mortgage:overview.progress')).scrollIntoViewIfNeeded();
   await saveScreenshot('mortgage-overview');
 
-  await pressButton('mortgage:schedule.title');
+  await pressButton('mortgage:remove.action');
+  await saveScreenshot('mortgage-remove');
 });
 
 test('equity card', async ({ page, account, translate, saveScreenshot }) => {

@@ -62,6 +62,8 @@ test('running costs, statement and entries', async ({
   await expect(getButton('statement:title')).toBeVisible();
   await scrollToTop(page.getByRole('heading', { name: translate('statement:card.title') }));
   await saveScreenshot('statement-running-costs');
+  await getButton('statement:yearPicker.label', { year: '' }).click();
+  await saveScreenshot('statement-year-sheet');
 
   await page.goto(`/homes/${home.id}/statement?year=2026`);
   await expect(getButton('statement:export.action', { year: 2026 })).toBeVisible();
@@ -76,6 +78,8 @@ test('running costs, statement and entries', async ({
   await getButton('statement:categories.rent').click();
   await getButton('statement:delete.action').scrollIntoViewIfNeeded();
   await saveScreenshot('statement-entry-edit');
+  await getButton('statement:delete.action').click();
+  await saveScreenshot('statement-entry-delete');
 });
 
 test('an invalid entry', async ({ page, account, translate, saveScreenshot }) => {

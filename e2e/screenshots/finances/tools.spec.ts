@@ -43,4 +43,18 @@ test('coming soon', async ({ page, account, translate, saveScreenshot }) => {
 
   await tile.click();
   await expect(page.getByRole('button', { name: translate('tools:field.lift') })).toBeVisible();
+  await saveScreenshot('coming-soon-missing-value');
+
+  await page.goto('/tools/coming-soon?serviceId=cleaning');
+  await expect(page.getByText(translate('tools:field.bathrooms'))).toBeVisible();
+  await saveScreenshot('coming-soon-cleaning');
+});
+
+test('choosing the home of a tool', async ({ page, account, translate, saveScreenshot }) => {
+  await createHome(account);
+  await createHome(account, { address: 'Via delle Sette Chiese 58' });
+  await page.goto('/tools');
+  await page.getByRole('button', { name: translate('tools:items.statement.title') }).click();
+  await expect(page.getByRole('button', { name: /Sette Chiese/ })).toBeVisible();
+  await saveScreenshot('tools-choose-home');
 });

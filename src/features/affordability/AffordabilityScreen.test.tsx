@@ -43,11 +43,20 @@ test('shows no budget until income and savings are entered', async () => {
   expect(screen.getByRole('button', { name: 'See homes in budget' })).toBeDisabled();
 });
 
+test('summarises the assumptions while their fields are collapsed', async () => {
+  await openCalculator();
+
+  expect(screen.getByRole('button', { name: /Our assumptions/ })).toHaveTextContent(
+    /3% over 25 years\s+Payment cap 33% · loan cap 80%/,
+  );
+});
+
 test('names the limit, which follows the assumptions', async () => {
   await openCalculator();
   await fillFields(FIELDS);
   expect(getResultCard().getByText('Your limit is the down payment')).toBeOnTheScreen();
 
+  await pressButton(/Our assumptions/);
   await fillFields({ 'Payment cap': '20' });
 
   expect(getResultCard().getByText('Your limit is your income')).toBeOnTheScreen();

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { Controller, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/features/calculators';
-import { Card, RowGroup, SectionHeading, SwitchRow } from '@/ui';
+import { formatRate } from '@/features/mortgage';
+import { useFormatter } from '@/format';
+import { Card, Icon, Row, RowGroup, SectionHeading, SwitchRow } from '@/ui';
 import { NumberField } from '@/ui/form';
 
 import type { BuyerFinances } from './budget';
-import type { FinancesValues } from './schemas';
+import { assumptionsSchema, type FinancesValues } from './schemas';
 
 interface FieldsProps {
   control: Control<FinancesValues, unknown, BuyerFinances>;
@@ -64,8 +66,35 @@ export function BuyerFields({
   );
 }
 
+/** Starts as a summary row, which keeps the results near the buyer's own fields. */
 export function AssumptionFields({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation('affordability');
+  const formatter = useFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { data: assumptions } = assumptionsSchema.safeParse(useWatch({ control }));
+
+  if (!assumptions && !isExpanded) setIsExpanded(true);
+  if (assumptions && !isExpanded) {
+    const loanText = t('assumptions.loan', {
+      rate: formatRate(assumptions.annualRatePct, formatter),
+      count: assumptions.termYears,
+    });
+    const capsText = t('assumptions.caps', {
+      paymentToIncome: formatRate(assumptions.paymentToIncomePct, formatter),
+      loanToValue: formatRate(assumptions.loanToValuePct, formatter),
+    });
+    return (
+      <RowGroup>
+        <Row
+          icon="options"
+          label={t('assumptions.title')}
+          detail={`${loanText}\n${capsText}`}
+          trailing={<Icon name="chevron-down" size={18} color="muted" />}
+          onPress={() => setIsExpanded(true)}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <Card className="gap-2">
       <SectionHeading title={t('assumptions.title')} subtitle={t('assumptions.subtitle')} />

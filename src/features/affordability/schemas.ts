@@ -12,15 +12,18 @@ const DEFAULT_LOAN_TO_VALUE_PCT = 80;
 const MONTHLY_AMOUNT_RULES = { kind: 'amount', max: 100_000 } as const;
 const ratioSchema = requiredNumber({ kind: 'rate', min: 1, max: 100 });
 
-export const financesSchema = z.object({
-  netIncome: requiredNumber(MONTHLY_AMOUNT_RULES),
-  otherDebts: optionalNumber(MONTHLY_AMOUNT_RULES).transform((amount) => amount ?? 0),
-  savings: requiredNumber({ kind: 'amount', max: 20_000_000 }),
-  isFirstHome: z.boolean(),
+export const assumptionsSchema = z.object({
   annualRatePct: rateSchema,
   termYears: termYearsSchema,
   paymentToIncomePct: ratioSchema,
   loanToValuePct: ratioSchema,
+});
+
+export const financesSchema = assumptionsSchema.extend({
+  netIncome: requiredNumber(MONTHLY_AMOUNT_RULES),
+  otherDebts: optionalNumber(MONTHLY_AMOUNT_RULES).transform((amount) => amount ?? 0),
+  savings: requiredNumber({ kind: 'amount', max: 20_000_000 }),
+  isFirstHome: z.boolean(),
 });
 
 export type FinancesValues = z.input<typeof financesSchema>;

@@ -26,13 +26,16 @@ export function SourceNote({
   const { t } = useTranslation('billScan');
   if (!source) {
     return isEmpty ? (
-      <Notice className="mb-8" tone="warning" message={t(`unread.${name}`)} />
+      <Notice className="-mt-2 mb-6" tone="warning" message={t(`unread.${name}`)} />
     ) : null;
   }
 
   const { box, pageNumber, text } = source;
   return (
-    <View accessible className="mb-8 overflow-hidden rounded-control border border-border bg-inset">
+    <View
+      accessible
+      className="-mt-2 mb-6 overflow-hidden rounded-control border border-border bg-inset"
+    >
       {photoUri ? <PhotoCrop uri={photoUri} box={box} label={t(`crop.${name}`)} /> : null}
       <View className="flex-row items-center gap-2 px-3 py-2">
         <Icon name="scan-outline" size={15} color="accent" />

@@ -29,7 +29,7 @@ export function CategoryScreen({ home, renderFooter }: CategoryScreenProps): Rea
   );
   if (!category) return <Redirect href={getUtilitiesHref(home.id)} />;
 
-  const { icon, color } = CATEGORY_STYLES[category];
+  const { color } = CATEGORY_STYLES[category];
   const pageProps = {
     title: t(`categories.${category}`),
     subtitle: home.address,
@@ -48,7 +48,7 @@ export function CategoryScreen({ home, renderFooter }: CategoryScreenProps): Rea
     return (
       <Page {...pageProps} onRefresh={query.refetch}>
         <BillsNotices query={query} />
-        <EmptyView icon={icon} title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+        <EmptyView scene="bills" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
       </Page>
     );
   }

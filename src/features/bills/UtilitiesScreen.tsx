@@ -62,7 +62,7 @@ function UtilitiesOverview({ homeId, bills }: { homeId: string; bills: Bill[] })
       ) : (
         <Card>
           <EmptyView
-            icon="receipt-outline"
+            scene="bills"
             title={t('centre.emptyTitle')}
             message={t('centre.emptyMessage')}
           />

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useListingText } from '@/features/listings';
 import { Notice, Page } from '@/ui';
@@ -26,7 +27,13 @@ export function CalculatorPage({
   const subtitle = listing ? `${getTitle(listing)} · ${listing.zoneName}` : home?.address;
 
   return (
-    <Page title={title} subtitle={subtitle} parentHref="/tools" pinned={result} footer={footer}>
+    <Page
+      title={title}
+      subtitle={subtitle}
+      parentHref="/tools"
+      pinned={<View className="pb-1">{result}</View>}
+      footer={footer}
+    >
       {isMissing && <Notice tone="warning" message={t('prefillMissing')} />}
       {children}
     </Page>

@@ -54,7 +54,7 @@ export function EntriesScreen({ home }: { home: Home }): ReactElement {
         <SyncNotice />
         {query.isComplete ? (
           <EmptyView
-            icon="swap-vertical"
+            scene="transfers"
             title={t('entries.emptyTitle')}
             message={t('entries.emptyMessage')}
           />

@@ -20,7 +20,7 @@ import {
 } from '@/ui';
 import { ChoiceField, DateField, FormTextField, NumberField } from '@/ui/form';
 
-import { ENTRY_CATEGORIES } from './categories';
+import { ENTRY_CATEGORIES, ENTRY_CATEGORY_STYLES } from './categories';
 import type { Entry, EntryFields } from './collection';
 import { DeleteEntryButton } from './DeleteEntryButton';
 import { getEntriesHref } from './hrefs';
@@ -86,12 +86,16 @@ export function EntryForm({ home, entry }: { home: Home; entry?: Entry }): React
         </ActionBar>
       }
     >
-      <Card className="pb-1">
+      <Card className="gap-2 pb-1">
         <ChoiceField
           control={control}
           name="category"
           label={t('form.category')}
-          options={ENTRY_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }))}
+          options={ENTRY_CATEGORIES.map((value) => ({
+            value,
+            label: t(`categories.${value}`),
+            icon: ENTRY_CATEGORY_STYLES[value].icon,
+          }))}
         />
         <NumberField
           control={control}
@@ -108,7 +112,7 @@ export function EntryForm({ home, entry }: { home: Home; entry?: Entry }): React
           returnKeyType="done"
         />
       </Card>
-      <Card className="pb-3">
+      <Card className="gap-2 pb-3">
         <ChoiceField
           control={control}
           name="recurrence"

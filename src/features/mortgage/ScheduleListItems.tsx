@@ -23,6 +23,9 @@ function PaymentFigures({
     <View className="gap-0.5">
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">{children}</View>
+        <Text variant="footnote" color="secondary">
+          {t(row.kind === 'instalment' ? 'schedule.instalmentAmount' : 'schedule.totalAmount')}
+        </Text>
         <Text variant="callout" weight="semibold">
           {formatEuros(row.amount, options)}
         </Text>

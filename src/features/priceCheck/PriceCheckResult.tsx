@@ -56,7 +56,7 @@ export function PriceCheckResult({
       {noEstimateReason && (
         <Card>
           <EmptyView
-            icon="map-outline"
+            scene="map"
             title={t(`noEstimate.${noEstimateReason}.title`)}
             message={t(`noEstimate.${noEstimateReason}.message`)}
           />

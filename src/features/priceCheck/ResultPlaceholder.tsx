@@ -17,14 +17,7 @@ export function ResultPlaceholder({ error, ...retryProps }: ResultPlaceholderPro
   const isOnline = useIsOnline();
 
   if (!isOnline) {
-    return (
-      <EmptyView
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={t('offline.title')}
-        message={t('offline.message')}
-      />
-    );
+    return <EmptyView scene="offline" title={t('offline.title')} message={t('offline.message')} />;
   }
   if (error) return <RequestErrorView title={t('loadFailed')} error={error} {...retryProps} />;
   return (

@@ -43,7 +43,7 @@ function PriceScale({ verdict }: { verdict: PriceVerdict }): ReactElement {
         {bands.map(({ level }) => (
           <View
             key={level}
-            className={`h-3 flex-1 rounded-full ${level === verdict.level ? '' : 'opacity-35'}`}
+            className={`h-3 flex-1 rounded-full ${level === verdict.level ? '' : 'opacity-50'}`}
             style={{ backgroundColor: colors[LEVEL_STYLES[level].fill] }}
           />
         ))}

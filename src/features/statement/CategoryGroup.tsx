@@ -1,9 +1,11 @@
 import orderBy from 'lodash/orderBy';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AmountRow } from '@/features/bills';
 import { useFormatter } from '@/format';
 import { RowGroup } from '@/ui';
+import { ProportionBar } from '@/ui/charts';
 
 import { getCategoryName, isIncomeCategory, STATEMENT_CATEGORY_STYLES } from './categories';
 import type { CategoryTotal } from './summary';
@@ -23,9 +25,22 @@ export function CategoryGroup({
   const { formatPercent } = useFormatter();
   if (totalCents === null) return null;
 
+  const sortedTotals = orderBy(totals, 'cents', 'desc');
   return (
     <RowGroup title={title}>
-      {orderBy(totals, 'cents', 'desc').map(({ category, cents }) => (
+      {totals.length > 1 && (
+        <View className="p-4">
+          <ProportionBar
+            hasLegend={false}
+            segments={sortedTotals.map(({ category, cents }) => ({
+              label: getCategoryName(category),
+              value: cents,
+              color: STATEMENT_CATEGORY_STYLES[category].color,
+            }))}
+          />
+        </View>
+      )}
+      {sortedTotals.map(({ category, cents }) => (
         <AmountRow
           key={category}
           categoryStyle={STATEMENT_CATEGORY_STYLES[category]}

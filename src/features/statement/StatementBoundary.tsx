@@ -42,7 +42,7 @@ export function StatementBoundary({
     />
   ) : (
     <EmptyView
-      icon="stats-chart"
+      scene="statement"
       title={t('empty.title')}
       message={t('empty.message')}
       className="pb-4"

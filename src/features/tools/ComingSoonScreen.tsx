@@ -8,9 +8,8 @@ import { MISSING_VALUE } from '@/format';
 import {
   Badge,
   Button,
+  Card,
   Chip,
-  GradientPanel,
-  IconDisc,
   Notice,
   Page,
   Row,
@@ -20,6 +19,7 @@ import {
   SkeletonGroup,
   Text,
 } from '@/ui';
+import { SceneIllustration } from '@/ui/illustrations';
 
 import { UPCOMING_SERVICES, type UpcomingService } from './upcomingServices';
 import { usePrefillFields } from './usePrefillFields';
@@ -69,6 +69,11 @@ function PrefillPreview({ service, homeId }: ServiceProps): ReactElement {
   if (!home) {
     return (
       <>
+        <SectionHeading
+          title={t('comingSoon.noHomeTitle')}
+          subtitle={t('comingSoon.noHomeSubtitle')}
+          className="mt-2"
+        />
         <RowGroup>
           {service.fieldNames.map((name) => (
             <Row key={name} label={t(`field.${name}`)} value={MISSING_VALUE} />
@@ -85,6 +90,11 @@ function PrefillPreview({ service, homeId }: ServiceProps): ReactElement {
   }
   return (
     <>
+      <SectionHeading
+        title={t('comingSoon.prefillTitle')}
+        subtitle={t('comingSoon.prefillSubtitle')}
+        className="mt-2"
+      />
       {homes.length > 1 && (
         <View role="radiogroup" aria-label={t('chooseHome')} className="flex-row flex-wrap gap-2">
           {homes.map(({ id, address }) => (
@@ -107,20 +117,15 @@ export function ComingSoon({ service, homeId }: ServiceProps): ReactElement {
   const { t } = useTranslation('tools');
   return (
     <Page title={t(`services.${service.id}.title`)} parentHref="/tools">
-      <GradientPanel className="gap-3 rounded-card p-5">
-        <View className="flex-row items-start justify-between">
-          <IconDisc icon={service.icon} size={52} />
+      <Card className="items-center gap-3 py-6">
+        <SceneIllustration scene={service.scene} />
+        <View>
           <Badge tone="warning" icon="time" label={t('comingSoon.title')} />
         </View>
-        <Text variant="title" color="white">
+        <Text variant="heading" className="text-center">
           {t(`services.${service.id}.description`)}
         </Text>
-      </GradientPanel>
-      <SectionHeading
-        title={t('comingSoon.prefillTitle')}
-        subtitle={t('comingSoon.prefillSubtitle')}
-        className="mt-2"
-      />
+      </Card>
       <PrefillPreview service={service} homeId={homeId} />
       <Notice icon="lock-closed-outline" message={t('comingSoon.note')} />
     </Page>

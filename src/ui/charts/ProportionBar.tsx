@@ -9,10 +9,12 @@ const MIN_SEGMENT_WIDTH = 4;
 interface ProportionBarProps {
   /** Segments whose `value` is not positive are omitted. */
   segments: readonly { label: string; value: number; color: string }[];
+  /** Pass false if the rows beside the bar repeat its colours. */
+  hasLegend?: boolean;
 }
 
-/** Parts of a whole, with a legend. Screen readers skip it, so list the values beside it. */
-export function ProportionBar({ segments }: ProportionBarProps): ReactElement {
+/** Parts of a whole. Screen readers skip it, so list the values beside it. */
+export function ProportionBar({ segments, hasLegend = true }: ProportionBarProps): ReactElement {
   const visibleSegments = segments.filter(({ value }) => value > 0);
   const total = sumBy(visibleSegments, 'value');
   return (
@@ -25,7 +27,7 @@ export function ProportionBar({ segments }: ProportionBarProps): ReactElement {
           />
         ))}
       </View>
-      <ChartLegend series={visibleSegments} />
+      {hasLegend && <ChartLegend series={visibleSegments} />}
     </View>
   );
 }

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { Chip } from '../Chip';
 import { FieldFrame } from '../FieldFrame';
+import type { IconName } from '../Icon';
 import type { FieldProps } from './fieldProps';
 import { memoizeField } from './memoizeField';
 
 interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
-  options: readonly { value: string | number | boolean | null; label: string }[];
+  options: readonly { value: string | number | boolean | null; label: string; icon?: IconName }[];
   /** Whether pressing the selected option sets the value to null. */
   clearable?: boolean;
 }
@@ -32,6 +33,7 @@ export const ChoiceField = memoizeField(function ChoiceField<Values extends Fiel
             <Chip
               key={String(option.value)}
               role="radio"
+              icon={option.icon}
               label={option.label}
               selected={isSelected}
               onPress={() => field.onChange(isSelected && clearable ? null : option.value)}

@@ -61,7 +61,7 @@ export const DateField = memoizeField(function DateField<Values extends FieldVal
 
   function renderValue(onPress?: () => void): ReactElement {
     const content = (
-      <View className="min-h-[50px] flex-row items-center gap-2 py-3 pl-3.5 pr-1">
+      <View className="min-h-[50px] flex-row items-center gap-1.5 py-3 pl-3 pr-0.5">
         <Icon name="calendar-outline" size={18} color="muted" />
         <Text color={value ? 'foreground' : 'muted'} className="flex-1">
           {valueText}

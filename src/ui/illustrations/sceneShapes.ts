@@ -106,6 +106,32 @@ export const SCENE_SHAPES = {
     { d: 'M110 10l42 14v30c0 25-17 42-42 52z', fill: 'brandBlue' },
     createLine('M92 57l13 13 24-27', 'brandAmber', 8),
   ],
+  statement: [
+    createLine('M78 104V78M100 104V62M122 104V70M144 104V46', 'accentFill', 13),
+    createLine('M74 56l26-20 22 10 26-26', 'brandAmber'),
+    createCircle(148, 20, 7, 'brandAmber'),
+  ],
+  transfers: [
+    createCircle(110, 60, 27, 'brandAmber'),
+    createLine('M120 50a14 14 0 1 0 0 20M94 56h18M94 64h15', 'brandNavy', 3.5),
+    createLine('M69 50a42 42 0 0 1 77-13m2-14-1 15-15-2', 'accentFill', 6),
+    createLine('M151 70a42 42 0 0 1-77 13m-2 14 1-15 15 2', 'accentFill', 6),
+  ],
+  moving: [
+    { d: 'M54 98V44a6 6 0 0 1 6-6h62a6 6 0 0 1 6 6v54z', fill: 'accentFill' },
+    { d: 'M131 98V56h19l16 20v22z', fill: 'brandAmber' },
+    { d: 'M137 76V62h10l11 14z', fill: 'white' },
+    createLine('M80 80V66a11 11 0 0 1 22 0v14', 'white', 5),
+    ...[76, 146].flatMap((x) => [
+      createCircle(x, 98, 11, 'outline'),
+      createCircle(x, 98, 4, 'white'),
+    ]),
+  ],
+  cleaning: [
+    ...HOUSE,
+    { d: 'M152 18q3 17 20 20-17 3-20 20-3-17-20-20 17-3 20-20z', fill: 'brandAmber' },
+    { d: 'M62 16q2 9 11 11-9 2-11 11-2-9-11-11 9-2 11-11z', fill: 'brandAmber' },
+  ],
   offline: [
     { d: 'M78 90a22 22 0 0 1-3-44 33 33 0 0 1 63-6 25 25 0 0 1 4 50z', fill: 'accentFill' },
     createLine('M90 62a6 6 0 0 0 12 0M116 62a6 6 0 0 0 12 0', 'white', 3.5),

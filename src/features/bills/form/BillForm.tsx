@@ -134,7 +134,7 @@ export function BillForm({
       }
     >
       {header}
-      <Card padded={false} className="px-4 pt-4">
+      <Card padded={false} className="gap-2 px-4 pt-4">
         <CategoryField form={form} />
         {renderFieldNote?.('category', isEmptyByField.category)}
         <NumberField

@@ -52,7 +52,7 @@ export function EditBillScreen({ home }: { home: Home }): ReactElement {
 
   if (bill) return <BillEditor key={bill.id} home={home} bill={bill} />;
   return (
-    <Page parentHref={parentHref}>
+    <Page title={t('edit.title')} subtitle={home.address} parentHref={parentHref}>
       {query.isComplete && !query.isFetching ? (
         <EmptyView
           icon="receipt-outline"
