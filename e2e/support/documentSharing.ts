@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createAccount, storeSession, type Account } from './accounts';
 import { openChat } from './chats';
-import { test as baseTest } from './fixtures';
+import { expect, test as baseTest } from './fixtures';
 import { createPublishedListing } from './listings';
 import { verifyAccount } from './passport';
 
@@ -28,10 +28,8 @@ export const test = baseTest.extend<{ chat: ChatFixture }>({
 });
 
 /** Opens the thread in the buyer's browser, and waits until the app has registered a public key. */
-export async function openBuyerApp({ buyerPage, threadId }: ChatFixture) {
-  const registration = buyerPage.waitForResponse(
-    (response) => response.url().endsWith('/vault/keys') && response.request().method() === 'POST',
-  );
+export async function openBuyerApp({ buyer, buyerPage, threadId }: ChatFixture) {
   await buyerPage.goto(`/chats/${threadId}`);
-  await registration;
+  await buyerPage.getByRole('textbox').waitFor();
+  await expect.poll(async () => (await buyer.callApi('GET', '/vault/keys')).publicKey).toBeTruthy();
 }
