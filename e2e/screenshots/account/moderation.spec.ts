@@ -4,7 +4,12 @@ import { createAccount, type Account } from '../../support/accounts';
 import { openChat, sendChatMessage } from '../../support/chats';
 import { expect, test } from '../../support/fixtures';
 import { createPublishedListing } from '../../support/listings';
-import { makeModerator, submitPassport, verifyAccount } from '../../support/passport';
+import {
+  drawPassportImages,
+  makeModerator,
+  submitPassport,
+  verifyAccount,
+} from '../../support/passport';
 
 async function createNamedAccount(displayName: string) {
   const account = await createAccount();
@@ -24,7 +29,7 @@ function getButton(page: Page, name: string) {
 test('a passport and a held listing', async ({ page, account, translate, saveScreenshot }) => {
   const seller = await createNamedAccount('Giulia Ferri');
   await makeModerator(account);
-  await submitPassport(seller);
+  await submitPassport(seller, await drawPassportImages(page.context().browser()!));
   await createPublishedListing(seller, { zonePriceRatio: 0.5, hasPhotos: true });
   await page.goto('/moderation');
   const caseRow = page.getByRole('button', { name: 'Giulia Ferri' }).last();

@@ -3,7 +3,6 @@ import { router, useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { toApiError, type ApiError } from '@/api';
@@ -103,11 +102,7 @@ export function IdentifierScreen({
         submitBehavior="submit"
         onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
       />
-      {purpose === 'signIn' && (
-        <View className="mt-auto pt-3">
-          <LegalLinks prefix={t('identifier.consent')} color="muted" />
-        </View>
-      )}
+      {purpose === 'signIn' && <LegalLinks prefix={t('identifier.consent')} color="muted" />}
     </Page>
   );
 }

@@ -99,7 +99,7 @@ export function InboxRow({ chat }: { chat: ChatResponse }): ReactElement {
             {isToday ? formatTime(lastActivityAt) : formatDay(lastActivityAt)}
           </Text>
         </View>
-        <Text variant="caption" color="muted" numberOfLines={1} className="mb-0.5">
+        <Text variant="caption" color="muted" numberOfLines={2} className="mb-0.5">
           {describeListing(chat)}
         </Text>
         <Preview chat={chat} />

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import intersection from 'lodash/intersection';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,11 +14,16 @@ import { PagedListPage } from './PagedListPage';
 import { ReasonPanel } from './ReasonPanel';
 import { useUserName } from './useUserName';
 
+/** In display order; the log has them in the order of their downloads. */
+const IMAGE_KINDS = ['front', 'back', 'selfie'] as const;
+
 function AuditCard({ entry }: { entry: AuditGroup }): ReactElement {
   const { t } = useTranslation('moderation');
   const { formatInstant } = useFormatter();
   const getUserName = useUserName();
-  const imageLabel = entry.imageKinds.map((kind) => t(`passport.images.${kind}`)).join(', ');
+  const imageLabel = intersection(IMAGE_KINDS, entry.imageKinds)
+    .map((kind) => t(`passport.images.${kind}`))
+    .join(', ');
   return (
     <Card accessible className="gap-3">
       <View className="flex-row items-center gap-3">
