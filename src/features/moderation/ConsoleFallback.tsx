@@ -8,7 +8,7 @@ import { EmptyView, RowGroupSkeleton, SkeletonGroup } from '@/ui';
 export function ConsoleFallback({ query }: { query: QueryStatus }): ReactElement {
   const { t } = useTranslation('moderation');
   if (query.error && toApiError(query.error).status === 403) {
-    return <EmptyView icon="lock-closed-outline" {...t('forbidden', { returnObjects: true })} />;
+    return <EmptyView scene="moderation" {...t('forbidden', { returnObjects: true })} />;
   }
   return (
     <QueryFallback query={query} errorTitle={t('loadFailed')}>
