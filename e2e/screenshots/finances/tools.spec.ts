@@ -46,7 +46,9 @@ test('coming soon', async ({ page, account, translate, saveScreenshot }) => {
   await saveScreenshot('coming-soon-missing-value');
 
   await page.goto('/tools/coming-soon?serviceId=cleaning');
-  await expect(page.getByText(translate('tools:field.bathrooms'))).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: translate('tools:field.bathrooms') }),
+  ).toBeVisible();
   await saveScreenshot('coming-soon-cleaning');
 });
 

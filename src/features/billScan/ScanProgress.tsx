@@ -26,7 +26,12 @@ export function ScanProgress({ job, photoUri }: ScanProgressProps): ReactElement
     >
       <View className="h-36 w-28 items-center justify-center overflow-hidden rounded-control bg-white/15">
         {photoUri ? (
-          <Image source={{ uri: photoUri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+          <Image
+            source={{ uri: photoUri }}
+            accessibilityLabel={t('progress.photo')}
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           <Icon name="document-text-outline" size={56} color="white" />
         )}
