@@ -14,7 +14,7 @@ export interface RouteEntry {
   loads?: 'startupData' | 'screenData';
   /** Adds the state of a new account; a `[homeId]` route gets a home without records. */
   hasEmptyState?: boolean;
-  /** Delays the screenshot of the filled state until the browser's PDF viewer has started. */
+  /** Delays the filled and offline screenshots until the browser's PDF viewer has started. */
   showsPdf?: boolean;
   isSignedOut?: boolean;
   /** The route only redirects once it has loaded. */

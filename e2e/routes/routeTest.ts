@@ -58,7 +58,7 @@ export const test = baseTest.extend<Fixtures>({
         const stateFaults = await listStateFaults(route, state, href);
         reportFaults(name, [...stateFaults, ...(await listScreenFaults(page))]);
         if (!isScreenshotProject(testInfo)) continue;
-        if (route.showsPdf && state === 'filled') await waitForPdfViewer(page);
+        if (route.showsPdf && ['filled', 'offline'].includes(state)) await waitForPdfViewer(page);
         await page.screenshot({ path: getScreenshotPath(testInfo, name) });
         if (state !== 'filled') continue;
         const path = getScreenshotPath(testInfo, `${name}-tall`);

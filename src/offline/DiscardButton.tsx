@@ -29,6 +29,7 @@ export function DiscardButton({ dependentCount, onDiscard }: DiscardButtonProps)
       />
       <ConfirmSheet
         destructive
+        icon="trash-outline"
         visible={isConfirming}
         title={t('discard.title')}
         message={t('discard.message')}

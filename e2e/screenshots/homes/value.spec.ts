@@ -36,7 +36,8 @@ test('few details', async ({ page, account, saveScreenshot }) => {
 test('outside coverage', async ({ page, account, translate, saveScreenshot }) => {
   const home = await createHome(account, { address: 'Via Toledo 12, Napoli' });
   await page.goto(`/homes/${home.id}?section=value`);
-  await expect(page.getByText(translate('value:unavailable.outside_coverage.title'))).toBeVisible();
+  const title = translate('value:unavailable.outside_coverage.title');
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await saveScreenshot('value-outside-coverage');
 });
 

@@ -9,11 +9,14 @@ import type { PickedAddress } from './pickedAddress';
 export function ZoneLine({ address }: { address: PickedAddress }): ReactElement | null {
   const { formatEurosPerSquareMetre } = useFormatter();
   const { zoneName, city, localCityName = city, medianEurM2 = null } = address;
-  const locality = [zoneName, localCityName].filter(Boolean).join(', ');
-  if (!locality) return null;
+  // A pin far from any address is named after its zone, which the line above already shows.
+  const names = [zoneName, localCityName].filter((name) => name && name !== address.address);
+  const price = zoneName && formatEurosPerSquareMetre(medianEurM2);
+  const line = [names.join(', '), price].filter(Boolean).join(' · ');
+  if (!line) return null;
   return (
     <Text variant="footnote" color="secondary">
-      {zoneName ? `${locality} · ${formatEurosPerSquareMetre(medianEurM2)}` : locality}
+      {line}
     </Text>
   );
 }

@@ -7,7 +7,7 @@ import { api, useAcknowledgeAiJobMutation, useErrorMessage } from '@/api';
 import { PAID_ACTION_ICONS } from '@/features/coins';
 import { useIsOnline } from '@/offline';
 import { useTheme } from '@/theme';
-import { Card, IconButton, Row, useShowToast } from '@/ui';
+import { IconButton, Row, RowGroup, useShowToast } from '@/ui';
 
 import { getDisplayStatus, getJobHref, isJobFinished, type Job } from './job';
 
@@ -28,29 +28,27 @@ function DismissButton({ jobId }: { jobId: string }): ReactElement {
   return <IconButton icon="close" label={t('dismiss')} onPress={dismissJob} className="mr-1" />;
 }
 
-function JobCard({ job, address }: { job: Job; address: string }): ReactElement {
+function JobRow({ job, address }: { job: Job; address: string }): ReactElement {
   const { t } = useTranslation('jobs');
   const { colors } = useTheme();
   const status = getDisplayStatus(job);
 
   return (
-    <Card padded={false}>
-      <View className="flex-row items-center overflow-hidden rounded-card py-1">
-        <View className="flex-1">
-          <Row
-            icon={PAID_ACTION_ICONS[job.kind]}
-            tone={STATUS_TONES[status]}
-            label={t(`kind.${job.kind}.${status}`)}
-            detail={status === 'failed' ? t('notCharged') : address}
-            trailing={
-              status === 'running' && <ActivityIndicator aria-hidden color={colors.accentGraphic} />
-            }
-            onPress={() => router.navigate(getJobHref(job))}
-          />
-        </View>
-        {status !== 'running' && <DismissButton jobId={job.id} />}
+    <View className="flex-row items-center">
+      <View className="flex-1">
+        <Row
+          icon={PAID_ACTION_ICONS[job.kind]}
+          tone={STATUS_TONES[status]}
+          label={t(`kind.${job.kind}.${status}`)}
+          detail={status === 'failed' ? t('notCharged') : address}
+          trailing={
+            status === 'running' && <ActivityIndicator aria-hidden color={colors.accentGraphic} />
+          }
+          onPress={() => router.navigate(getJobHref(job))}
+        />
       </View>
-    </Card>
+      {status !== 'running' && <DismissButton jobId={job.id} />}
+    </View>
   );
 }
 
@@ -58,8 +56,8 @@ interface JobCardsProps {
   homes: readonly { id: string; address: string }[];
 }
 
-/** A card for each job that is running, or whose outcome the user has not seen. */
-export function JobCards({ homes }: JobCardsProps): ReactElement {
+/** A row for each job that is running, or whose outcome the user has not seen. */
+export function JobCards({ homes }: JobCardsProps): ReactElement | null {
   const isOnline = useIsOnline();
   const jobs = api.endpoints.listAiJobs.useQueryState({}).data?.items ?? [];
   const shouldPoll = isOnline && !jobs.every(isJobFinished);
@@ -68,12 +66,9 @@ export function JobCards({ homes }: JobCardsProps): ReactElement {
     { pollingInterval: shouldPoll ? POLLING_INTERVAL_MS : 0 },
   );
 
-  return (
-    <>
-      {jobs.map((job) => {
-        const home = homes.find(({ id }) => id === job.homeId);
-        return home && <JobCard key={job.id} job={job} address={home.address} />;
-      })}
-    </>
-  );
+  const rows = jobs.flatMap((job) => {
+    const home = homes.find(({ id }) => id === job.homeId);
+    return home ? <JobRow key={job.id} job={job} address={home.address} /> : [];
+  });
+  return rows.length > 0 ? <RowGroup>{rows}</RowGroup> : null;
 }

@@ -6,11 +6,11 @@ import { Card, EmptyView, Text } from '@/ui';
 
 import type { LocalHome } from './localHome';
 
-const STATE_ICONS = {
-  unsynced: 'cloud-upload-outline',
-  unlocated: 'location-outline',
-  outside_coverage: 'map-outline',
-  zone_without_quotation: 'pricetags-outline',
+const STATE_SCENES = {
+  unsynced: 'offline',
+  unlocated: 'search',
+  outside_coverage: 'map',
+  zone_without_quotation: 'map',
 } as const;
 
 interface NoValuationCardProps {
@@ -18,7 +18,7 @@ interface NoValuationCardProps {
   onEditDetails: () => void;
 }
 
-function getState({ noValuationReason, lat }: LocalHome): keyof typeof STATE_ICONS {
+function getState({ noValuationReason, lat }: LocalHome): keyof typeof STATE_SCENES {
   // The server gives either a valuation or a reason, so a home with neither has not reached it.
   if (noValuationReason === null) return 'unsynced';
   return lat === null ? 'unlocated' : noValuationReason;
@@ -35,7 +35,7 @@ export function NoValuationCard({ home, onEditDetails }: NoValuationCardProps): 
       </Text>
       <Text variant="display">{MISSING_VALUE}</Text>
       <EmptyView
-        icon={STATE_ICONS[state]}
+        scene={STATE_SCENES[state]}
         title={t(`unavailable.${state}.title`)}
         message={t(`unavailable.${state}.message`)}
         action={

@@ -1,6 +1,6 @@
 export { CoverPlaceholder } from './CoverPlaceholder';
 export { HousesIllustration } from './HousesIllustration';
 export { SceneIllustration } from './SceneIllustration';
-export type { SceneName } from './sceneShapes';
 export { WelcomeBackdrop } from './WelcomeBackdrop';
 export { Wordmark } from './Wordmark';
+export type { SceneName } from './sceneShapes';

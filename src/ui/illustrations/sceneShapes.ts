@@ -66,6 +66,12 @@ export const SCENE_SHAPES = {
     },
     ...[124, 137, 150].map((x) => createCircle(x, 73, 3.5, 'brandNavy')),
   ],
+  floorPlan: [
+    { d: 'M62 24h96v86H62z', fill: 'accentFill' },
+    createLine('M72 34h76v66H72zM112 34v20M112 72v28M112 78h12M138 78h10', 'white', 3),
+    createLine('M52 30V14h16M168 30V14h-16', 'brandAmber'),
+    createLine('M52 63h116', 'brandAmber', 3),
+  ],
   vault: [
     {
       d: 'M76 26h68a10 10 0 0 1 10 10v74H66V36a10 10 0 0 1 10-10z',
