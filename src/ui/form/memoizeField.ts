@@ -15,6 +15,8 @@ function arePropsEqual(
  * Skips the renders of a parent that watches other fields; `Field` subscribes to its own value.
  * `options` is compared by content. Unlike `memo`, this keeps the type parameters of `Field`.
  */
-export function memoizeField<Field extends FunctionComponent<never>>(Field: Field): Field {
-  return memo(Field as unknown as FunctionComponent<Props>, arePropsEqual) as unknown as Field;
+export function memoizeField<Component extends FunctionComponent<never>>(
+  Field: Component,
+): Component {
+  return memo(Field as unknown as FunctionComponent<Props>, arePropsEqual) as unknown as Component;
 }
