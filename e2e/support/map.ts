@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+const TOUCH_END_DELAY_MS = 200;
+
 interface Point {
   x: number;
   y: number;
@@ -48,6 +50,8 @@ export async function drawStroke(page: Page, points: Point[]) {
     const type = index === 0 ? 'touchStart' : 'touchMove';
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: [point] });
   }
+  // A touch that ends in motion starts a fling, and Chromium drops the click of the next tap.
+  await page.waitForTimeout(TOUCH_END_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
