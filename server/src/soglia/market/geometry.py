@@ -45,8 +45,10 @@ class BoxType(UserDefinedType[str]):
 POLYGON_ARRAY = ARRAY(PolygonType())
 
 
-def is_in_polygons(polygons: ColumnElement[Sequence[str]]) -> ColumnElement[bool]:
-    return PROJECTED_POINT.bool_op("<@")(any_(polygons))
+def is_in_polygons(
+    polygons: ColumnElement[Sequence[str]], listing: type[Listing] = Listing
+) -> ColumnElement[bool]:
+    return func.point(listing.x_meters, listing.y_meters).bool_op("<@")(any_(polygons))
 
 
 def is_in_box(box: ColumnElement[str]) -> ColumnElement[bool]:

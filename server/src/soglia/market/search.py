@@ -8,18 +8,26 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, Subquery, bindparam, func, select, tuple_, union
+from sqlalchemy import Integer, Subquery, bindparam, func, select, tuple_, union_all
+from sqlalchemy.orm import aliased
 
 from soglia.core.database import db
 from soglia.core.pagination import decode_cursor, encode_cursor
 from soglia.listings.models import Listing
 from soglia.market.cards import list_market_listings
 from soglia.market.counts import COUNT_LIMIT, count_listings
-from soglia.market.match import HIGHER_SCORE_CONDITIONS, get_score_parameters
+from soglia.market.match import (
+    MAX_SCORE,
+    MIN_SCORE_CONDITIONS,
+    SCORED_COLUMNS,
+    bind_min_score,
+    get_score_parameters,
+)
 from soglia.market.matching import FilterNames, Statement, bind_filters, select_matching
+from soglia.market.models import MatchProfile
 from soglia.market.profiles import find_profile
 from soglia.market.schemas import ListingSort, MarketListingPage, SearchRequest
-from soglia.market.sorting import SORT_ORDERS, SortOrder
+from soglia.market.sorting import SORT_ORDERS, SortOrder, build_match_order
 
 Keyset = tuple[Any, ...]
 """The values of a `SortOrder`'s keys. The last is the listing's id."""
@@ -38,8 +46,10 @@ def search_listings(user_id: UUID, request: SearchRequest) -> MarketListingPage:
         **_bind_cursor(request.cursor, SORT_ORDERS[sort]),
         "limit": request.limit + 1,
     }
-    if sort is ListingSort.MATCH:
-        keysets, total = _fetch_best_matches(filters.names, parameters, has_cursor=has_cursor)
+    if profile and sort is ListingSort.MATCH:
+        keysets, total = _fetch_best_matches(
+            profile, filters.names, parameters, has_cursor=has_cursor
+        )
     else:
         statement = _select_page(filters.names, sort, has_cursor=has_cursor)
         keysets, total = [tuple(row) for row in db.session.execute(statement, parameters)], None
@@ -59,7 +69,11 @@ def _bind_cursor(cursor: str | None, order: SortOrder) -> dict[str, Any]:
 
 
 def _fetch_best_matches(
-    filter_names: FilterNames, parameters: dict[str, Any], *, has_cursor: bool
+    profile: MatchProfile,
+    filter_names: FilterNames,
+    parameters: dict[str, Any],
+    *,
+    has_cursor: bool,
 ) -> tuple[Sequence[Keyset], int | None]:
     """Return the exact page without scoring every listing, and the total if it is known.
 
@@ -69,15 +83,19 @@ def _fetch_best_matches(
     statement = _select_recent_page(filter_names, has_cursor=has_cursor)
     rows = db.session.execute(statement, parameters).all()
     keysets = [tuple(row[:-1]) for row in rows]
+    if not rows and not has_cursor:
+        return [], 0
     total = rows[0].total if rows else None
     if total is not None and total < COUNT_LIMIT:
         return keysets, total
 
     limit = parameters["limit"]
-    threshold_score = int(keysets[-1][0]) if len(keysets) == limit else -1
+    min_score = int(keysets[-1][0]) + 1 if len(keysets) == limit else 0
+    if min_score > MAX_SCORE:
+        return keysets, total
     candidates = db.session.execute(
         _select_candidate_page(filter_names, has_cursor=has_cursor),
-        {**parameters, "threshold_score": threshold_score},
+        {**parameters, **bind_min_score(profile, min_score)},
     )
     return sorted({*keysets, *map(tuple, candidates)}, reverse=True)[:limit], total
 
@@ -103,10 +121,12 @@ def _select_recent_page(filter_names: FilterNames, *, has_cursor: bool) -> State
 
 @lru_cache(maxsize=256)
 def _select_candidate_page(filter_names: FilterNames, *, has_cursor: bool) -> Statement:
-    matches = select_matching(filter_names, *_MATCH_ORDER.keys)
+    matches = select_matching(filter_names, Listing.id, Listing.published_at, *SCORED_COLUMNS)
     # Unlike OR, UNION lets each condition use its own index.
-    candidates = union(*map(matches.where, HIGHER_SCORE_CONDITIONS)).subquery()
-    return _paginate_rows(candidates, _MATCH_ORDER, has_cursor=has_cursor)
+    candidates = union_all(*map(matches.where, MIN_SCORE_CONDITIONS)).subquery()
+    # The score is outside the UNION, because psycopg and PostgreSQL parse each copy per request.
+    order = build_match_order(aliased(Listing, candidates))
+    return _paginate_rows(select(*order.keys).distinct().subquery(), order, has_cursor=has_cursor)
 
 
 def _paginate_rows(rows: Subquery, order: SortOrder, *, has_cursor: bool) -> Statement:

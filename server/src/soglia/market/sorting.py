@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Double, Label, SQLColumnExpression, cast, 
 
 from soglia.listings.models import Listing
 from soglia.market.filters import GROSS_YIELD_PCT, ZONE_PRICE_EUR
-from soglia.market.match import MATCH_SCORE
+from soglia.market.match import build_match_score
 from soglia.market.schemas import ListingSort
 
 _UNKNOWN_KEY = 1e300
@@ -26,16 +26,21 @@ def _build_ratio_order(ratio: ColumnElement[Any]) -> SortOrder:
     return _build_order(func.coalesce(cast(ratio, Double), _UNKNOWN_KEY))
 
 
-def _build_order(*keys: SQLColumnExpression[Any], is_descending: bool = False) -> SortOrder:
+def _build_order(
+    *keys: SQLColumnExpression[Any], is_descending: bool = False, listing: type[Listing] = Listing
+) -> SortOrder:
     labels: list[Label[Any]] = [key.label(f"key_{index}") for index, key in enumerate(keys)]
-    return SortOrder([*labels, Listing.id.label("id")], is_descending)
+    return SortOrder([*labels, listing.id.label("id")], is_descending)
+
+
+def build_match_order(listing: type[Listing]) -> SortOrder:
+    score = cast(build_match_score(listing=listing), Double)
+    return _build_order(score, listing.published_at, is_descending=True, listing=listing)
 
 
 SORT_ORDERS = {
     ListingSort.NEWEST: _build_order(Listing.published_at, is_descending=True),
-    ListingSort.MATCH: _build_order(
-        cast(MATCH_SCORE, Double), Listing.published_at, is_descending=True
-    ),
+    ListingSort.MATCH: build_match_order(Listing),
     ListingSort.PRICE_ASCENDING: _build_order(Listing.price_eur),
     ListingSort.PRICE_DESCENDING: _build_order(Listing.price_eur, is_descending=True),
     ListingSort.PRICE_PER_M2: _build_ratio_order(Listing.price_eur / Listing.area_m2),
