@@ -83,6 +83,14 @@ def test_each_filter_alerts_exactly_when_the_search_finds_the_listing(create_cli
         assert len(list_alerts(buyer)) == expected_count, filters
 
 
+def test_a_search_of_the_listings_zone_is_alerted(client, seller, zone_at_4000):
+    save_search(client, {"zoneIds": ["unknown", zone_at_4000]})
+
+    create_published_listing(seller, 300_000)
+
+    assert list_alert_kinds(client) == ["search"]
+
+
 def test_an_alert_is_announced_on_the_socket(app, client, seller):
     save_search(client)
     socket = connect_socket(app, client.access_token)
@@ -146,6 +154,14 @@ def test_a_bargain_must_be_in_the_profiles_drawn_area_or_zones(
     create_published_listing(seller, 280_000)
 
     assert list_alert_kinds(client) == expected_kinds
+
+
+def test_a_profile_with_only_zones_is_alerted_to_a_bargain_in_them(client, seller, zone_at_4000):
+    set_match_profile(client, zoneIds=[zone_at_4000])
+
+    create_published_listing(seller, 280_000)
+
+    assert list_alert_kinds(client) == ["bargain"]
 
 
 def test_bargains_rank_by_the_discount_to_their_own_estimate(client, seller):

@@ -10,9 +10,11 @@ from sqlalchemy import (
     Numeric,
     Subquery,
     any_,
+    case,
     cast,
     column,
     exists,
+    false,
     func,
     literal,
     select,
@@ -73,6 +75,13 @@ def _is_within_bounds(listing: Listing, bounds: InstrumentedAttribute[Any]) -> C
     )
 
 
+def _may_contain_listing(listing: Listing) -> ColumnElement[bool]:
+    """A cheap precondition of a saved search's location, to skip `jsonb_to_record`."""
+    has_zone = SavedSearch.filter_values["zone_ids"].has_key(listing.zone_id).is_not(False)
+    # Unlike AND, CASE tests the bounds before it decompresses `filter_values`.
+    return case((_is_within_bounds(listing, SavedSearch.drawn_bounds), has_zone), else_=false())
+
+
 def _select_matching_searches(listing: Listing) -> Subquery:
     """Select the newest matching search of each user."""
     values = (
@@ -92,7 +101,7 @@ def _select_matching_searches(listing: Listing) -> Subquery:
         .join(values, true())
         # Without the zone's id, the planner may join every search to every zone first.
         .where(Listing.id == listing.id, Zone.id == listing.zone_id, *conditions)
-        .where(_is_within_bounds(listing, SavedSearch.drawn_bounds))
+        .where(_may_contain_listing(listing))
         .ext(distinct_on(SavedSearch.user_id))
         .order_by(SavedSearch.user_id, SavedSearch.created_at.desc())
         .subquery()
@@ -101,12 +110,15 @@ def _select_matching_searches(listing: Listing) -> Subquery:
 
 def _select_matching_profiles(listing: Listing) -> Subquery:
     score = build_match_score(MatchProfile)
+    has_only_zones = (func.cardinality(MatchProfile.zone_ids) > 0) & (
+        func.cardinality(MatchProfile.polygons) == 0
+    )
     return (
         select(MatchProfile.user_id, score.label("match_score"))
         .join_from(MatchProfile, Listing, true())
         # A profile whose location is unmet scores at most 75.
         .where(
-            _is_within_bounds(listing, MatchProfile.drawn_bounds)
+            (_is_within_bounds(listing, MatchProfile.drawn_bounds) & ~has_only_zones)
             | (any_(MatchProfile.zone_ids) == listing.zone_id)
         )
         .where(Listing.id == listing.id, score >= MIN_BARGAIN_MATCH_SCORE)
