@@ -6,13 +6,15 @@ from uuid import UUID
 
 from flask import Response
 from flask_jwt_extended import JWTManager, get_current_user, get_jwt_identity
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from soglia.accounts.models import Device, User
 from soglia.core.database import db
 from soglia.core.errors import ApiError, build_error_response
 
 jwt_manager = JWTManager()
+
+_USER_BY_DEVICE = select(User).join(Device).where(Device.id == bindparam("device_id"))
 
 
 def get_authenticated_user() -> User:
@@ -24,7 +26,7 @@ def get_authenticated_device_id() -> UUID:
 
 
 def find_user_by_device(device_id: UUID) -> User | None:
-    return db.session.scalar(select(User).join(Device).where(Device.id == device_id))
+    return db.session.scalar(_USER_BY_DEVICE, {"device_id": device_id})
 
 
 @jwt_manager.user_lookup_loader

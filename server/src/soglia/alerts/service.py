@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import defer, selectinload
 
 from soglia.alerts.models import Alert, AlertKind
@@ -15,7 +15,7 @@ from soglia.alerts.schemas import (
     StoredListingAlert,
     ValueAlert,
 )
-from soglia.core.database import db
+from soglia.core.database import db, read_attributes
 from soglia.core.errors import NotFoundError
 from soglia.core.pagination import Page, PageQuery, fetch_page
 from soglia.core.realtime import emit_user_event, invalidate_user_caches
@@ -24,6 +24,16 @@ from soglia.listings.models import IS_ACTIVE, Listing
 from soglia.listings.public_responses import CARD_RELATIONSHIPS
 
 _LOAD_CARD = selectinload(Alert.listing).options(defer(Listing.text), *CARD_RELATIONSHIPS)
+_STORED_FIELD_NAMES = tuple(StoredListingAlert.model_fields)
+_UNREAD_COUNT = select(func.count()).where(Alert.user_id == bindparam("user_id"), ~Alert.read)
+_BARGAIN_RANKS = (
+    select(
+        Alert.id,
+        func.dense_rank().over(order_by=[Listing.price_eur / Listing.estimate_eur, Listing.id]),
+    )
+    .join(Alert.listing)
+    .where(Alert.user_id == bindparam("user_id"), Alert.kind == AlertKind.BARGAIN, IS_ACTIVE)
+)
 
 
 def list_alerts(user_id: UUID, query: PageQuery) -> Page[AlertResponse]:
@@ -36,8 +46,7 @@ def list_alerts(user_id: UUID, query: PageQuery) -> Page[AlertResponse]:
 
 
 def count_unread_alerts(user_id: UUID) -> int:
-    statement = select(func.count()).where(Alert.user_id == user_id, ~Alert.read)
-    return db.session.scalars(statement).one()
+    return db.session.scalars(_UNREAD_COUNT, {"user_id": user_id}).one()
 
 
 def mark_alert_read(user_id: UUID, alert_id: UUID) -> None:
@@ -72,13 +81,7 @@ def create_decision_alert(user_id: UUID, payload: DecisionAlertPayload) -> None:
 
 def _rank_bargains(user_id: UUID) -> dict[UUID, int]:
     """Rank by the discount to each home's own estimate, which is private: only the rank is sent."""
-    rank = func.dense_rank().over(order_by=[Listing.price_eur / Listing.estimate_eur, Listing.id])
-    statement = (
-        select(Alert.id, rank)
-        .join(Alert.listing)
-        .where(Alert.user_id == user_id, Alert.kind == AlertKind.BARGAIN, IS_ACTIVE)
-    )
-    return dict(db.session.execute(statement).all())
+    return dict(db.session.execute(_BARGAIN_RANKS, {"user_id": user_id}).all())
 
 
 def _build_alert_response(alert: Alert, bargain_rank: int | None) -> AlertResponse:
@@ -87,7 +90,7 @@ def _build_alert_response(alert: Alert, bargain_rank: int | None) -> AlertRespon
     if alert.listing is None:
         return ValueAlert.model_validate(alert)
     return ListingAlert(
-        **vars(StoredListingAlert.model_validate(alert)),
+        **read_attributes(alert, _STORED_FIELD_NAMES),
         listing=build_followed_listing(alert.listing),
         bargain_rank=bargain_rank,
     )

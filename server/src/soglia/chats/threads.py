@@ -19,6 +19,17 @@ from soglia.homes.models import Home
 from soglia.listings.counters import increment_counter
 from soglia.listings.models import Listing
 
+_LOAD_THREAD = joinedload(ChatParticipant.thread, innerjoin=True).options(
+    joinedload(ChatThread.buyer),
+    joinedload(ChatThread.seller),
+    joinedload(ChatThread.last_message),
+    joinedload(ChatThread.listing).options(
+        # The listing's seller is the thread's, which the session already holds.
+        lazyload(Listing.seller),
+        joinedload(Listing.zone).lazyload(Zone.city),
+    ),
+)
+
 
 def open_thread(buyer: User, listing_id: UUID) -> ChatParticipant:
     """Return the buyer's side of their thread about the listing, which is created once."""
@@ -135,14 +146,4 @@ def _create_thread(buyer: User, listing_id: UUID) -> ChatThread:
 
 
 def _select_participants(user_id: UUID) -> Select[ChatParticipant]:
-    thread_loader = joinedload(ChatParticipant.thread, innerjoin=True).options(
-        joinedload(ChatThread.buyer),
-        joinedload(ChatThread.seller),
-        joinedload(ChatThread.last_message),
-        joinedload(ChatThread.listing).options(
-            # The listing's seller is the thread's, which the session already holds.
-            lazyload(Listing.seller),
-            joinedload(Listing.zone).lazyload(Zone.city),
-        ),
-    )
-    return select(ChatParticipant).filter_by(user_id=user_id).options(thread_loader)
+    return select(ChatParticipant).filter_by(user_id=user_id).options(_LOAD_THREAD)

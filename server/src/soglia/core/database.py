@@ -2,9 +2,10 @@
 
 import enum
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from datetime import datetime
 from decimal import Decimal
+from typing import Any
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, Enum, MetaData, Numeric, Text, func, make_url, select
@@ -69,6 +70,12 @@ db = SQLAlchemy(
 def parse_database_url(database_url: str) -> URL:
     """Select the psycopg driver for a plain `postgresql://` URL."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def read_attributes(record: Base, names: Iterable[str]) -> dict[str, Any]:
+    """Equivalent to `getattr` for each of `names`, but skips the descriptor of a loaded value."""
+    loaded = vars(record)
+    return {name: loaded[name] if name in loaded else getattr(record, name) for name in names}
 
 
 def acquire_advisory_lock(name: str) -> None:

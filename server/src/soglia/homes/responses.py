@@ -9,11 +9,13 @@ from sqlalchemy import select
 
 from soglia.cities.models import Quotation
 from soglia.cities.semesters import Semester
-from soglia.core.database import db
+from soglia.core.database import db, read_attributes
 from soglia.homes.models import Home
 from soglia.homes.schemas import HomeResponse, NoValuationReason, StoredHomeFields
 from soglia.homes.value_history import ZonePrices, build_value_history, compute_value_year_ago
 from soglia.photos.models import PhotoSize
+
+_STORED_FIELD_NAMES = tuple(StoredHomeFields.model_fields)
 
 
 def build_home_response(home: Home) -> HomeResponse:
@@ -33,7 +35,7 @@ def build_home_responses(homes: Sequence[Home]) -> list[HomeResponse]:
 def _serialize_home(home: Home, zone_prices: ZonePrices) -> HomeResponse:
     valuation = home.valuation
     return HomeResponse(
-        **vars(StoredHomeFields.model_validate(home)),
+        **read_attributes(home, _STORED_FIELD_NAMES),
         no_valuation_reason=_get_no_valuation_reason(home),
         value_year_ago=compute_value_year_ago(valuation, zone_prices) if valuation else None,
         value_history=build_value_history(home.current_valuations, zone_prices),

@@ -24,14 +24,16 @@ from soglia.photos.service import delete_photo, store_photo
 home_changed = Signal("Sent with an edited `Home`, under its row lock.")
 home_deleting = Signal("Sent with a `Home` before its deletion, under its row lock.")
 
+_PAGE_RELATIONSHIPS = (
+    joinedload(Home.zone),
+    selectinload(Home.current_valuations),
+    joinedload(Home.mortgage).selectinload(Mortgage.rate_changes),
+    joinedload(Home.mortgage).selectinload(Mortgage.prepayments),
+)
+
 
 def list_homes(owner_id: UUID, query: PageQuery) -> Page[Home]:
-    statement = _select_homes(owner_id).options(
-        joinedload(Home.zone),
-        selectinload(Home.current_valuations),
-        joinedload(Home.mortgage).selectinload(Mortgage.rate_changes),
-        joinedload(Home.mortgage).selectinload(Mortgage.prepayments),
-    )
+    statement = _select_homes(owner_id).options(*_PAGE_RELATIONSHIPS)
     return fetch_page(statement, query, [Home.created_at, Home.id])
 
 

@@ -5,6 +5,8 @@ from collections.abc import Mapping, Sequence
 from decimal import Decimal
 from itertools import takewhile
 
+from pydantic import TypeAdapter
+
 from soglia.cities.semesters import Semester, get_semester_end, subtract_one_year
 from soglia.homes.models import Valuation
 from soglia.homes.schemas import ValueHistoryPoint
@@ -13,6 +15,9 @@ from soglia.valuation.estimate import round_to_euro
 HISTORY_YEARS = 10
 
 ZonePrices = Mapping[Semester, Decimal]
+
+# One call for a list is faster than a constructor call for each point.
+_POINTS_ADAPTER = TypeAdapter(list[ValueHistoryPoint])
 
 
 def build_value_history(
@@ -51,13 +56,12 @@ def _reconstruct_points(
     value, zone_eur_m2, first_date = first.value, first.zone_eur_m2, first.date
     # OMI publishes months late, so a newer semester can end before `first.date`.
     max_date = get_semester_end(first.semester)
-    return [
-        ValueHistoryPoint(
-            date=date, value=_scale_value(value, zone_eur_m2, price), is_reconstructed=True
-        )
+    points = [
+        {"date": date, "value": _scale_value(value, zone_eur_m2, price), "is_reconstructed": True}
         for semester, price in sorted(zone_prices.items())
         if start_date <= (date := get_semester_end(semester)) <= max_date and date < first_date
     ]
+    return _POINTS_ADAPTER.validate_python(points)
 
 
 def _scale_value(value: Decimal, from_eur_m2: Decimal, to_eur_m2: Decimal) -> Decimal:

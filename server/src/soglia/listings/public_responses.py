@@ -1,5 +1,6 @@
 """Builds the public representations of a listing. Callers decide who may read it."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -7,12 +8,12 @@ from sqlalchemy.orm import joinedload
 
 from soglia.accounts.models import User
 from soglia.cities.models import Zone
+from soglia.core.database import read_attributes
 from soglia.listings import pricing
 from soglia.listings.models import Listing
 from soglia.listings.public_schemas import (
     ListingCard,
     ListingDetail,
-    ListingPhoto,
     RecentPriceCut,
     StoredListingFields,
 )
@@ -32,6 +33,7 @@ DETAIL_RELATIONSHIPS = (
 """The same for a detail, without its price history."""
 
 _STORED_FIELD_NAMES = tuple(StoredListingFields.model_fields)
+_THUMBNAIL_QUERY_STRING = f"?size={PhotoSize.THUMBNAIL}"
 
 
 def build_listing_card(listing: Listing) -> ListingCard:
@@ -46,7 +48,7 @@ def read_card_fields(listing: Listing) -> dict[str, Any]:
     """Return the fields of `ListingCard`, unvalidated, so that a subclass validates them once."""
     photo_ids = listing.photo_ids
     return {
-        **{name: getattr(listing, name) for name in _STORED_FIELD_NAMES},
+        **read_attributes(listing, _STORED_FIELD_NAMES),
         "zone_name": listing.zone.name,
         "price_eur_m2": round_to_euro(listing.price_eur / listing.area_m2),
         "zone_difference_pct": pricing.compute_zone_difference_pct(listing),
@@ -55,7 +57,7 @@ def read_card_fields(listing: Listing) -> dict[str, Any]:
         "recent_price_cut": _build_recent_price_cut(listing),
         "gross_yield_pct": pricing.compute_gross_yield_pct(listing),
         "is_seller_verified": listing.seller.is_verified,
-        "cover_photo": _build_photo(listing, photo_ids[0]) if photo_ids else None,
+        "cover_photo": _read_photo_fields(listing, photo_ids[:1])[0] if photo_ids else None,
         "photo_count": len(photo_ids),
     }
 
@@ -67,8 +69,8 @@ def read_detail_fields(listing: Listing) -> dict[str, Any]:
         **read_card_fields(listing),
         "text": listing.text,
         "zone": listing.zone,
-        "photos": [_build_photo(listing, photo_id) for photo_id in listing.photo_ids],
-        "floor_plan": _build_photo(listing, floor_plan_id) if floor_plan_id else None,
+        "photos": _read_photo_fields(listing, listing.photo_ids),
+        "floor_plan": _read_photo_fields(listing, [floor_plan_id])[0] if floor_plan_id else None,
         "price_history": list(listing.price_history),
     }
 
@@ -80,7 +82,12 @@ def _build_recent_price_cut(listing: Listing) -> RecentPriceCut | None:
     return None
 
 
-def _build_photo(listing: Listing, photo_id: UUID) -> ListingPhoto:
+def _read_photo_fields(listing: Listing, photo_ids: Sequence[UUID]) -> list[dict[str, Any]]:
+    """Return the fields of a `ListingPhoto` for each of `photo_ids`, unvalidated."""
     # The path of `get_listing_photo`. `url_for` is slow for the hundreds of photos of a page.
-    url = f"/listings/{listing.id}/photos/{photo_id}"
-    return ListingPhoto(id=photo_id, url=url, thumbnail_url=f"{url}?size={PhotoSize.THUMBNAIL}")
+    url_prefix = f"/listings/{listing.id}/photos/"
+    urls = [url_prefix + str(photo_id) for photo_id in photo_ids]
+    return [
+        {"id": photo_id, "url": url, "thumbnail_url": url + _THUMBNAIL_QUERY_STRING}
+        for photo_id, url in zip(photo_ids, urls, strict=True)
+    ]

@@ -28,6 +28,12 @@ from soglia.listings.publication import (
 )
 from soglia.listings.schemas import CreateListingRequest, UpdateListingRequest
 
+_SELLER_RELATIONSHIPS = (
+    joinedload(Listing.home),
+    selectinload(Listing.price_history),
+    *DETAIL_RELATIONSHIPS,
+)
+
 
 def list_own_listings(seller_id: UUID, query: PageQuery) -> Page[Listing]:
     key_columns = [Listing.created_at, Listing.id]
@@ -118,7 +124,5 @@ def _select_listings(seller_id: UUID) -> Select[Listing]:
     return (
         select(Listing)
         .where(Listing.seller_id == seller_id, Listing.status != ListingStatus.WITHDRAWN)
-        .options(
-            joinedload(Listing.home), selectinload(Listing.price_history), *DETAIL_RELATIONSHIPS
-        )
+        .options(*_SELLER_RELATIONSHIPS)
     )

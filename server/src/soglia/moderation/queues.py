@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from typing import TypeVar, cast
+from typing import cast
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Uuid, and_, bindparam, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from soglia.accounts.models import User
@@ -38,43 +38,60 @@ _LISTING_RELATIONSHIPS = (
     selectinload(Listing.price_history),
 )
 
-RecordT = TypeVar("RecordT")
+_MODERATOR_ID = bindparam("moderator_id", type_=Uuid)
+_IS_PASSPORT_CASE = and_(
+    PassportSubmission.decided_at.is_(None), PassportSubmission.user_id != _MODERATOR_ID
+)
+_IS_REPORT_CASE = and_(
+    IS_UNDECIDED,
+    Report.subject_id != _MODERATOR_ID,
+    Report.reporter_id.is_distinct_from(_MODERATOR_ID),
+)
+_IS_LISTING_CASE = and_(IS_HELD, Listing.seller_id != _MODERATOR_ID)
+
+_PASSPORT_QUEUE = (
+    select(PassportSubmission)
+    .where(_IS_PASSPORT_CASE)
+    .options(joinedload(PassportSubmission.user))
+    .order_by(PassportSubmission.submitted_at)
+    .limit(MAX_CASES_PER_QUEUE)
+)
+_REPORT_QUEUE = (
+    select(Report)
+    .where(_IS_REPORT_CASE)
+    .options(
+        joinedload(Report.subject),
+        joinedload(Report.reporter),
+        selectinload(Report.listing).options(*_LISTING_RELATIONSHIPS),
+    )
+    .order_by(Report.created_at)
+    .limit(MAX_CASES_PER_QUEUE)
+)
+_LISTING_QUEUE = (
+    select(Listing)
+    .where(_IS_LISTING_CASE)
+    .options(*_LISTING_RELATIONSHIPS)
+    .order_by(Listing.held_at)
+    .limit(MAX_CASES_PER_QUEUE)
+)
+_QUEUE_COUNTS = select(
+    select(func.count()).where(_IS_PASSPORT_CASE).label("passports"),
+    select(func.count()).where(_IS_REPORT_CASE).label("reports"),
+    select(func.count()).where(_IS_LISTING_CASE).label("listings"),
+)
 
 
 def get_queues(moderator_id: UUID) -> ModerationQueues:
-    submissions, submission_count = _fetch_queue(
-        select(PassportSubmission)
-        .where(PassportSubmission.decided_at.is_(None), PassportSubmission.user_id != moderator_id)
-        .options(joinedload(PassportSubmission.user))
-        .order_by(PassportSubmission.submitted_at)
-    )
-    reports, report_count = _fetch_queue(
-        select(Report)
-        .where(
-            IS_UNDECIDED,
-            Report.subject_id != moderator_id,
-            Report.reporter_id.is_distinct_from(moderator_id),
-        )
-        .options(
-            joinedload(Report.subject),
-            joinedload(Report.reporter),
-            selectinload(Report.listing).options(*_LISTING_RELATIONSHIPS),
-        )
-        .order_by(Report.created_at)
-    )
-    listings, listing_count = _fetch_queue(
-        select(Listing)
-        .where(IS_HELD, Listing.seller_id != moderator_id)
-        .options(*_LISTING_RELATIONSHIPS)
-        .order_by(Listing.held_at)
-    )
+    parameters = {"moderator_id": moderator_id}
+    submissions = db.session.scalars(_PASSPORT_QUEUE, parameters).all()
+    reports = db.session.scalars(_REPORT_QUEUE, parameters).all()
+    listings = db.session.scalars(_LISTING_QUEUE, parameters).all()
+    counts = db.session.execute(_QUEUE_COUNTS, parameters).one()
     return ModerationQueues(
         passports=[_build_passport_case(submission) for submission in submissions],
         reports=[_build_report_case(report) for report in reports],
         listings=[_build_listing_case(listing) for listing in listings],
-        counts=QueueCounts(
-            passports=submission_count, reports=report_count, listings=listing_count
-        ),
+        counts=QueueCounts.model_validate(counts),
     )
 
 
@@ -104,12 +121,6 @@ def _fetch_latest_suspensions(user_ids: Sequence[UUID]) -> dict[UUID | None, Aud
         .order_by(AuditEntry.id)
     )
     return {entry.subject_id: entry for entry in db.session.scalars(statement)}
-
-
-def _fetch_queue(statement: Select[RecordT]) -> tuple[Sequence[RecordT], int]:
-    """Return the first records of `statement` and its total row count."""
-    records = db.session.scalars(statement.limit(MAX_CASES_PER_QUEUE)).all()
-    return records, db.session.scalars(select(func.count()).select_from(statement.subquery())).one()
 
 
 def _build_passport_case(submission: PassportSubmission) -> PassportCase:
