@@ -1,4 +1,3 @@
-import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { createPublishedListing } from '../support/listings';
 import { buildLoop, drawStroke, getCenter, openMapAt } from '../support/map';
@@ -10,8 +9,7 @@ const NORTH_EAST_CORNER = { lat: OSTIA.lat + 0.0046, lng: OSTIA.lng + 0.0062 };
 test(
   'an area drawn with a finger lists only the homes inside it',
   { tag: '@acceptance' },
-  async ({ page, account: _account }) => {
-    const seller = await createAccount();
+  async ({ page, account: _account, seller }) => {
     const listing = { showsExactLocation: true };
     await createPublishedListing(seller, { ...listing, home: OSTIA, priceEur: 241_000 });
     await createPublishedListing(seller, {

@@ -1,13 +1,12 @@
-import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { createPublishedListing } from '../support/listings';
 
 test(
   'a listing at €3,400/m² in a €4,000 zone is flagged as a bargain',
   { tag: '@acceptance' },
-  async ({ page, account: _account }) => {
+  async ({ page, account: _account, seller }) => {
     const home = { address: 'Via Gregorio Settimo 226', areaM2: 83 };
-    await createPublishedListing(await createAccount(), { home, priceEur: 83 * 3400 });
+    await createPublishedListing(seller, { home, priceEur: 83 * 3400 });
 
     await page.goto('/');
     await page.getByRole('tab', { name: 'Market' }).click();
@@ -23,8 +22,8 @@ test(
 test('a street and a price range narrow the list to the counted homes', async ({
   page,
   account: _account,
+  seller,
 }) => {
-  const seller = await createAccount();
   await createPublishedListing(seller, { home: { address: 'Viale Libia 55' }, priceEur: 371_100 });
   await createPublishedListing(seller, { home: { address: 'Viale Libia 55' }, priceEur: 371_900 });
   await createPublishedListing(seller, { priceEur: 371_200 });

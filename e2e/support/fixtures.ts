@@ -12,6 +12,8 @@ const ANIMATION_DURATION_MS = 900;
 interface Fixtures {
   /** A new account; a test that asks for it starts signed in. */
   account: Account;
+  /** Another new account. Its deletion after the test takes its listings off the market. */
+  seller: Account;
   /** Returns the text of `namespace:key` in the project's language. */
   translate: (key: string, values?: object) => string;
   /** Collects faults, which fail the test only at its end, so that one run reports them all. */
@@ -31,6 +33,11 @@ export const test = baseTest.extend<Fixtures>({
     const account = await createAccount();
     await storeSession(page, account);
     await provide(account);
+  },
+  seller: async ({ page: _page }, provide) => {
+    const seller = await createAccount();
+    await provide(seller);
+    await seller.callApi('DELETE', '/me');
   },
   translate: async ({ locale }, provide) => {
     const resources = { en: english, it: italian };
