@@ -20,3 +20,12 @@ export async function listScreenFaults(page: Page) {
   ];
   return [...new Set(faults)];
 }
+
+const RECHECK_DELAY_MS = 900;
+
+/** A toast that fades during the check has low contrast, so a faulty screen is checked again. */
+export async function listPersistentFaults(page: Page): Promise<string[]> {
+  if ((await listScreenFaults(page)).length === 0) return [];
+  await page.waitForTimeout(RECHECK_DELAY_MS);
+  return listScreenFaults(page);
+}

@@ -1,6 +1,6 @@
 import { captureFullHeight, openRoute, waitForIdleDom } from './navigation';
 import { buildHref, type RouteEntry, type RouteParameters } from './routeGroup';
-import { listScreenFaults } from '../checks/screen';
+import { listPersistentFaults } from '../checks/screen';
 import { waitForPdfViewer } from '../support/documents';
 import { expect, test as baseTest } from '../support/fixtures';
 import { getScreenshotPath, isScreenshotProject } from '../support/screenshots';
@@ -56,7 +56,7 @@ export const test = baseTest.extend<Fixtures>({
         const href = buildHref(route, parameters);
         await openRoute(page, href);
         const stateFaults = await listStateFaults(route, state, href);
-        reportFaults(name, [...stateFaults, ...(await listScreenFaults(page))]);
+        reportFaults(name, [...stateFaults, ...(await listPersistentFaults(page))]);
         if (!isScreenshotProject(testInfo)) continue;
         if (route.showsPdf && ['filled', 'offline'].includes(state)) await waitForPdfViewer(page);
         await page.screenshot({ path: getScreenshotPath(testInfo, name) });

@@ -1,11 +1,11 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 import { createInstance } from 'i18next';
 
 import { createAccount, storeSession, type Account } from './accounts';
 import { getScreenshotPath } from './screenshots';
 import { english } from '../../src/i18n/en';
 import { italian } from '../../src/i18n/it';
-import { listScreenFaults } from '../checks/screen';
+import { listPersistentFaults } from '../checks/screen';
 
 const ANIMATION_DURATION_MS = 900;
 
@@ -55,7 +55,7 @@ export const test = baseTest.extend<Fixtures>({
     await provide(async (name, targetPage = page) => {
       await targetPage.waitForTimeout(ANIMATION_DURATION_MS);
       await targetPage.screenshot({ path: getScreenshotPath(testInfo, name) });
-      reportFaults(name, await listScreenFaults(targetPage));
+      reportFaults(name, await listPersistentFaults(targetPage));
     });
   },
 });
